@@ -1,0 +1,63 @@
+const SETTING_NAMES = {
+  projectId: 'KULIS_FIREBASE_PROJECT_ID',
+  apiKey: 'KULIS_FIREBASE_API_KEY',
+  region: 'KULIS_REGION',
+  agencyName: 'KULIS_AGENCY_NAME',
+  timeZone: 'KULIS_TIME_ZONE',
+  privacyUrl: 'KULIS_PRIVACY_URL',
+  appId: 'KULIS_APP_ID',
+};
+const BLACK = '#000000';
+
+function readSettings(env) {
+  const missing = Object.values(SETTING_NAMES).filter((name) => !env[name]);
+  if (missing.length > 0)
+    throw new Error(`Missing settings: ${missing.join(', ')}. Copy .env.example to .env and fill it in.`);
+  return Object.fromEntries(Object.entries(SETTING_NAMES).map(([key, name]) => [key, env[name]]));
+}
+
+module.exports = () => {
+  const { appId, ...settings } = readSettings(process.env);
+  return {
+    name: 'Kulis',
+    slug: 'kulis',
+    scheme: 'kulis',
+    version: require('./package.json').version,
+    orientation: 'portrait',
+    userInterfaceStyle: 'dark',
+    backgroundColor: BLACK,
+    icon: './assets/icon.png',
+    ios: { bundleIdentifier: appId, config: { usesNonExemptEncryption: false } },
+    android: {
+      package: appId,
+      allowBackup: false,
+      adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BLACK },
+      blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
+        (name) => `android.permission.${name}`,
+      ),
+    },
+    web: { favicon: './assets/favicon.png', lang: 'en', themeColor: BLACK },
+    plugins: [
+      ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BLACK }],
+      ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: 'Kulis opens your photos so that you can choose one to upload.',
+          cameraPermission: false,
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-calendar',
+        {
+          calendarPermission: 'Kulis adds your shoots and events to your calendar, and updates them when they change.',
+          remindersPermission: false,
+        },
+      ],
+      '@config-plugins/react-native-blob-util',
+      '@config-plugins/react-native-pdf',
+    ],
+    extra: { settings },
+  };
+};

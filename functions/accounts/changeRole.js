@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import { auth, db } from '../core/admin.js';
+import { requireMember } from '../core/records.js';
+import { recordId, requiredChoice } from '../shared/fields.js';
+import { ROLES } from '../shared/member.js';
+import { endSessions } from './credentials.js';
+import { requireAnotherStaff } from './guards.js';
+
+export const changeRole = {
+  schema: z.object({ memberId: recordId, role: requiredChoice(ROLES) }),
+  needsRecentSignIn: () => true,
+  async run({ input: { memberId, role } }) {
+    await db.runTransaction(async (transaction) => {
+      const member = await requireMember(memberId, transaction);
+      if (role !== 'staff') await requireAnotherStaff(member, transaction);
+      transaction.update(db.doc(`members/${memberId}`), { role });
+    });
+    if ((await auth.getUser(memberId)).customClaims?.role === role) return;
+    await auth.setCustomUserClaims(memberId, { role });
+    await endSessions(memberId);
+  },
+};

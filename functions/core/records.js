@@ -1,0 +1,38 @@
+import { Refusal } from '../shared/refusal.js';
+import { db } from './admin.js';
+
+export const recordOf = (snapshot) => (snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null);
+export const recordsOf = (querySnapshot) => querySnapshot.docs.map(recordOf);
+
+/** Reads the document at `path`, inside `transaction` if given, or refuses with "This `noun` no longer exists." */
+export async function requireRecord(path, noun, transaction) {
+  const record = recordOf(await (transaction ? transaction.get(db.doc(path)) : db.doc(path).get()));
+  if (!record) throw new Refusal(`This ${noun} no longer exists.`, { reason: 'gone' });
+  return record;
+}
+
+/** Someone else's record gets the same answer as a missing one. */
+export async function requireOwnRecord(caller, path, noun, transaction) {
+  const record = await requireRecord(path, noun, transaction);
+  if (record.memberId !== caller.id) throw new Refusal(`This ${noun} no longer exists.`, { reason: 'gone' });
+  return record;
+}
+
+/** False once erasure has begun: nothing new may be written about such a member. */
+export const isWritable = (member) => Boolean(member) && !member.erasing;
+
+export async function requireMember(memberId, transaction) {
+  const member = await requireRecord(`members/${memberId}`, 'member', transaction);
+  if (!isWritable(member)) throw new Refusal('This account is being erased.', { reason: 'gone' });
+  return member;
+}
+
+/** For casts and guest lists: one round trip, however many there are. */
+export async function requireMembers(memberIds, transaction) {
+  if (memberIds.length === 0) return;
+  const refs = memberIds.map((id) => db.doc(`members/${id}`));
+  const members = await transaction.getAll(...refs, { fieldMask: ['erasing'] });
+  if (!members.map(recordOf).every(isWritable)) {
+    throw new Refusal('Someone on this list no longer has an account.', { field: 'memberIds', reason: 'gone' });
+  }
+}

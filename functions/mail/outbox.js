@@ -1,0 +1,60 @@
+import * as logger from 'firebase-functions/logger';
+import { db, FieldValue } from '../core/admin.js';
+import { attemptEach } from '../core/attemptEach.js';
+import { agencyName } from '../core/settings.js';
+import { MINUTE_MS } from '../shared/days.js';
+import { sendMail } from './sendMail.js';
+
+const RECIPIENTS_PER_ENTRY = 25;
+/** The wait after each attempt. The first is longer than a delivery may run, so it is also the lease. */
+const RETRY_MINUTES = [6, 10, 15, 30, 60, 120, 240, 480];
+
+/** Addresses are looked up at delivery, so the outbox holds none. */
+export function queueMail(writer, { id, memberIds, subject, now }) {
+  for (let start = 0; start < memberIds.length; start += RECIPIENTS_PER_ENTRY) {
+    const recipients = memberIds.slice(start, start + RECIPIENTS_PER_ENTRY);
+    writer.set(db.doc(`outbox/${id}_${start}`), { memberIds: recipients, subject, attempts: 0, dueAt: now });
+  }
+}
+
+function claim(ref, now) {
+  return db.runTransaction(async (transaction) => {
+    const entry = (await transaction.get(ref)).data();
+    if (!entry || (entry.attempts > 0 && entry.dueAt.toDate() > now)) return null;
+    if (entry.attempts >= RETRY_MINUTES.length) {
+      logger.error('Gave up on a notice', { subject: entry.subject, recipients: entry.memberIds.length });
+      transaction.delete(ref);
+      return null;
+    }
+    const dueAt = new Date(now.getTime() + RETRY_MINUTES[entry.attempts] * MINUTE_MS);
+    transaction.update(ref, { attempts: entry.attempts + 1, dueAt });
+    return entry;
+  });
+}
+
+async function mailMember(memberId, subject) {
+  const member = (await db.doc(`members/${memberId}`).get()).data();
+  if (!member || member.status === 'inactive') return;
+  await sendMail({ to: member.email, subject, text: `${subject}\n\nOpen Kulis for the details.\n\n${agencyName()}\n` });
+}
+
+export async function deliverEntry(ref, now) {
+  const entry = await claim(ref, now);
+  if (!entry) return;
+  const reached = [];
+  for (const memberId of entry.memberIds) {
+    try {
+      await mailMember(memberId, entry.subject);
+      reached.push(memberId);
+    } catch (error) {
+      logger.warn('A notice was not delivered', { cause: error.code ?? error.message });
+    }
+  }
+  if (reached.length === entry.memberIds.length) await ref.delete();
+  else if (reached.length > 0) await ref.update({ memberIds: FieldValue.arrayRemove(...reached) });
+}
+
+export async function retryMail(now) {
+  const due = await db.collection('outbox').where('dueAt', '<=', now).limit(40).get();
+  await attemptEach(due.docs, (entry) => deliverEntry(entry.ref, now));
+}

@@ -1,0 +1,3 @@
+import { editMember } from './editMember.js';
+
+export default { staffActions: { editMember } };

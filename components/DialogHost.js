@@ -1,0 +1,32 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useCurrentQuestion } from '../contexts/DialogContext';
+import { Button, ButtonRow } from './Button';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+import { fontSize, space } from './theme';
+
+export function DialogHost() {
+  const question = useCurrentQuestion();
+  if (!question) return null;
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, answer } = question;
+  return (
+    <Overlay label={title} onClose={() => answer(false)}>
+      <ScrollView style={styles.words} contentContainerStyle={styles.spaced}>
+        <Text variant="title" role="heading" style={styles.title}>
+          {title}
+        </Text>
+        {Boolean(message) && <Text>{message}</Text>}
+      </ScrollView>
+      <ButtonRow>
+        <Button label={cancelLabel} onPress={() => answer(false)} />
+        <Button variant={isDestructive ? 'danger' : 'primary'} label={confirmLabel} onPress={() => answer(true)} />
+      </ButtonRow>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flexGrow: 0 },
+  spaced: { gap: space.sm },
+  title: { fontSize: fontSize.heading },
+});

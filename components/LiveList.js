@@ -1,0 +1,65 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { useIsOffline } from '../contexts/ConnectionContext';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Loaded } from './Loaded';
+import { SectionTitle } from './SectionTitle';
+import { Text } from './Text';
+import { space } from './theme';
+
+function withHeadings(records, groupOf) {
+  return records.flatMap((record, place) => {
+    const heading = groupOf(record);
+    const startsGroup = place === 0 || heading !== groupOf(records[place - 1]);
+    return startsGroup ? [{ id: `before ${record.id}`, groupHeading: heading }, record] : [record];
+  });
+}
+
+function MoreRows({ live }) {
+  if (useIsOffline())
+    return (
+      <Text variant="hint" centered>
+        Connect to see more.
+      </Text>
+    );
+  return <Button variant="link" label="Show more" onPress={live.loadMore} isBusy={!live.isLive && !live.error} />;
+}
+
+/**
+ * A long list with every state of its live read, paged if that is. Its page needs `scrolls={false}`.
+ * `arrange(records)` filters or sorts, `groupOf(record)` names its heading, and `empty` is an EmptyState's props.
+ */
+export function LiveList({ live, renderRow, empty, header, groupOf, arrange = (records) => records }) {
+  return (
+    <Loaded live={live}>
+      {(records) => (
+        <FlashList
+          data={groupOf ? withHeadings(arrange(records), groupOf) : arrange(records)}
+          keyExtractor={({ id }) => id}
+          getItemType={({ groupHeading }) => (groupHeading ? 'heading' : 'row')}
+          renderItem={({ item }) => (
+            <View style={styles.item}>
+              {item.groupHeading ? <SectionTitle title={item.groupHeading} /> : renderRow(item)}
+            </View>
+          )}
+          ListHeaderComponent={header ? <View style={styles.item}>{header}</View> : null}
+          ListEmptyComponent={live.hasMore ? null : <EmptyState {...empty} />}
+          ListFooterComponent={live.hasMore ? <MoreRows live={live} /> : null}
+          onEndReached={live.loadMore}
+          // A new first row must come into view, not slide in above it.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={styles.list}
+          tabIndex={0}
+        />
+      )}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: space.sm },
+  item: { gap: space.sm, paddingBottom: space.sm },
+});

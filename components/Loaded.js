@@ -1,0 +1,55 @@
+import { useIsOffline } from '../contexts/ConnectionContext';
+import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
+import { CopyAge } from './OfflineBanner';
+import { Page } from './Page';
+import { Spinner } from './Spinner';
+
+/**
+ * The states of a live read: loading, offline with no copy, failed and gone. With data it calls `children(data)`.
+ * `missing` replaces the words for a record that is gone, as an EmptyState's props.
+ */
+export function Loaded({ live, missing, children }) {
+  const isOffline = useIsOffline();
+  const retry = { label: 'Try again', onPress: live.retry };
+
+  if (live.data === null) {
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        title="This is no longer available"
+        message="The agency may have removed it."
+        {...missing}
+      />
+    );
+  }
+  if (live.data !== undefined) {
+    return (
+      <>
+        <CopyAge live={live} />
+        {live.error && <Notice icon="alert-circle-outline" message="This could not be refreshed." action={retry} />}
+        {children(live.data)}
+      </>
+    );
+  }
+  if (live.error) return <EmptyState icon="alert-circle-outline" title="This could not be loaded" action={retry} />;
+  if (isOffline)
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="Not saved on this phone"
+        message="It will load once you're connected."
+      />
+    );
+  return <Spinner />;
+}
+
+/** For a screen whose whole `Page` depends on the data: shows the other states in a page titled `title`. */
+export function LoadedPage({ title, live, missing, children }) {
+  if (live.data) return children(live.data);
+  return (
+    <Page title={title}>
+      <Loaded live={live} missing={missing} />
+    </Page>
+  );
+}

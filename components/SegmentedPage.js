@@ -1,0 +1,21 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { Page } from './Page';
+import { Segments } from './Segments';
+
+/**
+ * A page of several lists. `parts` maps a key to `{ label, List, action? }`.
+ * The chosen key is the route's `part` parameter, so a link can open any of them.
+ */
+export function SegmentedPage({ title, parts, listProps }) {
+  const navigation = useNavigation();
+  const asked = useRoute().params?.part;
+  const chosen = Object.hasOwn(parts, asked) ? asked : Object.keys(parts)[0];
+  const { List, action } = parts[chosen];
+  const labels = Object.fromEntries(Object.entries(parts).map(([key, { label }]) => [key, label]));
+  return (
+    <Page title={title} action={action} scrolls={false}>
+      <Segments label={title} options={labels} value={chosen} onChange={(part) => navigation.setParams({ part })} />
+      <List key={chosen} {...listProps} />
+    </Page>
+  );
+}

@@ -1,0 +1,20 @@
+import { useController } from 'react-hook-form';
+import { IconButton } from '../IconButton';
+import { DayPicker } from './DayPicker';
+import { FieldFrame } from './FieldFrame';
+
+/** A YYYY-MM-DD day, or ''. An empty picker opens on `openingDay`, by default today. */
+export function DayField({ name, label, hint, isOptional, openingDay }) {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ name });
+  return (
+    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+      <DayPicker label={label} day={value ?? ''} openingDay={openingDay} onChange={onChange} />
+      {isOptional && Boolean(value) && (
+        <IconButton icon="close" tone="hint" label={`Clear ${label.toLowerCase()}`} onPress={() => onChange('')} />
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { colors, space } from '../theme';
+import { controlLook, FieldFrame } from './FieldFrame';
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+
+const KEYBOARDS = {
+  text: {},
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  note: { multiline: true },
+  code: { autoCapitalize: 'characters', autoCorrect: false },
+  email: { ...VERBATIM, inputMode: 'email' },
+  link: { ...VERBATIM, inputMode: 'url' },
+  password: VERBATIM,
+  phone: { inputMode: 'tel' },
+  number: { inputMode: 'decimal' },
+  search: { ...VERBATIM, inputMode: 'search' },
+};
+
+/** A text box outside a form. `kind` picks the keyboard; `suffix` is a unit or note inside the box. */
+export function Input({ label, hidesLabel, hint, error, suffix, kind = 'text', onBlur, style, ...props }) {
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  return (
+    <FieldFrame label={hidesLabel ? null : label} hint={hint} error={error} isFocused={isFocused}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        keyboardAppearance="dark"
+        placeholderTextColor={colors.idle}
+        selectionColor={colors.accent}
+        secureTextEntry={kind === 'password' && !isRevealed}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => {
+          setIsFocused(false);
+          onBlur?.();
+        }}
+        style={[styles.input, kind === 'note' && styles.note, style]}
+        {...KEYBOARDS[kind]}
+        {...props}
+      />
+      {Boolean(suffix) && (
+        <Text variant="hint" style={styles.suffix}>
+          {suffix}
+        </Text>
+      )}
+      {kind === 'password' && (
+        <IconButton
+          icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+          label={isRevealed ? 'Hide what you typed' : 'Show what you typed'}
+          tone="hint"
+          onPress={() => setIsRevealed(!isRevealed)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The frame shows the focus.
+  input: { ...controlLook, outlineWidth: 0, outlineStyle: 'solid' },
+  note: { minHeight: 110, maxHeight: 240, paddingVertical: 12, textAlignVertical: 'top' },
+  suffix: { maxWidth: '50%', paddingRight: space.md, textAlign: 'right' },
+});

@@ -1,0 +1,2 @@
+/** Push needs a vendor, and Kulis ships with none. */
+export default null;

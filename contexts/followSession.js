@@ -1,0 +1,79 @@
+import { findSessionEnding, SESSION_ENDINGS } from '../functions/shared/member.js';
+import { wipeSavedFiles } from '../src/device/savedFiles';
+import { endSignIn, readClaims, watchSignIn } from '../src/firebase/auth';
+import { memberSource } from '../src/firebase/members';
+import { dropAllReads } from '../src/storage/liveReads';
+import { loadCopy, readSaved, resetCopy, writeSaved } from '../src/storage/savedCopy';
+
+const RETRY_MS = 15 * 1000;
+
+/**
+ * Keeps who is signed in, their member document and the saved copy in step.
+ * `report` gets changes to `{ isReady, uid, member, savedAt, isReachable, notice }`.
+ */
+export function followSession(report) {
+  let uid = null;
+  let stopMember = null;
+  let isStopped = false;
+
+  function switchTo(nextUid, notice = null) {
+    stopMember?.();
+    stopMember = null;
+    uid = nextUid;
+    dropAllReads();
+    const wiped = Promise.all([resetCopy(uid), wipeSavedFiles()]);
+    report({ uid, member: null, isReachable: true, notice });
+    return wiped;
+  }
+
+  const signOut = (notice) => Promise.all([switchTo(null, notice), endSignIn()]);
+
+  function followMember() {
+    const source = memberSource(uid);
+    let isFollowed = true;
+    let retry;
+    async function accept(member) {
+      // Without a token there is nothing to judge the session by; the rules still do.
+      const claims = await readClaims().catch(() => ({ auth_time: Infinity, role: member?.role }));
+      if (!isFollowed) return;
+      const ending = findSessionEnding(member, claims);
+      if (ending) return signOut(SESSION_ENDINGS[ending]);
+      writeSaved(source.key, member, { pinned: true });
+      report({ member, savedAt: Date.now() });
+    }
+    function tryAgainLater() {
+      report({ isReachable: false });
+      retry = setTimeout(followMember, RETRY_MS);
+    }
+    const stop = source.listen(accept, tryAgainLater, (isReachable) => report({ isReachable }));
+    stopMember = () => {
+      isFollowed = false;
+      clearTimeout(retry);
+      stop();
+    };
+  }
+
+  function followSignIn(signedInUid) {
+    if (signedInUid !== uid) switchTo(signedInUid, signedInUid ? null : SESSION_ENDINGS.expired);
+    if (uid && !stopMember) followMember();
+    report({ isReady: true });
+  }
+
+  // Auth can take 30 s to restore a user on a bad connection, so the saved copy shows first.
+  const started = loadCopy().then((owner) => {
+    if (isStopped) return null;
+    uid = owner;
+    const saved = uid && readSaved(memberSource(uid).key);
+    if (saved) report({ isReady: true, uid, member: saved.data, savedAt: saved.savedAt });
+    return watchSignIn(followSignIn);
+  });
+
+  function stop() {
+    isStopped = true;
+    stopMember?.();
+    dropAllReads();
+    started.then((stopSignIn) => stopSignIn?.());
+  }
+
+  return { signOut: () => signOut(null), stop };
+}

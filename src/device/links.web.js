@@ -1,0 +1,5 @@
+export async function openWebPage(url) {
+  window.open(url, '_blank', 'noopener,noreferrer');
+}
+
+export const openInApp = openWebPage;

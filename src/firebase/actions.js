@@ -1,0 +1,15 @@
+import { httpsCallable } from 'firebase/functions';
+import { Refusal } from '../../functions/shared/refusal.js';
+import { firebase } from './client';
+
+const callerOf = (callable) => async (action, input) => {
+  try {
+    return (await httpsCallable(firebase.functions, callable)({ action, input })).data;
+  } catch (error) {
+    throw error.details?.reason ? new Refusal(error.details.message, error.details) : error;
+  }
+};
+
+/** `callAsMember('name', input)`: what any signed-in account may ask about itself. Input must be plain JSON. */
+export const callAsMember = callerOf('memberAction');
+export const callAsStaff = callerOf('staffAction');

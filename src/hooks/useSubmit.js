@@ -1,0 +1,66 @@
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
+import { useIsOffline } from '../../contexts/ConnectionContext';
+import { useConfirm } from '../../contexts/DialogContext';
+import { useToast } from '../../contexts/ToastContext';
+import { describeFailure } from '../firebase/failures';
+
+const OFFLINE = "You're offline, so nothing was sent. Try again when you're connected.";
+const UNCONFIRMED = 'Not confirmed yet. Check your connection; what you entered is still here.';
+
+/**
+ * The one way to write. `submit(value)` calls `write(value, requestId)` unless offline or already busy.
+ * The request id stays the same until a write succeeds, so a retry makes no second record.
+ *
+ * Options: `confirm` (dialog wording) and `success` (toast text), each also as a function of the value or result;
+ * `onDone(result, { isLate })`; `onFailure(error)`, which returns true if it has shown the error; `patienceMs`.
+ */
+export function useSubmit(write, { confirm: question, success, onDone, onFailure, patienceMs = 10 * 1000 } = {}) {
+  const isOffline = useIsOffline();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const [isBusy, setIsBusy] = useState(false);
+  const awaited = useRef(null);
+  const requestId = useRef(null);
+
+  async function submit(value) {
+    if (awaited.current) return;
+    if (isOffline) return showToast(OFFLINE, { tone: 'danger' });
+    const wording = resolve(question, value);
+    if (wording && !(await confirm(wording))) return;
+
+    const attempt = {};
+    const stopWaiting = () => {
+      if (awaited.current !== attempt) return;
+      awaited.current = null;
+      setIsBusy(false);
+    };
+    awaited.current = attempt;
+    const id = (requestId.current ??= randomUUID());
+    setIsBusy(true);
+    const timer = setTimeout(() => {
+      stopWaiting();
+      showToast(UNCONFIRMED, { tone: 'info' });
+    }, patienceMs);
+
+    try {
+      const result = await write(value, id);
+      // A slow attempt and its retry may both succeed.
+      if (requestId.current !== id) return;
+      requestId.current = null;
+      const message = resolve(success, result);
+      if (message) showToast(message);
+      onDone?.(result, { isLate: !awaited.current });
+    } catch (error) {
+      if (error.reason === 'already-saved') requestId.current = null;
+      if (!onFailure?.(error)) showToast(describeFailure(error), { tone: 'danger' });
+    } finally {
+      clearTimeout(timer);
+      stopWaiting();
+    }
+  }
+
+  return { submit, isBusy };
+}
+
+const resolve = (option, argument) => (typeof option === 'function' ? option(argument) : option);

@@ -1,0 +1,42 @@
+import connectBackend from '@adapter/backend';
+import mediaStore from '@adapter/media';
+import pushService from '@adapter/push';
+import { StatusBar } from 'expo-status-bar';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from './components/CrashBoundary';
+import { DialogHost } from './components/DialogHost';
+import { ToastHost } from './components/ToastHost';
+import { AdaptersProvider } from './contexts/AdaptersContext';
+import { ConnectionProvider } from './contexts/ConnectionContext';
+import { DialogProvider } from './contexts/DialogContext';
+import { SessionProvider } from './contexts/SessionContext';
+import { ToastProvider } from './contexts/ToastContext';
+import { KulisNavigation } from './navigation/KulisNavigation';
+import { startFirebase } from './src/firebase/client';
+
+startFirebase(connectBackend);
+
+const adapters = { mediaStore, pushService };
+
+export default function App() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="light" />
+      <CrashBoundary>
+        <AdaptersProvider value={adapters}>
+          <ToastProvider>
+            <SessionProvider>
+              <ConnectionProvider>
+                <DialogProvider>
+                  <KulisNavigation />
+                  <DialogHost />
+                  <ToastHost />
+                </DialogProvider>
+              </ConnectionProvider>
+            </SessionProvider>
+          </ToastProvider>
+        </AdaptersProvider>
+      </CrashBoundary>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,22 @@
+import { PushListener } from '../screens/notifications/PushListener';
+import { AgencyScreen } from '../screens/staff/agency/AgencyScreen';
+import { StaffInboxScreen } from '../screens/staff/inbox/StaffInboxScreen';
+import { RosterScreen } from '../screens/staff/members/RosterScreen';
+import { StaffWorkScreen } from '../screens/staff/work/StaffWorkScreen';
+import { TabBar } from './TabBar';
+
+export const STAFF_TABS = {
+  Members: { path: '', icon: 'people', screen: () => RosterScreen },
+  Work: { path: 'work', icon: 'calendar', screen: () => StaffWorkScreen },
+  Inbox: { path: 'inbox', icon: 'file-tray', screen: () => StaffInboxScreen },
+  Agency: { path: 'agency', icon: 'business', screen: () => AgencyScreen },
+};
+
+export function StaffTabs() {
+  return (
+    <>
+      <TabBar tabs={STAFF_TABS} />
+      <PushListener />
+    </>
+  );
+}

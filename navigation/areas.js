@@ -1,0 +1,37 @@
+import { ChangePasswordScreen } from '../screens/auth/ChangePasswordScreen';
+import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
+import { OpeningAccountScreen } from '../screens/auth/OpeningAccountScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { MEMBER_TABS, MemberTabs } from './MemberTabs';
+import { routesFor } from './routes';
+import { STAFF_TABS, StaffTabs } from './StaffTabs';
+
+/** The first route of an area is its root. */
+export const AREAS = {
+  signedOut: {
+    name: 'signedOut',
+    routes: {
+      SignIn: { path: '', screen: () => SignInScreen },
+      ForgotPassword: { path: 'forgot-password', screen: () => ForgotPasswordScreen },
+    },
+  },
+  opening: { name: 'opening', routes: { OpeningAccount: { path: '', screen: () => OpeningAccountScreen } } },
+  forcedChange: { name: 'forcedChange', routes: { FirstPassword: { path: '', screen: () => ChangePasswordScreen } } },
+  member: { name: 'member', routes: { Tabs: { tabs: MEMBER_TABS, screen: () => MemberTabs }, ...routesFor('member') } },
+  staff: { name: 'staff', routes: { Tabs: { tabs: STAFF_TABS, screen: () => StaffTabs }, ...routesFor('staff') } },
+};
+
+export function chooseArea({ uid, member }) {
+  if (!member) return uid ? AREAS.opening : AREAS.signedOut;
+  return member.mustChangePassword ? AREAS.forcedChange : AREAS[member.role];
+}
+
+const pathsOf = (routes) =>
+  Object.fromEntries(
+    Object.entries(routes).map(([name, { path, tabs }]) => [name, tabs ? { screens: pathsOf(tabs) } : path]),
+  );
+
+/** A deep link such as kulis://shoots/abc opens above the area's root, so Back always leads somewhere. */
+export function linkingOf({ routes }) {
+  return { prefixes: ['kulis://'], config: { initialRouteName: Object.keys(routes)[0], screens: pathsOf(routes) } };
+}

@@ -1,0 +1,19 @@
+import { ChangePasswordScreen } from '../../screens/auth/ChangePasswordScreen';
+import { AppSettingsScreen } from '../../screens/settings/AppSettingsScreen';
+import { AccountScreen } from '../../screens/staff/accounts/AccountScreen';
+import { ChangeRoleScreen } from '../../screens/staff/accounts/ChangeRoleScreen';
+import { ChangeSignInEmailScreen } from '../../screens/staff/accounts/ChangeSignInEmailScreen';
+import { NewAccountScreen } from '../../screens/staff/accounts/NewAccountScreen';
+
+export default {
+  both: {
+    Settings: { path: 'settings', screen: () => AppSettingsScreen },
+    ChangePassword: { path: 'settings/password', screen: () => ChangePasswordScreen },
+  },
+  staff: {
+    NewAccount: { path: 'new-account', screen: () => NewAccountScreen },
+    Account: { path: 'members/:memberId/account', screen: () => AccountScreen },
+    ChangeSignInEmail: { path: 'members/:memberId/sign-in-email', screen: () => ChangeSignInEmailScreen },
+    ChangeRole: { path: 'members/:memberId/role', screen: () => ChangeRoleScreen },
+  },
+};

@@ -1,0 +1,5 @@
+import { EditMeasurementsScreen } from '../../screens/measurements/EditMeasurementsScreen';
+
+export default {
+  both: { EditMeasurements: { path: 'measurements/edit', screen: () => EditMeasurementsScreen } },
+};

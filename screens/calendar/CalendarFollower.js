@@ -1,0 +1,3 @@
+export function CalendarFollower() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EventCards() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { Avatar } from '../../components/Avatar';
+
+export function ProfilePhoto({ member }) {
+  return <Avatar member={member} />;
+}

@@ -1,0 +1,3 @@
+export function ShootList() {
+  return null;
+}

@@ -1,0 +1,44 @@
+import { TextField } from '../../../components/fields/TextField';
+import { FormPage } from '../../../components/FormPage';
+import { LoadedPage } from '../../../components/Loaded';
+import { Text } from '../../../components/Text';
+import { emailSchema, enteredPassword } from '../../../functions/shared/accounts.js';
+import { changeSignInEmail } from '../../../src/firebase/accounts';
+import { confirmPassword } from '../../../src/firebase/auth';
+import { useEditor } from '../../../src/hooks/useEditor';
+import { useProfile } from '../../../src/hooks/useProfile';
+import { ConfirmPasswordField } from '../../auth/ConfirmPasswordField';
+import { useMailReport } from './useMailReport';
+
+const TITLE = 'Sign-in email';
+const schema = emailSchema.extend({ password: enteredPassword });
+
+export function ChangeSignInEmailScreen({ route }) {
+  return (
+    <LoadedPage title={TITLE} live={useProfile(route.params.memberId)}>
+      {(member) => <EmailForm member={member} />}
+    </LoadedPage>
+  );
+}
+
+function EmailForm({ member }) {
+  const reportMail = useMailReport();
+  const editor = useEditor({
+    schema,
+    values: { email: member.signInEmail, password: '' },
+    async save({ typed }) {
+      await confirmPassword(typed.password);
+      const issued = await changeSignInEmail(member.id, typed.email);
+      if (issued) reportMail(issued);
+      return issued;
+    },
+    success: (issued) => !issued && 'Saved',
+  });
+  return (
+    <FormPage title={TITLE} editor={editor}>
+      <Text>{member.fullName} will be signed out, and will sign in with the new address.</Text>
+      <TextField name="email" label="Sign-in email" kind="email" />
+      <ConfirmPasswordField />
+    </FormPage>
+  );
+}

@@ -1,0 +1,3 @@
+export function AskToMeasureButton() {
+  return null;
+}

@@ -1,0 +1,91 @@
+import { useMemo, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Button } from '../../../components/Button';
+import { CheckRow } from '../../../components/CheckRow';
+import { ChoiceButton } from '../../../components/fields/ChoiceButton';
+import { FieldFrame } from '../../../components/fields/FieldFrame';
+import { Input } from '../../../components/fields/Input';
+import { LiveList } from '../../../components/LiveList';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { foldName, matchName } from '../../../functions/shared/names.js';
+import { countOf } from '../../../functions/shared/text.js';
+import { useRoster } from '../../../src/hooks/useRoster';
+
+const countPeople = (count) => countOf(count, 'person', 'people');
+
+/** A form field holding an array of member ids, chosen by search in a sheet. */
+export function MemberPickerField({ name, label, hint }) {
+  const {
+    field: { value: ids, onChange },
+    fieldState,
+  } = useController({ name });
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+      <ChoiceButton
+        label={label}
+        shown={ids.length > 0 && countPeople(ids.length)}
+        placeholder="Choose people"
+        icon="people-outline"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <PickerSheet title={label} ids={ids} onChange={onChange} onClose={() => setIsOpen(false)} />}
+    </FieldFrame>
+  );
+}
+
+function PickerSheet({ title, ids, onChange, onClose }) {
+  const roster = useRoster();
+  const [search, setSearch] = useState('');
+  // Fixed when the sheet opens, so a row does not jump from under the finger.
+  const [listedFirst] = useState(() => new Set(ids));
+  const candidates = useMemo(
+    () =>
+      (roster.data ?? [])
+        .filter(({ id, role, status }) => listedFirst.has(id) || (role === 'member' && status === 'active'))
+        .map((member) => ({ ...member, folded: foldName(member.fullName) }))
+        .sort((a, b) => listedFirst.has(b.id) - listedFirst.has(a.id)),
+    [roster.data, listedFirst],
+  );
+
+  const matches = matchName(search);
+  const found = candidates.filter(({ folded }) => matches(folded));
+  const chosen = new Set(ids);
+  const unchosen = found.map(({ id }) => id).filter((id) => !chosen.has(id));
+  const chooseAll = unchosen.length > 1 && (
+    <Button
+      variant="link"
+      label={`Choose all ${countPeople(found.length)}`}
+      onPress={() => onChange([...ids, ...unchosen])}
+    />
+  );
+  const chooseNone = ids.length > 1 && <Button variant="link" label="Choose nobody" onPress={() => onChange([])} />;
+
+  return (
+    <Sheet title={title} onClose={onClose} doneLabel={`Done, ${countPeople(ids.length)}`} isTall>
+      <Input
+        label="Search by name"
+        hidesLabel
+        placeholder="Search by name"
+        kind="search"
+        value={search}
+        onChangeText={setSearch}
+      />
+      <LiveList
+        live={roster}
+        arrange={() => found}
+        header={roster.isWhole ? chooseAll || chooseNone : <Text variant="hint">Loading the rest of the members…</Text>}
+        empty={{ icon: 'search-outline', title: 'Nobody found', message: 'Only active members can be chosen.' }}
+        renderRow={({ id, fullName, address }) => (
+          <CheckRow
+            title={fullName}
+            subtitle={address.city}
+            isChecked={chosen.has(id)}
+            onChange={(isOn) => onChange(isOn ? [...ids, id] : ids.filter((other) => other !== id))}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+export function StaffProjectList() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SetcardRow() {
+  return null;
+}

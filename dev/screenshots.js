@@ -1,0 +1,46 @@
+// node dev/screenshots.js [--width 320] [--height 844] [--out FOLDER] [NAME...]: pictures of the sample agency's screens.
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { chromium } from '@playwright/test';
+import { launchOptions } from '../test/support/chromium.js';
+import { openTestBackend } from '../test/support/testBackend.js';
+import { exportWebBuild, OUTPUT } from '../test/support/webBuild.js';
+import { tourOf } from '../test/tour/index.js';
+import { own, stopAndExit, supervise } from './stack.js';
+
+const SETTLE_MS = 400;
+
+const { values: options, positionals: names } = parseArgs({
+  allowPositionals: true,
+  options: {
+    width: { type: 'string', default: '390' },
+    height: { type: 'string', default: '844' },
+    out: { type: 'string', default: path.join(OUTPUT, 'screens') },
+  },
+});
+
+async function main() {
+  await Promise.all([exportWebBuild(), openTestBackend({ mayReuse: true })]);
+  const { Phone } = await import('../test/browser/support/phone.js');
+  const { resetAgency } = await import('../test/support/stack.js');
+  const { seedAgency } = await import('./seed/index.js');
+  await resetAgency();
+  const sample = await seedAgency();
+
+  const browser = await chromium.launch(launchOptions);
+  own({ stop: () => browser.close() });
+  const viewport = { width: Number(options.width), height: Number(options.height) };
+  const phones = {};
+  for (const stop of tourOf(sample).filter(({ name }) => names.length === 0 || names.includes(name))) {
+    const phone = (phones[stop.role] ??= await Phone.open(browser, sample[stop.role], { viewport }));
+    const file = path.join(options.out, `${stop.name}.png`);
+    await phone.visit(`/${stop.path}`);
+    await phone.sees(stop.sees);
+    await phone.page.waitForTimeout(SETTLE_MS);
+    await phone.page.screenshot({ path: file });
+    console.log(file);
+  }
+  await stopAndExit(0);
+}
+
+await supervise(main, { interruptedCode: 130 });

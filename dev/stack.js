@@ -1,0 +1,37 @@
+import { checkMachine, launchEmulators, SetupProblem } from '../test/emulators/launch.js';
+import { startFakeGateway } from './gateway/server.js';
+import { startMailCatcher } from './mailCatcher.js';
+
+const services = [];
+let stopping;
+
+/** Has `service.stop()` called when this process ends through `stopAndExit`. */
+export function own(service) {
+  services.push(service);
+  return service;
+}
+
+export function stopAndExit(code) {
+  stopping ??= Promise.allSettled(services.map((service) => service.stop())).then(() => process.exit(code));
+  return stopping;
+}
+
+/** Runs `main`, and leaves nothing running if it fails or is interrupted. */
+export async function supervise(main, { interruptedCode }) {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopAndExit(interruptedCode));
+  const fail = (error) => {
+    if (!stopping) console.error(error instanceof SetupProblem ? error.message : error);
+    return stopAndExit(1);
+  };
+  process.on('uncaughtException', fail);
+  await main().catch(fail);
+}
+
+/** The emulators, the mail catcher and the fake card gateway. */
+export async function startBackend(options) {
+  await checkMachine(options.ports);
+  options.onStarting?.();
+  own(await startMailCatcher(options));
+  own(await startFakeGateway(options));
+  await own(launchEmulators(options)).ready;
+}

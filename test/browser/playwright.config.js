@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from '../support/chromium.js';
+
+export default defineConfig({
+  testMatch: '**/*.test.js',
+  outputDir: '../.output/browser',
+  reporter: 'list',
+  // Every test starts by emptying the one database.
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120 * 1000,
+  expect: { timeout: 20 * 1000 },
+  use: { launchOptions, actionTimeout: 20 * 1000, screenshot: 'only-on-failure' },
+});

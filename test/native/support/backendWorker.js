@@ -1,0 +1,15 @@
+import { seedAgency } from '../../../dev/seed/index.js';
+import * as database from '../../support/database.js';
+import * as people from '../../support/people.js';
+import * as stack from '../../support/stack.js';
+
+const helpers = { ...database, ...people, ...stack, seedAgency };
+
+process.on('disconnect', () => process.exit());
+process.on('message', async ({ name, args }) => {
+  try {
+    process.send({ result: await helpers[name](...args) });
+  } catch (error) {
+    process.send({ error: error.message });
+  }
+});

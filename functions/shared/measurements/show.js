@@ -25,3 +25,11 @@ export function showMeasurement(field, value, units) {
   if (!hasUnits(field)) return options?.[value] ?? String(value);
   return units === 'imperial' ? showImperial(kind, value) : `${value} ${kind === 'weight' ? 'kg' : 'cm'}`;
 }
+
+/** The trade's shorthand, "178 · 84-60-89". A missing girth is "?", so the others keep their places. */
+export function summariseSizes(member, units) {
+  const show = (field) => showMeasurement(field, member[field], units).replace(' cm', '');
+  const girths = ['chestCm', 'waistCm', 'hipsCm'].map((field) => show(field).replace('"', ''));
+  const joined = girths.some(Boolean) && girths.map((girth) => girth || '?').join('-');
+  return [show('heightCm'), joined].filter(Boolean).join(' · ');
+}

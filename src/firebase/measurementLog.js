@@ -1,0 +1,12 @@
+import { limit, orderBy, where } from 'firebase/firestore';
+import { listSource } from './sources';
+
+const logOf = (memberId) => `members/${encodeURIComponent(memberId)}/measurementLog`;
+const NEWEST_FIRST = orderBy('at', 'desc');
+
+export const measurementLogSource = (memberId, count) =>
+  listSource(logOf(memberId), `newest=${count}`, [NEWEST_FIRST, limit(count)]);
+
+/** At most one entry: the latest that matters to a wardrobe. */
+export const lastSizeChangeSource = (memberId) =>
+  listSource(logOf(memberId), 'lastSizeChange', [where('changesSizes', '==', true), NEWEST_FIRST, limit(1)]);

@@ -1,0 +1,4 @@
+import * as z from 'zod';
+import { hasGateway } from './gateway.js';
+
+export const offersCardPayment = { schema: z.object({}), run: hasGateway };

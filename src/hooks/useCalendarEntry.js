@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useSession } from '../../contexts/SessionContext';
+import { useToast } from '../../contexts/ToastContext';
+import { addToCalendar } from '../device/calendar';
+import { describeFailure } from '../firebase/failures';
+import { CALENDAR_ENTRIES, isSameEntry, rememberEntry } from '../storage/calendarEntries';
+import { usePreference } from './usePreference';
+
+const TOASTS = {
+  added: 'Added to your calendar, with a reminder 2 hours before',
+  updated: 'Your calendar entry is up to date',
+  downloaded: 'Open the downloaded file to add it to your calendar',
+};
+
+/**
+ * "Add to calendar" for a shoot's or an event's entry; pass the result to `CalendarNotice` as well.
+ * It needs no server, so it works offline. Keep `add` within reach once `isAdded`: the member may have deleted the item.
+ */
+export function useCalendarEntry(entry) {
+  const { uid } = useSession();
+  const showToast = useToast();
+  const [entries] = usePreference(CALENDAR_ENTRIES, {});
+  const [isBusy, setIsBusy] = useState(false);
+  const [isRefused, setIsRefused] = useState(false);
+
+  async function add() {
+    setIsBusy(true);
+    try {
+      const outcome = await addToCalendar(entry, uid);
+      setIsRefused(outcome === 'no-access');
+      if (outcome === 'no-access') return;
+      rememberEntry(entry);
+      showToast(TOASTS[outcome]);
+    } catch (error) {
+      showToast(describeFailure(error), { tone: 'danger' });
+    } finally {
+      setIsBusy(false);
+    }
+  }
+
+  const added = entries[entry.key];
+  const isOutOfDate = Boolean(added?.isStuck) && !isSameEntry(added.entry, entry);
+  return { add, isBusy, isAdded: Boolean(added), isRefused, isOutOfDate };
+}

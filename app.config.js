@@ -8,6 +8,15 @@ const SETTING_NAMES = {
   appId: 'KULIS_APP_ID',
 };
 const BLACK = '#000000';
+/** Libraries ask for these on Android, for features that Kulis does not use. */
+const UNUSED_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
+  'DOWNLOAD_WITHOUT_NOTIFICATION',
+  'READ_EXTERNAL_STORAGE',
+  'RECEIVE_BOOT_COMPLETED',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_EXTERNAL_STORAGE',
+];
 
 function readSettings(env) {
   const missing = Object.values(SETTING_NAMES).filter((name) => !env[name]);
@@ -27,14 +36,22 @@ module.exports = () => {
     userInterfaceStyle: 'dark',
     backgroundColor: BLACK,
     icon: './assets/icon.png',
-    ios: { bundleIdentifier: appId, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: appId,
+      config: { usesNonExemptEncryption: false },
+      // Only a build wired to another backend, such as the emulators, may use plain HTTP, and only nearby.
+      infoPlist: {
+        NSAppTransportSecurity: {
+          NSAllowsArbitraryLoads: false,
+          NSAllowsLocalNetworking: Boolean(process.env.KULIS_BACKEND_ADAPTER),
+        },
+      },
+    },
     android: {
       package: appId,
       allowBackup: false,
       adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BLACK },
-      blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
-        (name) => `android.permission.${name}`,
-      ),
+      blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
     },
     web: { favicon: './assets/favicon.png', lang: 'en', themeColor: BLACK },
     plugins: [

@@ -25,6 +25,10 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, target, platform);
 };
 
+// The web build has the settings compiled in, and Metro's cache would not notice that they changed.
+const { extra, version } = require('./app.config')();
+config.cacheVersion = JSON.stringify([extra, version]);
+
 // A module loads when first used, so start-up pays only for the first screen.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

@@ -16,7 +16,7 @@ function withHeadings(records, groupOf) {
   });
 }
 
-function MoreRows({ live }) {
+export function MoreRows({ live }) {
   if (useIsOffline())
     return (
       <Text variant="hint" centered>

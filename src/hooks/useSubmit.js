@@ -5,6 +5,7 @@ import { useConfirm } from '../../contexts/DialogContext';
 import { useToast } from '../../contexts/ToastContext';
 import { describeFailure } from '../firebase/failures';
 
+const PATIENCE_MS = 10 * 1000;
 const OFFLINE = "You're offline, so nothing was sent. Try again when you're connected.";
 const UNCONFIRMED = 'Not confirmed yet. Check your connection; what you entered is still here.';
 
@@ -12,10 +13,10 @@ const UNCONFIRMED = 'Not confirmed yet. Check your connection; what you entered 
  * The one way to write. `submit(value)` calls `write(value, requestId)` unless offline or already busy.
  * The request id stays the same until a write succeeds, so a retry makes no second record.
  *
- * Options: `confirm` (dialog wording) and `success` (toast text), each also as a function of the value or result;
- * `onDone(result, { isLate })`; `onFailure(error)`, which returns true if it has shown the error; `patienceMs`.
+ * Options: `confirm` (dialog wording) and `patienceMs`, or functions of the value; `success` (toast text), or a
+ * function of the result; `onDone(result, { isLate })`; `onFailure(error)`, which returns true if it showed the error.
  */
-export function useSubmit(write, { confirm: question, success, onDone, onFailure, patienceMs = 10 * 1000 } = {}) {
+export function useSubmit(write, { confirm: question, success, onDone, onFailure, patienceMs } = {}) {
   const isOffline = useIsOffline();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -38,10 +39,13 @@ export function useSubmit(write, { confirm: question, success, onDone, onFailure
     awaited.current = attempt;
     const id = (requestId.current ??= randomUUID());
     setIsBusy(true);
-    const timer = setTimeout(() => {
-      stopWaiting();
-      showToast(UNCONFIRMED, { tone: 'info' });
-    }, patienceMs);
+    const timer = setTimeout(
+      () => {
+        stopWaiting();
+        showToast(UNCONFIRMED, { tone: 'info' });
+      },
+      resolve(patienceMs, value) || PATIENCE_MS,
+    );
 
     try {
       const result = await write(value, id);

@@ -1,0 +1,201 @@
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, test } from 'node:test';
+import { promisify } from 'node:util';
+import { runSweep, staffActions } from '../../functions/areas.js';
+import { routeActions } from '../../functions/core/router.js';
+import { HOUR_MS } from '../../functions/shared/days.js';
+import { auth, db, readAll, readRecord } from '../support/database.js';
+import { callAction, callAuth, idTokenOf } from '../support/http.js';
+import { latestTemporaryPassword, mailTo, setMailOutage } from '../support/mailbox.js';
+import { actAs, addPerson, addStaff } from '../support/people.js';
+import { nextSecond, resetAgency } from '../support/stack.js';
+
+const ACCOUNT = { fullName: 'Çağla Öztürk', email: 'cagla@example.com', role: 'member' };
+const hoursOn = (hours) => new Date(Date.now() + hours * HOUR_MS);
+const finish = (idToken) => callAction(idToken, 'memberAction', 'finishPasswordChange');
+
+let staff;
+
+async function invite() {
+  const { memberId } = await actAs(staff, 'createAccount', ACCOUNT);
+  await nextSecond();
+  return { id: memberId, signInEmail: ACCOUNT.email, password: await latestTemporaryPassword(ACCOUNT.email) };
+}
+
+async function chooseOwnPassword(invited) {
+  await callAuth('update', { idToken: await idTokenOf(invited), password: 'my own secret' });
+  return { ...invited, password: 'my own secret' };
+}
+
+describe('accounts', () => {
+  beforeEach(async () => {
+    await resetAgency();
+    staff = await addStaff();
+  });
+
+  test('the temporary password is mailed, and is neither stored nor shown to staff', async () => {
+    const answer = await actAs(staff, 'createAccount', { ...ACCOUNT, email: ' CAGLA@example.com ' });
+    const password = await latestTemporaryPassword(ACCOUNT.email);
+    assert.deepEqual(answer, { memberId: answer.memberId, mailed: true });
+    const stored = await Promise.all((await db.listCollections()).map(({ id }) => readAll(id)));
+    assert.ok(!JSON.stringify(stored).includes(password));
+    assert.ok(await idTokenOf({ signInEmail: ACCOUNT.email, password }));
+  });
+
+  test('a double tap makes one account and one password; a taken address is refused', async () => {
+    const request = { ...ACCOUNT, requestId: randomUUID() };
+    await Promise.all([actAs(staff, 'createAccount', request), actAs(staff, 'createAccount', request)]);
+    assert.equal((await actAs(staff, 'createAccount', request)).mailed, true);
+    await assert.rejects(actAs(staff, 'createAccount', ACCOUNT), /already signs in with this email/);
+    assert.equal((await readAll('members')).length, 2);
+    assert.equal((await mailTo(ACCOUNT.email)).length, 1);
+  });
+
+  test('a request id cannot be used to change an existing account', async () => {
+    const member = await addPerson();
+    const request = { fullName: member.fullName, email: member.email, role: 'staff', requestId: member.id };
+    await assert.rejects(actAs(staff, 'createAccount', request));
+    assert.equal((await auth.getUser(member.id)).customClaims.role, 'member');
+  });
+
+  test('when the mail fails staff are told, and another password replaces the first', async () => {
+    await setMailOutage(true);
+    const { memberId, mailed } = await actAs(staff, 'createAccount', ACCOUNT);
+    assert.equal(mailed, false);
+    await setMailOutage(false);
+    assert.deepEqual(await actAs(staff, 'reissuePassword', { memberId }), { mailed: true });
+    const first = await latestTemporaryPassword(ACCOUNT.email);
+    await actAs(staff, 'reissuePassword', { memberId });
+    await assert.rejects(idTokenOf({ signInEmail: ACCOUNT.email, password: first }));
+  });
+
+  test('the forced change is cleared only once the password has really changed', async () => {
+    const invited = await invite();
+    const oldToken = await idTokenOf(invited);
+    await assert.rejects(finish(oldToken), /Choose a new password first/);
+
+    await nextSecond();
+    await finish(await idTokenOf(await chooseOwnPassword(invited)));
+    assert.equal((await readRecord(`members/${invited.id}`)).mustChangePassword, false);
+    await assert.rejects(finish(oldToken), /session has expired|Unauthenticated/);
+  });
+
+  test("the server's own revoking is not taken for a password change", async () => {
+    const invited = await invite();
+    await actAs(staff, 'deactivateAccount', { memberId: invited.id });
+    await actAs(staff, 'reactivateAccount', { memberId: invited.id });
+    await actAs(staff, 'changeRole', { memberId: invited.id, role: 'staff' });
+    await assert.rejects(finish(await idTokenOf(invited)), /Choose a new password first/);
+  });
+
+  test('correcting the address before the first sign-in sends a new password and voids the old', async () => {
+    const invited = await invite();
+    const signInEmail = 'right@example.com';
+    await actAs(staff, 'changeSignInEmail', { memberId: invited.id, email: signInEmail });
+    await assert.rejects(idTokenOf({ ...invited, signInEmail }));
+    const idToken = await idTokenOf({ signInEmail, password: await latestTemporaryPassword(signInEmail) });
+    await assert.rejects(finish(idToken), /Choose a new password first/);
+    assert.equal((await readRecord(`members/${invited.id}`)).email, signInEmail);
+  });
+
+  test('the sweep voids a temporary password after 72 hours', async () => {
+    const invited = await invite();
+    await runSweep(hoursOn(71));
+    assert.ok(await idTokenOf(invited));
+    await runSweep(hoursOn(73));
+    await assert.rejects(idTokenOf(invited));
+  });
+
+  test('the sweep leaves alone a password that the member has replaced', async () => {
+    const member = await chooseOwnPassword(await invite());
+    await runSweep(hoursOn(73));
+    assert.ok(await idTokenOf(member));
+  });
+
+  test('the last active staff account stays, even when two remove each other at once', async () => {
+    await assert.rejects(actAs(staff, 'deactivateAccount', { memberId: staff.id }), /last active staff/);
+    await assert.rejects(actAs(staff, 'changeRole', { memberId: staff.id, role: 'member' }), /last active staff/);
+
+    const other = await addStaff();
+    await Promise.allSettled([
+      actAs(staff, 'deactivateAccount', { memberId: other.id }),
+      actAs(other, 'changeRole', { memberId: staff.id, role: 'member' }),
+    ]);
+    assert.equal(
+      (await readAll('members')).filter(({ role, status }) => role === 'staff' && status === 'active').length,
+      1,
+    );
+  });
+
+  test('granting a role or moving a sign-in needs a sign-in under five minutes old', async () => {
+    const member = await addPerson();
+    const requests = {
+      changeRole: { memberId: member.id, role: 'staff' },
+      changeSignInEmail: { memberId: member.id, email: 'moved@example.com' },
+      createAccount: { ...ACCOUNT, role: 'staff', requestId: randomUUID() },
+    };
+    for (const [action, input] of Object.entries(requests)) {
+      const signedInAgo = (seconds) => {
+        const token = { uid: staff.id, role: 'staff', auth_time: Date.now() / 1000 - seconds };
+        return routeActions(staffActions, { staffOnly: true })({ auth: { token }, data: { action, input } });
+      };
+      await assert.rejects(signedInAgo(310), /Enter your password again/);
+      await signedInAgo(240);
+    }
+  });
+
+  test('reactivating someone with an open deletion request leaves it pending', async () => {
+    const member = await addPerson({ status: 'inactive' });
+    await db.collection('deletionRequests').add({ memberId: member.id, status: 'pending' });
+    await actAs(staff, 'reactivateAccount', { memberId: member.id });
+    assert.equal((await readRecord(`members/${member.id}`)).status, 'deletion_pending');
+  });
+
+  test("staff edits are parsed like the member's, touch nothing else, and cannot reach the server's fields", async () => {
+    const { id: memberId } = await addPerson({ address: { line: 'Lale Sokak', district: '', city: '', postcode: '' } });
+    await actAs(staff, 'editMember', {
+      memberId,
+      changes: { phone: '0501 234 56 78', waistCm: '60,5', address: { city: 'İzmir' } },
+    });
+    const { phone, waistCm, address, measuredBy } = await readRecord(`members/${memberId}`);
+    assert.deepEqual(
+      [phone, waistCm, address.line, address.city, measuredBy],
+      ['+905012345678', 60.5, 'Lale Sokak', 'İzmir', 'staff'],
+    );
+    await assert.rejects(actAs(staff, 'editMember', { memberId, changes: { heightCm: 250 } }), /100–230/);
+    await assert.rejects(actAs(staff, 'editMember', { memberId, changes: { role: 'staff' } }), {
+      code: 'invalid-argument',
+    });
+  });
+
+  test('the script makes the first staff account, mends its address, and makes no second', async () => {
+    const run = (email) =>
+      promisify(execFile)(process.execPath, [
+        'scripts/createFirstStaff.js',
+        '--project',
+        process.env.GCLOUD_PROJECT,
+        '--name',
+        'Selin Aksoy',
+        '--email',
+        email,
+      ]);
+    await assert.rejects(run('selin@example.com'), /has staff already/);
+
+    await resetAgency();
+    await run('mistyped@example.com');
+    await run('selin@example.com');
+    const members = await readAll('members');
+    assert.deepEqual(
+      members.map(({ role, signInEmail }) => [role, signInEmail]),
+      [['staff', 'selin@example.com']],
+    );
+    assert.ok(
+      await idTokenOf({
+        signInEmail: 'selin@example.com',
+        password: await latestTemporaryPassword('selin@example.com'),
+      }),
+    );
+  });
+});

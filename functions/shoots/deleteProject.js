@@ -1,0 +1,15 @@
+import * as z from 'zod';
+import { db } from '../core/admin.js';
+import { recordId } from '../shared/fields.js';
+import { Refusal } from '../shared/refusal.js';
+import { shootsOfProject } from './records.js';
+
+export const deleteProject = {
+  schema: z.object({ id: recordId }),
+  run: ({ input: { id } }) =>
+    db.runTransaction(async (transaction) => {
+      const { empty } = await transaction.get(shootsOfProject(id).limit(1));
+      if (!empty) throw new Refusal('This project still has shoots. Delete them, or move them to another project.');
+      transaction.delete(db.doc(`projects/${id}`));
+    }),
+};

@@ -1,0 +1,38 @@
+import { callTermsOf, findTermChanges, isCalledOff } from '../shared/shoots/terms.js';
+import { isExpected } from './notices.js';
+import { ackRef } from './records.js';
+
+function firstAck(shoot, memberId, now) {
+  return {
+    shootId: shoot.id,
+    memberId,
+    seen: callTermsOf(shoot, memberId),
+    isWaiting: isExpected(shoot, now),
+    acknowledgedAt: null,
+    changedAt: null,
+    remindedAt: null,
+    closesAt: shoot.closesAt,
+  };
+}
+
+/** The fields of an ack that a save changes, or null. `seen` stays, so a second edit never hides the first. */
+function ackChanges(ack, before, shoot, now) {
+  const { closesAt } = shoot;
+  const terms = callTermsOf(shoot, ack.memberId);
+  const isAffected = closesAt > now && findTermChanges(callTermsOf(before, ack.memberId), terms).length > 0;
+  if (!isAffected) return closesAt.getTime() === before.closesAt.getTime() ? null : { closesAt };
+  const isWaiting = findTermChanges(ack.seen, terms).length > 0 || (!ack.acknowledgedAt && !isCalledOff(terms));
+  return { closesAt, isWaiting, changedAt: now, remindedAt: null };
+}
+
+/** `isWaiting` and `closesAt` are kept on each ack so that a phone can ask for only those that need an answer. */
+export function updateAcks(transaction, { before, shoot, acks, now }) {
+  const unclaimed = new Map(acks.map((ack) => [ack.memberId, ack]));
+  for (const memberId of shoot.memberIds) {
+    const ack = unclaimed.get(memberId);
+    const fields = ack ? ackChanges(ack, before, shoot, now) : firstAck(shoot, memberId, now);
+    if (fields) transaction.set(ackRef(shoot.id, memberId), fields, { merge: true });
+    unclaimed.delete(memberId);
+  }
+  for (const memberId of unclaimed.keys()) transaction.delete(ackRef(shoot.id, memberId));
+}

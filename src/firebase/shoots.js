@@ -1,0 +1,30 @@
+import { limit, orderBy, where } from 'firebase/firestore';
+import { callAsStaff } from './actions';
+import { documentSource, listSource } from './sources';
+
+export const shootSource = (id) => documentSource('shoots', id);
+
+/** Staff pass no `memberId`, and get the whole agency's. */
+function shootsSource(name, constraints, { memberId, count, pinned }) {
+  const cast = memberId ? [where('memberIds', 'array-contains', memberId)] : [];
+  const key = `${name}&of=${memberId ?? 'all'}&first=${count}`;
+  return listSource('shoots', key, [...cast, ...constraints, limit(count)], { pinned });
+}
+
+export const upcomingShootsSource = (count, memberId) =>
+  shootsSource('upcoming', [where('closesAt', '>', new Date()), orderBy('closesAt')], {
+    memberId,
+    count,
+    pinned: true,
+  });
+
+export const pastShootsSource = (count, memberId) =>
+  shootsSource('past', [where('closesAt', '<=', new Date()), orderBy('closesAt', 'desc')], { memberId, count });
+
+export const projectShootsSource = (projectId, count, memberId) =>
+  shootsSource(`project=${projectId}`, [where('projectId', '==', projectId), orderBy('startsAt')], { memberId, count });
+
+export const shootsOnDaySource = (day) => listSource('shoots', `day=${day}`, [where('date', '==', day)]);
+
+export const saveShoot = (shoot) => callAsStaff('saveShoot', shoot);
+export const deleteShoot = (id, requestId) => callAsStaff('deleteShoot', { id, requestId });

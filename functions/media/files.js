@@ -1,0 +1,73 @@
+import { fileTypeFromBuffer } from 'file-type';
+import { db } from '../core/admin.js';
+import { attemptEach } from '../core/attemptEach.js';
+import { requireMember } from '../core/records.js';
+import { DAY_MS } from '../shared/days.js';
+import { FILE_FOLDERS, MEGABYTE, placeOfFile, requireAcceptableFile } from '../shared/files.js';
+import { Refusal } from '../shared/refusal.js';
+import * as storage from './storage.js';
+
+/** For each folder of a member, so their own uploads can never crowd out a contract. */
+export const QUOTA = { bytes: 200 * MEGABYTE, files: 500 };
+
+/** With another MediaStore the bytes never pass through this server. */
+const keepsFiles = () => (process.env.KULIS_MEDIA_ADAPTER || 'functionMediaStore').includes('functionMediaStore');
+
+async function requireRoom(manifest, transaction) {
+  const used = await storage.measureFolder(manifest, transaction);
+  if (used.files < QUOTA.files && used.bytes + manifest.size <= QUOTA.bytes) return;
+  const limit = `${QUOTA.files} ${manifest.folder} files, ${QUOTA.bytes / MEGABYTE} MB in all`;
+  throw new Refusal(`There is no room for this file. An account holds at most ${limit}.`, { reason: 'too-large' });
+}
+
+/** Repeatable with the same bytes, which also finishes an upload that was cut short. */
+export async function storeFile(key, bytes) {
+  const place = placeOfFile(key);
+  const file = { type: (await fileTypeFromBuffer(bytes))?.mime, size: bytes.length };
+  requireAcceptableFile(file, FILE_FOLDERS[place.folder].accepts);
+  const manifest = { key, ...place, ...file, digest: storage.digestOf(bytes), checkAt: new Date(Date.now() + DAY_MS) };
+
+  const isStored = await db.runTransaction(async (transaction) => {
+    await requireMember(place.memberId, transaction);
+    const earlier = await storage.readManifest(key, transaction);
+    if (!earlier) {
+      await requireRoom(manifest, transaction);
+      storage.createManifest(manifest, transaction);
+    } else if (earlier.digest !== manifest.digest) {
+      throw new Refusal('A stored file cannot be changed. Upload a new one.', { reason: 'conflict' });
+    }
+    return earlier?.status === 'ready';
+  });
+  if (!isStored) await storage.writeChunks(manifest, bytes);
+}
+
+export async function loadFile(key) {
+  const manifest = await storage.readManifest(key);
+  const bytes = manifest?.status === 'ready' && (await storage.readChunks(manifest));
+  if (!bytes) throw new Refusal('This file no longer exists.', { reason: 'gone' });
+  return { type: manifest.type, bytes };
+}
+
+/** Call before a record takes `key`. Inside that record's `transaction`, the sweep cannot remove the file meanwhile. */
+export async function requireFile(key, { memberId, folder }, transaction) {
+  const place = placeOfFile(key);
+  const isInPlace = place?.memberId === memberId && place.folder === folder;
+  if (isInPlace && (!keepsFiles() || (await storage.readManifest(key, transaction))?.status === 'ready')) return;
+  throw new Refusal('The file did not arrive. Choose it again.', { reason: 'no-file' });
+}
+
+/** Repeatable. `isKept(manifest, transaction)` may spare the file; resolves to whether it is gone. */
+export async function removeFile(key, { isKept } = {}) {
+  const { manifest, isSpared } = await db.runTransaction(async (transaction) => {
+    const found = await storage.readManifest(key, transaction);
+    if (found && (await isKept?.(found, transaction))) return { isSpared: true };
+    if (found) storage.updateManifest(key, { status: 'removing', checkAt: new Date() }, transaction);
+    return { manifest: found };
+  });
+  if (manifest) await storage.deleteStored(manifest);
+  return !isSpared;
+}
+
+export async function removeFilesOf(memberId) {
+  await attemptEach(await storage.listFilesOf(memberId), ({ key }) => removeFile(key));
+}

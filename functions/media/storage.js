@@ -1,0 +1,75 @@
+// The only module that knows how bytes are kept: a manifest in `files`, over chunks that each fit a document.
+import { createHash } from 'node:crypto';
+import { AggregateField } from 'firebase-admin/firestore';
+import { db } from '../core/admin.js';
+import { Refusal } from '../shared/refusal.js';
+
+const CHUNK_BYTES = 900 * 1024;
+const CHUNKS_A_COMMIT = 4;
+
+const manifests = db.collection('files');
+const manifestRef = (key) => manifests.doc(key.replaceAll('/', ':'));
+const listManifests = async (query) => (await query.get()).docs.map((manifest) => manifest.data());
+
+function chunkRefs({ key, size }) {
+  const chunks = manifestRef(key).collection('chunks');
+  return Array.from({ length: Math.ceil(size / CHUNK_BYTES) }, (_, place) => chunks.doc(String(place)));
+}
+
+export const digestOf = (bytes) => createHash('sha256').update(bytes).digest('hex');
+
+/** `{ key, memberId, folder, type, size, digest, status: 'uploading' | 'ready' | 'removing', checkAt }`, if there is one. */
+export async function readManifest(key, transaction) {
+  return (await (transaction ? transaction.get(manifestRef(key)) : manifestRef(key).get())).data();
+}
+
+export const listFilesOf = (memberId) => listManifests(manifests.where('memberId', '==', memberId));
+
+export const listFilesToCheck = (now, count) => listManifests(manifests.where('checkAt', '<=', now).limit(count));
+
+export async function measureFolder({ memberId, folder }, transaction) {
+  const totals = manifests
+    .where('memberId', '==', memberId)
+    .where('folder', '==', folder)
+    .aggregate({ files: AggregateField.count(), bytes: AggregateField.sum('size') });
+  return (await transaction.get(totals)).data();
+}
+
+export function createManifest(manifest, transaction) {
+  transaction.create(manifestRef(manifest.key), { ...manifest, status: 'uploading' });
+}
+
+export function updateManifest(key, changes, transaction) {
+  transaction.update(manifestRef(key), changes);
+}
+
+/** Each commit reads the manifest, so no chunk lands after a removal has begun. The last one marks the file ready. */
+export async function writeChunks(manifest, bytes) {
+  const { key, memberId } = manifest;
+  const refs = chunkRefs(manifest);
+  for (let first = 0; first < refs.length; first += CHUNKS_A_COMMIT) {
+    await db.runTransaction(async (transaction) => {
+      const current = await readManifest(key, transaction);
+      if (current?.digest !== manifest.digest || current.status === 'removing') {
+        throw new Refusal('This file was removed before it had arrived.', { reason: 'gone' });
+      }
+      for (const ref of refs.slice(first, first + CHUNKS_A_COMMIT)) {
+        const start = Number(ref.id) * CHUNK_BYTES;
+        transaction.set(ref, { memberId, bytes: bytes.subarray(start, start + CHUNK_BYTES) });
+      }
+      if (first + CHUNKS_A_COMMIT >= refs.length) updateManifest(key, { status: 'ready' }, transaction);
+    });
+  }
+}
+
+/** Null if the file was removed meanwhile. */
+export async function readChunks(manifest) {
+  const chunks = await db.getAll(...chunkRefs(manifest));
+  return chunks.every(({ exists }) => exists) ? Buffer.concat(chunks.map((chunk) => chunk.get('bytes'))) : null;
+}
+
+/** Not one batch, because deleted bytes count towards a commit's size. The manifest goes last, so this can be resumed. */
+export async function deleteStored(manifest) {
+  await Promise.all(chunkRefs(manifest).map((ref) => ref.delete()));
+  await manifestRef(manifest.key).delete();
+}

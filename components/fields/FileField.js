@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { DOCUMENT_FILES, MEGABYTE } from '../../functions/shared/files.js';
+import { LIMITS } from '../../functions/shared/limits.js';
+import { pickDocument } from '../../src/device/picker';
+import { describeFailure } from '../../src/firebase/failures';
+import { IconButton } from '../IconButton';
+import { ChoiceButton } from './ChoiceButton';
+import { FieldFrame } from './FieldFrame';
+
+export const DOCUMENT_HINT = `${DOCUMENT_FILES.label}, up to ${LIMITS.fileBytes / MEGABYTE} MB.`;
+
+/** Its value is a file from `pickDocument`, or null. A refused file leaves the earlier choice in place. */
+export function FileField({ name, label, hint = DOCUMENT_HINT }) {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ name });
+  const [refusal, setRefusal] = useState(null);
+
+  function change(picked) {
+    setRefusal(null);
+    onChange(picked);
+  }
+
+  const choose = () =>
+    pickDocument().then(
+      (picked) => picked && change(picked),
+      (error) => setRefusal(describeFailure(error)),
+    );
+
+  return (
+    <FieldFrame label={label} hint={hint} error={refusal ?? fieldState.error?.message}>
+      <ChoiceButton label={label} shown={value?.name} placeholder="Choose a file" icon="attach" onPress={choose} />
+      {Boolean(value) && <IconButton icon="close" label={`Remove ${value.name}`} onPress={() => change(null)} />}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,1 @@
+export { ZoomableImage as ImageView } from './ZoomableImage';

@@ -30,6 +30,10 @@ service cloud.firestore {
       return value is string && value.size() <= max;
     }
 
+    function isFilledText(value, max) {
+      return isText(value, max) && value.trim().size() > 0;
+    }
+
     function isEmptyOrText(value, max) {
       return value == null || (value is string && value.size() <= max);
     }
@@ -48,7 +52,7 @@ service cloud.firestore {
 
     match /members/{uid} {
       function hasValidPersonal(data) {
-        return isText(data.fullName, 100) && data.fullName.trim().size() > 0
+        return isFilledText(data.fullName, 100)
           && isText(data.sortKey, 200)
           && isEmptyOrLike(data.get('birthDate', null), '(19|20)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
           && data.get('gender', null) in [null, 'female', 'male', 'other'];
@@ -176,6 +180,8 @@ service cloud.firestore {
 
     match /invitations/{id} {
       allow read: if isStaff() || isOwner(resource.data.memberId);
+      // The id is eventId_uid. A member may wait for their own invitation, and learns nothing of anyone else's.
+      allow get: if resource == null && isOwner(id.split('_')[1]);
     }
 
     match /nutrition/{id} {
@@ -198,8 +204,39 @@ service cloud.firestore {
       allow read: if isAdmitted();
     }
 
+    // Members only ever add to a thread. Its status and the agency's replies are the server's.
     match /threads/{threadId} {
+      function threadPath() {
+        return /databases/$(database)/documents/threads/$(threadId);
+      }
+
+      function isNewFromMember(id, data) {
+        return isOwner(data.memberId) && account().role == 'member' && id.matches('[A-Za-z0-9][A-Za-z0-9-]{15,63}');
+      }
+
+      function isThread(data) {
+        return data.size() == 5
+          && isFilledText(data.subject, 200)
+          && data.category in ['payment', 'contract', 'profile', 'other']
+          && data.status == 'open' && data.updatedAt == request.time;
+      }
+
+      function isMessage(data) {
+        return data.size() == 6
+          && isFilledText(data.text, 2000) && isOwnFile(data.imageKey, 'support')
+          && data.threadId == threadId && data.senderRole == 'member' && data.sentAt == request.time;
+      }
+
       allow read: if isStaff() || isOwner(resource.data.memberId);
+      // A thread comes in one commit with its first message, which shares its id.
+      allow create: if isNewFromMember(threadId, request.resource.data) && isThread(request.resource.data)
+        && existsAfter(/databases/$(database)/documents/threads/$(threadId)/messages/$(threadId));
+
+      match /messages/{id} {
+        allow read: if isStaff() || isOwner(get(threadPath()).data.memberId);
+        allow create: if isNewFromMember(id, request.resource.data) && isMessage(request.resource.data)
+          && getAfter(threadPath()).data.memberId == request.auth.uid;
+      }
     }
   }
 }

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../contexts/ConnectionContext';
 import { Button } from './Button';
@@ -29,12 +30,19 @@ export function MoreRows({ live }) {
 /**
  * A long list with every state of its live read, paged if that is. Its page needs `scrolls={false}`.
  * `arrange(records)` filters or sorts, `groupOf(record)` names its heading, and `empty` is an EmptyState's props.
+ * It returns to the top when `scrollKey` changes.
  */
-export function LiveList({ live, renderRow, empty, header, groupOf, arrange = (records) => records }) {
+export function LiveList({ live, renderRow, empty, header, groupOf, scrollKey, arrange = (records) => records }) {
+  const list = useRef(null);
+  useEffect(() => {
+    list.current?.scrollToTop({ animated: false });
+  }, [scrollKey]);
+
   return (
     <Loaded live={live}>
       {(records) => (
         <FlashList
+          ref={list}
           data={groupOf ? withHeadings(arrange(records), groupOf) : arrange(records)}
           keyExtractor={({ id }) => id}
           getItemType={({ groupHeading }) => (groupHeading ? 'heading' : 'row')}

@@ -15,7 +15,11 @@ import { WRONG_CREDENTIALS } from './failures';
 /** Reports the uid, or null, at start and whenever the token changes. */
 export const watchSignIn = (onChange) => onIdTokenChanged(firebase.auth, (user) => onChange(user?.uid ?? null));
 
-export const readIdToken = () => firebase.auth.currentUser.getIdToken();
+export async function readIdToken() {
+  // Screens drawn from the saved copy ask before Auth has restored the user.
+  await firebase.auth.authStateReady();
+  return firebase.auth.currentUser.getIdToken();
+}
 
 export const readClaims = async () => (await firebase.auth.currentUser.getIdTokenResult()).claims;
 

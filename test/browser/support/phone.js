@@ -33,7 +33,10 @@ export class Phone {
   text = (words) => this.#onTop(this.page.getByText(words, { exact: true }));
 
   tap = (name) => this.button(name).click();
-  tapTab = (name) => this.role('tab', name).click();
+  tapTab = (name) =>
+    this.role('tab', name)
+      .or(this.role('tab', new RegExp(`^${name}, .+ unread$`)))
+      .click();
   /** Answers the dialog that is open. */
   answer = (name) => this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
   choose = (label, option) => this.field(label).selectOption({ label: option });

@@ -1,1 +1,8 @@
-export default {};
+import { answerInvitation } from './answerInvitation.js';
+import { cancelEvent } from './cancelEvent.js';
+import { saveEvent } from './saveEvent.js';
+
+export default {
+  memberActions: { answerInvitation },
+  staffActions: { saveEvent, cancelEvent },
+};

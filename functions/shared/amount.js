@@ -14,6 +14,12 @@ export function showAmount(kurus) {
   return `${kurus < 0 ? '−' : ''}₺${groupThousands(Math.floor(size / 100))}.${String(size % 100).padStart(2, '0')}`;
 }
 
+/** For an amount as documents store it. */
+export const showLira = (lira) => showAmount(toKurus(lira));
+
+/** What to put in a field so that it reads back as `kurus`. */
+export const typeAmount = (kurus) => toLira(kurus).toFixed(kurus % 100 ? 2 : 0);
+
 export function readAmount(text) {
   const digits = lowerAscii(tidyLine(text)).replace(CURRENCY, '');
   if (/^[-−]/.test(digits)) return { error: 'Enter the amount without a minus sign.' };
@@ -21,4 +27,10 @@ export function readAmount(text) {
   if (!match) return { error: 'Enter an amount in lira with at most two decimals, such as 1500.50.' };
   const kurus = Number(match[1].replace(/\D/g, '')) * 100 + Number((match[3] ?? '').padEnd(2, '0'));
   return kurus > MAX_KURUS ? { error: `An amount can be at most ${showAmount(MAX_KURUS)}.` } : { value: kurus };
+}
+
+/** Typed text as it will be understood, or undefined if it is not an amount. */
+export function echoAmount(text) {
+  const { value, error } = readAmount(text);
+  return error ? undefined : showAmount(value);
 }

@@ -50,26 +50,32 @@ function fitPlan(plan, credited, owed) {
   return { ...plan, total: toLira(total), credited: toLira(credited), items };
 }
 
+export const effectOnBalance = ({ type, amount }) => toKurus(type === 'charge' ? amount : -amount);
+
 /**
  * A member's books, `{ owed, plan }`, after one more succeeded entry. A reversal has the type and `planId` of the
  * entry that it undoes and the opposite amount, so it takes back from a plan only what that plan was given.
  */
-export function applyEntry(books, { type, amount, planId }) {
-  const isCredit = type !== 'charge';
-  const owed = books.owed + (isCredit ? -toKurus(amount) : toKurus(amount));
+export function applyEntry(books, entry) {
+  const owed = books.owed + effectOnBalance(entry);
   const { plan } = books;
   if (!plan) return { ...books, owed };
-  const credited = toKurus(plan.credited) + (isCredit && planId === plan.planId ? toKurus(amount) : 0);
+  const countsTowardPlan = entry.type !== 'charge' && entry.planId === plan.planId;
+  const credited = toKurus(plan.credited) + (countsTowardPlan ? toKurus(entry.amount) : 0);
   return { ...books, owed, plan: fitPlan(plan, credited, owed) };
 }
 
 /** What a balance document, or null for none yet, comes to at `now`: kuruş `owed` and `overdue`, and the `next` item. */
 export function summariseDues(balance, now) {
-  const unpaid = balance?.installments.filter(({ paid }) => !paid) ?? [];
-  const late = unpaid.filter(({ overdueAt }) => overdueAt <= now);
+  const { amount = 0, installments: items = [], pendingPaymentId } = balance ?? {};
+  const installments = items.map((item) => ({ ...item, isOverdue: !item.paid && item.overdueAt <= now }));
+  const late = installments.filter(({ isOverdue }) => isOverdue);
   return {
-    owed: toKurus(balance?.amount ?? 0),
+    hasEntries: Boolean(balance),
+    installments,
+    pendingPaymentId,
+    owed: toKurus(amount),
     overdue: late.reduce((sum, { remainder }) => sum + toKurus(remainder), 0),
-    next: unpaid[0],
+    next: installments.find(({ paid }) => !paid),
   };
 }

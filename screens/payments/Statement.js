@@ -1,0 +1,65 @@
+import { Card } from '../../components/Card';
+import { LiveList } from '../../components/LiveList';
+import { Text } from '../../components/Text';
+import { showAmount } from '../../functions/shared/amount.js';
+import { ledgerSource } from '../../src/firebase/ledger';
+import { usePagedLive } from '../../src/hooks/usePagedLive';
+import { DueLine } from './DueLine';
+import { InstallmentSchedule } from './InstallmentSchedule';
+import { LedgerRow } from './LedgerRow';
+import { useDues } from './useDues';
+
+/** The balance leads: nothing shows without it, and it does not wait for the history. */
+function joinReads(balance, history) {
+  return {
+    ...history,
+    data: balance.data && (history.data ?? []),
+    hasMore: history.hasMore || (balance.data?.hasEntries && !history.data),
+    savedAt: balance.savedAt,
+    error: balance.error ?? history.error,
+    retry: () => [balance, history].forEach((live) => live.retry()),
+  };
+}
+
+/**
+ * A member's balance, installments and history, for them and for staff. `renderActions(dues)` goes under the
+ * balance, and `openerOf(entry, isReversed)` gives a row's `onPress`, if it has one.
+ */
+export function Statement({ memberId, renderActions, openerOf, emptyMessage }) {
+  const balance = useDues(memberId);
+  const history = usePagedLive((count) => ledgerSource(memberId, count));
+  const dues = balance.data;
+  // A reversal is newer than what it undoes, so it is always on the pages already loaded.
+  const reversedIds = new Set(history.data?.map(({ reverses }) => reverses));
+
+  const header = dues && (
+    <>
+      {dues.hasEntries && (
+        <Card outlined>
+          <Text variant="label">{dues.owed < 0 ? 'In credit' : 'Balance'}</Text>
+          <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+            {showAmount(Math.abs(dues.owed))}
+          </Text>
+          <DueLine dues={dues} />
+        </Card>
+      )}
+      {renderActions(dues)}
+      {dues.installments.length > 0 && <InstallmentSchedule items={dues.installments} />}
+    </>
+  );
+
+  function renderRow(entry) {
+    const isReversed = reversedIds.has(entry.id);
+    return <LedgerRow entry={entry} isReversed={isReversed} onPress={openerOf(entry, isReversed)} />;
+  }
+
+  return (
+    <LiveList
+      live={joinReads(balance, history)}
+      header={header}
+      groupOf={() => 'History'}
+      renderRow={renderRow}
+      empty={{ icon: 'card-outline', title: 'No charges or payments yet', message: emptyMessage }}
+    />
+  );
+}

@@ -14,7 +14,7 @@ async function call(name, args) {
   return result;
 }
 
-/** The exports of test/support's people, database and stack, such as `backend.addPerson()`, over JSON. */
+/** The exports of test/support's people, shoots, database and stack, such as `backend.addPerson()`, over JSON. */
 export const backend = new Proxy(
   {},
   {

@@ -1,0 +1,5 @@
+import { FileViewerPage } from '../../components/FileViewerPage';
+
+export function SupportImageScreen({ route }) {
+  return <FileViewerPage title="Image" fileKey={route.params.id} fileName="Support image" />;
+}

@@ -1,0 +1,145 @@
+import { readAll } from '../support/database.js';
+import { actAs, addPerson, addStaff } from '../support/people.js';
+import { sampleImage } from '../support/sampleFiles.js';
+import { functionsUrl } from '../support/stack.js';
+import { addLongThread, addThread } from '../support/threads.js';
+import { withoutTriggers } from '../support/triggers.js';
+import { expect, test } from './support/test.js';
+
+async function attachImage(phone) {
+  const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.tap('Attach an image')]);
+  await chooser.setFiles({ name: 'receipt.png', mimeType: 'image/png', buffer: sampleImage() });
+  await phone.sees('Image attached');
+}
+
+async function send(phone, text) {
+  await phone.fill({ Message: text });
+  await phone.tap('Send');
+}
+
+const hasSent = (phone) => expect(phone.field('Message')).toHaveValue('');
+const textsOf = async ({ id }) => (await readAll(`threads/${id}/messages`)).map(({ text }) => text).sort();
+
+test('a member asks with an image, staff answer and close, and a new message reopens it', async ({ openPhone }) => {
+  const [phone, desk] = await Promise.all([openPhone(await addPerson()), openPhone(await addStaff())]);
+  await phone.tapTab('Profile');
+  await phone.tap('Support');
+  await phone.sees('No requests yet');
+  await phone.tap('New request');
+  await phone.fill({ Subject: 'March dues', Message: 'Has <b>this</b> arrived?' });
+  await attachImage(phone);
+  await phone.tap('Send request');
+  await phone.sees('Choose one from the list.');
+  await phone.choose('Category', 'Payment');
+  await phone.tap('Send request');
+  await phone.sees('Open');
+
+  await desk.tapTab('Inbox');
+  await desk.tap(/March dues İpek Işık · Payment/);
+  await desk.sees('Has <b>this</b> arrived?');
+  await desk.tap('Open the image');
+  await desk.button('Share').waitFor();
+  await desk.tap('Back');
+  await send(desk, 'It has.');
+  await phone.sees('It has.');
+  await phone.sees('Answered');
+  await desk.tap('Close request');
+  await desk.answer('Close request');
+  await phone.sees('Closed');
+
+  await send(phone, 'And April?');
+  await desk.sees('And April?');
+  await desk.sees('Open');
+});
+
+test('acceptance 11: offline, a message is blocked with a toast, and cached threads stay visible', async ({
+  openPhone,
+}) => {
+  const member = await addPerson();
+  const thread = await addThread(member, { subject: 'March dues', text: 'Hello' });
+  const phone = await openPhone(member);
+  await phone.visit('/support');
+  await phone.tap(/March dues/);
+  await phone.sees('Hello');
+
+  await phone.goOffline();
+  await phone.visit('/support');
+  await phone.tap(/March dues/);
+  await phone.sees('Hello');
+  await send(phone, 'Anyone there?');
+  await phone.sees(/You're offline/);
+  await phone.goOnline();
+  await phone.seesNo('Offline');
+  await expect(phone.field('Message')).toHaveValue('Anyone there?');
+  expect(await textsOf(thread)).toEqual(['Hello']);
+});
+
+test('a message sent twice by a retry appears once', async ({ openPhone }) => {
+  const member = await addPerson();
+  const thread = await addThread(member, { text: 'Hello' });
+  const phone = await openPhone(member);
+  await phone.page.clock.install();
+  await phone.visit(`/support/${thread.id}`);
+  await phone.sees('Hello');
+
+  let restoreSignal;
+  const signal = new Promise((resolve) => (restoreSignal = resolve));
+  await phone.page.route(/Firestore\/Write/, (route) => signal.then(() => route.continue()));
+  await send(phone, 'Only once');
+  await phone.page.clock.fastForward('10');
+  await phone.sees(/Not confirmed yet/);
+  await phone.tap('Send');
+  restoreSignal();
+
+  await hasSent(phone);
+  await expect(phone.button('Send')).toBeEnabled();
+  await expect(phone.text('Only once')).toHaveCount(1);
+  expect(await phone.text(/not allowed/).count()).toBe(0);
+  expect(await textsOf(thread)).toEqual(['Hello', 'Only once']);
+});
+
+test('a message that is too long or fails keeps its text and image', async ({ openPhone }) => {
+  const member = await addPerson();
+  const thread = await addThread(member, { text: 'Hello' });
+  const phone = await openPhone(member);
+  await phone.visit(`/support/${thread.id}`);
+  await send(phone, 'ş'.repeat(2001));
+  await phone.sees('Use at most 2,000 characters. This has 2,001.');
+  await expect(phone.field('Message')).toHaveValue('ş'.repeat(2001));
+
+  await phone.page.route(`${functionsUrl}/media/**`, (route) => route.abort());
+  await attachImage(phone);
+  await send(phone, 'My receipt');
+  await phone.sees(/could not be reached/);
+  await phone.tap('Back');
+  await phone.answer('Keep editing');
+
+  await phone.page.unrouteAll();
+  await phone.tap('Send');
+  await hasSent(phone);
+  await phone.button('Open the image').waitFor();
+  expect(await textsOf(thread)).toEqual(['Hello', 'My receipt']);
+});
+
+test('a long thread opens at its newest message, follows new ones and pages back', async ({ openPhone }) => {
+  const [member, staff] = await Promise.all([addPerson(), addStaff()]);
+  const thread = await withoutTriggers(() => addLongThread(member, 40));
+  const phone = await openPhone(member);
+  const isInView = (text) => expect(phone.text(text)).toBeInViewport({ ratio: 1 });
+  await phone.visit(`/support/${thread.id}`);
+  await isInView('Message 40');
+  await actAs(staff, 'replyToThread', { threadId: thread.id, text: 'Message 41' });
+  await isInView('Message 41');
+  // What a keyboard leaves of the screen.
+  await phone.page.setViewportSize({ width: 390, height: 500 });
+  await isInView('Message 41');
+
+  await phone.text('Message 41').hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, -1000);
+    await expect(phone.text('Message 1')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+  await send(phone, 'Message 42');
+  await hasSent(phone);
+  await isInView('Message 42');
+});

@@ -1,1 +1,15 @@
-export default {};
+import { DeleteAccountScreen } from '../../screens/deletion/DeleteAccountScreen';
+import { CompleteDeletionScreen } from '../../screens/staff/deletion/CompleteDeletionScreen';
+import { DeletionRequestScreen } from '../../screens/staff/deletion/DeletionRequestScreen';
+import { RejectDeletionScreen } from '../../screens/staff/deletion/RejectDeletionScreen';
+
+export default {
+  both: {
+    DeleteAccount: { path: 'settings/delete-account', screen: () => DeleteAccountScreen },
+  },
+  staff: {
+    DeletionRequest: { path: 'deletions/:id', screen: () => DeletionRequestScreen },
+    CompleteDeletion: { path: 'deletions/:id/complete', screen: () => CompleteDeletionScreen },
+    RejectDeletion: { path: 'deletions/:id/reject', screen: () => RejectDeletionScreen },
+  },
+};

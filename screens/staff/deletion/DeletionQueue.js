@@ -1,3 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { LiveList } from '../../../components/LiveList';
+import { Row } from '../../../components/Row';
+import { DELETION_DAYS } from '../../../functions/shared/deletion.js';
+import { deletionQueueSource } from '../../../src/firebase/deletionRequests';
+import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
+import { useNow } from '../../../src/hooks/useNow';
+import { usePagedLive } from '../../../src/hooks/usePagedLive';
+import { deletionBadge } from './deletionBadge';
+import { useDuesSummary } from './useDuesSummary';
+
+const EMPTY = {
+  icon: 'trash-outline',
+  title: 'No deletion requests',
+  message: `When someone asks to delete their account, you have ${DELETION_DAYS} days to complete it here.`,
+};
+
 export function DeletionQueue() {
-  return null;
+  const findMember = useMemberLookup();
+  const now = useNow();
+  return (
+    <LiveList
+      live={usePagedLive(deletionQueueSource)}
+      empty={EMPTY}
+      renderRow={(request) => <RequestRow request={request} member={findMember(request.memberId)} now={now} />}
+    />
+  );
+}
+
+function RequestRow({ request, member, now }) {
+  const navigation = useNavigation();
+  return (
+    <Row
+      title={member?.fullName ?? 'Member'}
+      subtitle={useDuesSummary(request.memberId)}
+      badge={deletionBadge(request, now)}
+      onPress={() => navigation.navigate('DeletionRequest', { id: request.id })}
+    />
+  );
 }

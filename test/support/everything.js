@@ -1,0 +1,24 @@
+import { auth, db } from './database.js';
+
+/** `listDocuments` also gives a missing document that still has subcollections. */
+async function readUnder(parent) {
+  const refs = (await Promise.all((await parent.listCollections()).map((found) => found.listDocuments()))).flat();
+  if (refs.length === 0) return [];
+  const entries = (await db.getAll(...refs)).map((snapshot) => [snapshot.ref.path, snapshot.data() ?? null]);
+  return [...entries, ...(await Promise.all(refs.map(readUnder))).flat()];
+}
+
+/** All that the agency stores, by path: every document at any depth, files among them, and the auth users. */
+export async function readEverything() {
+  const { users } = await auth.listUsers();
+  return Object.fromEntries([...(await readUnder(db)), ...users.map((user) => [`auth/${user.uid}`, user.toJSON()])]);
+}
+
+/** The paths of `everything` that name `member`, in the path itself or anywhere in the data. */
+export function findTraces(everything, { id, fullName, email, phone, referenceCode }) {
+  const marks = [id, fullName, email, phone, referenceCode].filter(Boolean);
+  return Object.keys(everything).filter((path) => {
+    const stored = JSON.stringify([path, everything[path]]);
+    return marks.some((mark) => stored.includes(mark));
+  });
+}

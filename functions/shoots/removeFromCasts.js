@@ -1,17 +1,5 @@
 import { db, FieldValue } from '../core/admin.js';
-
-const PER_COMMIT = 100;
-
-/** Applies `change`, which must take a document out of `query`, until none is left. */
-async function drain(query, change) {
-  for (let count = PER_COMMIT; count === PER_COMMIT;) {
-    count = await db.runTransaction(async (transaction) => {
-      const { docs } = await transaction.get(query.limit(PER_COMMIT));
-      docs.forEach((found) => change(transaction, found));
-      return docs.length;
-    });
-  }
-}
+import { drain } from '../core/drain.js';
 
 /** For erasure: takes the member out of every shoot and project, and drops their acks. Safe to repeat. */
 export async function removeFromCasts(memberId) {
@@ -28,7 +16,5 @@ export async function removeFromCasts(memberId) {
   await drain(including('projects'), (transaction, { ref }) =>
     transaction.update(ref, { memberIds: without, listedIds: without }),
   );
-  await drain(db.collection('shootAcks').where('memberId', '==', memberId), (transaction, { ref }) =>
-    transaction.delete(ref),
-  );
+  await drain(db.collection('shootAcks').where('memberId', '==', memberId));
 }

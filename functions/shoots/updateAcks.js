@@ -1,4 +1,4 @@
-import { callTermsOf, findTermChanges, isCalledOff } from '../shared/shoots/terms.js';
+import { callTermsOf, findTermChanges } from '../shared/shoots/terms.js';
 import { isExpected } from './notices.js';
 import { ackRef } from './records.js';
 
@@ -21,8 +21,8 @@ function ackChanges(ack, before, shoot, now) {
   const terms = callTermsOf(shoot, ack.memberId);
   const isAffected = closesAt > now && findTermChanges(callTermsOf(before, ack.memberId), terms).length > 0;
   if (!isAffected) return closesAt.getTime() === before.closesAt.getTime() ? null : { closesAt };
-  const isWaiting = findTermChanges(ack.seen, terms).length > 0 || (!ack.acknowledgedAt && !isCalledOff(terms));
-  return { closesAt, isWaiting, changedAt: now, remindedAt: null };
+  // Even when this undoes a change that they never answered: they may have read its mail and planned by it.
+  return { closesAt, isWaiting: true, changedAt: now, remindedAt: null };
 }
 
 /** `isWaiting` and `closesAt` are kept on each ack so that a phone can ask for only those that need an answer. */

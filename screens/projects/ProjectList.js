@@ -1,3 +1,27 @@
-export function ProjectList() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { LiveList } from '../../components/LiveList';
+import { Row } from '../../components/Row';
+import { useSession } from '../../contexts/SessionContext';
+import { projectsSource } from '../../src/firebase/projects';
+import { usePagedLive } from '../../src/hooks/usePagedLive';
+import { showPeriod } from '../../utils/dates';
+import { joinFacts } from '../../utils/words';
+
+/** A member's own projects, or the agency's for staff. */
+export function ProjectList({ empty = { message: 'The projects you are cast in will show here.' } }) {
+  const navigation = useNavigation();
+  const { uid, isStaff } = useSession();
+  return (
+    <LiveList
+      live={usePagedLive((count) => projectsSource(count, isStaff ? null : uid))}
+      empty={{ icon: 'briefcase-outline', title: 'No projects yet', ...empty }}
+      renderRow={({ id, title, client, startDate, endDate }) => (
+        <Row
+          title={title}
+          subtitle={joinFacts(client, showPeriod(startDate, endDate))}
+          onPress={() => navigation.navigate('Project', { id })}
+        />
+      )}
+    />
+  );
 }

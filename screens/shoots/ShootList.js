@@ -1,3 +1,16 @@
+import { useSession } from '../../contexts/SessionContext';
+import { ShootRow } from './ShootRow';
+import { ShootsByDay } from './ShootsByDay';
+import { useWaitingAcks } from './useUpcomingShoots';
+
 export function ShootList() {
-  return null;
+  const { uid } = useSession();
+  const waitingAckOf = useWaitingAcks(uid);
+  return (
+    <ShootsByDay
+      memberId={uid}
+      renderRow={(shoot) => <ShootRow shoot={shoot} memberId={uid} ack={waitingAckOf(shoot)} />}
+      empty={{ message: "When the agency books you, you'll hear here and by email." }}
+    />
+  );
 }

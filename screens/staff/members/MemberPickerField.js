@@ -74,6 +74,7 @@ function PickerSheet({ title, ids, onChange, onClose }) {
       />
       <LiveList
         live={roster}
+        scrollKey={search}
         arrange={() => found}
         header={roster.isWhole ? chooseAll || chooseNone : <Text variant="hint">Loading the rest of the members…</Text>}
         empty={{ icon: 'search-outline', title: 'Nobody found', message: 'Only active members can be chosen.' }}

@@ -1,0 +1,45 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { Chips } from '../../components/Chips';
+import { LiveList } from '../../components/LiveList';
+import { callTermsOf } from '../../functions/shared/shoots/terms.js';
+import { pastShootsSource } from '../../src/firebase/shoots';
+import { usePagedLive } from '../../src/hooks/usePagedLive';
+import { ShootRow } from './ShootRow';
+import { byCallOf, useUpcomingShoots } from './useUpcomingShoots';
+import { showWeekday } from './wording';
+
+const PERIODS = { upcoming: 'Upcoming', past: 'Past' };
+
+/** A member's shoots, or the agency's without `memberId`. `renderRow` and `empty` are for the upcoming ones. */
+export function ShootsByDay({ memberId, renderRow, empty }) {
+  const navigation = useNavigation();
+  const period = useRoute().params?.shoots === 'past' ? 'past' : 'upcoming';
+  const groupOf = (shoot) => showWeekday(callTermsOf(shoot, memberId).date);
+  return (
+    <>
+      <Chips label="Shoots" options={PERIODS} value={period} onChange={(shoots) => navigation.setParams({ shoots })} />
+      {period === 'past' ? (
+        <PastShoots memberId={memberId} groupOf={groupOf} />
+      ) : (
+        <UpcomingShoots memberId={memberId} groupOf={groupOf} renderRow={renderRow} empty={empty} />
+      )}
+    </>
+  );
+}
+
+function UpcomingShoots({ memberId, empty, ...list }) {
+  const nothing = { icon: 'camera-outline', title: 'No shoots coming up', ...empty };
+  return <LiveList live={useUpcomingShoots(memberId)} empty={nothing} {...list} />;
+}
+
+function PastShoots({ memberId, groupOf }) {
+  return (
+    <LiveList
+      live={usePagedLive((count) => pastShootsSource(count, memberId))}
+      arrange={(shoots) => [...shoots].sort(byCallOf(memberId)).reverse()}
+      groupOf={groupOf}
+      renderRow={(shoot) => <ShootRow shoot={shoot} memberId={memberId} />}
+      empty={{ icon: 'images-outline', title: 'No past shoots', message: 'A shoot moves here once its day is over.' }}
+    />
+  );
+}

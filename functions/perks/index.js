@@ -1,1 +1,5 @@
-export default {};
+import { expirePerks } from './expirePerks.js';
+import { removePerk } from './removePerk.js';
+import { savePerk } from './savePerk.js';
+
+export default { staffActions: { savePerk, removePerk }, sweepSteps: [expirePerks] };

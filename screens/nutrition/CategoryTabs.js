@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { colors, radius, space } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { CATEGORY_PAGES } from './categories';
+
+/** Five `Segments` would overflow a phone, and a swipe could then choose one that is out of sight. */
+export function CategoryTabs({ position, onChange }) {
+  return (
+    <View role="tablist" aria-label="Categories" style={styles.track}>
+      {CATEGORY_PAGES.map(({ label, icon }, place) => {
+        const isChosen = place === position;
+        return (
+          <Touchable
+            key={label}
+            role="tab"
+            aria-selected={isChosen}
+            onPress={() => onChange(place)}
+            style={[styles.tab, isChosen && styles.chosen]}
+          >
+            <Icon name={icon} tone={isChosen ? 'onBright' : 'accent'} size={20} />
+            <Text variant="hint" tone={isChosen ? 'onBright' : 'hint'}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', flexWrap: 'wrap', backgroundColor: colors.surface, borderRadius: radius.medium },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingVertical: space.sm,
+    paddingHorizontal: 2,
+    borderRadius: radius.medium,
+  },
+  chosen: { backgroundColor: colors.accent },
+});

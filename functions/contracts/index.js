@@ -1,1 +1,13 @@
-export default {};
+import { answerOffer } from './answerOffer.js';
+import { confirmRenewal } from './confirmRenewal.js';
+import { expireContracts, expireOffers } from './expiry.js';
+import { saveContract } from './saveContract.js';
+import { saveOffer } from './saveOffer.js';
+import { takeBackOffer } from './takeBackOffer.js';
+import { terminateContract } from './terminateContract.js';
+
+export default {
+  memberActions: { answerOffer },
+  staffActions: { saveContract, terminateContract, saveOffer, takeBackOffer, confirmRenewal },
+  sweepSteps: [expireOffers, expireContracts],
+};

@@ -1,0 +1,23 @@
+import * as z from 'zod';
+import { db } from '../core/admin.js';
+import { requireMember, requireRecord } from '../core/records.js';
+import { dayAt } from '../core/time.js';
+import { recordId } from '../shared/fields.js';
+import { notifyOfContract } from './notices.js';
+
+export const terminateContract = {
+  schema: z.object({ id: recordId }),
+  run: ({ input: { id }, now }) =>
+    db.runTransaction(async (transaction) => {
+      const contract = await requireRecord(`contracts/${id}`, 'contract', transaction);
+      if (contract.status === 'terminated') return;
+      await requireMember(contract.memberId, transaction);
+      const renewals = await transaction.get(
+        db.collection('offers').where('contractId', '==', id).where('status', '==', 'pending'),
+      );
+      for (const { ref } of renewals.docs)
+        transaction.update(ref, { status: 'expired', expiresAt: now, answerBy: dayAt(now) });
+      transaction.update(db.doc(`contracts/${id}`), { status: 'terminated', terminatedOn: dayAt(now) });
+      notifyOfContract(transaction, contract, { occasion: 'terminated', title: 'Your contract was terminated', now });
+    }),
+};

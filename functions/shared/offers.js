@@ -1,0 +1,51 @@
+import * as z from 'zod';
+import { readAmount } from './amount.js';
+import {
+  optionalDay,
+  optionalInput,
+  optionalNote,
+  recordId,
+  requiredChoice,
+  requiredDay,
+  requiredNote,
+} from './fields.js';
+import { LIMITS } from './limits.js';
+import { tidyLine } from './text.js';
+
+export const OFFER_KINDS = { renewal: 'Renewal', scholarship: 'Scholarship' };
+
+export const offerTitleOf = ({ kind }) => `${OFFER_KINDS[kind]} offer`;
+
+function readPercent(text) {
+  // Turkish puts the sign first: %15.
+  const digits = tidyLine(text)
+    .replace(/^% ?| ?%$/, '')
+    .replace(',', '.');
+  const isPercent = /^\d{1,3}(\.\d{0,2})?$/.test(digits) && Number(digits) <= 100;
+  return isPercent
+    ? { value: Number(digits) }
+    : { error: 'Enter a percentage from 0 to 100, with at most two decimals.' };
+}
+
+/** `amount` comes out in kuruş. Only a renewal uses `contractId` and `newEndDate`. */
+export const offerSchema = z
+  .object({
+    kind: requiredChoice(OFFER_KINDS),
+    contractId: recordId.or(z.literal('')).nullish(),
+    newEndDate: optionalDay,
+    terms: requiredNote(),
+    amount: optionalInput(readAmount),
+    discountPct: optionalInput(readPercent),
+    answerBy: requiredDay,
+  })
+  .refine(({ kind, contractId }) => kind !== 'renewal' || contractId, {
+    path: ['contractId'],
+    error: 'Choose the contract to renew.',
+  })
+  .refine(({ kind, newEndDate }) => kind !== 'renewal' || newEndDate, { path: ['newEndDate'], error: 'Choose a date.' })
+  .refine(({ kind, amount, discountPct }) => kind !== 'scholarship' || amount || discountPct, {
+    path: ['amount'],
+    error: 'A scholarship needs an amount or a discount.',
+  });
+
+export const declineSchema = z.object({ declineReason: optionalNote(LIMITS.messageLength) });

@@ -33,7 +33,7 @@ export function ZoomableImage({ uri, label, onError }) {
                 source={{ uri }}
                 resizeMode="contain"
                 onError={onError}
-                style={styles.fill}
+                style={styles.picture}
               />
             </Animated.View>
           </View>
@@ -46,4 +46,13 @@ export function ZoomableImage({ uri, label, onError }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // A phone decodes a file at the size it is laid out at. Twice the size, shrunk to fit, leaves detail for zooming.
+  picture: {
+    position: 'absolute',
+    left: '-50%',
+    top: '-50%',
+    width: '200%',
+    height: '200%',
+    transform: [{ scale: 0.5 }],
+  },
 });

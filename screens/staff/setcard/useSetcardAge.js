@@ -1,0 +1,16 @@
+import { lastSizeChangeSource } from '../../../src/firebase/measurementLog';
+import { useLive } from '../../../src/hooks/useLive';
+import { localDay, showDay } from '../../../utils/dates';
+
+/** Gives `{ isOutdated, summary }`. A setcard prints sizes, so it goes out of date when they change. */
+export function useSetcardAge({ id, setcardAt }) {
+  const changedAt = useLive(setcardAt && lastSizeChangeSource(id)).data?.[0]?.at;
+  if (!setcardAt) return { isOutdated: false, summary: 'Not uploaded yet' };
+
+  const uploaded = `Uploaded ${showDay(localDay(setcardAt))}`;
+  const isOutdated = changedAt > setcardAt;
+  return {
+    isOutdated,
+    summary: isOutdated ? `${uploaded}, before sizes changed on ${showDay(localDay(changedAt))}` : uploaded,
+  };
+}

@@ -1,0 +1,3 @@
+import { callAsStaff } from './actions';
+
+export const attachSetcard = (input) => callAsStaff('attachSetcard', input);

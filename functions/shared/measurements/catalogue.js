@@ -25,7 +25,7 @@ export const SIZE_CHARTS = { women: 'Womenswear', men: 'Menswear' };
 
 /**
  * Every measurement, in display order. `kind` picks its parser and format, `min` and `max` are in stored units,
- * and saving one that `refreshes` counts as confirming the sizes.
+ * saving one that `refreshes` counts as confirming the sizes, and one with a `chart` is not asked of the other chart.
  */
 export const MEASUREMENTS = {
   heightCm: {
@@ -34,7 +34,7 @@ export const MEASUREMENTS = {
     min: 100,
     max: 230,
     refreshes: true,
-    help: 'Stand barefoot against a wall and measure from the floor to the top of your head.',
+    help: 'Stand barefoot against a wall and measure from the floor to the top of the head.',
   },
   weightKg: {
     label: 'Weight',
@@ -59,7 +59,7 @@ export const MEASUREMENTS = {
     min: 35,
     max: 200,
     refreshes: true,
-    help: 'Go around halfway between your lowest rib and your hip bone.',
+    help: 'Go around halfway between the lowest rib and the hip bone, breathing normally.',
   },
   hipsCm: {
     label: 'Hips',
@@ -76,7 +76,7 @@ export const MEASUREMENTS = {
     maxLength: 12,
     example: '36, 36/38 or M',
     refreshes: true,
-    help: 'The Turkish or EU size you usually wear, such as 36, 36/38 or M.',
+    help: 'The Turkish or EU size that usually fits, such as 36, 36/38 or M.',
   },
   shoeSize: {
     label: 'Shoe size',
@@ -85,7 +85,7 @@ export const MEASUREMENTS = {
     min: 20,
     max: 55,
     refreshes: true,
-    help: 'Your Turkish or EU size, such as 39 or 38.5.',
+    help: 'The Turkish or EU size of shoes that fit well, such as 39 or 38.5.',
   },
   inseamCm: {
     label: 'Inseam',
@@ -137,8 +137,9 @@ export const MEASUREMENTS = {
     kind: 'size',
     maxLength: 12,
     example: '50',
+    chart: 'men',
     refreshes: true,
-    help: 'Your Turkish or EU jacket size, such as 50.',
+    help: 'The Turkish or EU jacket size, such as 50.',
   },
   braSize: {
     label: 'Bra size',
@@ -146,8 +147,9 @@ export const MEASUREMENTS = {
     kind: 'size',
     maxLength: 12,
     example: '75B',
+    chart: 'women',
     refreshes: true,
-    help: 'Your Turkish or EU band and cup, such as 75B.',
+    help: 'The Turkish or EU band and cup, such as 75B.',
   },
   hairColor: { label: 'Hair colour', shortLabel: 'Hair', kind: 'choice', options: HAIR_COLORS },
   eyeColor: { label: 'Eye colour', shortLabel: 'Eyes', kind: 'choice', options: EYE_COLORS },
@@ -159,9 +161,23 @@ export const MEASUREMENT_FIELDS = Object.keys(MEASUREMENTS);
 /** The six that every brief asks for. */
 export const KEY_MEASUREMENTS = ['heightCm', 'chestCm', 'waistCm', 'hipsCm', 'size', 'shoeSize'];
 
+export const MEASUREMENT_GROUPS = [
+  { title: 'Key sizes', fields: [...KEY_MEASUREMENTS, 'weightKg'] },
+  {
+    title: 'Wardrobe',
+    fields: ['inseamCm', 'outseamCm', 'neckCm', 'shoulderCm', 'sleeveCm', 'headCm', 'suitSize', 'braSize'],
+  },
+  { title: 'Appearance', fields: ['hairColor', 'eyeColor', 'marks'] },
+];
+
 /** The member's chosen chart, else the one their gender suggests, else null. */
 export function sizeChartOf(member) {
   return member.sizeChart ?? { female: 'women', male: 'men' }[member.gender] ?? null;
+}
+
+export function isAskedOf(member, field) {
+  const { chart } = MEASUREMENTS[field];
+  return !chart || member[field] != null || chart === (sizeChartOf(member) ?? chart);
 }
 
 export function measurementLabel(field, member, { short = false } = {}) {

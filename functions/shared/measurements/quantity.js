@@ -2,6 +2,9 @@ import { lowerAscii } from '../text.js';
 
 const FRACTIONS = { '¼': '1/4', '½': '1/2', '¾': '3/4', '⅛': '1/8', '⅜': '3/8', '⅝': '5/8', '⅞': '7/8' };
 
+// Arabic, Persian and full-width: a number pad types the digits of the phone's language.
+const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
+
 const UNIT_SPELLINGS = {
   cm: /^(cms?|santim(etre)?|centimet(er|re)s?)$/,
   mm: /^mm$/,
@@ -14,10 +17,12 @@ const UNIT_SPELLINGS = {
   eu: /^(eur?|tr|no|numara)$/,
 };
 
-const TERM = /^ ?(\d+(?:[.,]\d*)?)(?:[ -]([1-7])\/([248]))? ?(['"]|[a-zç]+)?\.?(?:-(?=\d))?/;
+const TERM = /^ ?(\d+(?:[.,]\d*)?)(?:[ -]([1-7])\/([248]))? ?(['"]|[a-zç]+)?\.?(?:(?:-|, | and | ve )(?=\d))?/;
 
 function standardise(text) {
   return lowerAscii(text)
+    .replace(OTHER_DIGITS, (digit) => digit.charCodeAt(0) % 16)
+    .replace(/\u066b/g, '.')
     .replace(/[‘’′´`]/g, "'")
     .replace(/[“”″]|''/g, '"')
     .replace(/⁄/g, '/')

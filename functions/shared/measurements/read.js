@@ -2,11 +2,11 @@ import { lowerAscii, tidyLine } from '../text.js';
 import { MEASUREMENTS } from './catalogue.js';
 import { splitQuantity } from './quantity.js';
 import { showMeasurement } from './show.js';
-import { CM_PER_INCH, KG_PER_POUND, roundToParts } from './units.js';
+import { CM_PER_INCH, KG_PER_POUND, otherSystemOf, roundToParts } from './units.js';
 
 const LENGTHS = { cm: 1, mm: 0.1, m: 100, in: CM_PER_INCH, ft: 12 * CM_PER_INCH };
 const WEIGHTS = { kg: 1, lb: KG_PER_POUND, st: 14 * KG_PER_POUND };
-const UNIT_NAMES = { cm: 'centimetres', in: 'inches', kg: 'kilograms', lb: 'pounds' };
+const UNIT_NAMES = { cm: 'centimetres', m: 'metres', in: 'inches', kg: 'kilograms', lb: 'pounds' };
 const IMPERIAL_UNITS = ['in', 'ft', 'lb', 'st'];
 
 /** Per kind: its units, the one each system assumes, the stored precision (1/`parts`) and an example. */
@@ -20,7 +20,10 @@ const SCALES = {
 /** The smaller unit that may follow a larger one, and how many of it make the larger. */
 const SUBUNITS = { ft: ['in', 12], m: ['cm', 100], st: ['lb', 14] };
 
-function assumeUnit(kind, amount, units) {
+function unitOf(kind, { amount, unit }, units) {
+  // "1,78 cm" is a common way to write a height, and can mean only one thing.
+  if (kind === 'height' && unit === 'cm' && amount < 3 && !Number.isInteger(amount)) return 'm';
+  if (unit) return unit;
   if (kind === 'height' && amount < 3) return 'm';
   if (kind === 'height' && amount < 8 && units === 'imperial') return 'ft';
   return SCALES[kind][units];
@@ -45,31 +48,38 @@ function describeLimits(field, unit) {
   return `${subject} must be ${range}${IMPERIAL_UNITS.includes(unit) ? ` (about ${least} to ${most})` : ''}.`;
 }
 
+const isWithinLimits = (field, value) => value >= MEASUREMENTS[field].min && value <= MEASUREMENTS[field].max;
+
+/** `{ question, suggestion }` if an `amount` typed in `units` could have been meant in the other system, else null. */
+export function suggestOtherSystem(field, amount, units) {
+  const { kind } = MEASUREMENTS[field];
+  const { factors, parts } = SCALES[kind];
+  const unit = unitOf(kind, { amount }, otherSystemOf(units));
+  const suggestion = roundToParts(amount * factors[unit], parts);
+  if (!UNIT_NAMES[unit] || !isWithinLimits(field, suggestion)) return null;
+  return { question: `Did you mean ${amount} ${UNIT_NAMES[unit]}?`, suggestion };
+}
+
 function readQuantity(field, text, units) {
-  const { kind, min, max } = MEASUREMENTS[field];
+  const { kind } = MEASUREMENTS[field];
   const { factors, parts, example } = SCALES[kind];
   const unreadable = { error: `Enter one number, such as ${example}.` };
   const terms = text.length <= 40 && splitQuantity(text);
   if (!terms) return unreadable;
 
-  const [{ amount, unit: typedUnit }] = terms;
-  const unit = typedUnit ?? assumeUnit(kind, amount, units);
-  if (unit === 'ft' && !Number.isInteger(amount)) {
-    return { error: `Feet with a decimal can be read two ways. Give feet and inches, such as 5'10".` };
+  const [{ amount }] = terms;
+  const unit = unitOf(kind, terms[0], units);
+  const mixUp =
+    terms.length === 1 && suggestOtherSystem(field, amount, IMPERIAL_UNITS.includes(unit) ? 'imperial' : 'metric');
+  if (kind === 'height' && unit === 'ft' && !Number.isInteger(amount)) {
+    return { error: `Feet with a decimal can be read two ways. Give feet and inches, such as 5'10".`, ...mixUp };
   }
+  if (unit === 'ft' && terms[1]?.amount >= 12) return { error: 'After feet, the inches must be under 12.' };
   const exact = addUp(terms, unit, factors);
   if (exact === null) return unreadable;
   const value = roundToParts(exact, parts);
-  const isWithin = (number) => number >= min && number <= max;
-  if (isWithin(value)) {
-    return kind === 'shoe' && value !== exact ? { error: 'Shoe sizes go in halves, such as 38 or 38.5.' } : { value };
-  }
-
-  const error = describeLimits(field, unit);
-  const otherUnit = SCALES[kind][IMPERIAL_UNITS.includes(unit) ? 'metric' : 'imperial'];
-  const suggestion = roundToParts(amount * factors[otherUnit], parts);
-  if (terms.length > 1 || !isWithin(suggestion)) return { error };
-  return { error: `${error} Did you mean ${amount} ${UNIT_NAMES[otherUnit]}?`, suggestion };
+  if (!isWithinLimits(field, value)) return { error: describeLimits(field, unit), ...mixUp };
+  return kind === 'shoe' && value !== exact ? { error: 'Shoe sizes go in halves, such as 38 or 38.5.' } : { value };
 }
 
 function readSize({ maxLength, example }, text) {
@@ -95,7 +105,10 @@ function readFreeText({ maxLength }, value) {
 
 const TEXT_READERS = { size: readSize, choice: readOption, text: readFreeText };
 
-/** Gives the stored value, or null for empty. `units` applies when the text names none. */
+/**
+ * Gives the stored value, or null for empty. `units` applies when the text names none.
+ * An error may come with a `question` and the `suggestion` that it asks about.
+ */
 export function readMeasurement(field, text, units) {
   const typed = tidyLine(text);
   if (!typed) return { value: null };

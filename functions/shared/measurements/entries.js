@@ -1,0 +1,47 @@
+// An entry is what was typed for one measurement: `{ texts, units, isKept }`, with one text a box.
+// An untouched field has none, so that no change of units can reach its stored value.
+import * as z from 'zod';
+import { acceptReading, optionalChoice } from '../fields.js';
+import { MEASUREMENT_FIELDS, SIZE_CHARTS } from './catalogue.js';
+import { readMeasurement } from './read.js';
+import { amountsOf } from './show.js';
+import { findSlips } from './slips.js';
+
+export const perMeasurement = (valueOf) =>
+  Object.fromEntries(MEASUREMENT_FIELDS.map((field) => [field, valueOf(field)]));
+
+export function measurementEntry(field, value, units) {
+  return { units, texts: value == null ? [] : amountsOf(field, value, units).map(String) };
+}
+
+export function readMeasurementEntry(field, { texts: [first = '', inches = ''], units }) {
+  const feet = /^\s*(\S?)\s*(?:[.,'’′]|f[a-z]*t\.?)?\s*$/i.exec(first);
+  // A whole height typed or pasted into the first box stands alone.
+  if (!feet || !inches.trim()) return readMeasurement(field, first, units);
+  return readMeasurement(field, feet[1] ? `${feet[1]}'${inches}` : `${inches} in`, units);
+}
+
+export const measurementFormSchema = z.object({
+  ...perMeasurement((field) =>
+    z.any().transform((entry, context) => entry && acceptReading(readMeasurementEntry(field, entry), context)),
+  ),
+  sizeChart: optionalChoice(SIZE_CHARTS),
+});
+
+/**
+ * The `values` that the entries give, and by field the `problems` to settle before saving:
+ * an `error`, or a `question` that may be waved away, and with either perhaps a `suggestion`.
+ */
+export function reviewMeasurements(entries, member) {
+  const [values, typedIn, problems] = [{}, {}, {}];
+  for (const field of MEASUREMENT_FIELDS.filter((name) => entries[name])) {
+    const reading = readMeasurementEntry(field, entries[field]);
+    typedIn[field] = entries[field].units;
+    if (reading.error) problems[field] = reading;
+    else values[field] = reading.value;
+  }
+  for (const { field, message, suggestion } of findSlips(values, member, typedIn)) {
+    if (!entries[field].isKept) problems[field] = { question: message, suggestion };
+  }
+  return { values, problems };
+}

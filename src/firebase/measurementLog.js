@@ -7,6 +7,6 @@ const NEWEST_FIRST = orderBy('at', 'desc');
 export const measurementLogSource = (memberId, count) =>
   listSource(logOf(memberId), `newest=${count}`, [NEWEST_FIRST, limit(count)]);
 
-/** At most one entry: the latest that matters to a wardrobe. */
+/** At most one entry: the latest change to height, a girth or a size. */
 export const lastSizeChangeSource = (memberId) =>
   listSource(logOf(memberId), 'lastSizeChange', [where('changesSizes', '==', true), NEWEST_FIRST, limit(1)]);

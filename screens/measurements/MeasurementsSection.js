@@ -1,35 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
+import { Button, ButtonRow } from '../../components/Button';
+import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
-import { Text } from '../../components/Text';
-import { space } from '../../components/theme';
-import { KEY_MEASUREMENTS, measurementLabel } from '../../functions/shared/measurements/catalogue.js';
-import { showMeasurement } from '../../functions/shared/measurements/show.js';
+import { describeMeasurement } from '../../functions/shared/measurements/describe.js';
+import { HEADLINE_SIZES } from '../../functions/shared/measurements/sizeCard.js';
+import { useUnits } from '../../src/hooks/useUnits';
+import { SizeTiles } from './SizeTiles';
+import { describeConfirmation } from './wording';
 
+/** The key sizes as their member sees them, or as staff do when `memberId` is given. */
 export function MeasurementsSection({ member, memberId }) {
   const navigation = useNavigation();
-  const edit = {
-    icon: 'create-outline',
-    label: 'Edit measurements',
-    onPress: () => navigation.navigate('EditMeasurements', { memberId }),
-  };
+  const [units] = useUnits();
+  const open = (screen) => (field) => navigation.navigate(screen, { memberId, field });
+  const tiles = HEADLINE_SIZES.map((field) => describeMeasurement(field, member, units, { short: true }));
+  const hasSizes = tiles.some(({ shown }) => shown);
+  const measure = memberId ? 'Take measurements' : 'Measure me';
+
   return (
     <>
-      <SectionTitle title="Measurements" action={edit} />
-      <View style={styles.grid}>
-        {KEY_MEASUREMENTS.map((field) => (
-          <Card key={field} style={styles.tile}>
-            <Text variant="label">{measurementLabel(field, member, { short: true })}</Text>
-            <Text variant="figure">{showMeasurement(field, member[field], 'metric') || '–'}</Text>
-          </Card>
-        ))}
-      </View>
+      <SectionTitle
+        title="Measurements"
+        note={describeConfirmation(member, !memberId)}
+        action={{ icon: 'create-outline', label: 'Edit measurements', onPress: open('EditMeasurements') }}
+      />
+      <SizeTiles tiles={tiles} onPress={open('EditMeasurements')} />
+      <ButtonRow minWidth={140}>
+        <Button label="All sizes" onPress={open('AllSizes')} />
+        <Button
+          variant="primary"
+          label={hasSizes ? 'Share size card' : measure}
+          onPress={open(hasSizes ? 'SizeCard' : 'MeasureMe')}
+        />
+      </ButtonRow>
+      {hasSizes && (
+        <Row
+          icon="body-outline"
+          title={measure}
+          aria-label={measure}
+          subtitle="Step by step, showing where the tape goes"
+          onPress={open('MeasureMe')}
+        />
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: { flexGrow: 1, flexBasis: 100, gap: 2, padding: 12 },
-});

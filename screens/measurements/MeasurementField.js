@@ -1,0 +1,100 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Input } from '../../components/fields/Input';
+import { Select } from '../../components/fields/Select';
+import { Spread } from '../../components/Spread';
+import { Text } from '../../components/Text';
+import { fontSize, space } from '../../components/theme';
+import { MEASUREMENTS } from '../../functions/shared/measurements/catalogue.js';
+import { describeMeasurement } from '../../functions/shared/measurements/describe.js';
+import { showMeasurement } from '../../functions/shared/measurements/show.js';
+import { joinFacts } from '../../utils/words';
+import { SlipNotice } from './SlipNotice';
+import { useEntry } from './useEntry';
+import { WeightToggle } from './WeightToggle';
+
+/** The unit in each box. Feet and inches have a box each, so that a number pad is enough. */
+const BOXES = {
+  height: { metric: ['cm'], imperial: ['feet', 'inches'] },
+  length: { metric: ['cm'], imperial: ['in'] },
+  weight: { metric: ['kg'], imperial: ['lb'] },
+  shoe: { metric: ['EU'], imperial: ['EU'] },
+};
+const KEYBOARDS = { size: 'code', text: 'text' };
+
+/** One measurement of a `useMeasurementEditor`. When `isAlone` on its page it is larger. */
+export function MeasurementField({ editor, field, isAlone = false, onSubmitEditing }) {
+  const { kind, options, example, isDiscreet } = MEASUREMENTS[field];
+  const { member, draft, attention, scrollRef } = editor;
+  const entry = useEntry(editor, field);
+  const [isVeiled, setIsVeiled] = useState(isDiscreet && member[field] != null && !entry.isEdited);
+  const frame = useRef(null);
+  const firstBox = useRef(null);
+
+  useEffect(() => {
+    if (attention.field !== field || attention.typingIn) return;
+    const page = scrollRef.current;
+    firstBox.current?.focus();
+    frame.current?.measureLayout(page.getInnerViewRef(), (_, y) => page.scrollTo({ y: y - space.sm }));
+  }, [attention, field, scrollRef]);
+
+  const { label, beside } = describeMeasurement(field, draft, entry.units);
+  if (isVeiled) return <WeightToggle isShown={false} onChange={() => setIsVeiled(false)} />;
+  if (options) {
+    return <Select label={label} options={options} emptyLabel="Not set" value={entry.texts[0]} onChange={entry.type} />;
+  }
+
+  const boxes = BOXES[kind]?.[entry.units] ?? [''];
+  const isPair = boxes.length > 1;
+  const problem = entry.isTyping ? null : editor.problems[field];
+  const last = (isAlone || entry.isEdited) && kind !== 'text' && showMeasurement(field, member[field], entry.units);
+  const lastTime = last && `last time ${last.replace(/ (cm|kg|lb)$/, '')}`;
+
+  return (
+    <View ref={frame} collapsable={false} style={styles.field}>
+      <Spread>
+        <Text variant="label" aria-hidden style={styles.label}>
+          {label}
+        </Text>
+        <Text variant="hint">{joinFacts(!entry.isUnread && beside, isPair && lastTime)}</Text>
+      </Spread>
+      <View style={styles.boxes}>
+        {boxes.map((unit, box) => (
+          <View key={box} style={styles.box}>
+            <Input
+              ref={box === 0 ? firstBox : null}
+              label={isPair ? `${label}, ${unit}` : label}
+              hidesLabel
+              kind={KEYBOARDS[kind] ?? 'number'}
+              placeholder={example && `e.g. ${example}`}
+              value={entry.texts[box] ?? ''}
+              suffix={joinFacts(unit, !isPair && lastTime)}
+              error={isPair ? null : problem?.error}
+              aria-invalid={Boolean(problem?.error)}
+              selectTextOnFocus={kind !== 'text' && !entry.isEdited && Boolean(entry.texts[box])}
+              onChangeText={(text) => entry.type(text, box)}
+              // Leaving the feet for the inches is not the end of typing.
+              onBlur={box === boxes.length - 1 ? entry.stopTyping : undefined}
+              onSubmitEditing={onSubmitEditing}
+              style={isAlone && styles.large}
+            />
+          </View>
+        ))}
+      </View>
+      {isPair && Boolean(problem?.error) && (
+        <Text variant="hint" tone="danger" role="alert">
+          {problem.error}
+        </Text>
+      )}
+      {Boolean(problem?.question) && <SlipNotice field={field} problem={problem} entry={entry} value={draft[field]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  label: { lineHeight: 17 },
+  boxes: { flexDirection: 'row', gap: space.sm },
+  box: { flex: 1 },
+  large: { minHeight: 58, fontSize: fontSize.title },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { colors, space } from '../../components/theme';
+
+/** Described measurements as a table: the name, then the value with the other system beside it. */
+export function SizeLines({ lines }) {
+  return lines.map(({ field, label, shown, beside }, place) => (
+    <View key={field} accessible style={[styles.line, place > 0 && styles.ruled]}>
+      <Text variant="label" style={styles.name}>
+        {label}
+      </Text>
+      <View style={styles.values}>
+        <Text variant={shown ? 'heading' : 'body'} tone={shown ? 'strong' : 'hint'} selectable>
+          {shown || 'Not set'}
+        </Text>
+        {Boolean(beside) && <Text variant="hint">{beside}</Text>}
+      </View>
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  ruled: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.divider },
+  name: { width: '28%', flexShrink: 0 },
+  values: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+});

@@ -7,7 +7,13 @@ export function openBank() {
 
   function open(reference, { kurus, currency } = {}) {
     if (!payments.has(reference)) {
-      payments.set(reference, { reference, state: 'pending', kurus, currency, providerRef: `fake-${randomUUID()}` });
+      payments.set(reference, {
+        reference,
+        state: 'pending',
+        kurus,
+        currency,
+        providerRef: `TEST-${randomUUID().slice(0, 8)}`,
+      });
     }
     return payments.get(reference);
   }

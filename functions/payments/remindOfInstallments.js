@@ -2,7 +2,7 @@ import { db } from '../core/admin.js';
 import { attemptEach } from '../core/attemptEach.js';
 import { isWritable } from '../core/records.js';
 import { dayAt, instantOf } from '../core/time.js';
-import { showAmount, toKurus } from '../shared/amount.js';
+import { showLira } from '../shared/amount.js';
 import { shiftDay } from '../shared/days.js';
 import { scheduleOf } from '../shared/dues.js';
 import { tellPayer } from './books.js';
@@ -35,7 +35,7 @@ function remind(planRef, now) {
     tellPayer(transaction, plan.memberId, {
       id: `plan_${plan.planId}_${no}_${isLate ? 'overdue' : 'due'}`,
       title: isLate ? 'An installment is overdue' : 'An installment is due soon',
-      body: `${showAmount(toKurus(remainder))} ${isLate ? 'was' : 'is'} due on ${spellDay(dueDate)}.`,
+      body: `${showLira(remainder)} ${isLate ? 'was' : 'is'} due on ${spellDay(dueDate)}.`,
       mail: true,
       now,
     });

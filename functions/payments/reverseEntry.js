@@ -1,6 +1,6 @@
 import { requireMember, requireRecord } from '../core/records.js';
 import { runOnce } from '../core/runOnce.js';
-import { showAmount, toKurus } from '../shared/amount.js';
+import { showLira } from '../shared/amount.js';
 import { applyEntry } from '../shared/dues.js';
 import { recordId, requestId } from '../shared/fields.js';
 import { LEDGER_TYPES, reversalSchema } from '../shared/payments.js';
@@ -35,7 +35,7 @@ export const reverseEntry = {
       tellPayer(transaction, memberId, {
         id: `ledger_${reversalRef.id}`,
         title: `${LEDGER_TYPES[type]} reversed`,
-        body: `${showAmount(toKurus(amount))} · ${description}`,
+        body: `${showLira(amount)} · ${description}`,
         mail: true,
         now,
       });

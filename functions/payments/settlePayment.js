@@ -2,7 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import { db, FieldValue } from '../core/admin.js';
 import { isWritable, recordOf } from '../core/records.js';
 import { listStaffIds, notify } from '../notifications/notify.js';
-import { showAmount, toKurus, toLira } from '../shared/amount.js';
+import { showAmount, showLira, toKurus, toLira } from '../shared/amount.js';
 import { applyEntry } from '../shared/dues.js';
 import { entryRef, readBooks, tellPayer, writeBooks } from './books.js';
 import { CURRENCY } from './gateway.js';
@@ -28,14 +28,18 @@ function findOutcome(entry, { state, kurus, currency }, isAbandoned) {
   return state === 'cancelled' && isAbandoned ? 'expired' : state;
 }
 
-async function referToStaff(transaction, entry, { kurus, currency, providerRef }, now) {
+function describeMismatch(entry, { kurus, currency, providerRef }) {
   const charged = currency === CURRENCY ? showAmount(kurus) : `${toLira(kurus)} ${currency}`;
+  return `The card was charged ${charged} instead of ${showLira(entry.amount)}, under ${providerRef}.`;
+}
+
+async function referToStaff(transaction, entry, reason, now) {
   notify(transaction, {
     id: `card_${entry.id}_review`,
     memberIds: await listStaffIds(),
     kind: 'payment',
     title: 'A card payment needs checking',
-    body: `The gateway charged ${charged} instead of ${showAmount(toKurus(entry.amount))}, so nothing was credited. Its reference is ${providerRef}.`,
+    body: `${reason} Nothing was credited.`,
     target: { screen: 'MemberPayments', id: null },
     aboutMemberId: entry.memberId,
     mail: true,
@@ -64,6 +68,7 @@ export async function settlePayment(report, now, { isAbandoned = false } = {}) {
     const changes = {
       status: isPaid ? 'succeeded' : 'failed',
       failure: isPaid ? null : outcome,
+      reason: outcome === 'mismatch' ? describeMismatch(entry, report) : '',
       providerRef,
       planId: books.plan?.planId ?? null,
       settledAt: now,
@@ -72,12 +77,12 @@ export async function settlePayment(report, now, { isAbandoned = false } = {}) {
     transaction.update(entryRef(entry.id), changes);
     writeBooks(transaction, isPaid ? applyEntry(books, { ...entry, ...changes }) : books, now);
 
-    if (outcome === 'mismatch') await referToStaff(transaction, entry, report, now);
+    if (outcome === 'mismatch') await referToStaff(transaction, entry, changes.reason, now);
     if (!NOTICES[outcome]) return;
     tellPayer(transaction, entry.memberId, {
       ...NOTICES[outcome],
       id: `card_${entry.id}_${outcome}`,
-      body: showAmount(toKurus(entry.amount)),
+      body: showLira(entry.amount),
       target: { screen: 'CardPayment', id: entry.id },
       now,
     });

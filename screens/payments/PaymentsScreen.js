@@ -8,8 +8,8 @@ import { Statement } from './Statement';
 export function PaymentsScreen({ navigation }) {
   const { member } = useSession();
 
-  function renderActions(balance) {
-    const obstacle = findCardObstacle(member, balance, navigation);
+  function renderActions(dues) {
+    const obstacle = findCardObstacle(member, dues, navigation);
     return (
       <>
         {obstacle && !obstacle.isEvident && <Notice message={obstacle.message} action={obstacle.action} />}

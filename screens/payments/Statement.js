@@ -23,7 +23,7 @@ function joinReads(balance, history) {
 
 /**
  * A member's balance, installments and history, for them and for staff. `renderActions(dues)` goes under the
- * balance, and `openerOf(entry, isReversed)` gives a row's `onPress`, if it has one.
+ * balance, and `openerOf(entry)` gives a row's `onPress`, if any. A reversed pair opens nothing.
  */
 export function Statement({ memberId, renderActions, openerOf, emptyMessage }) {
   const balance = useDues(memberId);
@@ -50,7 +50,8 @@ export function Statement({ memberId, renderActions, openerOf, emptyMessage }) {
 
   function renderRow(entry) {
     const isReversed = reversedIds.has(entry.id);
-    return <LedgerRow entry={entry} isReversed={isReversed} onPress={openerOf(entry, isReversed)} />;
+    const onPress = isReversed || entry.reverses ? undefined : openerOf(entry);
+    return <LedgerRow entry={entry} isReversed={isReversed} onPress={onPress} />;
   }
 
   return (

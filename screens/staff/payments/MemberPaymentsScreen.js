@@ -27,8 +27,7 @@ export function MemberPaymentsScreen({ navigation, route }) {
     </>
   );
 
-  const openerOf = ({ id, status, reverses }, isReversed) =>
-    status === 'succeeded' && !reverses && !isReversed ? open('ReverseEntry', { id }) : undefined;
+  const openerOf = ({ id, status }) => (status === 'succeeded' ? open('ReverseEntry', { id }) : undefined);
 
   return (
     <Page title="Payments" scrolls={false}>

@@ -1,6 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 import { db, FieldValue } from '../core/admin.js';
 import { attemptEach } from '../core/attemptEach.js';
+import { isWritable } from '../core/records.js';
 import { agencyName } from '../core/settings.js';
 import { MINUTE_MS } from '../shared/days.js';
 import { sendMail } from './sendMail.js';
@@ -8,6 +9,8 @@ import { sendMail } from './sendMail.js';
 const RECIPIENTS_PER_ENTRY = 25;
 /** The wait after each attempt. The first is longer than a delivery may run, so it is also the lease. */
 const RETRY_MINUTES = [6, 10, 15, 30, 60, 120, 240, 480];
+/** After any other failure the server itself is out, and each further recipient would only wait for it too. */
+const ONE_MAIL_REFUSED = ['EENVELOPE', 'EMESSAGE'];
 
 /** Addresses are looked up at delivery, so the outbox holds none. */
 export function queueMail(writer, { id, memberIds, subject, now }) {
@@ -34,24 +37,26 @@ function claim(ref, now) {
 
 async function mailMember(memberId, subject) {
   const member = (await db.doc(`members/${memberId}`).get()).data();
-  if (!member || member.status === 'inactive') return;
+  if (!isWritable(member) || member.status === 'inactive') return;
   await sendMail({ to: member.email, subject, text: `${subject}\n\nOpen Kulis for the details.\n\n${agencyName()}\n` });
 }
 
 export async function deliverEntry(ref, now) {
   const entry = await claim(ref, now);
   if (!entry) return;
-  const reached = [];
+  let waiting = entry.memberIds.length;
   for (const memberId of entry.memberIds) {
     try {
       await mailMember(memberId, entry.subject);
-      reached.push(memberId);
     } catch (error) {
       logger.warn('A notice was not delivered', { cause: error.code ?? error.message });
+      if (ONE_MAIL_REFUSED.includes(error.code)) continue;
+      return;
     }
+    // Ticked off one by one, so a run that is cut short does not mail the same people again.
+    waiting -= 1;
+    await (waiting === 0 ? ref.delete() : ref.update({ memberIds: FieldValue.arrayRemove(memberId) }));
   }
-  if (reached.length === entry.memberIds.length) await ref.delete();
-  else if (reached.length > 0) await ref.update({ memberIds: FieldValue.arrayRemove(...reached) });
 }
 
 export async function retryMail(now) {

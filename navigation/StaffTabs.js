@@ -3,6 +3,7 @@ import { AgencyScreen } from '../screens/staff/agency/AgencyScreen';
 import { StaffInboxScreen } from '../screens/staff/inbox/StaffInboxScreen';
 import { RosterScreen } from '../screens/staff/members/RosterScreen';
 import { StaffWorkScreen } from '../screens/staff/work/StaffWorkScreen';
+import { useUnreadCount } from '../src/hooks/useUnreadCount';
 import { TabBar } from './TabBar';
 
 export const STAFF_TABS = {
@@ -15,7 +16,7 @@ export const STAFF_TABS = {
 export function StaffTabs() {
   return (
     <>
-      <TabBar tabs={STAFF_TABS} />
+      <TabBar tabs={STAFF_TABS} unread={{ Inbox: useUnreadCount() }} />
       <PushListener />
     </>
   );

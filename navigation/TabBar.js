@@ -7,7 +7,8 @@ import { colors } from '../components/theme';
 const Tabs = createBottomTabNavigator();
 const BAR_HEIGHT = 60;
 
-export function TabBar({ tabs }) {
+/** `unread` maps a tab's name to the count on its badge. */
+export function TabBar({ tabs, unread = {} }) {
   const { bottom } = useSafeAreaInsets();
   const look = {
     headerShown: false,
@@ -16,6 +17,7 @@ export function TabBar({ tabs }) {
     tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: styles.label,
+    tabBarBadgeStyle: styles.badge,
     tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
   };
   return (
@@ -26,7 +28,8 @@ export function TabBar({ tabs }) {
           name={name}
           getComponent={screen}
           options={{
-            tabBarAccessibilityLabel: name,
+            tabBarAccessibilityLabel: unread[name] ? `${name}, ${unread[name]} unread` : name,
+            tabBarBadge: unread[name],
             tabBarIcon: ({ focused }) => (
               <Icon name={focused ? icon : `${icon}-outline`} tone={focused ? 'accent' : 'idle'} size={24} />
             ),
@@ -39,5 +42,12 @@ export function TabBar({ tabs }) {
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.surface, borderTopWidth: 0, paddingTop: 3 },
+  badge: {
+    backgroundColor: colors.danger,
+    color: colors.onBright,
+    fontFamily: 'System',
+    fontSize: 11,
+    fontWeight: 'bold',
+  },
   label: { fontFamily: 'System', fontSize: 11, lineHeight: 15 },
 });

@@ -1,1 +1,4 @@
-export default {};
+import { markAllNotificationsRead } from './markAllNotificationsRead.js';
+import { markNotificationRead } from './markNotificationRead.js';
+
+export default { memberActions: { markNotificationRead, markAllNotificationsRead } };

@@ -1,1 +1,5 @@
-export default {};
+import { NoticeBoardScreen } from '../../screens/notifications/NoticeBoardScreen';
+
+export default {
+  both: { Notifications: { path: 'notifications', screen: () => NoticeBoardScreen } },
+};

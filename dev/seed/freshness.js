@@ -1,1 +1,5 @@
-export default async function seed() {}
+import { actAs } from '../../test/support/people.js';
+
+export default async function seedFreshness({ staff, member }) {
+  await actAs(staff, 'askToMeasure', { memberId: member.id });
+}

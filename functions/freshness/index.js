@@ -1,1 +1,5 @@
-export default {};
+import { askStaleToMeasure } from './askStaleToMeasure.js';
+import { askToMeasure } from './askToMeasure.js';
+import { remindStale } from './remindStale.js';
+
+export default { staffActions: { askToMeasure, askStaleToMeasure }, sweepSteps: [remindStale] };

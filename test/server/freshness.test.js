@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+import { remindStale } from '../../functions/freshness/remindStale.js';
+import { MEMBERS_PER_TRANSACTION } from '../../functions/freshness/requestSizes.js';
+import { DAY_MS, MINUTE_MS } from '../../functions/shared/days.js';
+import { db, readAll } from '../support/database.js';
+import { mailTo } from '../support/mailbox.js';
+import { actAs, addMembers } from '../support/people.js';
+import { eventually, resetAgency } from '../support/stack.js';
+
+const NOON = Date.parse('2026-03-14T12:00:00+03:00');
+const day = (count, minutes = 0) => new Date(NOON + count * DAY_MS + minutes * MINUTE_MS);
+const notified = async () => (await readAll('notifications')).map(({ memberId }) => memberId).sort();
+
+beforeEach(resetAgency);
+
+test('the sweep reminds those whose sizes are stale, and nobody who cannot be booked', async () => {
+  await addMembers([
+    { id: 'adult', measuredAt: day(-91) },
+    { id: 'minor', measuredAt: day(-31), birthDate: '2012-01-01' },
+    { id: 'fresh', measuredAt: day(-89), birthDate: '2000-01-01' },
+    { id: 'unmeasured' },
+    { id: 'inactive', measuredAt: day(-91), status: 'inactive' },
+    { id: 'erasing', measuredAt: day(-91), erasing: true },
+    { id: 'staff', measuredAt: day(-91), role: 'staff' },
+  ]);
+  await remindStale(day(0));
+  assert.deepEqual(await notified(), ['adult', 'minor']);
+
+  await db.doc('members/inactive').update({ status: 'active' });
+  await remindStale(day(1));
+  assert.deepEqual(await notified(), ['adult', 'fresh', 'inactive', 'minor']);
+});
+
+test('each staleness brings one notification and one e-mail', async () => {
+  const [member] = await addMembers([{ measuredAt: day(-91), waistCm: 60 }]);
+  for (const now of [day(0), day(0, 5), day(1), day(40)]) await remindStale(now);
+  assert.equal((await notified()).length, 1);
+
+  await db.doc(`members/${member.id}`).update({ measuredAt: day(41) });
+  for (const now of [day(130), day(131), day(132)]) await remindStale(now);
+  assert.equal((await notified()).length, 2);
+
+  await eventually(async () => assert.deepEqual(await readAll('outbox'), []));
+  const subjects = (await mailTo(member.email)).map(({ subject }) => subject);
+  assert.deepEqual(subjects, ['Time to check your sizes', 'Time to check your sizes']);
+});
+
+test('a round goes on where the last sweep stopped, and then reads no member until 10:00 next day', async (t) => {
+  const crowd = Array.from({ length: MEMBERS_PER_TRANSACTION }, (_, place) => ({ id: `adult-${place}` }));
+  await addMembers(
+    [...crowd, { id: 'minor', birthDate: '2012-01-01' }].map((one) => ({ ...one, measuredAt: day(-40) })),
+  );
+  await remindStale(day(0));
+  assert.deepEqual(await notified(), []);
+  await remindStale(day(0, 5));
+  assert.deepEqual(await notified(), ['minor']);
+
+  const queries = t.mock.method(db, 'collection').mock;
+  await remindStale(day(0, 10));
+  await remindStale(day(1, -121));
+  assert.equal(queries.callCount(), 0);
+  await remindStale(day(1, -120));
+  assert.equal(queries.callCount(), 1);
+});
+
+test('staff can ask a member whose sizes are fresh, once however often they tap', async () => {
+  const [staff, member, inactive] = await addMembers([
+    { role: 'staff' },
+    { measuredAt: new Date() },
+    { status: 'inactive' },
+  ]);
+  assert.deepEqual(await actAs(staff, 'askToMeasure', { memberId: member.id }), { asked: 1 });
+  assert.deepEqual(await actAs(staff, 'askToMeasure', { memberId: member.id }), { asked: 0 });
+  await assert.rejects(actAs(staff, 'askToMeasure', { memberId: inactive.id }), /Only an active member/);
+  await assert.rejects(actAs(member, 'askToMeasure', { memberId: member.id }), /Only agency staff/);
+  assert.deepEqual(await notified(), [member.id]);
+});
+
+test('asking all the stale skips the fresh and the gone, and the sweep then adds no reminder', async () => {
+  const [staff] = await addMembers([
+    { role: 'staff' },
+    { id: 'stale', measuredAt: new Date(Date.now() - 91 * DAY_MS) },
+    { id: 'unmeasured' },
+    { id: 'fresh', measuredAt: new Date() },
+  ]);
+  const gone = Array.from({ length: MEMBERS_PER_TRANSACTION }, (_, place) => `gone-${place}`);
+  const memberIds = ['stale', 'stale', 'fresh', ...gone, 'unmeasured'];
+  assert.deepEqual(await actAs(staff, 'askStaleToMeasure', { memberIds }), { asked: 2 });
+  assert.deepEqual(await actAs(staff, 'askStaleToMeasure', { memberIds }), { asked: 0 });
+  await remindStale(new Date());
+  assert.deepEqual(await notified(), ['stale', 'unmeasured']);
+});

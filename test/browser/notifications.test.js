@@ -1,0 +1,107 @@
+import { readRecord } from '../support/database.js';
+import { addNotifications } from '../support/notifications.js';
+import { addPerson, addStaff } from '../support/people.js';
+import { expect, test } from './support/test.js';
+
+const TO_SETTINGS = { screen: 'Settings', id: null };
+
+test('notifications are grouped, and a tap opens the target or says that it is gone', async ({ openPhone }) => {
+  const member = await addPerson();
+  await addNotifications(member, [
+    { kind: 'payment', title: 'Payment received', target: { screen: 'Payments', id: null } },
+    { kind: 'other', title: 'From your time as staff', target: { screen: 'MemberFile', id: 'someone' } },
+    { kind: 'event', title: 'You are invited', target: { screen: 'Event', id: 'removed' } },
+    { kind: 'payment', title: 'New charge' },
+  ]);
+  const phone = await openPhone(member);
+  await phone.tap('Notifications, 4 unread');
+  await expect(phone.page.getByRole('heading', { level: 2 })).toHaveText(['Payments', 'Events and shoots', 'Other']);
+
+  await phone.tap(/You are invited/);
+  await phone.sees(/no longer/);
+  await phone.tap('Back');
+  await phone.sees('3 unread');
+  await phone.tap(/From your time as staff/);
+  await phone.sees('This is no longer available');
+  await phone.sees('2 unread');
+  await phone.tap(/Payment received/);
+  await expect(phone.role('tab', 'Payments')).toHaveAttribute('aria-selected', 'true');
+  await phone.tapTab('Home');
+  await phone.button('Notifications, 1 unread').waitFor();
+});
+
+test("staff see a capped count on the Inbox tab and the member's name, and mark all as read", async ({ openPhone }) => {
+  const [staff, member] = await Promise.all([addStaff(), addPerson()]);
+  await addNotifications(staff, [...Array(30).fill({}), { title: 'Offer accepted', aboutMemberId: member.id }]);
+  const desk = await openPhone(staff);
+  await desk.role('tab', 'Inbox, 9+ unread').click();
+  await desk.tapTab('Notifications');
+  await expect(desk.button(/Offer accepted/)).toContainText('İpek Işık');
+  await desk.tap('Mark all as read');
+  await desk.role('tab', 'Inbox').waitFor();
+  await desk.seesNo('New');
+});
+
+/** Stands in for the browser's permission prompt and its banners, which a test cannot see. */
+async function openSettings(openPhone, member, answer) {
+  const phone = await openPhone(member);
+  await phone.page.evaluate((permission) => {
+    window.banners = new Set();
+    window.Notification = class {
+      static permission = permission;
+      static requestPermission = () =>
+        new Promise((resolve) => (permission ? resolve(permission) : (window.answer = resolve)));
+      constructor(title) {
+        window.banners.add(Object.assign(this, { title }));
+      }
+      close = () => window.banners.delete(this);
+    };
+  }, answer);
+  await phone.tapTab('Profile');
+  await phone.tap('Settings');
+  return { phone, toggle: phone.role('switch', /Push notifications/) };
+}
+
+test('push shows what is new, opens it on a tap, and ends at sign-out', async ({ openPhone }) => {
+  const [member, next] = await Promise.all([addPerson(), addPerson()]);
+  await addNotifications(member, [{ title: 'Old news' }]);
+  const { phone, toggle } = await openSettings(openPhone, member, 'granted');
+  const banners = () => phone.page.evaluate(() => [...window.banners].map(({ title }) => title));
+  await toggle.click();
+  await expect(toggle).toBeChecked();
+  expect((await readRecord(`members/${member.id}`)).pushToken).toMatch(/^local:/);
+  await phone.tap('Back');
+
+  // Delivery starts a moment after the switch.
+  await expect(async () => {
+    await addNotifications(member, [{ id: 'moved', title: 'Call moved', target: TO_SETTINGS }]);
+    expect(new Set(await banners())).toEqual(new Set(['Call moved']));
+  }).toPass();
+  await phone.page.evaluate(() => [...window.banners][0].onclick());
+  await addNotifications(member, [{ title: 'Left in the tray' }]);
+  await expect.poll(banners).toContain('Left in the tray');
+
+  await phone.tap('Sign out');
+  await phone.answer('Sign out');
+  await phone.signIn(next);
+  await addNotifications(member, [{}]);
+  await addNotifications(next, [{}]);
+  await phone.button('Notifications, 1 unread').waitFor();
+  expect(await banners()).toEqual([]);
+});
+
+test('a slow or refused permission leaves push off', async ({ openPhone }) => {
+  const member = await addPerson();
+  const { phone, toggle } = await openSettings(openPhone, member, null);
+  await toggle.click();
+  await phone.page.evaluate(() => window.answer('denied'));
+  await phone.sees(/not allowed to show notifications/);
+
+  await phone.page.clock.install();
+  await toggle.click();
+  await phone.page.clock.fastForward('00:31');
+  await phone.sees(/not given in time/);
+  await phone.page.evaluate(() => window.answer('granted'));
+  await expect(toggle).not.toBeChecked();
+  expect((await readRecord(`members/${member.id}`)).pushToken).toBeUndefined();
+});

@@ -1,1 +1,5 @@
-export default {};
+import { RosterFiltersScreen } from '../../screens/staff/members/RosterFiltersScreen';
+
+export default {
+  staff: { RosterFilters: { path: 'member-filters', screen: () => RosterFiltersScreen } },
+};

@@ -1,0 +1,76 @@
+import { MEASUREMENTS } from '../measurements/catalogue.js';
+import { readMeasurement } from '../measurements/read.js';
+import { hasUnits, showMeasurement } from '../measurements/show.js';
+import { roundToParts } from '../measurements/units.js';
+import { foldName } from '../names.js';
+
+const AT_LEAST =
+  /^(?:>=?|≥|min\.?|from|over|at least|en az) ?(.+)$|^(.+?) ?(?:\+|or more|and (?:up|over)|ve uzeri)( \D+)?$/;
+const AT_MOST = /^(?:<=?|≤|max\.?|up to|under|at most|en fazla) ?(.+)$|^(.+?) ?(?:or less|and under|ve alti)$/;
+// A dash before a fraction (23-1/2) or a slash within one does not part two ends.
+const BETWEEN = / ?(?:[-–—](?!\d\/)|\.\.+|…| to | ile ) ?/;
+const TRAILING_UNIT = /[^\d¼½¾]+$/;
+const IMPERIAL = /['"‘’“”′″]|ft|feet|foot|fit|in/;
+const METRIC = /m|^[12][.,]\d\d?$/;
+
+/** The two ends as text, '' for an open one. A unit written once, as in "24-26 in", holds for both. */
+function splitRange(text) {
+  const [least, most] = [AT_LEAST, AT_MOST].map((pattern) => pattern.exec(text)?.slice(1).join(''));
+  if (least || most) return [least ?? '', most ?? ''];
+  const ends = text.replace(/^(\d\d+) ?[/ ] ?(?=\d\d)/, '$1-').split(BETWEEN);
+  if (ends.length !== 2 || ends.every((end) => !end)) return [text, text];
+  const [from, to] = ends;
+  return [from && !TRAILING_UNIT.test(from) ? from + (TRAILING_UNIT.exec(to) ?? '') : from, to];
+}
+
+function readRange(text, readEnd) {
+  const typed = foldName(text).replace(/ arasi$/, '');
+  const ends = (readEnd(typed).error ? splitRange(typed) : [typed, typed]).map((end) =>
+    end ? readEnd(end) : { value: null },
+  );
+  const refused = ends.find(({ error }) => error);
+  if (refused) return { error: refused.error };
+  const [min, max] = ends.map(({ value }) => value);
+  return { value: max !== null && min > max ? { min: max, max: min } : { min, max } };
+}
+
+/** Several stored values show as 24", and a range that ends at 24" must hold them all. */
+function lastShownAlike(field, value, step) {
+  if (value === null) return null;
+  const next = roundToParts(value + step, 10);
+  const isAlike = showMeasurement(field, next, 'imperial') === showMeasurement(field, value, 'imperial');
+  return isAlike ? lastShownAlike(field, next, step) : value;
+}
+
+/** Reads "175-180", "1,75+", `up to 5'11"` or one value as `{ min, max, units }`. Both ends count; an open one is null. */
+export function readMeasurementRange(field, text, preferredUnits) {
+  const { value: range, error } = readRange(text, (end) => readMeasurement(field, end, preferredUnits));
+  if (error) return { error: error.replace('one number', 'a number or a range') };
+  const names = (pattern) => splitRange(foldName(text)).some((end) => pattern.test(end));
+  const isImperial = hasUnits(field) && (names(IMPERIAL) || (preferredUnits === 'imperial' && !names(METRIC)));
+  if (!isImperial) return { value: { ...range, units: 'metric' } };
+  const step = MEASUREMENTS[field].kind === 'height' ? 1 : 0.1;
+  const [min, max] = [lastShownAlike(field, range.min, -step), lastShownAlike(field, range.max, step)];
+  return { value: { min, max, units: 'imperial' } };
+}
+
+export function readAgeRange(text) {
+  // Unlike a length, an age that must be "under 18" ends at 17.
+  const inclusive = foldName(text).replace(/^(?:<|under) ?([1-9]\d?)\b/, (_, years) => `up to ${years - 1}`);
+  return readRange(inclusive, (end) => {
+    const [, years] = /^(\d\d?) ?(?:years?(?: old)?|y\/?o|yas\w*)?$/.exec(end) ?? [];
+    return years ? { value: Number(years) } : { error: 'Enter an age or a range, such as 20-25 or 18+.' };
+  });
+}
+
+/** In words that read back as the same range. */
+export function showRange({ min, max }, showEnd = String) {
+  if (max === null) return `from ${showEnd(min)}`;
+  if (min === null) return `up to ${showEnd(max)}`;
+  const [from, to] = [showEnd(min), showEnd(max)];
+  return from === to ? to : `${from.replace(' cm', '')}–${to}`;
+}
+
+export function isInRange({ min, max }, value) {
+  return value != null && value >= (min ?? -Infinity) && value <= (max ?? Infinity);
+}

@@ -1,0 +1,130 @@
+import { readFile } from 'node:fs/promises';
+import Papa from 'papaparse';
+import { DAY_MS } from '../../functions/shared/days.js';
+import { db } from '../support/database.js';
+import { addMembers, addStaff } from '../support/people.js';
+import { expect, test } from './support/test.js';
+
+const SEARCH = 'Search by name, or paste a brief';
+const bornAgo = (years) => `${new Date().getFullYear() - years}-01-01`;
+const livingIn = (city) => ({ line: '', district: '', city, postcode: '' });
+
+const FITTING = {
+  gender: 'female',
+  birthDate: bornAgo(22),
+  address: livingIn('İstanbul'),
+  heightCm: 178,
+  weightKg: 57.3,
+  chestCm: 84,
+  waistCm: 60.5,
+  hipsCm: 89,
+  size: '36',
+  shoeSize: 39,
+  measuredAt: new Date(Date.now() - 12.5 * DAY_MS),
+};
+
+/** Two fit the brief. Each of the others misses it by one thing, and together they fill more than the first page. */
+async function openRoster(openPhone, extra = []) {
+  const members = [
+    { id: 'ipek', fullName: 'İpek Işık', phone: '+905012345678' },
+    { fullName: 'Irmak Şahin', size: '36/38', heightCm: 180, address: livingIn('istanbul') },
+    { fullName: 'Can Demir', gender: 'male' },
+    { fullName: 'Çağla Demir', heightCm: 174 },
+    { fullName: 'Ilgın Demir', shoeSize: 39.5 },
+    { fullName: 'İdil Demir', birthDate: bornAgo(27) },
+    { fullName: 'Nil Ünal', address: livingIn('İzmir') },
+    { fullName: 'Zeynep Koç', status: 'inactive' },
+    ...Array.from({ length: 25 }, (_, place) => ({ fullName: `Ada Aksu ${place}`, size: '40' })),
+    ...extra,
+  ];
+  await addMembers(members.map((fields) => ({ ...FITTING, ...fields })));
+  const desk = await openPhone(await addStaff(FITTING));
+  await desk.sees(`${32 + extra.length} members · 2 other accounts`);
+  return desk;
+}
+
+async function seesOnlyTheTwo(desk) {
+  await desk.sees('2 members');
+  for (const words of ['İpek Işık', 'Irmak Şahin', 'Female', 'Height 175–180 cm', 'Size 36', 'Shoe 39', 'Age 20–25'])
+    await desk.sees(words);
+}
+
+test('a name finds any account without Turkish letters, in Turkish order, with sizes and their age', async ({
+  openPhone,
+}) => {
+  const desk = await openRoster(openPhone);
+  await desk.fill({ [SEARCH]: 'ipek' });
+  await desk.sees('1 member');
+  await expect(desk.button(/İpek Işık/)).toContainText('178 · 84-60.5-89 · size 36 · shoe 39');
+  await expect(desk.button(/İpek Işık/)).toContainText('Confirmed 12 days ago');
+  await desk.seesNo(/57[.,]3/);
+
+  await desk.fill({ [SEARCH]: 'DEMIR' });
+  await desk.sees('4 members');
+  const topOf = async (name) => (await desk.text(`${name} Demir`).boundingBox()).y;
+  const tops = await Promise.all(['Can', 'Çağla', 'Ilgın', 'İdil'].map(topOf));
+  expect(tops).toEqual(tops.toSorted((a, b) => a - b));
+
+  await desk.fill({ [SEARCH]: 'koc' });
+  await expect(desk.button(/Zeynep Koç/)).toContainText('Inactive');
+  await desk.fill({ [SEARCH]: 'xyz' });
+  await desk.tap('Show everyone');
+  await desk.sees('32 members · 2 other accounts');
+});
+
+test('filters answer a brief, follow live changes, and come off one by one', async ({ openPhone }) => {
+  const desk = await openRoster(openPhone);
+  await desk.tap('Filters');
+  await desk.role('checkbox', 'Female').click();
+  await desk.fill({ Height: '175-280', Age: '20-25', 'Clothing size': '36', 'Shoe size': '39', City: 'ISTANBUL' });
+  await desk.tap(/^Show/);
+  await desk.sees('Height must be 100–230 cm.');
+  await desk.fill({ Height: '1,75 - 1,80' });
+  await desk.tap('Show 2 members');
+  await seesOnlyTheTwo(desk);
+
+  await db.doc('members/ipek').update({ shoeSize: 40 });
+  await desk.sees('1 member');
+  await desk.tap('Remove filter: Shoe 39');
+  await desk.sees('3 members');
+  await desk.tap(/Irmak Şahin/);
+  await desk.tap('Back');
+  await desk.sees('3 members');
+
+  await desk.tap('Filters');
+  await expect(desk.field('Height')).toHaveValue('175–180 cm');
+  await desk.fill({ Height: '' });
+  await desk.tap('Show 4 members');
+  await desk.sees('4 members');
+  await desk.tap('Clear all');
+  await desk.sees('32 members · 2 other accounts');
+});
+
+test('a pasted brief becomes filters, and says what it left out', async ({ openPhone }) => {
+  const desk = await openRoster(openPhone);
+  await desk.fill({ [SEARCH]: 'women 175-180 cm, size 36, shoe 39, 20-25 years, İstanbul, freckles' });
+  await desk.sees('freckles');
+  await desk.tap('Find who fits');
+  await seesOnlyTheTwo(desk);
+});
+
+test('the export holds the whole result for a Turkish Excel, with text kept as text and no weight', async ({
+  openPhone,
+}) => {
+  const desk = await openRoster(openPhone, [{ fullName: '=1+1', marks: '-scar; "left",=2+2', size: '10/12' }]);
+  const [download] = await Promise.all([desk.page.waitForEvent('download'), desk.tap('Export CSV')]);
+  expect(download.suggestedFilename()).toMatch(/^members-\d{4}-\d\d-\d\d\.csv$/);
+  const text = await readFile(await download.path(), 'utf8');
+  expect(text).toMatch(/^\ufeffName;Gender;Age;City;Height \(cm\);/);
+  expect(text).not.toMatch(/weight|57[.,]3|Zeynep|Selin/i);
+
+  const rows = Papa.parse(text, { delimiter: ';', header: true }).data;
+  const rowOf = (name) => rows.find(({ Name }) => Name === name);
+  expect(rows).toHaveLength(33);
+  expect(rowOf('İpek Işık')).toMatchObject({ 'Waist (cm)': '60,5', 'Clothing size': '36', Phone: '="+905012345678"' });
+  expect(rowOf('Irmak Şahin')['Clothing size']).toBe('="36/38"');
+  expect(rowOf("'=1+1")).toMatchObject({
+    'Clothing size': '="10/12"',
+    'Tattoos, piercings, scars': `'-scar; "left", =2+2`,
+  });
+});

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { colors } from '../components/theme';
 import { useSession } from '../contexts/SessionContext';
 import { chooseArea, linkingOf } from './areas';
+import { covering } from './covering';
 
 const Stack = createNativeStackNavigator();
 
@@ -23,7 +24,10 @@ export function KulisNavigation() {
 function AreaNavigation({ area }) {
   return (
     <NavigationContainer theme={THEME} linking={linkingOf(area)} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, presentation: covering.presentation }}
+        screenLayout={covering.screenLayout}
+      >
         {Object.entries(area.routes).map(([name, { screen }]) => (
           <Stack.Screen
             key={name}

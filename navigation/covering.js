@@ -1,0 +1,2 @@
+/** A phone covers a screen by itself. */
+export const covering = { presentation: 'card', screenLayout: undefined };

@@ -14,7 +14,7 @@ const UNCONFIRMED = 'Not confirmed yet. Check your connection; what you entered 
  * The request id stays the same until a write succeeds, so a retry makes no second record.
  *
  * Options: `confirm` (dialog wording) and `patienceMs`, or functions of the value; `success` (toast text), or a
- * function of the result; `onDone(result, { isLate })`; `onFailure(error)`, which returns true if it showed the error.
+ * function of the result; `onDone(result, { value, isLate })`; `onFailure(error)`, which returns true if it showed the error.
  */
 export function useSubmit(write, { confirm: question, success, onDone, onFailure, patienceMs } = {}) {
   const isOffline = useIsOffline();
@@ -54,7 +54,7 @@ export function useSubmit(write, { confirm: question, success, onDone, onFailure
       requestId.current = null;
       const message = resolve(success, result);
       if (message) showToast(message);
-      onDone?.(result, { isLate: !awaited.current });
+      onDone?.(result, { value, isLate: !awaited.current });
     } catch (error) {
       if (error.reason === 'already-saved') requestId.current = null;
       if (!onFailure?.(error)) showToast(describeFailure(error), { tone: 'danger' });

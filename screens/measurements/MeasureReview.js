@@ -25,7 +25,7 @@ export function MeasureReview({ editor: { member, draft }, steps, checked, onRev
 
   return (
     <>
-      <Text>Tap a value to take it again. Nothing is stored until you save.</Text>
+      <Text>Nothing is saved yet. Tap a value to change it.</Text>
       <SizeTiles tiles={tiles} onPress={onRevise} />
       {onAddExtras && (
         <Row

@@ -71,7 +71,6 @@ export function MeasurementField({ editor, field, isAlone = false, onSubmitEditi
               suffix={joinFacts(unit, !isPair && lastTime)}
               error={isPair ? null : problem?.error}
               aria-invalid={Boolean(problem?.error)}
-              selectTextOnFocus={kind !== 'text' && !entry.isEdited && Boolean(entry.texts[box])}
               onChangeText={(text) => entry.type(text, box)}
               // Leaving the feet for the inches is not the end of typing.
               onBlur={box === boxes.length - 1 ? entry.stopTyping : undefined}

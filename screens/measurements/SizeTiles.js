@@ -6,6 +6,7 @@ import { Touchable } from '../../components/Touchable';
 const NARROWEST_TILE = 98;
 // "104.5 cm" is too wide for a tile at full size.
 const LONGEST_AT_FULL_SIZE = 6;
+const LONGEST_NOTE = 15;
 
 /** `tiles` are described measurements. Three stand in a row, or fewer on a narrow phone or with large text. */
 export function SizeTiles({ tiles, onPress }) {
@@ -22,7 +23,7 @@ export function SizeTiles({ tiles, onPress }) {
           >
             {shown || '–'}
           </Text>
-          <Text variant="hint">{beside}</Text>
+          <Text variant="hint">{beside.length > LONGEST_NOTE ? beside.replace(' · ', '\n') : beside}</Text>
         </Touchable>
       ))}
     </View>

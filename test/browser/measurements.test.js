@@ -45,7 +45,7 @@ test('changing units alters neither a stored value nor a typed one, and is remem
   await expect(phone.field('Weight')).toHaveCount(0);
   await phone.tap('Show weight');
   await expect(phone.field('Weight')).toHaveValue('126');
-  await phone.fill({ 'Height, inches': '10', Bust: '' });
+  await phone.fill({ 'Height, inches': '10', Chest: '' });
   await phone.tap('Save');
   await phone.sees('Saved');
   expect(await stored(member)).toMatchObject({ heightCm: 178, chestCm: null });

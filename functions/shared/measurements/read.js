@@ -41,10 +41,10 @@ function addUp([first, second], unit, factors) {
 }
 
 function describeLimits(field, unit) {
-  const { label, kind, min, max } = MEASUREMENTS[field];
+  const { label, womensLabel, kind, min, max } = MEASUREMENTS[field];
   const [least, most] = [min, max].map((limit) => showMeasurement(field, limit, 'imperial'));
   const range = `${kind === 'shoe' ? 'EU ' : ''}${min}–${showMeasurement(field, max, 'metric')}`;
-  const subject = MEASUREMENTS[field].womensLabel ? 'This' : label;
+  const subject = womensLabel ? `${womensLabel} or ${label.toLowerCase()}` : label;
   return `${subject} must be ${range}${IMPERIAL_UNITS.includes(unit) ? ` (about ${least} to ${most})` : ''}.`;
 }
 

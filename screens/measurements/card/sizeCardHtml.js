@@ -10,16 +10,16 @@ const STYLE = `
   body { font-family: -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${colors.canvas}; }
   header { display: flex; align-items: center; gap: 40px; padding: 48px 56px; background: ${colors.canvas};
     border-bottom: 6px solid ${colors.accent}; }
-  .photo { flex: none; width: 220px; height: 220px; border: 2px solid ${colors.accent}; border-radius: 50%;
-    object-fit: cover; color: ${colors.accent}; font-size: 72px; line-height: 216px; text-align: center; }
-  h1 { margin-top: 12px; color: ${colors.strong}; font-size: 44px; line-height: 1.15; overflow-wrap: anywhere; }
+  .photo { flex: none; width: 260px; height: 260px; border: 2px solid ${colors.accent}; border-radius: 50%;
+    object-fit: cover; color: ${colors.accent}; font-size: 72px; line-height: 256px; text-align: center; }
+  h1 { margin-top: 12px; color: ${colors.strong}; font-size: 40px; line-height: 1.15; overflow-wrap: anywhere; }
   h1.long { font-size: 26px; }
   .agency, dt { font-size: 12px; font-weight: bold; letter-spacing: 0.14em; }
   .agency { color: ${colors.accent}; font-size: 16px; }
   dt { color: ${colors.tint}; text-transform: uppercase; }
   dl { display: grid; column-gap: 24px; margin: 0 56px; }
-  dl div { padding: 20px 0; }
-  dd { margin-top: 5px; color: ${colors.raised}; font-size: 13px; }
+  dl div { padding: 24px 0; }
+  dd { margin-top: 5px; color: ${colors.raised}; font-size: 14px; }
   .value { color: ${colors.canvas}; font-size: 19px; font-weight: bold; overflow-wrap: anywhere; }
   .headline { grid-template-columns: repeat(3, minmax(0, 1fr)); margin-top: 24px; margin-bottom: 14px; }
   .headline div { border-bottom: 1px solid ${colors.accent}; }

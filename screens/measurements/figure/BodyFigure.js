@@ -1,7 +1,9 @@
 import { View } from 'react-native';
-import Svg, { ClipPath, Defs, Ellipse, G, Path } from 'react-native-svg';
+import Svg, { ClipPath, Defs, Ellipse, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { colors } from '../../../components/theme';
 import { forBuild, traceFigure } from './outline';
+
+const [FULL_LENGTH, CLOSE_UP, FADE] = [406, 150, 45];
 
 /** A level tape: its near half is drawn, and its far half dotted. */
 function around(y, reach) {
@@ -11,27 +13,30 @@ function around(y, reach) {
 
 const stop = (x, y) => `M${x - 4},${y} h8`;
 
-/** What to draw for each measurement: a `tape`, `dotted` guides, or the area of a `garment`. `x` picks by build. */
+/**
+ * What to draw for each measurement: a `tape`, `dotted` guides, or the area of a `garment`.
+ * `x` picks a distance by build, and `isClose` shows only the head and shoulders.
+ */
 const MARKS = {
   heightCm: () => ({ tape: `M-92,6 V394 ${stop(-92, 6)} ${stop(-92, 394)}`, dotted: 'M-82,6 H0 M-82,394 H-26' }),
   chestCm: (x) => around(116, x(31, 35)),
   waistCm: (x) => around(156, x(23.5, 29.5)),
   hipsCm: (x) => around(202, x(37.5, 34.5)),
-  neckCm: (x) => around(62, x(10.5, 13)),
-  headCm: (x) => around(22, x(19, 19.5)),
+  neckCm: (x) => ({ ...around(62, x(9.5, 12)), isClose: true }),
+  headCm: (x) => ({ ...around(22, x(18, 18.5)), isClose: true }),
   braSize: (x) => around(130, x(28, 33)),
   inseamCm: () => ({ tape: `M0,212 V394 ${stop(0, 212)} ${stop(0, 394)}` }),
   outseamCm: (x) => ({
     tape: `${stop(x(24, 30), 156)} M${x(24, 30)},156 C${x(27, 31)},174 39,186 39,214 V394 ${stop(39, 394)}`,
     dotted: `M${x(-21, -27)},156 H20`,
   }),
-  shoulderCm: (x) => ({ tape: `M${-x(37, 44)},77 v8 m0,-4 Q0,70 ${x(37, 44)},81 m0,-4 v8` }),
+  shoulderCm: (x) => ({ tape: `M${-x(37, 44)},77 v8 m0,-4 Q0,70 ${x(37, 44)},81 m0,-4 v8`, isClose: true }),
   sleeveCm: (x) => ({
     tape: `M0,64 v8 m0,-4 L${x(31, 38)},75 Q${x(42, 49)},78 ${x(43, 51)},98 L${x(52, 60)},152 L${x(63, 68.5)},205 m-4,1 l8,-2`,
   }),
   weightKg: () => ({ tape: 'M-38,396 H38 v6 H-38 Z' }),
   size: () => ({
-    garment: 'M-15,66 Q0,100 15,66 L62,66 V116 L36,124 L33,128 L38,186 Q0,194 -38,186 L-33,128 L-36,124 L-62,116 V66 Z',
+    garment: 'M-15,66 Q0,100 15,66 L62,66 V116 L33,124 L38,186 Q0,194 -38,186 L-33,124 L-62,116 V66 Z',
   }),
   suitSize: () => ({ garment: 'M-13,62 L0,136 L13,62 H80 V196 L40,208 H8 L0,186 L-8,208 H-40 L-80,196 V62 Z' }),
   shoeSize: () => ({ garment: 'M-40,372 H40 V400 H-40 Z', dotted: 'M-42,383 a42,21 0 1 0 84,0 a42,21 0 1 0 -84,0' }),
@@ -40,12 +45,15 @@ const MARKS = {
 /** A figure that shows where `field` is taken. The sentence beside it says the same, so screen readers skip it. */
 export function BodyFigure({ field, chart, height }) {
   const { body, head } = traceFigure(chart);
-  const { tape, dotted, garment } = MARKS[field]((women, men) => forBuild(chart, women, men));
+  const { tape, dotted, garment, isClose } = MARKS[field]((women, men) => forBuild(chart, women, men));
+  const depth = isClose ? CLOSE_UP : FULL_LENGTH;
+  // Lines keep their weight on screen at any zoom.
+  const point = depth / height;
   return (
     <View aria-hidden>
-      <Svg width="100%" height={height} viewBox="-100 0 200 406">
+      <Svg width="100%" height={height} viewBox={`${-depth / 4} 0 ${depth / 2} ${depth}`}>
         <Ellipse cy={394} rx={52} ry={5} fill={colors.canvas} opacity={0.5} />
-        <G fill={colors.divider} stroke={colors.idle} strokeWidth={1.3} strokeLinejoin="round">
+        <G fill={colors.divider} stroke={colors.idle} strokeWidth={1.2 * point} strokeLinejoin="round">
           <Path d={body} />
           <Path d={head} />
         </G>
@@ -56,13 +64,30 @@ export function BodyFigure({ field, chart, height }) {
                 <Path d={garment} />
               </ClipPath>
             </Defs>
-            <Path d={body} clipPath={`url(#${field})`} fill={colors.accent} stroke={colors.accent} strokeWidth={1.3} />
+            <Path
+              d={body}
+              clipPath={`url(#${field})`}
+              fill={colors.accent}
+              stroke={colors.accent}
+              strokeWidth={1.2 * point}
+            />
           </G>
         )}
         <G fill="none" stroke={colors.accent} strokeLinecap="round" strokeLinejoin="round">
-          {dotted && <Path d={dotted} strokeWidth={1.4} strokeDasharray="1 4" />}
-          {tape && <Path d={tape} strokeWidth={3.2} />}
+          {dotted && <Path d={dotted} strokeWidth={1.2 * point} strokeDasharray={[point, 3.5 * point]} />}
+          {tape && <Path d={tape} strokeWidth={3 * point} />}
         </G>
+        {isClose && (
+          <G>
+            <Defs>
+              <LinearGradient id="fade" x2="0" y2="1">
+                <Stop offset="0" stopColor={colors.surface} stopOpacity={0} />
+                <Stop offset="1" stopColor={colors.surface} />
+              </LinearGradient>
+            </Defs>
+            <Rect x={-100} y={depth - FADE} width={200} height={FADE + 1} fill="url(#fade)" />
+          </G>
+        )}
       </Svg>
     </View>
   );

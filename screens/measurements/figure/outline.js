@@ -21,7 +21,7 @@ const NECK_TO_CROTCH = [
 ];
 
 // prettier-ignore
-const CROWN_TO_CHIN = [[8, 8.5, 6], [17, 17.5, 15], [17.5, 18, 31], [13.5, 15, 46], [4, 6, 56]];
+const CROWN_TO_CHIN = [[6.5, 7, 6], [16.5, 17, 15], [18, 18.5, 30], [13.5, 15, 46], [4, 6, 56]];
 
 const halfway = (one, other) => one.map((part, axis) => (part + other[axis]) / 2);
 

@@ -1,0 +1,45 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { openApp, sees, tap, type, visit } from './support/app';
+import { backend } from './support/backend';
+
+test('"Measure me" takes feet and inches from a number pad, and catches centimetres', async () => {
+  const member = await backend.addPerson();
+  await openApp(member);
+  await visit('measurements/measure');
+  await tap('in', 'tab');
+  await type('Height, feet', '5');
+  await type('Height, inches', '9,5');
+  expect(screen.getByLabelText('Height, inches').props.inputMode).toBe('decimal');
+  await tap('Next');
+  await tap('Skip');
+  await type('Waist', '60');
+  await tap('Next');
+  await sees('Did you mean 60 centimetres?');
+  await tap('Use 23½"');
+  for (let step = 3; step <= 6; step++) await tap('Next');
+  await tap('Save');
+  await sees('Saved');
+  expect(await backend.readRecord(`members/${member.id}`)).toMatchObject({ heightCm: 177, waistCm: 60 });
+});
+
+test('the size card goes to the share sheet as a named PDF, and a failure is told', async () => {
+  await openApp(await backend.addPerson({ heightCm: 178 }));
+  await visit('measurements/card');
+  printToFileAsync.mockRejectedValueOnce(new Error('No space left'));
+  await tap('Share PDF');
+  await sees(/The PDF could not be made/);
+
+  const printed = new File(Paths.cache, 'printed.pdf');
+  printToFileAsync.mockImplementationOnce(async ({ html }) => {
+    printed.write(html);
+    return { uri: printed.uri, numberOfPages: 1 };
+  });
+  await tap('Share PDF');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri, { mimeType }] = shareAsync.mock.lastCall;
+  expect([decodeURI(uri).split('/').at(-1), mimeType]).toEqual(['İpek Işık size card.pdf', 'application/pdf']);
+  await waitFor(() => expect(printed.exists).toBe(false));
+});

@@ -27,5 +27,5 @@ export function writeBooks(transaction, { memberId, owed, pendingPaymentId, plan
 }
 
 export function tellPayer(transaction, memberId, notice) {
-  notify(transaction, { memberIds: [memberId], kind: 'payment', target: { screen: 'Payments', id: null }, ...notice });
+  notify(transaction, { memberIds: [memberId], kind: 'payment', target: { screen: 'Payments' }, ...notice });
 }

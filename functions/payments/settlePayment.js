@@ -40,7 +40,7 @@ async function referToStaff(transaction, entry, reason, now) {
     kind: 'payment',
     title: 'A card payment needs checking',
     body: `${reason} Nothing was credited.`,
-    target: { screen: 'MemberPayments', id: null },
+    target: { screen: 'MemberPayments' },
     aboutMemberId: entry.memberId,
     mail: true,
     now,

@@ -9,6 +9,9 @@ import { InstallmentSchedule } from './InstallmentSchedule';
 import { LedgerRow } from './LedgerRow';
 import { useDues } from './useDues';
 
+/** From a million lira, the largest type no longer fits a small phone. */
+const WIDE_KURUS = 1_000_000 * 100;
+
 /** The balance leads: nothing shows without it, and it does not wait for the history. */
 function joinReads(balance, history) {
   return {
@@ -37,7 +40,11 @@ export function Statement({ memberId, renderActions, openerOf, emptyMessage }) {
       {dues.hasEntries && (
         <Card outlined>
           <Text variant="label">{dues.owed < 0 ? 'In credit' : 'Balance'}</Text>
-          <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant={Math.abs(dues.owed) < WIDE_KURUS ? 'display' : 'figure'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {showAmount(Math.abs(dues.owed))}
           </Text>
           <DueLine dues={dues} />

@@ -1,0 +1,119 @@
+import { readFile } from 'node:fs/promises';
+import { shiftDay } from '../../functions/shared/days.js';
+import { readAll } from '../support/database.js';
+import { actAs, addMembers, addPerson, addStaff } from '../support/people.js';
+import { EVENT_DAY, sampleEvent } from '../support/sampleEvent.js';
+import { expect, test } from './support/test.js';
+
+async function toggleGuests(desk, ...names) {
+  await desk.tap(/^Invited/);
+  for (const name of names) await desk.role('checkbox', name).click();
+  await desk.tap(/^Done/);
+}
+
+async function download(phone, button) {
+  const [file] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(button)]);
+  expect(file.suggestedFilename()).toMatch(/\.ics$/);
+  return readFile(await file.path(), 'utf8');
+}
+
+test('acceptance 9: an invited member confirms, and staff see it live', async ({ openPhone }) => {
+  const [phone, desk] = await Promise.all([openPhone(await addPerson()), openPhone(await addStaff())]);
+  await desk.tapTab('Work');
+  await desk.tapTab('Events');
+  await desk.tap('New event');
+  await desk.choose('Type', 'Casting');
+  await desk.fill({
+    Title: 'Denim casting',
+    City: 'İzmir',
+    Venue: 'Hall B',
+    Date: EVENT_DAY,
+    'Start time': '21.00',
+    'End time': '1',
+  });
+  await desk.tap('Publish event');
+  await desk.sees(/The end must be after the start/);
+  await desk.fill({ 'Last day': shiftDay(EVENT_DAY, 1) });
+  await desk.seesNo(/The end must be after the start/);
+  await toggleGuests(desk, /İpek Işık/);
+  await desk.tap('Publish event');
+  await desk.sees('0 confirmed · 1 waiting · 0 declined');
+
+  await phone.tap(/Invitation: Denim casting/);
+  await phone.tap('Confirm');
+  await phone.sees('Confirmed');
+  await expect(desk.button(/İpek Işık/)).toContainText('Confirmed');
+  await phone.tap('Back');
+  await phone.sees('Next event: Denim casting');
+  await phone.seesNo('Invitation: Denim casting');
+
+  await desk.tap('Cancel event');
+  await desk.answer('Cancel event');
+  await phone.seesNo('Next event: Denim casting');
+  await phone.tapTab('Work');
+  await phone.tapTab('Events');
+  await phone.tapTab('Invited');
+  await expect(phone.button(/Denim casting/)).toContainText('Cancelled');
+});
+
+test("an edit keeps answers, and a colleague's change and invitation", async ({ openPhone }) => {
+  const staff = await addStaff();
+  const [ipek, can, nil, mert] = await addMembers(
+    ['İpek Işık', 'Can Demir', 'Nil Ünal', 'Mert Aydın'].map((fullName) => ({ fullName })),
+  );
+  const { id } = await actAs(staff, 'saveEvent', sampleEvent({ invite: [ipek.id, mert.id] }));
+  const desk = await openPhone(staff);
+  await desk.visit(`/events/${id}`);
+  await desk.tap('Edit or invite');
+  await desk.fill({ 'Start time': '15:00' });
+  await toggleGuests(desk, /Can Demir/, /Mert Aydın/);
+
+  await actAs(ipek, 'answerInvitation', { eventId: id, rsvp: 'confirmed' });
+  await actAs(staff, 'saveEvent', sampleEvent({ id, venue: 'Hall B', invite: [nil.id] }));
+  await expect(desk.field('Venue')).toHaveValue('Hall B');
+  await desk.tap('Save');
+  await desk.sees('Withdraw 1 invitation?');
+  await desk.answer('Withdraw');
+  await desk.sees('Saved');
+
+  const invitations = await readAll('invitations');
+  expect(Object.fromEntries(invitations.map(({ memberId, rsvp }) => [memberId, rsvp]))).toEqual({
+    [ipek.id]: 'confirmed',
+    [can.id]: 'pending',
+    [nil.id]: 'pending',
+  });
+  expect(await readAll('events')).toMatchObject([{ venue: 'Hall B', startTime: '15:00' }]);
+});
+
+test('abroad, an event keeps its own time, and a downloaded entry says when it is out of date', async ({
+  openPhone,
+}) => {
+  const [staff, member] = await Promise.all([addStaff(), addPerson()]);
+  const { id } = await actAs(staff, 'saveEvent', sampleEvent());
+  const phone = await openPhone(member, { timezoneId: 'America/New_York' });
+  await phone.tap(/Next event: Denim casting/);
+  await phone.sees(/14:00 Istanbul time$/);
+  await expect(phone.button('Confirm')).toHaveCount(0);
+  const day = EVENT_DAY.replaceAll('-', '');
+  expect(await download(phone, 'Add to calendar')).toContain(`DTSTART:${day}T110000Z`);
+
+  await actAs(staff, 'saveEvent', sampleEvent({ id, startTime: '15:30', invite: [member.id] }));
+  await phone.sees('The entry in your calendar is out of date.');
+  expect(await download(phone, 'Update entry')).toContain(`DTSTART:${day}T123000Z`);
+  await phone.seesNo('The entry in your calendar is out of date.');
+  await phone.sees('You are invited');
+});
+
+test('offline, an invitation opens from Home but cannot be answered', async ({ openPhone }) => {
+  const member = await addPerson();
+  await actAs(await addStaff(), 'saveEvent', sampleEvent({ invite: [member.id] }));
+  const phone = await openPhone(member);
+  await phone.sees('Invitation: Denim casting');
+  await phone.goOffline();
+  await phone.visit('/');
+  await phone.tap(/Invitation: Denim casting/);
+  await phone.sees('Atölye Bomonti');
+  await phone.tap('Confirm');
+  await phone.sees(/offline, so nothing was sent/);
+  expect(await readAll('invitations')).toMatchObject([{ rsvp: 'pending' }]);
+});

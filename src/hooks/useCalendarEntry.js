@@ -25,10 +25,10 @@ export function useCalendarEntry(entry) {
 
   async function add() {
     setIsBusy(true);
+    setIsRefused(false);
     try {
       const outcome = await addToCalendar(entry, uid);
-      setIsRefused(outcome === 'no-access');
-      if (outcome === 'no-access') return;
+      if (outcome === 'no-access') return setIsRefused(true);
       rememberEntry(entry);
       showToast(TOASTS[outcome]);
     } catch (error) {

@@ -5,12 +5,7 @@ import { readIdToken } from '../src/firebase/auth';
 import { firebase } from '../src/firebase/client';
 
 const urlOf = (key) => `${firebase.functionsUrl}/media/${key}`;
-
-async function signedHeaders() {
-  // The saved copy shows, and asks for its files, before Auth has restored the user.
-  await firebase.auth.authStateReady();
-  return { Authorization: `Bearer ${await readIdToken()}` };
-}
+const signedHeaders = async () => ({ Authorization: `Bearer ${await readIdToken()}` });
 
 function requireSuccess({ status, body }) {
   if (status === 204) return;

@@ -35,6 +35,7 @@ function FileView({ file, label }) {
 
   // Offline, a failed download only means that the file was never saved.
   if (file.error) return <Loaded live={{ ...file, error: !isOffline }} />;
+  if (file.data === null) return <Loaded live={file} />;
   if (!file.data) return <Spinner />;
   if (isUnreadable) {
     return (

@@ -1,25 +1,30 @@
-import { DOCUMENT_FILES, requireAcceptableFile } from '../../functions/shared/files.js';
+import { DOCUMENT_FILES, placeOfFile } from '../../functions/shared/files.js';
+import { acceptFile } from './acceptFile';
 import { downloadInTurn, leaveQueue } from './downloadQueue';
-import { adoptFile } from './files';
 import { closeFile, openSavedFile } from './savedFiles';
 
 /** A stored file as a source for `useLive`. Unless it `isSaved`, it leaves the phone when the read ends. */
 export function fileSource(key, { mediaStore, isSaved }) {
-  async function fetchCopy() {
-    const file = await adoptFile(await mediaStore.getUrl(key));
-    requireAcceptableFile(file, DOCUMENT_FILES);
-    return file;
-  }
+  const fetchCopy = async () => acceptFile(await mediaStore.getUrl(key), DOCUMENT_FILES);
   const download = () => downloadInTurn(key, fetchCopy);
+
+  async function open() {
+    // A key may come from a link, and becomes part of a path and an address.
+    if (!placeOfFile(key)) return null;
+    return isSaved ? openSavedFile(key, download) : download();
+  }
 
   return {
     key: `files/${key}`,
     listen(onData, onError) {
-      const opening = isSaved ? openSavedFile(key, download) : download();
+      const opening = open();
       opening.then(onData, onError);
       return () => {
         leaveQueue(key);
-        opening.then(closeFile, () => {});
+        opening.then(
+          (file) => file && closeFile(file),
+          () => {},
+        );
       };
     },
   };

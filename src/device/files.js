@@ -32,7 +32,6 @@ export async function adoptFile(uri) {
   const handle = file.open(FileMode.ReadOnly);
   const type = file.size >= SIGNATURE_BYTES ? detectFileType(handle.readBytes(SIGNATURE_BYTES)) : undefined;
   handle.close();
-  // iOS takes an image with no extension for a PNG of that name, and does not find it.
   const adopted = temporaryFile(`${randomUUID()}.${FILE_TYPES[type]?.extension ?? 'bin'}`);
   await file.move(adopted);
   return { uri: adopted.uri, type, size: adopted.size };

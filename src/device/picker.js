@@ -1,26 +1,16 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { DOCUMENT_FILES, IMAGE_FILES, requireAcceptableFile } from '../../functions/shared/files.js';
+import { DOCUMENT_FILES, IMAGE_FILES } from '../../functions/shared/files.js';
 import { Refusal } from '../../functions/shared/refusal.js';
-import { adoptFile, discardFile } from './files';
+import { acceptFile } from './acceptFile';
+import { discardFile } from './files';
 
 /** Sharp as an avatar and on the size card, yet light enough for a list. */
 const SQUARE_PIXELS = 640;
 /** Enough to read a photographed receipt. */
 const LONG_SIDE_PIXELS = 2048;
 const JPEG_QUALITY = 0.8;
-
-async function accept(uri, name, kind) {
-  const file = await adoptFile(uri);
-  try {
-    requireAcceptableFile(file, kind);
-  } catch (refusal) {
-    discardFile(file.uri);
-    throw refusal;
-  }
-  return { ...file, name };
-}
 
 function frame(context, { width, height }, isSquare) {
   if (isSquare) {
@@ -58,7 +48,7 @@ export async function pickPhoto({ square = false } = {}) {
   const redrawn = await redraw(uri, square)
     .catch(refuseUnreadable)
     .finally(() => discardFile(uri));
-  return accept(redrawn, 'Photo.jpg', IMAGE_FILES);
+  return { ...(await acceptFile(redrawn, IMAGE_FILES)), name: 'Photo.jpg' };
 }
 
 /** Gives a JPEG, PNG or PDF untouched, as `{ uri, name, type, size }`, or null when cancelled. */
@@ -68,5 +58,7 @@ export async function pickDocument() {
     copyToCacheDirectory: true,
     base64: false,
   });
-  return canceled ? null : accept(assets[0].uri, assets[0].name, DOCUMENT_FILES);
+  if (canceled) return null;
+  const [{ uri, name }] = assets;
+  return { ...(await acceptFile(uri, DOCUMENT_FILES)), name };
 }

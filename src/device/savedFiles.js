@@ -11,7 +11,7 @@ let wipes = 0;
 /** Gives the saved `{ uri, type }`. The first time, `download()` fetches it as a temporary file. */
 export async function openSavedFile(key, download) {
   const savedType = Object.keys(FILE_TYPES).find((type) => savedFile(key, type).exists);
-  if (savedType) return { uri: savedFile(key, savedType).uri, type: savedType };
+  if (savedType) return { uri: savedFile(key, savedType).uri, type: savedType, isSaved: true };
 
   const wipesBefore = wipes;
   const { uri, type } = await download();
@@ -24,12 +24,12 @@ export async function openSavedFile(key, download) {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   // Synchronous, so no wipe can come between the check and the move.
   new File(uri).moveSync(file, { overwrite: true });
-  return { uri: file.uri, type };
+  return { uri: file.uri, type, isSaved: true };
 }
 
 /** Call when a file, saved or temporary, is no longer shown. */
-export function closeFile({ uri }) {
-  if (!uri.startsWith(savedFolder().uri)) discardFile(uri);
+export function closeFile({ uri, isSaved }) {
+  if (!isSaved) discardFile(uri);
 }
 
 export async function wipeSavedFiles() {

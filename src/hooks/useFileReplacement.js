@@ -7,14 +7,15 @@ import { UPLOAD_PATIENCE_MS, useUpload } from './useUpload';
 
 /**
  * For a file that a member has one of. `choose()` picks the next, uploads it to `place` and calls `attach(key)`;
- * `clear()` attaches null. Only then is `currentKey` removed. Also takes the options of `useSubmit`.
+ * `clear()` attaches null. Only then is `currentKey` removed. `confirm(picked)` and `success` are `useSubmit`'s.
  */
-export function useFileReplacement({ currentKey, place, pick, attach, ...submitOptions }) {
+export function useFileReplacement({ currentKey, place, pick, attach, confirm, success }) {
   const { mediaStore } = useAdapters();
   const showToast = useToast();
   const upload = useUpload();
   const [isPicking, setIsPicking] = useState(false);
   const lastPicked = useRef(null);
+  const isRetry = (picked) => picked !== null && picked === lastPicked.current;
 
   async function replace(picked, requestId) {
     lastPicked.current = picked;
@@ -26,7 +27,8 @@ export function useFileReplacement({ currentKey, place, pick, attach, ...submitO
   }
 
   const { submit, isBusy } = useSubmit(replace, {
-    ...submitOptions,
+    success,
+    confirm: (picked) => !isRetry(picked) && confirm(picked),
     patienceMs: (picked) => picked && UPLOAD_PATIENCE_MS,
     onFailure({ reason, message }) {
       if (reason !== 'unreachable') return false;

@@ -128,3 +128,11 @@ test('signing out wipes saved files, and a download under way does not land afte
   await phone.signIn(await addPerson({ fullName: 'Can Demir' }));
   expect(await listSavedFiles(phone)).toEqual([]);
 });
+
+test('the viewer asks for nothing when a link names no valid file', async ({ openPhone }) => {
+  const phone = await openPhone(await addPerson());
+  const requests = recordMediaRequests(phone);
+  await phone.visit('/support-images/not-a-key');
+  await phone.sees('This is no longer available');
+  expect(requests).toEqual([]);
+});

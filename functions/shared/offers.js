@@ -16,6 +16,9 @@ export const OFFER_KINDS = { renewal: 'Renewal', scholarship: 'Scholarship' };
 
 export const offerTitleOf = ({ kind }) => `${OFFER_KINDS[kind]} offer`;
 
+export const awaitsConfirmation = ({ kind, status, confirmedAt, voidedAt }) =>
+  kind === 'renewal' && status === 'accepted' && !confirmedAt && !voidedAt;
+
 function readPercent(text) {
   // Turkish puts the sign first: %15.
   const digits = tidyLine(text)

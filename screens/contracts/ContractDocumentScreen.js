@@ -6,7 +6,7 @@ import { useLive } from '../../src/hooks/useLive';
 export function ContractDocumentScreen({ route }) {
   return (
     <LoadedPage title="Document" live={useLive(contractSource(route.params.id))}>
-      {({ title, documentKey }) => <FileViewerPage title="Document" fileKey={documentKey} fileName={title} />}
+      {({ title, documentKey }) => <FileViewerPage title={title} fileKey={documentKey} fileName={title} />}
     </LoadedPage>
   );
 }

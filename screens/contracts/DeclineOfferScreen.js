@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Card } from '../../components/Card';
 import { TextField } from '../../components/fields/TextField';
 import { FormPage } from '../../components/FormPage';
 import { LoadedPage } from '../../components/Loaded';
@@ -24,13 +23,17 @@ function DeclineForm({ offer }) {
     schema: declineSchema,
     values: { declineReason: '' },
     save: ({ typed }) => answerOffer(seen, { ...typed, status: 'declined' }),
+    confirm: {
+      title: `Decline this ${seen.kind}?`,
+      message: 'You cannot change your answer afterwards.',
+      confirmLabel: 'Decline',
+      isDestructive: true,
+    },
     success: 'Offer declined',
   });
   return (
     <FormPage title="Decline" editor={editor} submitLabel="Decline offer" submitVariant="danger">
-      <Card title={`Decline this ${seen.kind}?`}>
-        <Text>The agency is told, and you cannot change your answer afterwards.</Text>
-      </Card>
+      <Text>If you like, tell the agency why this {seen.kind} does not suit you.</Text>
       <TextField name="declineReason" label="Reason (optional)" kind="note" />
     </FormPage>
   );

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { WhoseRecord } from '../../components/WhoseRecord';
 import { useSession } from '../../contexts/SessionContext';
-import { offerTitleOf } from '../../functions/shared/offers.js';
+import { awaitsConfirmation, offerTitleOf } from '../../functions/shared/offers.js';
 import { contractSource } from '../../src/firebase/contracts';
 import { offerSource } from '../../src/firebase/offers';
 import { useLive } from '../../src/hooks/useLive';
@@ -18,7 +18,7 @@ import { showMoment } from '../../utils/dates';
 import { OfferTools } from '../staff/contracts/OfferTools';
 import { AnswerButtons } from './AnswerButtons';
 import { ContractRow } from './rows';
-import { awaitsConfirmation, badgeAt, describeProgress, figuresOf } from './standing';
+import { badgeAt, describeProgress, figuresOf } from './standing';
 
 export function OfferScreen({ route }) {
   const { isStaff } = useSession();

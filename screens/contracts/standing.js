@@ -1,4 +1,5 @@
 import { showAmount, toKurus } from '../../functions/shared/amount.js';
+import { awaitsConfirmation } from '../../functions/shared/offers.js';
 import { showDay, showMoment } from '../../utils/dates';
 import { statusAt } from '../../utils/expiry';
 
@@ -14,12 +15,9 @@ const BADGES = {
 /** For a contract or an offer. */
 export const badgeAt = (record, now) => BADGES[statusAt(record, now)];
 
-export const awaitsConfirmation = ({ kind, status, confirmedAt }) =>
-  kind === 'renewal' && status === 'accepted' && !confirmedAt;
-
 export function describeProgress(offer, now) {
   if (offer.confirmedAt) return `Confirmed ${showMoment(offer.confirmedAt)}`;
-  if (awaitsConfirmation(offer)) return 'Not confirmed by the agency';
+  if (awaitsConfirmation(offer)) return 'Waiting for the agency to confirm';
   if (offer.respondedAt) return `Answered ${showMoment(offer.respondedAt)}`;
   return `${statusAt(offer, now) === 'expired' ? 'Was open until' : 'Answer by'} ${showDay(offer.answerBy)}`;
 }

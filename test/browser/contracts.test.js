@@ -87,6 +87,7 @@ test('staff send an offer, which is declined with a reason, and take back anothe
   await phone.tap('Decline');
   await phone.fill({ 'Reason (optional)': "I'm moving to İzmir" });
   await phone.tap('Decline offer');
+  await phone.answer('Decline');
   await phone.sees('Declined');
   await desk.tap(/^Renewal offer/);
   await desk.sees("I'm moving to İzmir");

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { before, beforeEach, describe, test } from 'node:test';
 import { expireContracts, expireOffers } from '../../functions/contracts/expiry.js';
 import { requireFile } from '../../functions/media/files.js';
+import { awaitsConfirmation } from '../../functions/shared/offers.js';
 import { addContract, answer, letLapse, offerRenewal, offerScholarship } from '../support/contracts.js';
 import { db, readAll, readRecord } from '../support/database.js';
 import { actAs, addMembers } from '../support/people.js';
@@ -89,6 +90,7 @@ describe('contracts', () => {
     await assert.rejects(actAs(staff, 'confirmRenewal', accepted), /terminated/);
     await assert.rejects(actAs(staff, 'saveContract', { ...contract, title: 'Back again' }), /terminated/);
     await assert.rejects(actAs(staff, 'saveOffer', open), /terminated/);
+    assert.equal(awaitsConfirmation(await offerNow(accepted)), false);
     const { status, terminatedOn, endDate } = await contractNow(contract);
     assert.deepEqual([status, terminatedOn, endDate], ['terminated', dayFromToday(0), contract.endDate]);
   });

@@ -7,7 +7,7 @@ export default ({ member, contractId, offerId, acceptedRenewalId, scholarshipId 
     { name: `staff-contracts-${part}`, role: 'staff', path: `members/${member.id}/contracts?part=${part}`, sees },
   ]),
   { name: 'contract', role: 'member', path: `contracts/${contractId}`, sees: CONTRACT },
-  { name: 'contract-document', role: 'member', path: `contracts/${contractId}/document`, sees: 'Document' },
+  { name: 'contract-document', role: 'member', path: `contracts/${contractId}/document`, sees: CONTRACT },
   { name: 'offer', role: 'member', path: `offers/${offerId}`, sees: CONTRACT },
   { name: 'decline-offer', role: 'member', path: `offers/${offerId}/decline`, sees: 'Decline offer' },
   { name: 'staff-contract', role: 'staff', path: `contracts/${contractId}`, sees: CONTRACT },

@@ -76,7 +76,7 @@ function RenewalFields({ contracts, contractId }) {
         name="newEndDate"
         label="New end date"
         openingDay={endDate}
-        hint={endDate && `Its last day is now ${showDay(endDate, { year: true })}.`}
+        hint={endDate && `The current end date is ${showDay(endDate, { year: true })}.`}
       />
     </>
   );

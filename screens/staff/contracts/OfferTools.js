@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, ButtonRow } from '../../../components/Button';
 import { RemoveButton } from '../../../components/RemoveButton';
+import { awaitsConfirmation } from '../../../functions/shared/offers.js';
 import { confirmRenewal, takeBackOffer } from '../../../src/firebase/offers';
 import { useSubmit } from '../../../src/hooks/useSubmit';
 import { showDay } from '../../../utils/dates';
-import { awaitsConfirmation } from '../../contracts/standing';
 
 export function OfferTools({ offer, contract }) {
   const navigation = useNavigation();
@@ -33,8 +33,7 @@ export function OfferTools({ offer, contract }) {
       />
     );
   }
-  const isConfirmable = awaitsConfirmation(offer) && Boolean(contract) && contract.status !== 'terminated';
-  return isConfirmable && <ConfirmRenewalButton offer={offer} contract={contract} />;
+  return awaitsConfirmation(offer) && contract && <ConfirmRenewalButton offer={offer} contract={contract} />;
 }
 
 function ConfirmRenewalButton({ offer, contract }) {

@@ -1,4 +1,4 @@
-import { showAmount, toKurus } from '../../functions/shared/amount.js';
+import { showLira } from '../../functions/shared/amount.js';
 import { awaitsConfirmation } from '../../functions/shared/offers.js';
 import { showDay, showMoment } from '../../utils/dates';
 import { statusAt } from '../../utils/expiry';
@@ -25,7 +25,7 @@ export function describeProgress(offer, now) {
 /** The figures that an offer states, as `{ label, value }`. */
 export const figuresOf = ({ amount, discountPct, newEndDate }) =>
   [
-    amount > 0 && { label: 'Amount', value: showAmount(toKurus(amount)) },
+    amount > 0 && { label: 'Amount', value: showLira(amount) },
     discountPct > 0 && { label: 'Discount', value: `${discountPct}%` },
     newEndDate && { label: 'New end date', value: showDay(newEndDate, { year: true }) },
   ].filter(Boolean);

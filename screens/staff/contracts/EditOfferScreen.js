@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
+import { AmountField } from '../../../components/fields/AmountField';
 import { DayField } from '../../../components/fields/DayField';
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
 import { FormPage } from '../../../components/FormPage';
 import { LoadedPage } from '../../../components/Loaded';
 import { WhoseRecord } from '../../../components/WhoseRecord';
-import { readAmount, showAmount } from '../../../functions/shared/amount.js';
 import { OFFER_KINDS, offerSchema } from '../../../functions/shared/offers.js';
 import { contractsSource } from '../../../src/firebase/contracts';
 import { offerSource, saveOffer } from '../../../src/firebase/offers';
@@ -44,15 +44,14 @@ function OfferForm({ heading, offer, contracts }) {
     save: ({ typed, requestId }) => saveOffer({ ...typed, id, memberId, requestId }),
     success: 'Offer sent',
   });
-  const [kind, contractId, amount] = useWatch({ control: editor.form.control, name: ['kind', 'contractId', 'amount'] });
-  const kurus = readAmount(amount).value;
+  const [kind, contractId] = useWatch({ control: editor.form.control, name: ['kind', 'contractId'] });
 
   return (
     <FormPage title={heading} editor={editor} submitLabel="Send offer">
       <WhoseRecord memberId={memberId} />
       <SelectField name="kind" label="Kind" options={OFFER_KINDS} />
       {kind === 'renewal' && <RenewalFields contracts={contracts} contractId={contractId} />}
-      <TextField name="amount" label="Amount" kind="number" suffix={kurus ? showAmount(kurus) : '₺'} />
+      <AmountField name="amount" label="Amount" />
       <TextField name="discountPct" label="Discount" kind="number" suffix="%" />
       <TextField name="terms" label="Terms" kind="note" />
       <DayField name="answerBy" label="Answer by" hint="The offer expires when this day ends at the agency." />

@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
+import { colors } from '../theme';
 import { Caption } from './Caption';
 import { MAX_ZOOM, stageLook } from './stage';
 
@@ -8,17 +10,24 @@ export function PdfView({ uri, label, onError }) {
   const [pageCount, setPageCount] = useState(1);
   return (
     <>
-      <Pdf
-        accessibilityLabel={label}
-        source={{ uri }}
-        trustAllCerts={false}
-        maxScale={MAX_ZOOM}
-        onLoadComplete={(count) => setPageCount(count)}
-        onPageChanged={(shown) => setPage(shown)}
-        onError={onError}
-        style={stageLook}
-      />
+      {/* Pdf gives its style to two nested views, which would double the stage's margins. */}
+      <View style={stageLook}>
+        <Pdf
+          accessibilityLabel={label}
+          source={{ uri }}
+          trustAllCerts={false}
+          maxScale={MAX_ZOOM}
+          onLoadComplete={(count) => setPageCount(count)}
+          onPageChanged={(shown) => setPage(shown)}
+          onError={onError}
+          style={styles.pages}
+        />
+      </View>
       <Caption text={pageCount > 1 ? `Page ${page} of ${pageCount}` : undefined} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  pages: { flex: 1, backgroundColor: colors.canvas },
+});

@@ -6,11 +6,8 @@ import { localDay, showDay } from '../../../utils/dates';
 export function useSetcardAge({ id, setcardAt }) {
   const changedAt = useLive(setcardAt && lastSizeChangeSource(id)).data?.[0]?.at;
   if (!setcardAt) return { isOutdated: false, summary: 'Not uploaded yet' };
-
-  const uploaded = `Uploaded ${showDay(localDay(setcardAt))}`;
-  const isOutdated = changedAt > setcardAt;
-  return {
-    isOutdated,
-    summary: isOutdated ? `${uploaded}, before sizes changed on ${showDay(localDay(changedAt))}` : uploaded,
-  };
+  if (changedAt > setcardAt) {
+    return { isOutdated: true, summary: `Uploaded before sizes changed on ${showDay(localDay(changedAt))}` };
+  }
+  return { isOutdated: false, summary: `Uploaded ${showDay(localDay(setcardAt))}` };
 }

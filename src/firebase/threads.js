@@ -1,4 +1,13 @@
-import { doc, getDocFromServer, limit, orderBy, serverTimestamp, where, writeBatch } from 'firebase/firestore';
+import {
+  doc,
+  FieldValue,
+  getDocFromServer,
+  limit,
+  orderBy,
+  serverTimestamp,
+  where,
+  writeBatch,
+} from 'firebase/firestore';
 import { Refusal } from '../../functions/shared/refusal.js';
 import { callAsStaff } from './actions';
 import { firebase } from './client';
@@ -26,27 +35,36 @@ export const latestMessagesSource = (threadId, count) =>
     limit(count),
   ]);
 
-async function commitMessage(batch, { requestId, memberId, threadId, text, imageKey }) {
-  const ref = doc(firebase.db, 'threads', threadId, 'messages', requestId);
-  const message = { memberId, threadId, senderRole: 'member', text, imageKey, sentAt: serverTimestamp() };
+const holds = (snapshot, data) =>
+  Object.entries(data).every(([field, value]) => value instanceof FieldValue || snapshot.get(field) === value);
+
+/** The rules refuse a second write of the same documents, which is how a retry learns that the first one arrived. */
+async function createOnce(...writes) {
+  const batch = writeBatch(firebase.db);
+  writes.forEach(({ ref, data }) => batch.set(ref, data));
   try {
-    await batch.set(ref, message).commit();
+    await batch.commit();
   } catch (error) {
-    // The rules refuse a second write of a message, which is how a retry learns that the first one arrived.
-    const sent = (await getDocFromServer(ref).catch(() => null))?.data();
-    if (!sent) throw error;
-    if (sent.text !== text || sent.imageKey !== imageKey) throw new Refusal(ALREADY_SENT, { reason: 'already-saved' });
+    for (const { ref, data } of writes) {
+      const stored = await getDocFromServer(ref).catch(() => null);
+      if (!stored?.exists()) throw error;
+      if (!holds(stored, data)) throw new Refusal(ALREADY_SENT, { reason: 'already-saved' });
+    }
   }
 }
 
-export const addOwnMessage = (message) => commitMessage(writeBatch(firebase.db), message);
+const messageWrite = ({ requestId, memberId, threadId, text, imageKey }) => ({
+  ref: doc(firebase.db, 'threads', threadId, 'messages', requestId),
+  data: { memberId, threadId, senderRole: 'member', text, imageKey, sentAt: serverTimestamp() },
+});
+
+export const addOwnMessage = (message) => createOnce(messageWrite(message));
 
 /** Gives the id of the new thread. */
 export async function openThread({ subject, category, ...message }) {
   const { memberId, requestId: threadId } = message;
-  const thread = { memberId, subject, category, status: 'open', updatedAt: serverTimestamp() };
-  const batch = writeBatch(firebase.db).set(doc(firebase.db, 'threads', threadId), thread);
-  await commitMessage(batch, { ...message, threadId });
+  const data = { memberId, subject, category, status: 'open', updatedAt: serverTimestamp() };
+  await createOnce({ ref: doc(firebase.db, 'threads', threadId), data }, messageWrite({ ...message, threadId }));
   return threadId;
 }
 

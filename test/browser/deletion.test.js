@@ -1,11 +1,12 @@
 import { readAll, readRecord } from '../support/database.js';
 import { askForDeletion } from '../support/deletion.js';
-import { actAs, addPerson, addStaff } from '../support/people.js';
+import { addDebt } from '../support/payments.js';
+import { addPerson, addStaff } from '../support/people.js';
 import { expect, test } from './support/test.js';
 
 async function addDebtor() {
   const [member, staff] = await Promise.all([addPerson(), addStaff()]);
-  await actAs(staff, 'recordCharge', { memberId: member.id, amount: '1500', description: 'Dues' });
+  await addDebt(staff, member);
   return { member, staff };
 }
 

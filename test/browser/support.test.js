@@ -1,14 +1,14 @@
 import { readAll } from '../support/database.js';
+import { MEDIA_URL } from '../support/media.js';
 import { actAs, addPerson, addStaff } from '../support/people.js';
 import { sampleImage } from '../support/sampleFiles.js';
-import { functionsUrl } from '../support/stack.js';
 import { addLongThread, addThread } from '../support/threads.js';
 import { withoutTriggers } from '../support/triggers.js';
+import { chooseFile } from './support/files.js';
 import { expect, test } from './support/test.js';
 
 async function attachImage(phone) {
-  const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.tap('Attach an image')]);
-  await chooser.setFiles({ name: 'receipt.png', mimeType: 'image/png', buffer: sampleImage() });
+  await chooseFile(phone, 'Attach an image', { name: 'receipt.png', mimeType: 'image/png', buffer: sampleImage() });
   await phone.sees('Image attached');
 }
 
@@ -74,7 +74,9 @@ test('acceptance 11: offline, a message is blocked with a toast, and cached thre
   expect(await textsOf(thread)).toEqual(['Hello']);
 });
 
-test('a message sent twice by a retry appears once', async ({ openPhone }) => {
+test('a message sent twice by a retry appears once, and a retry that was edited keeps its text', async ({
+  openPhone,
+}) => {
   const member = await addPerson();
   const thread = await addThread(member, { text: 'Hello' });
   const phone = await openPhone(member);
@@ -82,20 +84,27 @@ test('a message sent twice by a retry appears once', async ({ openPhone }) => {
   await phone.visit(`/support/${thread.id}`);
   await phone.sees('Hello');
 
-  let restoreSignal;
-  const signal = new Promise((resolve) => (restoreSignal = resolve));
-  await phone.page.route(/Firestore\/Write/, (route) => signal.then(() => route.continue()));
-  await send(phone, 'Only once');
-  await phone.page.clock.fastForward('10');
-  await phone.sees(/Not confirmed yet/);
-  await phone.tap('Send');
-  restoreSignal();
+  async function retryOnWeakSignal(text, retried) {
+    let restoreSignal;
+    const signal = new Promise((resolve) => (restoreSignal = resolve));
+    await phone.page.route(/Firestore\/Write/, (route) => signal.then(() => route.continue()));
+    await send(phone, text);
+    await phone.page.clock.fastForward('10');
+    await phone.sees(/Not confirmed yet/);
+    await send(phone, retried);
+    restoreSignal();
+    await expect(phone.button('Send')).toBeEnabled();
+  }
 
+  await retryOnWeakSignal('Only once', 'Only once');
   await hasSent(phone);
-  await expect(phone.button('Send')).toBeEnabled();
   await expect(phone.text('Only once')).toHaveCount(1);
-  expect(await phone.text(/not allowed/).count()).toBe(0);
-  expect(await textsOf(thread)).toEqual(['Hello', 'Only once']);
+  expect(await phone.text(/not allowed|after all/).count()).toBe(0);
+
+  await retryOnWeakSignal('Tuesday', 'Wednesday');
+  await phone.sees(/first attempt was sent after all/);
+  await expect(phone.field('Message')).toHaveValue('Wednesday');
+  expect(await textsOf(thread)).toEqual(['Hello', 'Only once', 'Tuesday']);
 });
 
 test('a message that is too long or fails keeps its text and image', async ({ openPhone }) => {
@@ -107,7 +116,10 @@ test('a message that is too long or fails keeps its text and image', async ({ op
   await phone.sees('Use at most 2,000 characters. This has 2,001.');
   await expect(phone.field('Message')).toHaveValue('ş'.repeat(2001));
 
-  await phone.page.route(`${functionsUrl}/media/**`, (route) => route.abort());
+  await phone.page.route(
+    ({ href }) => href.startsWith(MEDIA_URL),
+    (route) => route.abort(),
+  );
   await attachImage(phone);
   await send(phone, 'My receipt');
   await phone.sees(/could not be reached/);

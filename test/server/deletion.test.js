@@ -8,6 +8,7 @@ import { DAY_MS } from '../../functions/shared/days.js';
 import { db, readAll, readRecord } from '../support/database.js';
 import { askForDeletion } from '../support/deletion.js';
 import { findTraces, readEverything } from '../support/everything.js';
+import { addDebt } from '../support/payments.js';
 import { actAs, addPerson, addStaff } from '../support/people.js';
 import { resetAgency } from '../support/stack.js';
 
@@ -55,7 +56,7 @@ describe('deletion requests', () => {
   });
 
   test('no payment starts while deletion is pending, and completion waits for one under way', async () => {
-    await actAs(staff, 'recordCharge', { memberId: member.id, amount: '1500', description: 'Dues' });
+    await addDebt(staff, member);
     const payment = await actAs(member, 'startCardPayment', { amount: '500' });
     const id = await askForDeletion(member);
     await assert.rejects(complete(id), /still with the bank/);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { assert as holds, array, constantFrom, property } from 'fast-check';
+import { sortKeyOf } from '../../functions/shared/names.js';
 import { readBrief } from '../../functions/shared/roster/brief.js';
 import {
   describeRosterFilters,
@@ -13,7 +14,7 @@ import { searchRoster } from '../../functions/shared/roster/search.js';
 
 const CLOCK = { now: Date.parse('2027-03-14T09:00:00Z'), today: '2027-03-14' };
 const CITIES = ['İstanbul', 'istanbul', 'İzmir', 'New York', ''];
-const MEMBER = { role: 'member', status: 'active', fullName: 'İpek Işık', address: { city: '' } };
+const MEMBER = { role: 'member', status: 'active', sortKey: sortKeyOf('İpek Işık'), address: { city: '' } };
 
 const wordsOf = (filters) =>
   describeRosterFilters(filters)
@@ -85,7 +86,9 @@ describe('searching', () => {
   });
 
   test('names and cities are found without Turkish letters', () => {
-    assert.ok(finds({ name: 'isik ipek' }));
+    for (const name of ['isik ipek', 'IPEK ', 'İŞİK', 'i.ışık']) assert.ok(finds({ name }), name);
+    for (const name of ['ipeks', '^', ']', '\\', '*']) assert.ok(!finds({ name }), name);
+    assert.ok(finds({ name: 'chloe o’neil' }, { sortKey: sortKeyOf("Anne-Chloé O'Neil") }));
     assert.ok(finds({ city: 'istanbul' }, { address: { city: 'Kadıköy/İSTANBUL' } }));
     assert.ok(finds({ city: 'Ankara, IZMIR' }, { address: { city: 'İzmir' } }));
     assert.ok(!finds({ city: 'Muş' }, { address: { city: 'Gümüşhane' } }));

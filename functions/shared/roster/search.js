@@ -1,13 +1,18 @@
 import { isBookable } from '../freshness.js';
-import { foldName, matchName } from '../names.js';
+import { sortKeyOf } from '../names.js';
 import { ROSTER_FILTERS } from './filters.js';
 
-// A live list keeps the records that did not change, so a name is folded once.
-const foldedNames = new WeakMap();
+const TWINS = ['cç', 'gğ', 'ıi', 'oö', 'sş', 'uü'].map(sortKeyOf);
 
-function foldedNameOf(member) {
-  if (!foldedNames.has(member)) foldedNames.set(member, foldName(member.fullName));
-  return foldedNames.get(member);
+function patternOf(word) {
+  const choices = [...sortKeyOf(word)].map((letter) => TWINS.find((twins) => twins.includes(letter)) ?? letter);
+  return new RegExp(choices.map((letters) => `[${letters.replace(/[\\\]^]/g, '\\$&')}]`).join(''), 'u');
+}
+
+/** Looks in the stored sort key, since folding thousands of names would take longer than a keystroke may. */
+function nameTest(name) {
+  const patterns = name.split(/[\s.-]/).map(patternOf);
+  return ({ sortKey }) => patterns.every((pattern) => pattern.test(sortKey));
 }
 
 /**
@@ -19,9 +24,6 @@ export function searchRoster(accounts, { name = '', filters }, clock) {
     .filter(([, value]) => value)
     .map(([filter, value]) => ROSTER_FILTERS[filter].test(value, clock));
   if (tests.length > 0 && !filters.account) tests.push(isBookable);
-  if (name) {
-    const matches = matchName(name);
-    tests.push((member) => matches(foldedNameOf(member)));
-  }
+  if (name) tests.push(nameTest(name));
   return accounts.filter((member) => tests.every((test) => test(member)));
 }

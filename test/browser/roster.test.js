@@ -74,6 +74,7 @@ test('a name finds any account without Turkish letters, in Turkish order, with s
 
 test('filters answer a brief, follow live changes, and come off one by one', async ({ openPhone }) => {
   const desk = await openRoster(openPhone);
+  await desk.fill({ [SEARCH]: 'can' });
   await desk.tap('Filters');
   await desk.role('checkbox', 'Female').click();
   await desk.fill({ Height: '175-280', Age: '20-25', 'Clothing size': '36', 'Shoe size': '39', City: 'ISTANBUL' });

@@ -36,16 +36,16 @@ export function RosterScreen({ navigation, route }) {
     setFilters(next);
   }
   const applyBrief = () => brief && startOver(brief.filters);
+  function openFilters() {
+    // A name left in the box would show fewer members than the filters' button promises.
+    setSearch('');
+    navigation.navigate('RosterFilters', writeRosterFilters(filters));
+  }
 
   const add = { icon: 'person-add', label: 'New account', onPress: () => navigation.navigate('NewAccount') };
   return (
     <Page title="Members" action={add} scrolls={false}>
-      <RosterSearchBar
-        value={search}
-        onChange={setSearch}
-        onSubmit={applyBrief}
-        onOpenFilters={() => navigation.navigate('RosterFilters', writeRosterFilters(filters))}
-      />
+      <RosterSearchBar value={search} onChange={setSearch} onSubmit={applyBrief} onOpenFilters={openFilters} />
       {brief ? (
         <BriefCard brief={brief} onApply={applyBrief} />
       ) : (

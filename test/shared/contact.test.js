@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ageOn, readDay, shiftDay } from '../../functions/shared/days.js';
 import { readEmail } from '../../functions/shared/email.js';
 import { foldName, matchName, sortKeyOf } from '../../functions/shared/names.js';

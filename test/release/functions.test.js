@@ -35,7 +35,16 @@ describe('the functions folder, deployed alone', () => {
     const { stdout } = await evaluate(
       `console.log(JSON.stringify(Object.entries(await import('./index.js')).map(([name, { __endpoint }]) => __endpoint && name)))`,
     );
-    assert.deepEqual(JSON.parse(stdout), ['deliverMail', 'memberAction', 'staffAction', 'sweep']);
+    assert.deepEqual(JSON.parse(stdout), [
+      'card',
+      'deliverMail',
+      'logMeasurements',
+      'media',
+      'memberAction',
+      'receiveSupportMessage',
+      'staffAction',
+      'sweep',
+    ]);
   });
 
   test('sends nothing to a mail server that offers no TLS', async (context) => {

@@ -8,6 +8,9 @@ global.XMLHttpRequest = class extends NodeRequest {
   }
 };
 
+// A kept-alive socket that the emulator has just closed would fail the next request.
+NodeRequest.nodejsSet({ httpAgent: false });
+
 configure({ asyncUtilTimeout: 30 * 1000 });
 
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -117,3 +117,23 @@ test('offline, an invitation opens from Home but cannot be answered', async ({ o
   await phone.sees(/offline, so nothing was sent/);
   expect(await readAll('invitations')).toMatchObject([{ rsvp: 'pending' }]);
 });
+
+test('Home shows the first three invitations, and leads to the rest', async ({ openPhone }) => {
+  const [staff, member] = await Promise.all([addStaff(), addPerson()]);
+  for (const round of [1, 2, 3, 4]) {
+    await actAs(
+      staff,
+      'saveEvent',
+      sampleEvent({ title: `Round ${round}`, date: shiftDay(EVENT_DAY, round), invite: [member.id] }),
+    );
+  }
+  const phone = await openPhone(member);
+  await expect(phone.text(/^(Invitation|Next event):/)).toHaveText([/Round 1/, /Round 2/, /Round 3/]);
+  await phone.tap('All invitations');
+  await expect(phone.role('tab', 'Invited')).toHaveAttribute('aria-selected', 'true');
+  await phone.tap(/^Round 4/);
+  await phone.tap('Decline');
+  await phone.sees('You have declined');
+  await phone.tap('Back');
+  await expect(phone.button(/^Round 4/)).toContainText('Declined');
+});

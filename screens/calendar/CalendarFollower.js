@@ -45,6 +45,8 @@ function FollowedEntry({ written, memberId }) {
     }
   });
 
+  // A change may be undone while it is still being written, so each write is checked again.
+  const writtenJson = JSON.stringify(written);
   useEffect(() => {
     if (!isLive) return;
     follow().catch(leaveForLater);
@@ -53,7 +55,7 @@ function FollowedEntry({ written, memberId }) {
       (state) => state === 'active' && follow().catch(leaveForLater),
     );
     return () => foreground.remove();
-  }, [isLive, record]);
+  }, [isLive, record, writtenJson]);
 
   return null;
 }

@@ -10,9 +10,18 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { foldName, matchName } from '../../../functions/shared/names.js';
 import { countOf } from '../../../functions/shared/text.js';
+import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
 import { useRoster } from '../../../src/hooks/useRoster';
 
+const NAMED = 6;
+
 const countPeople = (count) => countOf(count, 'person', 'people');
+
+function namePeople(ids, findMember) {
+  const names = ids.slice(0, NAMED).flatMap((id) => findMember(id)?.fullName ?? []);
+  const unnamed = ids.length - names.length;
+  return names.length > 0 && names.join(', ') + (unnamed > 0 ? ` and ${unnamed} more` : '');
+}
 
 /** A form field holding an array of member ids, chosen by search in a sheet. */
 export function MemberPickerField({ name, label, hint }) {
@@ -21,8 +30,9 @@ export function MemberPickerField({ name, label, hint }) {
     fieldState,
   } = useController({ name });
   const [isOpen, setIsOpen] = useState(false);
+  const hints = [namePeople(ids, useMemberLookup()), hint].filter(Boolean);
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+    <FieldFrame label={label} hint={hints.join('\n')} error={fieldState.error?.message}>
       <ChoiceButton
         label={label}
         shown={ids.length > 0 && countPeople(ids.length)}

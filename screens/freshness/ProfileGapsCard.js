@@ -8,7 +8,11 @@ import { PromptCard } from './PromptCard';
 function findSizeGaps(member) {
   const missing = KEY_MEASUREMENTS.filter((field) => !member[field]);
   if (missing.length === KEY_MEASUREMENTS.length) return [{ name: 'Sizes', route: 'MeasureMe' }];
-  return missing.map((field) => ({ name: measurementLabel(field, member), route: 'EditMeasurements' }));
+  return missing.map((field) => ({
+    name: measurementLabel(field, member),
+    route: 'EditMeasurements',
+    params: { field },
+  }));
 }
 
 /** What a booker searches by, or needs to put someone forward. */

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../functions/shared/days.js';
-import { readAll, readRecord } from '../support/database.js';
+import { db, readAll, readRecord } from '../support/database.js';
 import { addMembers, addPerson, addStaff } from '../support/people.js';
 import { expect, test } from './support/test.js';
 
@@ -52,11 +52,16 @@ test('a booker asks one member and sees the answer, then asks all who are stale'
 });
 
 test("a new member's Home says what the profile lacks, and leads to it", async ({ openPhone }) => {
-  const phone = await openPhone(await addPerson({ gender: 'female' }));
+  const member = await addPerson({ gender: 'female' });
+  const phone = await openPhone(member);
   await expect(phone.button(/^Add your/)).toContainText(['Sizes', 'Photo', 'Birth date', 'Phone', 'City']);
   await phone.tap('Add your phone');
   await phone.fill({ Phone: '0501 234 56 78' });
   await phone.tap('Save');
   await phone.sees('Complete your profile');
   await expect(phone.button(/^Add your/)).toHaveCount(4);
+
+  await db.doc(`members/${member.id}`).update(measured(0));
+  await phone.tap('Add your shoe size');
+  await expect(phone.field('Shoe size')).toBeFocused();
 });

@@ -1,5 +1,5 @@
 /** The zones that an editor offers, each named for the city where this trade works in it. */
-export const TIME_ZONES = {
+const TIME_ZONES = {
   'Europe/Istanbul': 'Istanbul',
   'Europe/Amsterdam': 'Amsterdam',
   'Europe/Athens': 'Athens',

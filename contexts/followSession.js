@@ -56,7 +56,7 @@ export function followSession(report) {
   function followSignIn(signedInUid) {
     if (signedInUid !== uid) switchTo(signedInUid, signedInUid ? null : SESSION_ENDINGS.expired);
     if (uid && !stopMember) followMember();
-    report({ isReady: true });
+    report({ isReady: true, uid });
   }
 
   // Auth can take 30 s to restore a user on a bad connection, so the saved copy shows first.

@@ -12,7 +12,9 @@ export function own(service) {
 }
 
 export function stopAndExit(code) {
-  stopping ??= Promise.allSettled(services.map((service) => service.stop())).then(() => process.exit(code));
+  stopping ??= Promise.allSettled(services.map((service) => service.stop())).then(() =>
+    process.stdout.write('', () => process.exit(code)),
+  );
   return stopping;
 }
 

@@ -7,7 +7,8 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { own, stopAndExit, supervise } from '../dev/stack.js';
 import { ROOT } from './emulators/environment.js';
-import { openTestBackend } from './support/testBackend.js';
+import { SetupProblem } from './emulators/launch.js';
+import { openTestBackend, ports } from './support/testBackend.js';
 import { exportWebBuild } from './support/webBuild.js';
 
 function nodeTests(folder, args) {
@@ -16,7 +17,6 @@ function nodeTests(folder, args) {
   return ['node', '--test', '--test-reporter=spec', '--test-concurrency=1', ...args, ...chosen];
 }
 
-/** Suites with a backend share one database, which each test empties, so they run one after another. */
 const SUITES = {
   lint: { command: () => ['npm', 'run', '--silent', 'lint'] },
   shared: { command: (args) => nodeTests('test/shared', args) },
@@ -39,58 +39,52 @@ const SUITES = {
   },
 };
 
-async function runSuite(name, args, { isHeld }) {
-  const [command, ...rest] = SUITES[name].command(args);
-  const started = Date.now();
-  if (!isHeld) console.log(`\n=== ${name}`);
-  const runner = spawn(command, rest, { cwd: ROOT, stdio: isHeld ? 'pipe' : 'inherit' });
-  own({ stop: () => runner.kill() });
-  const output = [];
-  if (isHeld) [runner.stdout, runner.stderr].forEach((stream) => stream.on('data', (chunk) => output.push(chunk)));
-  const [code] = await once(runner, 'close');
-  return {
-    name,
-    hasPassed: code === 0,
-    seconds: Math.round((Date.now() - started) / 1000),
-    held: isHeld && Buffer.concat(output),
-  };
+/** Each lane has a backend of its own, on its own ports. */
+const LANES = [['browser'], ['server', 'native'], ['lint', 'shared', 'release']];
+const PORTS_PER_LANE = 20;
+
+function start([command, ...args], options) {
+  const child = spawn(command, args, { cwd: ROOT, ...options });
+  const exitCode = once(child, 'close').then(([code]) => code ?? 1);
+  own({ stop: () => child.kill() && exitCode });
+  return { child, exitCode };
 }
 
-async function runInTurn(names, args, { prepared, isHeld }) {
-  const results = [];
+async function runSuite({ needsBackend, prepare, command }, args) {
+  await Promise.all([prepare?.(), needsBackend && openTestBackend({ mayReuse: true })]);
+  return start(command(args), { stdio: 'inherit' }).exitCode;
+}
+
+/** A suite's output is held until it ends, so that lanes do not print over each other. */
+async function runLane(names, lane) {
+  const env = { ...process.env, KULIS_TEST_PORT: ports.app + lane * PORTS_PER_LANE };
+  const verdicts = [];
   for (const name of names) {
-    await prepared[name];
-    results.push(await runSuite(name, args, { isHeld }));
+    const [started, output] = [Date.now(), []];
+    const { child, exitCode } = start([process.execPath, 'test/run.js', name], { env });
+    [child.stdout, child.stderr].forEach((stream) => stream.on('data', (chunk) => output.push(chunk)));
+    const verdict = (await exitCode) === 0 ? 'passed' : 'FAILED';
+    verdicts.push(`${verdict}  ${name} (${Math.round((Date.now() - started) / 1000)} s)`);
+    console.log(`\n=== ${name}\n${Buffer.concat(output)}`);
   }
-  return results;
+  return verdicts;
+}
+
+async function runEverything() {
+  console.log(`Running ${LANES.flat().join(', ')}. Each prints when it ends.`);
+  const verdicts = (await Promise.all(LANES.map(runLane))).flat();
+  console.log(verdicts.join('\n'));
+  return verdicts.every((verdict) => verdict.startsWith('passed')) ? 0 : 1;
 }
 
 async function main() {
   const [asked, ...args] = process.argv.slice(2);
-  if (asked === 'serve')
-    return openTestBackend({ mayReuse: false }).then(() => console.log('The test backend is running.'));
-  if (asked && !SUITES[asked]) throw new Error(`Suites: ${Object.keys(SUITES).join(', ')}`);
-
-  const names = asked ? [asked] : Object.keys(SUITES);
-  const withBackend = names.filter((name) => SUITES[name].needsBackend);
-  const prepared = Object.fromEntries(names.map((name) => [name, SUITES[name].prepare?.()]));
-  if (withBackend.length > 0) await openTestBackend({ mayReuse: Boolean(asked) });
-
-  // The rest run alongside, and print when all is done.
-  const lanes = await Promise.all([
-    runInTurn(withBackend, args, { prepared }),
-    runInTurn(
-      names.filter((name) => !withBackend.includes(name)),
-      args,
-      { prepared, isHeld: !asked },
-    ),
-  ]);
-  const results = lanes.flat();
-  results.filter(({ held }) => held).forEach(({ name, held }) => console.log(`\n=== ${name}\n${held}`));
-  results.forEach(({ name, hasPassed, seconds }) =>
-    console.log(`${hasPassed ? 'passed' : 'FAILED'}  ${name} (${seconds} s)`),
-  );
-  await stopAndExit(results.every(({ hasPassed }) => hasPassed) ? 0 : 1);
+  if (asked === 'serve') {
+    await openTestBackend({ mayReuse: false });
+    return console.log('The test backend is running.');
+  }
+  if (asked && !SUITES[asked]) throw new SetupProblem(`The suites are ${Object.keys(SUITES).join(', ')}.`);
+  await stopAndExit(await (asked ? runSuite(SUITES[asked], args) : runEverything()));
 }
 
 await supervise(main, { interruptedCode: 130 });

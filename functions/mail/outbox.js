@@ -1,5 +1,5 @@
 import * as logger from 'firebase-functions/logger';
-import { db, FieldValue } from '../core/admin.js';
+import { db } from '../core/admin.js';
 import { attemptEach } from '../core/attemptEach.js';
 import { isWritable } from '../core/records.js';
 import { agencyName } from '../core/settings.js';
@@ -41,10 +41,19 @@ async function mailMember(memberId, subject) {
   await sendMail({ to: member.email, subject, text: `${subject}\n\nOpen Kulis for the details.\n\n${agencyName()}\n` });
 }
 
+/** One by one, so a run that is cut short does not mail the same people again. Gives whether anyone still waits. */
+function tickOff(ref, memberId) {
+  return db.runTransaction(async (transaction) => {
+    const memberIds = (await transaction.get(ref)).get('memberIds')?.filter((id) => id !== memberId) ?? [];
+    if (memberIds.length > 0) transaction.update(ref, { memberIds });
+    else transaction.delete(ref);
+    return memberIds.length > 0;
+  });
+}
+
 export async function deliverEntry(ref, now) {
   const entry = await claim(ref, now);
   if (!entry) return;
-  let waiting = entry.memberIds.length;
   for (const memberId of entry.memberIds) {
     try {
       await mailMember(memberId, entry.subject);
@@ -53,9 +62,7 @@ export async function deliverEntry(ref, now) {
       if (ONE_MAIL_REFUSED.includes(error.code)) continue;
       return;
     }
-    // Ticked off one by one, so a run that is cut short does not mail the same people again.
-    waiting -= 1;
-    await (waiting === 0 ? ref.delete() : ref.update({ memberIds: FieldValue.arrayRemove(memberId) }));
+    if (!(await tickOff(ref, memberId))) return;
   }
 }
 

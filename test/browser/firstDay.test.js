@@ -18,7 +18,7 @@ const SECTIONS = {
     typed: {
       ...{ Height: '1,78', Bust: '84', Waist: '60,5', Hips: '89', 'Clothing size': '36', 'Shoe size': '38,5' },
       ...{ Inseam: '84', Outseam: '110', Neck: '31', Shoulders: '39', Sleeve: '82', Head: '55' },
-      ...{ 'Suit size': '36', 'Bra size': '75 b', 'Tattoos, piercings, scars': 'Pierced ears', Weight: '57' },
+      ...{ 'Bra size': '75 b', 'Tattoos, piercings, scars': 'Pierced ears', Weight: '57' },
     },
     chosen: { 'Hair colour': 'Brown', 'Eye colour': 'Green' },
     shown: '178 cm',

@@ -5,13 +5,17 @@ import { enterLocalEnvironment } from '../emulators/environment.js';
 import { configFileOf, isPortBusy } from '../emulators/launch.js';
 import { OUTPUT, serveFolder, WEB_BUILD } from './webBuild.js';
 
-const ports = enterLocalEnvironment(process.env.KULIS_TEST_PORT ?? 8500);
+export const ports = enterLocalEnvironment(process.env.KULIS_TEST_PORT ?? 8500);
 
 /** Starts the backend and serves the web build. With `mayReuse`, one that this checkout already runs will do. */
 export async function openTestBackend({ mayReuse }) {
   if (mayReuse && existsSync(configFileOf(ports)) && (await isPortBusy(ports.app))) return;
   mkdirSync(WEB_BUILD, { recursive: true });
-  const log = createWriteStream(path.join(OUTPUT, 'emulators.log'));
-  await startBackend({ ports, folder: OUTPUT, onLine: (line) => log.write(`${line}\n`) });
+  const log = createWriteStream(path.join(OUTPUT, `emulators-${ports.app}.log`));
+  await startBackend({
+    ports,
+    folder: path.join(OUTPUT, `backend-${ports.app}`),
+    onLine: (line) => log.write(`${line}\n`),
+  });
   own(await serveFolder(WEB_BUILD, ports.app));
 }

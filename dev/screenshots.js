@@ -1,4 +1,5 @@
-// node dev/screenshots.js [--width 320] [--height 844] [--out FOLDER] [NAME...]: pictures of the sample agency's screens.
+// node dev/screenshots.js [--width 320] [--height 844] [--text 1.6] [--out FOLDER] [NAME...]
+// Pictures of the sample agency's screens, by their names in test/tour/.
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
@@ -15,9 +16,22 @@ const { values: options, positionals: names } = parseArgs({
   options: {
     width: { type: 'string', default: '390' },
     height: { type: 'string', default: '844' },
+    text: { type: 'string', default: '1' },
     out: { type: 'string', default: path.join(OUTPUT, 'screens') },
   },
 });
+
+/** Runs in the page, as a phone's large-text setting would: the words grow and the boxes must cope. */
+function enlargeText(scale) {
+  const sized = [...document.querySelectorAll('[dir=auto]:not(a[role=tab] *), select')].map((node) => {
+    const { fontSize, lineHeight } = getComputedStyle(node);
+    return [node, { fontSize, lineHeight }];
+  });
+  for (const [{ style }, sizes] of sized) {
+    for (const [name, size] of Object.entries(sizes))
+      if (size !== 'normal') style[name] = `${parseFloat(size) * scale}px`;
+  }
+}
 
 async function main() {
   await Promise.all([exportWebBuild(), openTestBackend({ mayReuse: true })]);
@@ -37,6 +51,7 @@ async function main() {
     await phone.visit(`/${stop.path}`);
     await phone.sees(stop.sees);
     await phone.page.waitForTimeout(SETTLE_MS);
+    await phone.page.evaluate(enlargeText, Number(options.text));
     await phone.page.screenshot({ path: file });
     console.log(file);
   }

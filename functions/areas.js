@@ -6,7 +6,7 @@ import deletion from './deletion/index.js';
 import events from './events/index.js';
 import freshness from './freshness/index.js';
 import mail from './mail/index.js';
-import media from './media/index.js';
+import mediaArea from './media/index.js';
 import notifications from './notifications/index.js';
 import nutrition from './nutrition/index.js';
 import payments from './payments/index.js';
@@ -22,7 +22,7 @@ const AREAS = [
   payments,
   deletion,
   freshness,
-  media,
+  mediaArea,
   notifications,
   shoots,
   contracts,

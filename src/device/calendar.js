@@ -50,9 +50,11 @@ async function chooseCalendar() {
 // `ExpoCalendarEvent.get` looks up another identifier than the `id` that it gives out.
 async function listItemsAround(instant) {
   const [from, to] = [new Date(instant - SEARCH_MS), new Date(instant + SEARCH_MS)];
-  const calendars = await listWritableCalendars();
+  const lists = [];
   // The module's own `listEvents` gives items whose `update` does not take dates.
-  return (await Promise.all(calendars.map((calendar) => calendar.listEvents(from, to)))).flat();
+  // One at a time: on Android, searches share a date parser that is not safe across threads.
+  for (const calendar of await listWritableCalendars()) lists.push(await calendar.listEvents(from, to));
+  return lists.flat();
 }
 
 async function findItems({ key, startsAt }, memberId) {

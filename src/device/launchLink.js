@@ -1,10 +1,17 @@
-import { Linking } from 'react-native';
+// The phone holds the last link until it is cleared. So a link waits for sign-in, and is then followed only once:
+// not again after a crash, nor for the next person to sign in.
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 
-let isTaken = false;
-
-/** Gives the link that started the app, once. The phone would repeat it after a crash, and to the next to sign in. */
 export function takeLaunchLink() {
-  if (isTaken) return null;
-  isTaken = true;
-  return Linking.getInitialURL();
+  const link = getLinkingURL();
+  clearInitialURL();
+  return link;
+}
+
+export function watchLinks(follow) {
+  const links = addEventListener('url', ({ url }) => {
+    clearInitialURL();
+    follow(url);
+  });
+  return () => links.remove();
 }

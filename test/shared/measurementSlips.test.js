@@ -10,6 +10,8 @@ const bodyOf = (...values) =>
 const BODIES = {
   'a small child': bodyOf(104, null, 55, 51, 57, 43),
   'a ten-year-old': bodyOf(142, 32, 68, 58, 73, 65),
+  'a child with few sizes given': bodyOf(138, 31, null, 56),
+  'a sturdy child': bodyOf(140, 50, null, 88),
   'a tall teenager': bodyOf(174, 47, 78, 57, 84, 83),
   'a runway model': bodyOf(182, 51, 78, 56, 86, 89),
   'an hourglass figure': bodyOf(168, 64, 96, 62, 108, 77),

@@ -21,11 +21,11 @@ const RATIOS = [
   ['inseamCm', 'outseamCm', [0.6, 0.92]],
 ];
 
-/** A girth grows with √(weight / height), as a cylinder's does. These are the usual factors. */
-const GIRTH_FACTORS = { chestCm: [122, 195], waistCm: [98, 185], hipsCm: [130, 200] };
+/** Girth times height goes with a body's surface, which grows as weight to the power ⅔. These are the usual factors. */
+const GIRTH_FACTORS = { chestCm: [720, 1280], waistCm: [605, 1220], hipsCm: [735, 1300] };
 
 /** Kilograms over the cube of the height in metres: all there is to go by without a girth. */
-const WEIGHT_BY_HEIGHT = [7, 36];
+const WEIGHT_BY_HEIGHT = [7, 40];
 
 const isBetween = (number, [low, high]) => number >= low && number <= high;
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
@@ -42,7 +42,7 @@ function clashOfWeight(body, girths) {
   const band = [0, 1].map((end) => sum(girths.map((field) => GIRTH_FACTORS[field][end])));
   const fits =
     girths.length > 0
-      ? isBetween(sum(girths.map((field) => body[field])) / Math.sqrt(weightKg / heightCm), band)
+      ? isBetween(sum(girths.map((field) => body[field] * heightCm)) / weightKg ** (2 / 3), band)
       : isBetween(weightKg / (heightCm / 100) ** 3, WEIGHT_BY_HEIGHT);
   return fits ? null : ['weightKg', ...girths, 'heightCm'];
 }

@@ -1,7 +1,7 @@
 import { findUnlikelySets } from './proportions.js';
 import { readMeasurement, suggestOtherSystem } from './read.js';
 import { amountsOf, showMeasurement } from './show.js';
-import { UNIT_SYSTEMS } from './units.js';
+import { KG_PER_POUND, UNIT_SYSTEMS } from './units.js';
 
 /** How far each value may move between two measurings without a question. Weight is last: it is judged by the rest. */
 const DRIFTS = {
@@ -47,7 +47,9 @@ function findFix(change, body) {
   const { field, value, last, units } = change;
   // A 60-inch waist exists, but where 60 cm would fit as well, it is far likelier.
   const mayBeCentimetres = units === 'imperial' && field !== 'weightKg';
-  if (!last && !mayBeCentimetres && isLikely(body, field, value)) return null;
+  // A girth is not to blame for a clash that a weight in pounds would explain.
+  const readings = [body, { ...body, weightKg: body.weightKg * KG_PER_POUND }];
+  if (!last && !mayBeCentimetres && readings.some((reading) => isLikely(reading, field, value))) return null;
   const distance = ({ suggestion }) => Math.abs(suggestion - last);
   const fixes = [undoMixUp(change, body), undoSwap(change)].filter(Boolean);
   return fixes.sort((one, other) => distance(one) - distance(other))[0];

@@ -31,6 +31,10 @@ const READABLE = [
       '١٧٨',
     ],
   ],
+  ['heightCm', 'metric', 178, ['1 78', '1 78 m', '1’78', '１．７８', '178㎝', '178\u00a0cm']],
+  ['heightCm', 'metric', 178, ['5 10', '5–10', '5ft10', '5"10', "5'10'", '５＇１０＂', '5´10´´', '5′ - 10″']],
+  ['heightCm', 'metric', 205, ['2m05']],
+  ['heightCm', 'metric', 184, ['6\'½"', '6 ft 1/2 in']],
   ['heightCm', 'metric', 180, ['1.8']],
   ['heightCm', 'metric', 177, ['176,5']],
   ['heightCm', 'imperial', 177, ['5\'9½"', "5' 9 1/2"]],
@@ -40,7 +44,7 @@ const READABLE = [
   ['heightCm', 'metric', 230, ['230']],
   ['heightCm', 'metric', null, ['']],
   ['weightKg', 'metric', 93.5, ['93,5']],
-  ['weightKg', 'metric', 58.5, ['58.5']],
+  ['weightKg', 'metric', 58.5, ['58.5', '58, 5', '58 buçuk', '５８，５㎏']],
   ['weightKg', 'metric', 65.5, ['65,5 kg']],
   ['weightKg', 'imperial', 68.5, ['151']],
   ['weightKg', 'metric', 68.5, ['151 lbs', '10 st 11']],
@@ -48,12 +52,15 @@ const READABLE = [
   ['chestCm', 'metric', 84, ['84']],
   ['waistCm', 'metric', 60.5, ['60,5']],
   ['waistCm', 'metric', 61, ['24"', '24 İNÇ']],
-  ['waistCm', 'imperial', 59.7, ['23½']],
+  ['waistCm', 'imperial', 59.7, ['23½', '23¹⁄₂', '23 8/16']],
   ['hipsCm', 'imperial', 89.5, ['35 1/4']],
-  ['shoeSize', 'metric', 38.5, ['38,5']],
+  ['shoeSize', 'metric', 38.5, ['38,5', '38½', '38 buçuk numara', 'Numara: 38.5']],
   ['shoeSize', 'imperial', 39, ['39']],
-  ['size', 'metric', '36/38', ['36 - 38', 'EU 36/38']],
-  ['braSize', 'metric', '75B', ['75 b']],
+  ['size', 'metric', '36/38', ['36 - 38', 'EU 36/38', 'beden 36‑38', '36, 38', '36 veya 38', '３６／３８']],
+  ['size', 'metric', 'XL', ['xl', 'X-Large', 'size extra large']],
+  ['size', 'metric', '36/S', ['36 (S)']],
+  ['size', 'metric', '8/9Y', ['8-9 yaş', '8/9Y']],
+  ['braSize', 'metric', '75B', ['75 b', '75-B']],
 ];
 
 const UNREADABLE = [
@@ -61,7 +68,8 @@ const UNREADABLE = [
   ['heightCm', 'imperial', ['5.10', "5'13"]],
   ['weightKg', 'metric', ['29,9', '201']],
   ['hipsCm', 'metric', ['0']],
-  ['shoeSize', 'metric', ['38.3', '6']],
+  ['shoeSize', 'metric', ['38.3', '6', '38⅔', '38-39', 'UK 6']],
+  ['size', 'metric', ['UK 8', '40 IT', '36,5']],
 ];
 
 const SHOWN = [

@@ -2,12 +2,15 @@ import { lowerAscii, tidyLine } from '../text.js';
 import { MEASUREMENTS } from './catalogue.js';
 import { splitQuantity } from './quantity.js';
 import { showMeasurement } from './show.js';
+import { tidySizeLabel } from './sizeLabel.js';
 import { CM_PER_INCH, KG_PER_POUND, otherSystemOf, roundToParts } from './units.js';
 
 const LENGTHS = { cm: 1, mm: 0.1, m: 100, in: CM_PER_INCH, ft: 12 * CM_PER_INCH };
 const WEIGHTS = { kg: 1, lb: KG_PER_POUND, st: 14 * KG_PER_POUND };
 const UNIT_NAMES = { cm: 'centimetres', m: 'metres', in: 'inches', kg: 'kilograms', lb: 'pounds' };
 const IMPERIAL_UNITS = ['in', 'ft', 'lb', 'st'];
+const LONGEST_TEXT = 40;
+const FOREIGN_SIZE = /^(uk|usa?|fr|it) ?\d|\d ?(uk|usa?|fr|it)$/;
 
 /** Per kind: its units, the one each system assumes, the stored precision (1/`parts`) and an example. */
 const SCALES = {
@@ -20,12 +23,12 @@ const SCALES = {
 /** The smaller unit that may follow a larger one, and how many of it make the larger. */
 const SUBUNITS = { ft: ['in', 12], m: ['cm', 100], st: ['lb', 14] };
 
-function unitOf(kind, { amount, unit }, units) {
+function unitOf(kind, [{ amount, unit }, second], units) {
   // "1,78 cm" is a common way to write a height, and can mean only one thing.
   if (kind === 'height' && unit === 'cm' && amount < 3 && !Number.isInteger(amount)) return 'm';
   if (unit) return unit;
   if (kind === 'height' && amount < 3) return 'm';
-  if (kind === 'height' && amount < 8 && units === 'imperial') return 'ft';
+  if (kind === 'height' && amount < 8 && (second || units === 'imperial')) return 'ft';
   return SCALES[kind][units];
 }
 
@@ -54,7 +57,7 @@ const isWithinLimits = (field, value) => value >= MEASUREMENTS[field].min && val
 export function suggestOtherSystem(field, amount, units) {
   const { kind } = MEASUREMENTS[field];
   const { factors, parts } = SCALES[kind];
-  const unit = unitOf(kind, { amount }, otherSystemOf(units));
+  const unit = unitOf(kind, [{ amount }], otherSystemOf(units));
   const suggestion = roundToParts(amount * factors[unit], parts);
   if (!UNIT_NAMES[unit] || !isWithinLimits(field, suggestion)) return null;
   return { question: `Did you mean ${amount} ${UNIT_NAMES[unit]}?`, suggestion };
@@ -64,11 +67,11 @@ function readQuantity(field, text, units) {
   const { kind } = MEASUREMENTS[field];
   const { factors, parts, example } = SCALES[kind];
   const unreadable = { error: `Enter one number, such as ${example}.` };
-  const terms = text.length <= 40 && splitQuantity(text);
+  const terms = text.length <= LONGEST_TEXT && splitQuantity(text);
   if (!terms) return unreadable;
 
   const [{ amount }] = terms;
-  const unit = unitOf(kind, terms[0], units);
+  const unit = unitOf(kind, terms, units);
   const mixUp =
     terms.length === 1 && suggestOtherSystem(field, amount, IMPERIAL_UNITS.includes(unit) ? 'imperial' : 'metric');
   if (kind === 'height' && unit === 'ft' && !Number.isInteger(amount)) {
@@ -83,12 +86,8 @@ function readQuantity(field, text, units) {
 }
 
 function readSize({ maxLength, example }, text) {
-  const value = lowerAscii(text)
-    .replace(/^(eur?|tr) ?| ?(eur?|beden)$/g, '')
-    .replace(/ ?[-–/] ?/g, '/')
-    .replace(/(\d) (?=[a-z])/g, '$1')
-    .toUpperCase();
-  const isSize = value.length <= maxLength && /^[A-Z\d]+([/ ][A-Z\d]+)*$/.test(value);
+  const value = text.length <= LONGEST_TEXT && tidySizeLabel(text);
+  const isSize = value && value.length <= maxLength;
   return isSize ? { value } : { error: `Enter the size as it is on the label, such as ${example}.` };
 }
 
@@ -112,7 +111,11 @@ const TEXT_READERS = { size: readSize, choice: readOption, text: readFreeText };
 export function readMeasurement(field, text, units) {
   const typed = tidyLine(text);
   if (!typed) return { value: null };
-  const readText = TEXT_READERS[MEASUREMENTS[field].kind];
+  const { kind } = MEASUREMENTS[field];
+  if (['size', 'shoe'].includes(kind) && FOREIGN_SIZE.test(lowerAscii(typed))) {
+    return { error: 'Give the Turkish/EU size. Sizes from other countries vary by brand.' };
+  }
+  const readText = TEXT_READERS[kind];
   if (readText) return readText(MEASUREMENTS[field], typed);
   return readQuantity(field, typed, units === 'imperial' ? 'imperial' : 'metric');
 }

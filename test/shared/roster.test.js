@@ -82,6 +82,7 @@ describe('searching', () => {
     assert.deepEqual(fitting('34-38', ['32', '36', '38/40']), ['36', '38/40']);
     assert.deepEqual(fitting('34, 38', ['34', '36', '38']), ['34', '38']);
     assert.deepEqual(fitting('m or xxl', ['S/L', 'XL', '2XL']), ['S/L', '2XL']);
+    assert.deepEqual(fitting('8 yaş', ['7Y', '8/9Y']), ['8/9Y']);
     assert.ok(finds({ braSize: '75 c' }, { braSize: '75B/C' }));
   });
 
@@ -125,6 +126,14 @@ describe('a pasted brief', () => {
     ['men, shoe 93, Paris', 'Male', 'shoe 93 paris'],
     ['women 20-25 size 36', 'Female | Size 36', '20-25'],
     ['under 18 years, over 170 cm', 'Age up to 17 | Height from 170 cm'],
+    ['175-180 cm waist 60-62', 'Height 175–180 cm | Waist 60–62 cm'],
+    ['175‑180 yaş 20-25', 'Age 20–25 | Height 175–180 cm'],
+    ['women - 175-180 - size 36 / 20-25 years - shoe 39 - istanbul', USUAL],
+    ['between 175 and 180 cm, 18 years and over', 'Age from 18 | Height 175–180 cm'],
+    ['taller than 175 and under 25 years', 'Age up to 24 | Height from 175 cm'],
+    ['18 yaş altı, 1.75 üzeri', 'Age up to 17 | Height from 175 cm'],
+    ['boys 125-135 cm age 8-10', 'Male | Age 8–10 | Height 125–135 cm'],
+    ['100-110 cm chest, 150-170 lb', 'Chest 100–110 cm', '150-170 lb'],
     ['Ela Kaya', '', 'ela kaya'],
   ];
   for (const [text, words, unread = ''] of CASES) {

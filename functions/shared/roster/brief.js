@@ -1,15 +1,17 @@
 import { LIMITS } from '../limits.js';
 import { EYE_COLORS, HAIR_COLORS } from '../measurements/catalogue.js';
+import { plainSymbols } from '../measurements/quantity.js';
 import { foldName } from '../names.js';
 import { ROSTER_FILTERS } from './filters.js';
+import { OPEN_END_WORDS } from './ranges.js';
 
-// Every pattern here meets folded text: lower case, with no Turkish letters.
-const VALUE = String.raw`\d+(?:[.,]\d\d?(?!\d))?(?:['’] ?\d*)?[¼½¾]?(?: ?(?:cm\b|m\b|inch(?:es)?\b|in(?= ?(?:[,;]|$))|["”]))?`;
-const OPEN_BEFORE = '[<>]=?|min[.]?|max[.]?|from|over|up to|under|at least|at most|en az|en fazla';
-const OPEN_AFTER = '[+]|or more|or less|and up|and over|and under|ve uzeri|ve alti';
-const RANGE = String.raw`(?:(?:${OPEN_BEFORE}) ?)?\b${VALUE}(?: ?(?:[-–—/]|to|ile) ?${VALUE}| ?(?:${OPEN_AFTER}))?`;
+// Every pattern here meets the text after `plainSymbols`: lower case, with no Turkish letters.
+const VALUE = String.raw`\d+(?:[.,]\d\d?(?!\d))?(?:' ?\d*)?(?: [13]/[24])?(?: ?(?:cm\b|m\b|inch(?:es)?\b|in(?= ?(?:[,;]|$))|"))?`;
+// In "over 175 and under 25 years", "and under" belongs to what follows.
+const OPEN_AFTER = String.raw`(?!(?:and|or) (?:over|above|under|below|up to) \d)(?:${OPEN_END_WORDS.after})`;
+const RANGE = String.raw`(?:(?:${OPEN_END_WORDS.before}) ?)?\b${VALUE}(?: ?(?:[-/]|to|ile) ?${VALUE}| ?${OPEN_AFTER})?`;
 const ONE_SIZE = String.raw`\b(?:\d\d|[2-4]?x{0,3}[sl]|m)\b`;
-const SIZES = `${ONE_SIZE}(?: ?(?:[-–/]|or|veya) ?${ONE_SIZE})*`;
+const SIZES = `${ONE_SIZE}(?: ?(?:[-/]|or|veya) ?${ONE_SIZE})*`;
 
 const LABELLED = {
   shoeSize: ['shoes?(?: size)?|ayakkabi(?: no| numarasi)?|ayak|numara', RANGE],
@@ -20,10 +22,12 @@ const LABELLED = {
   chestCm: ['bust|chest|gogus', RANGE],
   waistCm: ['waist|bel', RANGE],
   hipsCm: ['hips?|basen|kalca', RANGE],
+  inseamCm: ['inseam', RANGE],
+  outseamCm: ['outseam', RANGE],
   heightCm: ['height|tall|boy(?:u|unda)?', RANGE],
 };
 
-const GENDER_WORDS = { female: 'wom[ae]n|females?|girls?|kadin(?:lar)?|kiz', male: 'm[ae]n|males?|erkek(?:ler)?' };
+const GENDER_WORDS = { female: 'wom[ae]n|females?|girls?|kadin(?:lar)?|kiz', male: 'm[ae]n|males?|boys|erkek(?:ler)?' };
 const COLOR_WORDS = {
   black: 'siyah',
   brown: 'kahverengi|kahve|kumral',
@@ -37,7 +41,7 @@ const COLOR_WORDS = {
   blue: 'mavi',
 };
 const COLORED = { hairColor: ['hair(?:ed)?|sac(?:li)?', HAIR_COLORS], eyeColor: ['eye[sd]?|goz(?:lu)?', EYE_COLORS] };
-const FILLER = /^(a|an|and|or|in|from|with|based|models?|ve|veya|arasi|manken|[dt][ae]n?)$/;
+const FILLER = /^([-•*|]|a|an|and|or|in|from|with|based|models?|ve|veya|arasi|manken|[dt][ae]n?)$/;
 
 const word = (pattern) => String.raw`\b(?:${pattern})\b`;
 const keysNamedIn = (text, words) => Object.keys(words).filter((key) => new RegExp(word(words[key])).test(text));
@@ -53,17 +57,32 @@ function colorPhrase([name, [label, options]]) {
   return { name, pattern, translate: (text) => keysNamedIn(text, words).join() };
 }
 
+const GIRTH_LABELS = ['chestCm', 'waistCm', 'hipsCm'].map((name) => LABELLED[name][0]).join('|');
+const ADULT_HEIGHT = String.raw`(?:1[.,]?[4-9]\d|2[.,]?[01]\d|[4-7]')(?![\d-]* ?(?:kg|kilo|lbs?|pounds|tl)\b)`;
+// A child's height needs its unit, and could also be an adult's girth.
+const CHILD_HEIGHT = String.raw`1[.,]?[0-3]\d(?: ?- ?[\d.,]+)? ?c?m\b(?! (?:${GIRTH_LABELS}))`;
+
 const PHRASES = [
-  ...Object.entries(LABELLED).map(([name, [label, value]]) => ({ name, pattern: phraseOf(label, value) })),
-  ...Object.entries(COLORED).map(colorPhrase),
-  // Only a height goes without saying: 175, 1.75 or 5'9".
+  // Only a height goes without saying. It is first, so that in "175-180 waist 60" it is not taken for the waist.
   {
     name: 'heightCm',
     pattern: new RegExp(
-      String.raw`(?=\D{0,9}\b(?:1[.,]?[4-9]\d|2[.,]?[01]\d|[4-7]['’]))(${RANGE})(?: tall| boy(?:unda)?)?`,
+      String.raw`(?=\D{0,13}\b(?:${ADULT_HEIGHT}|${CHILD_HEIGHT}))(${RANGE})(?: (?:${LABELLED.heightCm[0]})\b)?`,
     ),
   },
+  ...Object.entries(LABELLED).map(([name, [label, value]]) => ({ name, pattern: phraseOf(label, value) })),
+  ...Object.entries(COLORED).map(colorPhrase),
 ];
+
+const AGE_THEN_OPEN_END = new RegExp(String.raw`(\d) ?(${LABELLED.age[0]}) (${OPEN_AFTER})`);
+
+/** "between 20 and 25" becomes "20-25" and "18 yaş üstü" "18 üstü yaş". A loose dash beside a range parts two demands. */
+function tidyRanges(text) {
+  return text
+    .replace(/between (\S+(?: c?m)?) and /g, '$1-')
+    .replace(AGE_THEN_OPEN_END, '$1 $3 $2')
+    .replace(/ [-/] (?=[\d.,]+-\d)|(\d-[\d.,]+) [-/] /g, '$1; ');
+}
 
 /** The leftmost goes first, so that in "beden 36 ayakkabı 39" the 36 is not taken for a shoe. */
 function firstPhraseIn(text, filters) {
@@ -81,7 +100,7 @@ function firstPhraseIn(text, filters) {
 export function readBrief(text, { cities, units }) {
   const filters = {};
   const refused = [];
-  let rest = foldName(text.slice(0, LIMITS.messageLength));
+  let rest = tidyRanges(plainSymbols(text.slice(0, LIMITS.messageLength)));
 
   for (let phrase = firstPhraseIn(rest, filters); phrase; phrase = firstPhraseIn(rest, filters)) {
     const { name, match, typed } = phrase;

@@ -1,16 +1,24 @@
 import { MEASUREMENTS } from '../measurements/catalogue.js';
+import { plainSymbols } from '../measurements/quantity.js';
 import { readMeasurement } from '../measurements/read.js';
 import { hasUnits, showMeasurement } from '../measurements/show.js';
 import { roundToParts } from '../measurements/units.js';
-import { foldName } from '../names.js';
 
-const AT_LEAST =
-  /^(?:>=?|≥|min\.?|from|over|at least|en az) ?(.+)$|^(.+?) ?(?:\+|or more|and (?:up|over)|ve uzeri)( \D+)?$/;
-const AT_MOST = /^(?:<=?|≤|max\.?|up to|under|at most|en fazla) ?(.+)$|^(.+?) ?(?:or less|and under|ve alti)$/;
+const FROM = '>=?|≥|min(?:imum|[.])?|from|over|above|(?:tall|old)er than|at least|en az';
+const UP_TO = '<=?|≤|ma(?:x|ks)(?:imum|[.])?|up to|under|below|(?:short|young)er than|at most|en fazla|en cok';
+const AND_UP = '[+]|(?:and|or) (?:more|up|over|above|taller|older)|(?:ve )?(?:uzeri|ustu)';
+const AND_DOWN = '(?:and|or) (?:less|under|below|shorter|younger)|(?:ve )?alti';
+
+/** Patterns for the words that leave one end of a range open. */
+export const OPEN_END_WORDS = { before: `${FROM}|${UP_TO}`, after: `${AND_UP}|${AND_DOWN}` };
+
+const AT_LEAST = new RegExp(`^(?:${FROM}) ?(.+)$|^(.+?) ?(?:${AND_UP})( \\D+)?$`);
+const AT_MOST = new RegExp(`^(?:${UP_TO}) ?(.+)$|^(.+?) ?(?:${AND_DOWN})$`);
+const YOUNGER_THAN = /^(?:<|under|below|younger than) ?([1-9]\d?)\b|^([1-9]\d?)(?: yas)? alti$/;
 // A dash before a fraction (23-1/2) or a slash within one does not part two ends.
-const BETWEEN = / ?(?:[-–—](?!\d\/)|\.\.+|…| to | ile ) ?/;
-const TRAILING_UNIT = /[^\d¼½¾]+$/;
-const IMPERIAL = /['"‘’“”′″]|ft|feet|foot|fit|in/;
+const BETWEEN = / ?(?:-(?!\d\/)|\.\.+|…| to | ile ) ?/;
+const TRAILING_UNIT = /\D+$/;
+const IMPERIAL = /['"]|ft|feet|foot|fit|in/;
 const METRIC = /m|^[12][.,]\d\d?$/;
 
 /** The two ends as text, '' for an open one. A unit written once, as in "24-26 in", holds for both. */
@@ -24,7 +32,7 @@ function splitRange(text) {
 }
 
 function readRange(text, readEnd) {
-  const typed = foldName(text).replace(/ arasi$/, '');
+  const typed = plainSymbols(text).replace(/ arasi$/, '');
   const ends = (readEnd(typed).error ? splitRange(typed) : [typed, typed]).map((end) =>
     end ? readEnd(end) : { value: null },
   );
@@ -46,7 +54,7 @@ function lastShownAlike(field, value, step) {
 export function readMeasurementRange(field, text, preferredUnits) {
   const { value: range, error } = readRange(text, (end) => readMeasurement(field, end, preferredUnits));
   if (error) return { error: error.replace('one number', 'a number or a range') };
-  const names = (pattern) => splitRange(foldName(text)).some((end) => pattern.test(end));
+  const names = (pattern) => splitRange(plainSymbols(text)).some((end) => pattern.test(end));
   const isImperial = hasUnits(field) && (names(IMPERIAL) || (preferredUnits === 'imperial' && !names(METRIC)));
   if (!isImperial) return { value: { ...range, units: 'metric' } };
   const step = MEASUREMENTS[field].kind === 'height' ? 1 : 0.1;
@@ -56,7 +64,10 @@ export function readMeasurementRange(field, text, preferredUnits) {
 
 export function readAgeRange(text) {
   // Unlike a length, an age that must be "under 18" ends at 17.
-  const inclusive = foldName(text).replace(/^(?:<|under) ?([1-9]\d?)\b/, (_, years) => `up to ${years - 1}`);
+  const inclusive = plainSymbols(text).replace(
+    YOUNGER_THAN,
+    (_, english, turkish) => `up to ${(english ?? turkish) - 1}`,
+  );
   return readRange(inclusive, (end) => {
     const [, years] = /^(\d\d?) ?(?:years?(?: old)?|y\/?o|yas\w*)?$/.exec(end) ?? [];
     return years ? { value: Number(years) } : { error: 'Enter an age or a range, such as 20-25 or 18+.' };

@@ -8,6 +8,7 @@ export function sizesCoveredBy(stated) {
   const sizes = stated
     .toUpperCase()
     .replace(/^(\d{2,3})([A-H]+)\/(?=[A-H]+$)/, '$1$2/$1')
+    .replace(/(\d)Y$/, '$1')
     .split(/[/ ]/)
     .map(spellOut);
   const ladder = sizes.length === 2 && [LETTERS, NUMBERS].find((steps) => sizes.every((size) => steps.includes(size)));

@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useRouteChoice } from '../src/hooks/useRouteChoice';
 import { Page } from './Page';
 import { Segments } from './Segments';
 
@@ -7,14 +7,12 @@ import { Segments } from './Segments';
  * The chosen key is the route's `part` parameter, so a link can open any of them.
  */
 export function SegmentedPage({ title, parts, listProps }) {
-  const navigation = useNavigation();
-  const asked = useRoute().params?.part;
-  const chosen = Object.hasOwn(parts, asked) ? asked : Object.keys(parts)[0];
+  const [chosen, choose] = useRouteChoice('part', parts);
   const { List, action } = parts[chosen];
   const labels = Object.fromEntries(Object.entries(parts).map(([key, { label }]) => [key, label]));
   return (
     <Page title={title} action={action} scrolls={false}>
-      <Segments label={title} options={labels} value={chosen} onChange={(part) => navigation.setParams({ part })} />
+      <Segments label={title} options={labels} value={chosen} onChange={choose} />
       <List key={chosen} {...listProps} />
     </Page>
   );

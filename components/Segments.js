@@ -1,10 +1,11 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { TabChoices } from './TabChoices';
 import { Text } from './Text';
 import { colors, radius, space } from './theme';
 import { Touchable } from './Touchable';
 
-/** `options` maps each value to its label. The track scrolls sideways when they do not fit. */
-export function Segments({ label, options, value, onChange }) {
+/** `TabChoices` on a track, which scrolls sideways when they do not fit. */
+export function Segments({ label, ...choices }) {
   return (
     <View style={styles.track}>
       <ScrollView
@@ -14,25 +15,20 @@ export function Segments({ label, options, value, onChange }) {
         contentContainerStyle={styles.fill}
       >
         <View role="tablist" aria-label={label} style={styles.fill}>
-          {Object.entries(options).map(([option, name]) => {
-            const isChosen = option === value;
-            return (
-              <Touchable
-                key={option}
-                role="tab"
-                aria-selected={isChosen}
-                onPress={() => onChange(option)}
-                style={[styles.segment, isChosen && styles.chosen]}
-              >
-                <Text tone={isChosen ? 'onBright' : 'hint'} bold={isChosen}>
-                  {name}
-                </Text>
-              </Touchable>
-            );
-          })}
+          <TabChoices Tab={Segment} {...choices} />
         </View>
       </ScrollView>
     </View>
+  );
+}
+
+function Segment({ label, isOn, ...control }) {
+  return (
+    <Touchable style={[styles.segment, isOn && styles.chosen]} {...control}>
+      <Text tone={isOn ? 'onBright' : 'hint'} bold={isOn}>
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 

@@ -9,9 +9,9 @@ export function useEditor({ leave, success = 'Saved', ...options }) {
   const editor = useSchemaForm({
     ...options,
     success,
-    onDone(result, { value }) {
+    onDone(result, { isStillTyped }) {
       // A slow save may land after the user has typed more, or has left.
-      if (!value.isStillTyped() || !navigation.isFocused()) return;
+      if (!isStillTyped() || !navigation.isFocused()) return;
       allowLeaving();
       if (leave) leave(result);
       else navigation.goBack();

@@ -14,7 +14,7 @@ const UNCONFIRMED = 'Not confirmed yet. Check your connection; what you entered 
  * The request id stays the same until a write succeeds, so a retry makes no second record.
  *
  * Options: `confirm` (dialog wording) and `patienceMs`, or functions of the value; `success` (toast text), or a
- * function of the result; `onDone(result, { value, isLate })`; `onFailure(error)`, which returns true if it showed the error.
+ * function of the result; `onDone(result, value)`; `onFailure(error)`, which returns true if it showed the error.
  */
 export function useSubmit(write, { confirm: question, success, onDone, onFailure, patienceMs } = {}) {
   const isOffline = useIsOffline();
@@ -23,6 +23,7 @@ export function useSubmit(write, { confirm: question, success, onDone, onFailure
   const [isBusy, setIsBusy] = useState(false);
   const awaited = useRef(null);
   const requestId = useRef(null);
+  const lastSaved = useRef(null);
 
   async function submit(value) {
     if (awaited.current) return;
@@ -30,14 +31,15 @@ export function useSubmit(write, { confirm: question, success, onDone, onFailure
     const wording = resolve(question, value);
     if (wording && !(await confirm(wording))) return;
 
-    const attempt = {};
+    const attempt = { id: (requestId.current ??= randomUUID()), sent: JSON.stringify(value) };
+    // A slow attempt and its retry may both be answered. The second answer is news only if the retry was edited.
+    const isOldNews = () => lastSaved.current?.id === attempt.id && lastSaved.current.sent === attempt.sent;
     const stopWaiting = () => {
       if (awaited.current !== attempt) return;
       awaited.current = null;
       setIsBusy(false);
     };
     awaited.current = attempt;
-    const id = (requestId.current ??= randomUUID());
     setIsBusy(true);
     const timer = setTimeout(
       () => {
@@ -48,14 +50,15 @@ export function useSubmit(write, { confirm: question, success, onDone, onFailure
     );
 
     try {
-      const result = await write(value, id);
-      // A slow attempt and its retry may both succeed.
-      if (requestId.current !== id) return;
-      requestId.current = null;
+      const result = await write(value, attempt.id);
+      if (isOldNews()) return;
+      lastSaved.current = attempt;
+      if (requestId.current === attempt.id) requestId.current = null;
       const message = resolve(success, result);
       if (message) showToast(message);
-      onDone?.(result, { value, isLate: !awaited.current });
+      onDone?.(result, value);
     } catch (error) {
+      if (isOldNews()) return;
       if (error.reason === 'already-saved') requestId.current = null;
       if (!onFailure?.(error)) showToast(describeFailure(error), { tone: 'danger' });
     } finally {

@@ -37,16 +37,24 @@ test('the saved copy shows while Auth is still waiting for the server', async ({
   await phone.sees('178 cm');
 });
 
-test('a save with no answer gives no success and no endless spinner, and keeps the input', async ({ openPhone }) => {
+test('a save with no answer gives no success and no endless spinner, and an edited retry is confirmed', async ({
+  openPhone,
+}) => {
   const phone = await openPhone(await addPerson());
   await phone.visit('/profile/edit/address');
   await phone.fill({ City: 'İzmir' });
-  await phone.page.route(/Firestore\/Write/, () => {});
+  const held = [];
+  await phone.page.route(/Firestore\/Write/, (route) => held.push(route), { times: 1 });
   await phone.tap('Save');
   await phone.sees(/Not confirmed yet/);
   await phone.seesNo('Saved');
   await expect(phone.button('Save')).toBeEnabled();
   await expect(phone.field('City')).toHaveValue('İzmir');
+
+  await phone.fill({ District: 'Bornova' });
+  await phone.tap('Save');
+  await held[0].continue();
+  await phone.sees('Hello, İpek');
 });
 
 test("a staff phone keeps no copy of members' data", async ({ openPhone }) => {

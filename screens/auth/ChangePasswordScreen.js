@@ -7,7 +7,7 @@ import { useIsOffline } from '../../contexts/ConnectionContext';
 import { useSession } from '../../contexts/SessionContext';
 import { MIN_PASSWORD_LENGTH, passwordChangeSchema } from '../../functions/shared/accounts.js';
 import { changePassword, finishPasswordChange } from '../../src/firebase/auth';
-import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import { useEditor } from '../../src/hooks/useEditor';
 
 export function ChangePasswordScreen({ navigation }) {
   const { member, temporaryPassword, signOut } = useSession();
@@ -20,12 +20,12 @@ export function ChangePasswordScreen({ navigation }) {
     if (isForced && !isOffline) finishPasswordChange().catch(() => {});
   }, [isForced, isOffline]);
 
-  const editor = useSchemaForm({
+  const editor = useEditor({
     schema: passwordChangeSchema,
     values: { current: temporaryPassword ?? '', password: '', repeated: '' },
     save: ({ parsed }) => changePassword(parsed),
     success: 'Password changed',
-    onDone: () => !isForced && navigation.isFocused() && navigation.goBack(),
+    leave: () => !isForced && navigation.goBack(),
     onFailure(error) {
       if (error.field === 'current') setAsksCurrent(true);
     },

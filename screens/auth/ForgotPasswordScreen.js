@@ -10,11 +10,11 @@ import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 
 const TITLE = 'Forgot password';
 
-export function ForgotPasswordScreen({ navigation }) {
+export function ForgotPasswordScreen({ navigation, route }) {
   const [isSent, setIsSent] = useState(false);
   const editor = useSchemaForm({
     schema: emailSchema,
-    values: { email: '' },
+    values: { email: route.params?.email ?? '' },
     save: ({ parsed }) => sendResetLink(parsed.email),
     onDone: () => setIsSent(true),
   });

@@ -19,6 +19,7 @@ export function SignInScreen({ navigation }) {
     values: { email: '', password: '' },
     save: ({ parsed }) => signIn(parsed),
   });
+  const openReset = () => navigation.navigate('ForgotPassword', { email: editor.form.getValues('email') });
 
   return (
     <FormProvider {...editor.form}>
@@ -50,7 +51,7 @@ export function SignInScreen({ navigation }) {
         <View style={styles.actions}>
           {notice && !editor.failure && <Notice message={notice} />}
           <SubmitButton editor={editor} label="Sign in" />
-          <Button variant="link" label="Forgot password" onPress={() => navigation.navigate('ForgotPassword')} />
+          <Button variant="link" label="Forgot password" onPress={openReset} />
         </View>
       </Page>
     </FormProvider>

@@ -50,7 +50,10 @@ export const finishPasswordChange = () => callAsMember('finishPasswordChange');
 
 export async function changePassword({ current, password }) {
   const user = firebase.auth.currentUser;
-  await confirmPassword(current, 'current');
+  // An earlier attempt may have changed the password and then lost its connection.
+  await confirmPassword(current, 'current').catch((error) =>
+    confirmPassword(password).catch(() => Promise.reject(error)),
+  );
   await updatePassword(user, password);
   // The server is about to refuse every session older than the change, including this one.
   await signInWithPassword(user.email, password);

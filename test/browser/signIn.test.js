@@ -28,7 +28,12 @@ test('acceptance 1: a temporary password leads to Change password, then Home', a
   await phone.tap('Save password');
   await phone.sees('Choose a password that differs from the current one.');
 
+  // The password changes, but the server never hears of it: the same form must work a second time.
+  await phone.page.route('**/memberAction', (route) => route.abort());
   await phone.fill(NEW_PASSWORD);
+  await phone.tap('Save password');
+  await phone.sees(/could not be reached/);
+  await phone.page.unrouteAll();
   await phone.tap('Save password');
   await phone.sees('Hello, Çağla');
   expect((await readRecord(`members/${invited.id}`)).mustChangePassword).toBe(false);
@@ -50,8 +55,12 @@ test('after a restart, the forced change asks for the temporary password and no 
 test('Forgot password sends a link, and whoever used it first skips the forced change', async ({ openPhone }) => {
   const invited = await invite('cagla@example.com');
   const phone = await openPhone();
+  await phone.fill({ Email: 'half@' });
   for (const Email of ['nobody@example.com', ' CAGLA@example.com ']) {
-    await phone.tap('Forgot password');
+    // Held for as long as a finger would, which gives an error time to push the link away.
+    await phone.button('Forgot password').click({ delay: 100, position: { x: 20, y: 5 } });
+    await expect(phone.button('Send reset link')).toBeVisible();
+    await expect(phone.field('Email')).toHaveValue('half@');
     await phone.fill({ Email });
     await phone.tap('Send reset link');
     await phone.sees('Check your email');
@@ -107,6 +116,8 @@ test('changing the password in Settings keeps this phone signed in and ends the 
   await phone.fill({ 'Current password': 'a guess', ...NEW_PASSWORD });
   await phone.tap('Save password');
   await phone.sees('This password is not right.');
+  await phone.tap('Back');
+  await phone.answer('Keep editing');
 
   await phone.fill({ 'Current password': member.password });
   await phone.tap('Save password');

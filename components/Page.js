@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use } from 'react';
+import { use, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from './OfflineBanner';
 import { PageHeader } from './PageHeader';
+import { PageScrollContext } from './pageScroll';
 import { colors, MAX_PAGE_WIDTH, space } from './theme';
 
 /**
@@ -13,6 +14,8 @@ import { colors, MAX_PAGE_WIDTH, space } from './theme';
 export function Page({ title, action, footer, scrolls = true, scrollRef, children }) {
   const insets = useSafeAreaInsets();
   const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  const ownScrollRef = useRef(null);
+  const scroller = scrollRef ?? ownScrollRef;
   return (
     <View style={[styles.canvas, { paddingBottom: isAboveTabs ? 0 : insets.bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={[styles.column, { paddingTop: insets.top }]}>
@@ -20,12 +23,12 @@ export function Page({ title, action, footer, scrolls = true, scrollRef, childre
         {Boolean(title) && <PageHeader title={title} action={action} />}
         {scrolls ? (
           <ScrollView
-            ref={scrollRef}
+            ref={scroller}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrolled}
           >
-            {children}
+            <PageScrollContext value={scroller}>{children}</PageScrollContext>
           </ScrollView>
         ) : (
           <View style={styles.fixed}>{children}</View>

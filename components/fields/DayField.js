@@ -6,11 +6,11 @@ import { FieldFrame } from './FieldFrame';
 /** A YYYY-MM-DD day, or ''. An empty picker opens on `openingDay`, by default today. */
 export function DayField({ name, label, hint, isOptional, openingDay }) {
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState,
   } = useController({ name });
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} hint={hint} error={fieldState.error?.message}>
       <DayPicker label={label} day={value ?? ''} openingDay={openingDay} onChange={onChange} />
       {isOptional && Boolean(value) && (
         <IconButton icon="close" tone="hint" label={`Clear ${label.toLowerCase()}`} onPress={() => onChange('')} />

@@ -1,11 +1,25 @@
-import { StyleSheet, View } from 'react-native';
+import { useImperativeHandle, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useBringIntoView } from '../pageScroll';
 import { Text } from '../Text';
 import { colors, fontSize, radius, space } from '../theme';
 
-/** The label, outlined box, and hint or error that every field has. */
-export function FieldFrame({ label, hint, error, isFocused, children }) {
+/**
+ * The label, outlined box, and hint or error that every field has.
+ * A field with no caret passes the form's `ref` here, so that the form can still move to its error.
+ */
+export function FieldFrame({ ref, label, hint, error, isFocused, children }) {
+  const frame = useRef(null);
+  const bringIntoView = useBringIntoView();
+  useImperativeHandle(ref, () => ({
+    focus() {
+      Keyboard.dismiss();
+      bringIntoView(frame.current);
+    },
+  }));
+
   return (
-    <View style={styles.field}>
+    <View ref={frame} collapsable={false} style={styles.field}>
       {Boolean(label) && (
         <Text variant="label" aria-hidden>
           {label}

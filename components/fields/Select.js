@@ -7,7 +7,7 @@ import { ChoiceButton } from './ChoiceButton';
 import { controlLook, FieldFrame } from './FieldFrame';
 
 /** A choice outside a form. `options` maps each value to its label; `emptyLabel` adds a choice of none, which is ''. */
-export function Select({ label, hint, error, options, emptyLabel, value, onChange }) {
+export function Select({ ref, label, hint, error, options, emptyLabel, value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
   const placeholder = emptyLabel ?? 'Choose';
   const choices = [...(emptyLabel || !value ? [['', placeholder]] : []), ...Object.entries(options)];
@@ -31,7 +31,7 @@ export function Select({ label, hint, error, options, emptyLabel, value, onChang
   );
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame ref={ref} label={label} hint={hint} error={error}>
       {isWheel ? (
         <ChoiceButton label={label} shown={options[value]} placeholder={placeholder} onPress={() => setIsOpen(true)} />
       ) : (

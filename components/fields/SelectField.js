@@ -4,8 +4,8 @@ import { Select } from './Select';
 /** A `Select` bound to the field `name` of the form around it. */
 export function SelectField({ name, ...props }) {
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState,
   } = useController({ name });
-  return <Select value={value} onChange={onChange} error={fieldState.error?.message} {...props} />;
+  return <Select ref={ref} value={value} onChange={onChange} error={fieldState.error?.message} {...props} />;
 }

@@ -12,7 +12,8 @@ export function TextField({ name, ...props }) {
       ref={ref}
       value={value ?? ''}
       onChangeText={onChange}
-      onBlur={onBlur}
+      // A field that was only passed through gets no error until the form is sent.
+      onBlur={() => value && onBlur()}
       error={fieldState.error?.message}
       {...props}
     />

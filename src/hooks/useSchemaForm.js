@@ -36,12 +36,16 @@ export function useSchemaForm({ schema, values, save, onFailure, ...submitOption
   });
 
   const submitValid = form.handleSubmit((parsed) => {
-    setFailure(null);
     const changed = Object.fromEntries(Object.entries(parsed).filter(([field]) => isDirty(dirtyFields[field])));
     const typed = form.getValues();
     const sent = JSON.stringify(typed);
     submit({ typed, parsed, changed, isStillTyped: () => JSON.stringify(form.getValues()) === sent });
   });
 
-  return { form, submit: () => submitValid(), isBusy, failure, hasChanges: isDirty(dirtyFields) };
+  function checkAndSubmit() {
+    setFailure(null);
+    return submitValid();
+  }
+
+  return { form, submit: checkAndSubmit, isBusy, failure, hasChanges: isDirty(dirtyFields) };
 }

@@ -69,9 +69,14 @@ test('leaving with unsaved changes asks first', async ({ openPhone }) => {
   await phone.sees('Add an address');
 });
 
-test('a birth date is the same day on a phone in New York', async ({ openPhone }) => {
+test('a refused birth date comes into view, and a good one is the same day in New York', async ({ openPhone }) => {
   const member = await addPerson();
   const phone = await openEditor(openPhone, member, 'Edit personal details', { timezoneId: 'America/New_York' });
+  await phone.fill({ 'Birth date': '2099-01-01' });
+  await phone.page.setViewportSize({ width: 390, height: 250 });
+  await phone.tap('Save');
+  await expect(phone.text('A birth date cannot be in the future.')).toBeInViewport();
+
   await phone.fill({ 'Birth date': '2000-01-01' });
   await phone.tap('Save');
   await phone.sees('1 January 2000');

@@ -62,7 +62,7 @@ const TABLE = {
   'threads/UID/messages/message': { get: OWNER_AND_STAFF, list: OWNER_AND_STAFF },
   'notifications/UID': { get: ['owner'] },
   ...rowsOf(['events', 'perks', 'bankInfo'], { get: ALL_ADMITTED, list: ALL_ADMITTED }),
-  ...rowsOf(['credentials', 'receipts', 'outbox', 'files', 'files/UID/chunks', 'anythingElse'], {}),
+  ...rowsOf(['credentials', 'receipts', 'outbox', 'sweeps', 'files', 'files/UID/chunks', 'anythingElse'], {}),
 };
 
 const personOf = (id) => CALLERS[id] && { id, role: CALLERS[id].claim ?? CALLERS[id].role };

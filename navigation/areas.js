@@ -2,6 +2,7 @@ import { ChangePasswordScreen } from '../screens/auth/ChangePasswordScreen';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { OpeningAccountScreen } from '../screens/auth/OpeningAccountScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { takeLaunchLink, watchLinks } from '../src/device/launchLink';
 import { MEMBER_TABS, MemberTabs } from './MemberTabs';
 import { routesFor } from './routes';
 import { STAFF_TABS, StaffTabs } from './StaffTabs';
@@ -33,5 +34,9 @@ const pathsOf = (routes) =>
 
 /** A deep link such as kulis://shoots/abc opens above the area's root, so Back always leads somewhere. */
 export function linkingOf({ routes }) {
-  return { prefixes: ['kulis://'], config: { initialRouteName: Object.keys(routes)[0], screens: pathsOf(routes) } };
+  return {
+    prefixes: ['kulis://'],
+    config: { initialRouteName: Object.keys(routes)[0], screens: pathsOf(routes) },
+    ...(routes.Tabs && { getInitialURL: takeLaunchLink, subscribe: watchLinks }),
+  };
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { colors, space } from '../theme';
@@ -10,7 +10,8 @@ const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 const KEYBOARDS = {
   text: {},
   name: { autoCapitalize: 'words', autoCorrect: false },
-  note: { multiline: true },
+  // iOS lifts a box above the keyboard only if the box does not scroll itself.
+  note: { multiline: true, scrollEnabled: false },
   code: { autoCapitalize: 'characters', autoCorrect: false },
   email: { ...VERBATIM, inputMode: 'email' },
   link: { ...VERBATIM, inputMode: 'url' },
@@ -31,7 +32,10 @@ export function Input({ label, hidesLabel, hint, error, suffix, kind = 'text', o
         aria-invalid={Boolean(error)}
         keyboardAppearance="dark"
         placeholderTextColor={colors.idle}
-        selectionColor={colors.accent}
+        // Android paints the selection opaque, behind white text.
+        selectionColor={Platform.OS === 'android' ? colors.tint : colors.accent}
+        cursorColor={colors.accent}
+        selectionHandleColor={colors.accent}
         secureTextEntry={kind === 'password' && !isRevealed}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
@@ -62,6 +66,6 @@ export function Input({ label, hidesLabel, hint, error, suffix, kind = 'text', o
 const styles = StyleSheet.create({
   // The frame shows the focus.
   input: { ...controlLook, outlineWidth: 0, outlineStyle: 'solid' },
-  note: { minHeight: 110, maxHeight: 240, paddingVertical: 12, textAlignVertical: 'top' },
+  note: { minHeight: 110, paddingVertical: 12, textAlignVertical: 'top' },
   suffix: { maxWidth: '50%', paddingRight: space.md, textAlign: 'right' },
 });

@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
   body: { color: colors.body, fontSize: fontSize.body, lineHeight: 20 },
   label: { color: colors.accent, fontSize: fontSize.caption, fontWeight: 'bold' },
   hint: { color: colors.hint, fontSize: fontSize.caption, lineHeight: 17 },
-  wrapping: { flexShrink: 1 },
+  wrapping: { flexShrink: 1, minWidth: 0 },
   bold: { fontWeight: 'bold' },
   centered: { textAlign: 'center' },
 });

@@ -62,8 +62,10 @@ test('a name finds any account without Turkish letters, in Turkish order, with s
   await desk.fill({ [SEARCH]: 'DEMIR' });
   await desk.sees('4 members');
   const topOf = async (name) => (await desk.text(`${name} Demir`).boundingBox()).y;
-  const tops = await Promise.all(['Can', 'Çağla', 'Ilgın', 'İdil'].map(topOf));
-  expect(tops).toEqual(tops.toSorted((a, b) => a - b));
+  await expect(async () => {
+    const tops = await Promise.all(['Can', 'Çağla', 'Ilgın', 'İdil'].map(topOf));
+    expect(tops).toEqual(tops.toSorted((a, b) => a - b));
+  }).toPass();
 
   await desk.fill({ [SEARCH]: 'koc' });
   await expect(desk.button(/Zeynep Koç/)).toContainText('Inactive');

@@ -107,6 +107,13 @@ describe('searching', () => {
     }
   });
 
+  test('a whole reference code finds its member', () => {
+    const found = ['kls7k2m9qxa', ' KLS 7K2M 9QXA', 'KLS7K2M9QXB'].map((name) =>
+      finds({ name }, { referenceCode: 'KLS7K2M9QXA' }),
+    );
+    assert.deepEqual(found, [true, true, false]);
+  });
+
   test('weight is no filter', () => assert.ok(!('weightKg' in ROSTER_FILTERS)));
 });
 

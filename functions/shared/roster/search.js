@@ -12,12 +12,14 @@ function patternOf(word) {
 /** Looks in the stored sort key, since folding thousands of names would take longer than a keystroke may. */
 function nameTest(name) {
   const patterns = name.split(/[\s.-]/).map(patternOf);
-  return ({ sortKey }) => patterns.every((pattern) => pattern.test(sortKey));
+  // A bank statement often names a member by nothing but this code.
+  const code = name.replace(/[\s-]/g, '').toUpperCase();
+  return ({ sortKey, referenceCode }) => referenceCode === code || patterns.every((pattern) => pattern.test(sortKey));
 }
 
 /**
- * The accounts that fit, in the order given. A name finds any account, but filters find only members who can be
- * booked, unless they ask for other accounts. `clock` is `{ now, today }`.
+ * The accounts that fit, in the order given. A name or reference code finds any account, but filters find only
+ * members who can be booked, unless they ask for other accounts. `clock` is `{ now, today }`.
  */
 export function searchRoster(accounts, { name = '', filters }, clock) {
   const tests = Object.entries(filters)

@@ -12,6 +12,7 @@ import { joinFacts } from '../../utils/words';
 import { SlipNotice } from './SlipNotice';
 import { useEntry } from './useEntry';
 import { WeightToggle } from './WeightToggle';
+import { bindSizes } from './wording';
 
 /** The unit in each box. Feet and inches have a box each, so that a number pad is enough. */
 const BOXES = {
@@ -20,6 +21,7 @@ const BOXES = {
   weight: { metric: ['kg'], imperial: ['lb'] },
   shoe: { metric: ['EU'], imperial: ['EU'] },
 };
+const SYMBOLS = { feet: 'ft', inches: 'in' };
 const KEYBOARDS = { size: 'code', text: 'text' };
 
 /** One measurement of a `useMeasurementEditor`. When `isAlone` on its page it is larger. */
@@ -27,7 +29,8 @@ export function MeasurementField({ editor, field, isAlone = false, onSubmitEditi
   const { kind, options, example, isDiscreet } = MEASUREMENTS[field];
   const { member, draft, attention, scrollRef } = editor;
   const entry = useEntry(editor, field);
-  const [isVeiled, setIsVeiled] = useState(isDiscreet && member[field] != null && !entry.isEdited);
+  const [isAskedFor, setIsAskedFor] = useState(entry.isEdited);
+  const isVeiled = isDiscreet && member[field] != null && !entry.isEdited && !isAskedFor;
   const frame = useRef(null);
   const firstBox = useRef(null);
 
@@ -39,7 +42,7 @@ export function MeasurementField({ editor, field, isAlone = false, onSubmitEditi
   }, [attention, field, scrollRef]);
 
   const { label, beside } = describeMeasurement(field, draft, entry.units);
-  if (isVeiled) return <WeightToggle isShown={false} onChange={() => setIsVeiled(false)} />;
+  if (isVeiled) return <WeightToggle isShown={false} onChange={() => setIsAskedFor(true)} />;
   if (options) {
     return <Select label={label} options={options} emptyLabel="Not set" value={entry.texts[0]} onChange={entry.type} />;
   }
@@ -56,7 +59,7 @@ export function MeasurementField({ editor, field, isAlone = false, onSubmitEditi
         <Text variant="label" aria-hidden style={styles.label}>
           {label}
         </Text>
-        <Text variant="hint">{joinFacts(!entry.isUnread && beside, isPair && lastTime)}</Text>
+        <Text variant="hint">{joinFacts(!entry.isUnread && bindSizes(beside), isPair && lastTime)}</Text>
       </Spread>
       <View style={styles.boxes}>
         {boxes.map((unit, box) => (
@@ -68,7 +71,7 @@ export function MeasurementField({ editor, field, isAlone = false, onSubmitEditi
               kind={KEYBOARDS[kind] ?? 'number'}
               placeholder={example && `e.g. ${example}`}
               value={entry.texts[box] ?? ''}
-              suffix={joinFacts(unit, !isPair && lastTime)}
+              suffix={joinFacts(SYMBOLS[unit] ?? unit, !isPair && lastTime)}
               error={isPair ? null : problem?.error}
               aria-invalid={Boolean(problem?.error)}
               onChangeText={(text) => entry.type(text, box)}

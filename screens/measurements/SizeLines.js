@@ -1,19 +1,23 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
+import { bindSizes } from './wording';
+
+const NAME_WIDTH = 80;
 
 /** Described measurements as a table: the name, then the value with the other system beside it. */
 export function SizeLines({ lines }) {
+  const width = NAME_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
   return lines.map(({ field, label, shown, beside }, place) => (
     <View key={field} accessible style={[styles.line, place > 0 && styles.ruled]}>
-      <Text variant="label" style={styles.name}>
+      <Text variant="label" style={[styles.name, { width }]}>
         {label}
       </Text>
       <View style={styles.values}>
         <Text variant={shown ? 'heading' : 'body'} tone={shown ? 'strong' : 'hint'} selectable>
           {shown || 'Not set'}
         </Text>
-        {Boolean(beside) && <Text variant="hint">{beside}</Text>}
+        {Boolean(beside) && <Text variant="hint">{bindSizes(beside)}</Text>}
       </View>
     </View>
   ));
@@ -22,7 +26,7 @@ export function SizeLines({ lines }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   ruled: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.divider },
-  name: { width: '28%', flexShrink: 0 },
+  name: { flexShrink: 0 },
   values: {
     flex: 1,
     flexDirection: 'row',

@@ -13,3 +13,6 @@ export function describeConfirmation(member, isOwn) {
   const day = localDay(member.measuredAt);
   return `Confirmed ${nameNearDay(day) ?? showDay(day)}, ${byWhom(sizesConfirmedBy(member), isOwn)}`;
 }
+
+/** Keeps a line from breaking between a country and its size, as in "IT 42". */
+export const bindSizes = (text) => text.replace(/([A-Z]{2}) (?=\d)/g, '$1\u00a0');

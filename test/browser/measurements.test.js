@@ -1,4 +1,4 @@
-import { readRecord } from '../support/database.js';
+import { db, readRecord } from '../support/database.js';
 import { addPerson, addStaff } from '../support/people.js';
 import { expect, test } from './support/test.js';
 
@@ -60,6 +60,10 @@ test('a likely slip holds the save until it is put right or kept', async ({ open
   await phone.sees('Last time this was 60 cm. Is 72 cm right?');
   await expect(phone.field('Waist')).toBeFocused();
   expect(await stored(member)).toMatchObject(SIZES);
+
+  // A weight that arrives while the form is open stays behind its tap too.
+  await db.doc(`members/${member.id}`).update({ weightKg: 57 });
+  await phone.sees('Show weight');
 
   await phone.tap('Keep 72 cm');
   await phone.tap('Use 89 cm');

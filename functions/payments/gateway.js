@@ -29,9 +29,9 @@ export async function requireGateway() {
 
 /** The report from calling `method` about a ledger entry, or null if none came. Silence is never a failed payment. */
 export async function askGateway(method, { id, amount }) {
-  const gateway = await requireGateway();
-  const signal = AbortSignal.timeout(PATIENCE_MS);
   try {
+    const gateway = await requireGateway();
+    const signal = AbortSignal.timeout(PATIENCE_MS);
     return await gateway[method]({ reference: id, kurus: toKurus(amount), currency: CURRENCY, signal });
   } catch (error) {
     logger.warn('The card gateway did not answer', { method, reference: id, cause: error.message });

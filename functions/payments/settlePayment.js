@@ -7,39 +7,46 @@ import { applyEntry } from '../shared/dues.js';
 import { entryRef, readBooks, tellPayer, writeBooks } from './books.js';
 import { CURRENCY } from './gateway.js';
 
-const FINISHED_STATES = ['succeeded', 'declined', 'cancelled'];
+const FINISHED_STATES = ['succeeded', 'declined', 'cancelled', 'expired', 'unconfirmed'];
 
+const BEING_CHECKED = { title: 'The agency is checking your card payment', mail: true };
 const NOTICES = {
   succeeded: { title: 'Your card payment was received', mail: true },
   declined: { title: 'Your card payment was declined' },
   expired: { title: 'Your card payment was not completed' },
-  mismatch: { title: 'The agency is checking your card payment', mail: true },
+  mismatch: BEING_CHECKED,
+  unconfirmed: BEING_CHECKED,
 };
 
+const NOT_CREDITED = 'Nothing was credited: record what the gateway shows.';
+const CREDITED_AFTER_ALL = 'The bank has confirmed it after all. If you recorded it yourself, reverse that entry.';
+
 /** What a report changes: 'succeeded', the cause of a failure, or null for nothing. */
-function findOutcome(entry, { state, kurus, currency }, isAbandoned) {
+function findOutcome(entry, { state, kurus, currency }) {
   if (entry.status === 'succeeded') return null;
   if (state === 'succeeded') {
     // Even after a failure: the card was charged.
     if (kurus === toKurus(entry.amount) && currency === CURRENCY) return 'succeeded';
     return entry.failure === 'mismatch' ? null : 'mismatch';
   }
-  if (entry.status === 'failed') return null;
-  return state === 'cancelled' && isAbandoned ? 'expired' : state;
+  return entry.status === 'failed' ? null : state;
 }
 
-function describeMismatch(entry, { kurus, currency, providerRef }) {
+/** Why staff must look at the gateway, or '' if they need not. */
+function describeDoubt(outcome, entry, { kurus, currency, providerRef }) {
+  if (outcome === 'unconfirmed') return `The bank never said how payment ${providerRef ?? entry.id} ended.`;
+  if (outcome !== 'mismatch') return '';
   const charged = currency === CURRENCY ? showAmount(kurus) : `${toLira(kurus)} ${currency}`;
   return `The card was charged ${charged} instead of ${showLira(entry.amount)}, under ${providerRef}.`;
 }
 
-async function referToStaff(transaction, entry, reason, now) {
+async function referToStaff(transaction, entry, body, now) {
   notify(transaction, {
     id: `card_${entry.id}_review`,
     memberIds: await listStaffIds(),
     kind: 'payment',
     title: 'A card payment needs checking',
-    body: `${reason} Nothing was credited.`,
+    body,
     target: { screen: 'MemberPayments' },
     aboutMemberId: entry.memberId,
     mail: true,
@@ -48,7 +55,7 @@ async function referToStaff(transaction, entry, reason, now) {
 }
 
 /** The one step that ends a card payment. Reports may come twice, late or out of order. */
-export async function settlePayment(report, now, { isAbandoned = false } = {}) {
+export async function settlePayment(report, now) {
   const { reference, state, providerRef = null } = report;
   if (!FINISHED_STATES.includes(state)) return;
   await db.runTransaction(async (transaction) => {
@@ -58,7 +65,7 @@ export async function settlePayment(report, now, { isAbandoned = false } = {}) {
       if (state === 'succeeded') logger.error('A card was charged with no account to credit', { providerRef });
       return;
     }
-    const outcome = findOutcome(entry, report, isAbandoned);
+    const outcome = findOutcome(entry, report);
     if (!outcome) return;
 
     const books = await readBooks(transaction, entry.memberId);
@@ -68,7 +75,7 @@ export async function settlePayment(report, now, { isAbandoned = false } = {}) {
     const changes = {
       status: isPaid ? 'succeeded' : 'failed',
       failure: isPaid ? null : outcome,
-      reason: outcome === 'mismatch' ? describeMismatch(entry, report) : '',
+      reason: describeDoubt(outcome, entry, report),
       providerRef,
       planId: books.plan?.planId ?? null,
       settledAt: now,
@@ -77,7 +84,8 @@ export async function settlePayment(report, now, { isAbandoned = false } = {}) {
     transaction.update(entryRef(entry.id), changes);
     writeBooks(transaction, isPaid ? applyEntry(books, { ...entry, ...changes }) : books, now);
 
-    if (outcome === 'mismatch') await referToStaff(transaction, entry, changes.reason, now);
+    if (changes.reason) await referToStaff(transaction, entry, `${NOT_CREDITED} ${changes.reason}`, now);
+    else if (entry.reason) await referToStaff(transaction, entry, CREDITED_AFTER_ALL, now);
     if (!NOTICES[outcome]) return;
     tellPayer(transaction, entry.memberId, {
       ...NOTICES[outcome],

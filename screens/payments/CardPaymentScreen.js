@@ -18,6 +18,10 @@ const UNCHARGED = {
   icon: 'close-circle-outline',
   message: 'Your card was not charged, and your balance is unchanged.',
 };
+const IN_DOUBT = {
+  icon: 'alert-circle-outline',
+  message: 'The agency has been told, and will record whatever your card was charged. Ask them before you pay again.',
+};
 
 /** By an entry's cause of failure, or else its status. */
 const OUTCOMES = {
@@ -30,11 +34,8 @@ const OUTCOMES = {
   declined: { ...UNCHARGED, title: 'Payment declined' },
   cancelled: { ...UNCHARGED, title: 'Payment cancelled' },
   expired: { ...UNCHARGED, title: 'Payment not completed in time' },
-  mismatch: {
-    icon: 'alert-circle-outline',
-    title: 'The bank reported a different amount',
-    message: 'The agency has been told, and will record what your card was charged. Ask them before you pay again.',
-  },
+  mismatch: { ...IN_DOUBT, title: 'The bank reported a different amount' },
+  unconfirmed: { ...IN_DOUBT, title: 'The bank never confirmed this payment' },
 };
 
 export function CardPaymentScreen({ navigation, route }) {

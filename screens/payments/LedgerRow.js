@@ -11,12 +11,13 @@ const PAYMENT_BADGES = {
   pending: { label: 'Pending' },
   succeeded: { label: 'Succeeded', tone: 'success' },
   failed: { label: 'Failed', tone: 'danger' },
+  mismatch: { label: 'Wrong amount', tone: 'danger' },
+  unconfirmed: { label: 'Unconfirmed', tone: 'danger' },
 };
 
 function badgeOf({ type, status, failure, reverses }, isReversed) {
   if (reverses || isReversed) return { label: reverses ? 'Reversal' : 'Reversed', tone: 'raised' };
-  if (failure === 'mismatch') return { label: 'Wrong amount', tone: 'danger' };
-  return type === 'payment' && PAYMENT_BADGES[status];
+  return type === 'payment' && (PAYMENT_BADGES[failure] ?? PAYMENT_BADGES[status]);
 }
 
 export function LedgerRow({ entry, isReversed, onPress }) {

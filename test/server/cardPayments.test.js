@@ -145,6 +145,22 @@ describe('money is never lost or counted twice', () => {
     await assertStands(id, 'succeeded', 1000);
   });
 
+  test('after three silent days a payment goes to staff, who are told again if it then succeeds', async () => {
+    const { id } = await pay('500');
+    const toldStaff = async () => (await noticesLike(/needs checking/)).map(({ body }) => body).join();
+    await setGatewayOutage(true);
+    await sweepAfter(71 * 60);
+    await assertStands(id, 'pending', 1500);
+    await sweepAfter(72 * 60);
+    await assertStands(id, 'unconfirmed', 1500);
+    assert.match(await toldStaff(), new RegExp(`never said how payment ${id} ended`));
+
+    await setGatewayOutage(false);
+    await report(id, APPROVED);
+    await assertStands(id, 'succeeded', 1000);
+    assert.match(await toldStaff(), /^The bank has confirmed it after all/);
+  });
+
   test('a transfer recorded while a card is pending counts too, and the excess is credit', async () => {
     const { id } = await pay('1500');
     await actAs(staff, 'recordPayment', { memberId: member.id, amount: '400', method: 'transfer' });
@@ -207,14 +223,17 @@ describe('money is never lost or counted twice', () => {
     }
   });
 
-  test('with no adapter, nothing starts', async (context) => {
+  test('with the adapter removed, nothing starts and nothing stays pending', async (context) => {
     const adapter = process.env.KULIS_CARD_ADAPTER;
     context.after(() => (process.env.KULIS_CARD_ADAPTER = adapter));
     assert.equal(await actAs(member, 'offersCardPayment'), true);
+    const { id } = await pay('500');
     process.env.KULIS_CARD_ADAPTER = '';
     assert.equal(await actAs(member, 'offersCardPayment'), false);
     await assert.rejects(pay('500'), /bank transfer/);
-    assert.deepEqual(await cardEntries(), []);
+    assert.equal((await cardEntries()).length, 1);
+    await sweepAfter(60);
+    await assertStands(id, 'unconfirmed', 1500);
   });
 
   test('the return address leads only into the app, and settles nothing', async () => {

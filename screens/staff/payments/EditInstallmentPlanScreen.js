@@ -9,6 +9,7 @@ import { LoadedPage } from '../../../components/Loaded';
 import { Notice } from '../../../components/Notice';
 import { Spread } from '../../../components/Spread';
 import { Text } from '../../../components/Text';
+import { WhoseRecord } from '../../../components/WhoseRecord';
 import { showAmount, showLira, typeAmount } from '../../../functions/shared/amount.js';
 import { splitInstallments } from '../../../functions/shared/dues.js';
 import { installmentPlanSchema } from '../../../functions/shared/payments.js';
@@ -17,7 +18,6 @@ import { useEditor } from '../../../src/hooks/useEditor';
 import { useSubmit } from '../../../src/hooks/useSubmit';
 import { showDay } from '../../../utils/dates';
 import { useDues } from '../../payments/useDues';
-import { PayerName } from './PayerName';
 
 const TITLE = 'Installment plan';
 
@@ -51,7 +51,7 @@ function PlanForm({ memberId, dues: { owed, installments }, navigation }) {
 
   return (
     <FormPage title={TITLE} editor={editor} submitLabel={hasPlan ? 'Replace plan' : 'Start plan'}>
-      <PayerName memberId={memberId} />
+      <WhoseRecord memberId={memberId} />
       {hasPlan && (
         <Notice message="This replaces the current plan. Earlier payments do not count toward the new one." />
       )}

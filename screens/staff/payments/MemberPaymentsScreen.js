@@ -1,8 +1,8 @@
 import { Button, ButtonRow } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
+import { WhoseRecord } from '../../../components/WhoseRecord';
 import { Statement } from '../../payments/Statement';
-import { PayerName } from './PayerName';
 
 export function MemberPaymentsScreen({ navigation, route }) {
   const { memberId } = route.params;
@@ -31,7 +31,7 @@ export function MemberPaymentsScreen({ navigation, route }) {
 
   return (
     <Page title="Payments" scrolls={false}>
-      <PayerName memberId={memberId} />
+      <WhoseRecord memberId={memberId} />
       <Statement
         memberId={memberId}
         renderActions={renderActions}

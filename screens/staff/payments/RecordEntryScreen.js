@@ -3,11 +3,12 @@ import { DayField } from '../../../components/fields/DayField';
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
 import { FormPage } from '../../../components/FormPage';
+import { WhoseRecord } from '../../../components/WhoseRecord';
 import { LEDGER_SCHEMAS, RECORDED_METHODS } from '../../../functions/shared/payments.js';
 import { recordEntry } from '../../../src/firebase/ledger';
 import { useEditor } from '../../../src/hooks/useEditor';
+import { useProfile } from '../../../src/hooks/useProfile';
 import { useShownAmount } from '../../payments/useShownAmount';
-import { PayerName } from './PayerName';
 
 const EDITORS = {
   charge: { title: 'New charge', verb: 'Charge', effect: 'Raises what the member owes.', extras: { dueDate: '' } },
@@ -36,9 +37,9 @@ export function RecordEntryScreen({ route }) {
 
   return (
     <FormPage title={title} editor={editor} submitLabel={shown ? `${verb} ${shown}` : verb}>
-      <PayerName memberId={memberId} />
+      <WhoseRecord memberId={memberId} />
       <AmountField name="amount" label="Amount" hint={effect} />
-      {type === 'payment' && <SelectField name="method" label="Paid by" options={RECORDED_METHODS} />}
+      {type === 'payment' && <MethodField memberId={memberId} />}
       <TextField
         name="description"
         label={type === 'payment' ? 'Description (optional)' : 'Description'}
@@ -47,4 +48,10 @@ export function RecordEntryScreen({ route }) {
       {type === 'charge' && <DayField name="dueDate" label="Due date (optional)" isOptional />}
     </FormPage>
   );
+}
+
+function MethodField({ memberId }) {
+  const code = useProfile(memberId).data?.referenceCode;
+  const hint = code && `Their transfers carry the reference code ${code}.`;
+  return <SelectField name="method" label="Paid by" options={RECORDED_METHODS} hint={hint} />;
 }

@@ -3,13 +3,13 @@ import { FormPage } from '../../../components/FormPage';
 import { LoadedPage } from '../../../components/Loaded';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
+import { WhoseRecord } from '../../../components/WhoseRecord';
 import { showLira } from '../../../functions/shared/amount.js';
 import { reversalSchema } from '../../../functions/shared/payments.js';
 import { ledgerEntrySource, reverseEntry } from '../../../src/firebase/ledger';
 import { useEditor } from '../../../src/hooks/useEditor';
 import { useLive } from '../../../src/hooks/useLive';
 import { LedgerRow } from '../../payments/LedgerRow';
-import { PayerName } from './PayerName';
 
 const TITLE = 'Reverse an entry';
 
@@ -40,7 +40,7 @@ function ReversalForm({ entry }) {
   });
   return (
     <FormPage title={TITLE} editor={editor} submitLabel="Reverse entry" submitVariant="danger">
-      <PayerName memberId={memberId} />
+      <WhoseRecord memberId={memberId} />
       <LedgerRow entry={entry} />
       <Text>An entry is never edited. Reversing adds its opposite, and both stay in the history.</Text>
       {method === 'card' && (

@@ -30,6 +30,14 @@ function readPercent(text) {
     : { error: 'Enter a percentage from 0 to 100, with at most two decimals.' };
 }
 
+/** An offer of `kind` needs one of `fields`. Checked even while others are wrong, so a form shows every error at once. */
+const neededFor = (kind, fields, error) =>
+  z.refine((offer) => fields.some((field) => offer[field]), {
+    when: ({ value }) => value?.kind === kind,
+    path: [fields[0]],
+    error,
+  });
+
 /** `amount` comes out in kuruş. Only a renewal uses `contractId` and `newEndDate`. */
 export const offerSchema = z
   .object({
@@ -41,14 +49,10 @@ export const offerSchema = z
     discountPct: optionalInput(readPercent),
     answerBy: requiredDay,
   })
-  .refine(({ kind, contractId }) => kind !== 'renewal' || contractId, {
-    path: ['contractId'],
-    error: 'Choose the contract to renew.',
-  })
-  .refine(({ kind, newEndDate }) => kind !== 'renewal' || newEndDate, { path: ['newEndDate'], error: 'Choose a date.' })
-  .refine(({ kind, amount, discountPct }) => kind !== 'scholarship' || amount || discountPct, {
-    path: ['amount'],
-    error: 'A scholarship needs an amount or a discount.',
-  });
+  .check(
+    neededFor('renewal', ['contractId'], 'Choose the contract to renew.'),
+    neededFor('renewal', ['newEndDate'], 'Choose a date.'),
+    neededFor('scholarship', ['amount', 'discountPct'], 'A scholarship needs an amount or a discount.'),
+  );
 
 export const declineSchema = z.object({ declineReason: optionalNote(LIMITS.messageLength) });

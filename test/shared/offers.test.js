@@ -27,6 +27,8 @@ test('a scholarship needs an amount or a discount, and a renewal a contract and 
   assert.deepEqual(refusedInOffer({ amount: '', discountPct: '50' }), []);
   assert.deepEqual(refusedInOffer({ kind: 'renewal', contractId: '', newEndDate: '' }), ['contractId', 'newEndDate']);
   assert.deepEqual(refusedInOffer({ kind: 'renewal', contractId: 'a1', newEndDate: '2031-01-01', amount: '' }), []);
+  assert.deepEqual(refusedInOffer({ kind: 'renewal', contractId: 'a1', answerBy: '' }), ['answerBy', 'newEndDate']);
+  assert.deepEqual(refusedInOffer({ amount: 'lots' }), ['amount']);
 });
 
 test('a contract may last one day, and a missing date is not also called out of order', () => {

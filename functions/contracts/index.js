@@ -1,6 +1,7 @@
 import { answerOffer } from './answerOffer.js';
 import { confirmRenewal } from './confirmRenewal.js';
 import { expireContracts, expireOffers } from './expiry.js';
+import { removeContract } from './removeContract.js';
 import { saveContract } from './saveContract.js';
 import { saveOffer } from './saveOffer.js';
 import { takeBackOffer } from './takeBackOffer.js';
@@ -8,6 +9,6 @@ import { terminateContract } from './terminateContract.js';
 
 export default {
   memberActions: { answerOffer },
-  staffActions: { saveContract, terminateContract, saveOffer, takeBackOffer, confirmRenewal },
+  staffActions: { saveContract, terminateContract, removeContract, saveOffer, takeBackOffer, confirmRenewal },
   sweepSteps: [expireOffers, expireContracts],
 };

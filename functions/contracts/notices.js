@@ -1,3 +1,4 @@
+import { db, FieldPath } from '../core/admin.js';
 import { listStaffIds, notify } from '../notifications/notify.js';
 import { offerTitleOf } from '../shared/offers.js';
 
@@ -7,16 +8,15 @@ const NEXT_STEPS = {
 };
 
 /** `occasion` tells this change apart from the contract's others. */
-export function notifyOfContract(transaction, contract, { occasion, title, now }) {
+export function notifyOfContract(transaction, contract, { occasion, ...notice }) {
   notify(transaction, {
     id: `contract_${contract.id}_${occasion}`,
     memberIds: [contract.memberId],
     kind: 'contract',
-    title,
     body: contract.title,
     target: { screen: 'Contract', id: contract.id },
     mail: true,
-    now,
+    ...notice,
   });
 }
 
@@ -44,4 +44,15 @@ export async function notifyStaffOfOutcome(transaction, offer, { status, now }) 
     aboutMemberId: offer.memberId,
     now,
   });
+}
+
+/** Everyone's notifications about a contract and its renewals, found by how the ids above begin. */
+export async function listNoticesOf(transaction, contract, renewals) {
+  const prefixes = [
+    `contract_${contract.id}_`,
+    ...renewals.flatMap(({ id }) => [`offer_${id}_`, `offerOutcome_${id}_`]),
+  ];
+  const byId = db.collection('notifications').orderBy(FieldPath.documentId());
+  const found = await Promise.all(prefixes.map((prefix) => transaction.get(byId.startAt(prefix).endAt(`${prefix}~`))));
+  return found.flatMap(({ docs }) => docs);
 }

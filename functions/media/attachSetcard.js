@@ -1,22 +1,25 @@
+import * as z from 'zod';
 import { db } from '../core/admin.js';
 import { requireMember } from '../core/records.js';
 import { runOnce } from '../core/runOnce.js';
 import { notify } from '../notifications/notify.js';
-import { attachSetcardSchema } from '../shared/files.js';
+import { recordId, requestId } from '../shared/fields.js';
 import { removeFile, requireFile } from './files.js';
 
+/** A null key takes the setcard away, as when it was someone else's. */
 export const attachSetcard = {
-  schema: attachSetcardSchema,
+  schema: z.object({ requestId, memberId: recordId, setcardKey: z.string().nullable() }),
   async run({ caller, input, now }) {
-    const { requestId, memberId, setcardKey } = input;
+    const { memberId, setcardKey } = input;
     // Not the result of runOnce, which outlives the member that a key names.
     let replacedKey;
     await runOnce({ caller, input, now }, async (transaction) => {
       replacedKey = (await requireMember(memberId, transaction)).setcardKey;
-      await requireFile(setcardKey, { memberId, folder: 'setcard' }, transaction);
-      transaction.update(db.doc(`members/${memberId}`), { setcardKey, setcardAt: now });
+      if (setcardKey !== null) await requireFile(setcardKey, { memberId, folder: 'setcard' }, transaction);
+      transaction.update(db.doc(`members/${memberId}`), { setcardKey, setcardAt: setcardKey && now });
+      if (!setcardKey) return;
       notify(transaction, {
-        id: `setcard-${requestId}`,
+        id: `setcard-${input.requestId}`,
         memberIds: [memberId],
         kind: 'other',
         title: replacedKey ? 'You have a new setcard' : 'Your setcard is ready',

@@ -1,5 +1,3 @@
-import * as z from 'zod';
-import { recordId, requestId } from './fields.js';
 import { LIMITS } from './limits.js';
 import { Refusal } from './refusal.js';
 
@@ -53,5 +51,3 @@ export function requireAcceptableFile({ type, size }, { types, label }) {
   if (!types.includes(type))
     throw new Refusal(`This file is not a ${label}. Choose another.`, { reason: 'wrong-type' });
 }
-
-export const attachSetcardSchema = z.object({ requestId, memberId: recordId, setcardKey: z.string() });

@@ -45,7 +45,7 @@ export function ContractScreen({ navigation, route }) {
             <Card title="Fee terms">
               <Text selectable>{contract.feeTerms}</Text>
             </Card>
-            {isStaff && contract.status !== 'terminated' && <ContractTools contract={contract} />}
+            {isStaff && <ContractTools contract={contract} />}
           </>
         )}
       </Loaded>

@@ -17,3 +17,4 @@ export const contractsSource = (memberId, statuses, count) =>
 
 export const saveContract = (contract) => callAsStaff('saveContract', contract);
 export const terminateContract = (id) => callAsStaff('terminateContract', { id });
+export const removeContract = (id) => callAsStaff('removeContract', { id });

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import { useAdapters } from '../../contexts/AdaptersContext';
 import { useToast } from '../../contexts/ToastContext';
 import { describeFailure } from '../firebase/failures';
+import { useFileRemoval } from './useFileRemoval';
 import { useSubmit } from './useSubmit';
 import { UPLOAD_PATIENCE_MS, useUpload } from './useUpload';
 
@@ -10,9 +10,9 @@ import { UPLOAD_PATIENCE_MS, useUpload } from './useUpload';
  * `clear()` attaches null. Only then is `currentKey` removed. `confirm(picked)` and `success` are `useSubmit`'s.
  */
 export function useFileReplacement({ currentKey, place, pick, attach, confirm, success }) {
-  const { mediaStore } = useAdapters();
   const showToast = useToast();
   const upload = useUpload();
+  const removeFile = useFileRemoval();
   const [isPicking, setIsPicking] = useState(false);
   const lastPicked = useRef(null);
   const isRetry = (picked) => picked !== null && picked === lastPicked.current;
@@ -21,8 +21,7 @@ export function useFileReplacement({ currentKey, place, pick, attach, confirm, s
     lastPicked.current = picked;
     const key = picked && (await upload(picked, place));
     await attach(key, requestId);
-    // If this request is lost, the server's sweep finds the file.
-    if (currentKey && currentKey !== key) mediaStore.remove(currentKey).catch(() => {});
+    if (currentKey && currentKey !== key) removeFile(currentKey);
     return key;
   }
 

@@ -4,6 +4,7 @@ import { readAll, readRecord } from '../support/database.js';
 import { actAs, addPerson, addStaff } from '../support/people.js';
 import { samplePdf } from '../support/sampleFiles.js';
 import { dayFromToday } from '../support/shoots.js';
+import { chooseFile } from './support/files.js';
 import { expect, test } from './support/test.js';
 
 const addBoth = () => Promise.all([addStaff(), addPerson()]);
@@ -72,8 +73,8 @@ test('staff send an offer, which is declined with a reason, and take back anothe
   await desk.tap('New offer');
   await desk.fill({
     'New end date': dayFromToday(10),
-    Amount: '12.500,50',
-    Discount: '%12,5',
+    'Amount (optional)': '12.500,50',
+    'Discount (optional)': '%12,5',
     Terms: 'One more year',
     'Answer by': dayFromToday(3),
   });
@@ -101,7 +102,7 @@ test('staff send an offer, which is declined with a reason, and take back anothe
   await phone.seesNo(/^(Renewal|Scholarship) offer$/);
 });
 
-test('staff add and terminate a contract, whose document opens offline once viewed', async ({ openPhone }) => {
+test('staff add, terminate and remove a contract, whose document opens offline once viewed', async ({ openPhone }) => {
   const [staff, member] = await addBoth();
   const [desk, phone] = await Promise.all([openPhone(staff), openPhone(member)]);
   const pdf = samplePdf('Representation');
@@ -116,8 +117,7 @@ test('staff add and terminate a contract, whose document opens offline once view
   });
   await desk.tap('Save');
   await desk.sees('Add the signed document.');
-  const [chooser] = await Promise.all([desk.page.waitForEvent('filechooser'), desk.tap(/^Signed document/)]);
-  await chooser.setFiles({ name: 'signed.pdf', mimeType: 'application/pdf', buffer: pdf });
+  await chooseFile(desk, /^Signed document/, { name: 'signed.pdf', mimeType: 'application/pdf', buffer: pdf });
   await desk.sees('signed.pdf');
   await desk.tap('Save');
 
@@ -142,4 +142,10 @@ test('staff add and terminate a contract, whose document opens offline once view
   await phone.goOffline();
   await phone.visit('/contracts');
   expect(await readDocument()).toBe(pdf.toString());
+
+  await phone.goOnline();
+  await desk.tap('Remove');
+  await desk.answer('Remove');
+  await expect(desk.button('New contract')).toBeVisible();
+  await phone.sees('This is no longer available');
 });

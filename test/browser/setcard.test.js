@@ -61,6 +61,13 @@ test('staff see that sizes have changed, and only a whole, valid file replaces t
   await desk.sees('Setcard saved');
   await desk.seesNo(/before sizes changed/);
   expect(await listStoredKeys()).toEqual([expect.not.stringContaining(setcardKey)]);
+
+  await desk.tap('Remove setcard');
+  await desk.answer('Remove');
+  await desk.sees('Setcard removed');
+  expect(await listStoredKeys()).toEqual([]);
+  await desk.tap('Back');
+  await desk.sees('Not uploaded yet');
 });
 
 test('the setcard zooms by pinch and double tap, and cannot be dragged out of view', async ({ openPhone }) => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { before, beforeEach, describe, test } from 'node:test';
 import { expireContracts, expireOffers } from '../../functions/contracts/expiry.js';
-import { requireFile } from '../../functions/media/files.js';
+import { loadFile, requireFile } from '../../functions/media/files.js';
 import { awaitsConfirmation } from '../../functions/shared/offers.js';
 import { addContract, answer, letLapse, offerRenewal, offerScholarship } from '../support/contracts.js';
 import { db, readAll, readRecord } from '../support/database.js';
@@ -95,12 +95,34 @@ describe('contracts', () => {
     assert.deepEqual([status, terminatedOn, endDate], ['terminated', dayFromToday(0), contract.endDate]);
   });
 
+  test('a contract added by mistake goes with its document, renewals and notifications, and no other', async () => {
+    const kept = await addContract(staff, member);
+    const contract = await addContract(staff, member, { title: 'Can Demir, exclusive' });
+    await answer(member, await offerRenewal(staff, contract), 'declined');
+    await actAs(staff, 'terminateContract', contract);
+    await actAs(staff, 'removeContract', contract);
+    await actAs(staff, 'removeContract', contract);
+
+    await assert.rejects(loadFile(contract.documentKey), /no longer exists/);
+    await assert.doesNotReject(loadFile(kept.documentKey));
+    assert.deepEqual(titlesOf(await ownRecords('contracts')), [kept.title]);
+    assert.deepEqual([await ownRecords('offers'), await toldStaff()], [[], []]);
+    assert.deepEqual(await toldMember(), ['A contract was added for you', 'The agency removed a contract']);
+    assert.doesNotMatch(JSON.stringify(await ownRecords('notifications')), /Can Demir/);
+  });
+
   test('nothing new is written about a member who is being erased', async () => {
     const contract = await addContract(staff, member, { endDate: dayFromToday(1) });
     const offer = await offerRenewal(staff, contract, { answerBy: dayFromToday(1) });
     const told = await toldMember();
     await db.doc(`members/${member.id}`).update({ erasing: true });
-    const attempts = { saveContract: contract, terminateContract: contract, saveOffer: offer, takeBackOffer: offer };
+    const attempts = {
+      saveContract: contract,
+      terminateContract: contract,
+      removeContract: contract,
+      saveOffer: offer,
+      takeBackOffer: offer,
+    };
     for (const [action, input] of Object.entries(attempts)) await assert.rejects(actAs(staff, action, input), /erased/);
     await expireOffers(justAfter(dayFromToday(1)));
     await expireContracts(justAfter(dayFromToday(1)));

@@ -233,7 +233,7 @@ describe('attaching a setcard', () => {
   test("it refuses another member's file, another folder's, and one never uploaded", async () => {
     const [other] = await addMembers([{}]);
     const keys = [await addFile(other.id, 'setcard', IMAGE), await addFile(member.id, 'contract', IMAGE)];
-    for (const key of [...keys, newFileKey(member.id, 'setcard'), 'setcard.pdf'])
+    for (const key of [...keys, newFileKey(member.id, 'setcard'), 'setcard.pdf', ''])
       await assert.rejects(attach(key), /did not arrive/);
   });
 

@@ -8,6 +8,7 @@ import { WhoseRecord } from '../../../components/WhoseRecord';
 import { contractSchema } from '../../../functions/shared/contracts.js';
 import { contractSource, saveContract } from '../../../src/firebase/contracts';
 import { useEditor } from '../../../src/hooks/useEditor';
+import { useFileRemoval } from '../../../src/hooks/useFileRemoval';
 import { useLive } from '../../../src/hooks/useLive';
 import { UPLOAD_PATIENCE_MS, useUpload } from '../../../src/hooks/useUpload';
 
@@ -37,13 +38,15 @@ export function EditContractScreen({ route }) {
 function ContractForm({ heading, fileLabel, schema, contract }) {
   const { id, memberId, title, startDate, endDate, feeTerms } = contract;
   const upload = useUpload();
+  const removeFile = useFileRemoval();
   const editor = useEditor({
     schema,
     values: { title, startDate, endDate, feeTerms, file: null },
     patienceMs: ({ typed }) => (typed.file ? UPLOAD_PATIENCE_MS : undefined),
     async save({ typed: { file, ...typed }, requestId }) {
       const documentKey = file ? await upload(file, { memberId, folder: 'contract' }) : contract.documentKey;
-      return saveContract({ ...typed, id, memberId, documentKey, requestId });
+      await saveContract({ ...typed, id, memberId, documentKey, requestId });
+      if (id && documentKey !== contract.documentKey) removeFile(contract.documentKey);
     },
   });
   return (

@@ -45,14 +45,15 @@ function OfferForm({ heading, offer, contracts }) {
     success: 'Offer sent',
   });
   const [kind, contractId] = useWatch({ control: editor.form.control, name: ['kind', 'contractId'] });
+  const optional = kind === 'renewal' ? ' (optional)' : '';
 
   return (
     <FormPage title={heading} editor={editor} submitLabel="Send offer">
       <WhoseRecord memberId={memberId} />
       <SelectField name="kind" label="Kind" options={OFFER_KINDS} />
       {kind === 'renewal' && <RenewalFields contracts={contracts} contractId={contractId} />}
-      <AmountField name="amount" label="Amount" />
-      <TextField name="discountPct" label="Discount" kind="number" suffix="%" />
+      <AmountField name="amount" label={`Amount${optional}`} />
+      <TextField name="discountPct" label={`Discount${optional}`} kind="number" suffix="%" />
       <TextField name="terms" label="Terms" kind="note" />
       <DayField name="answerBy" label="Answer by" hint="The offer expires when this day ends at the agency." />
     </FormPage>

@@ -1,4 +1,4 @@
-import { Button } from '../../../components/Button';
+import { Button, ButtonRow } from '../../../components/Button';
 import { DOCUMENT_HINT } from '../../../components/fields/FileField';
 import { LoadedPage } from '../../../components/Loaded';
 import { Notice } from '../../../components/Notice';
@@ -11,6 +11,19 @@ import { joinFacts } from '../../../utils/words';
 import { SetcardPage } from '../../setcard/SetcardPage';
 import { useSetcardAge } from './useSetcardAge';
 
+const REMOVAL = {
+  title: 'Remove the setcard?',
+  message: 'It is deleted, and the member has none until you upload another.',
+  confirmLabel: 'Remove',
+  isDestructive: true,
+};
+
+const askToReplace = (fullName, picked) => ({
+  title: 'Replace the setcard?',
+  message: `${fullName} gets ${picked.name}, and the current setcard is deleted.`,
+  confirmLabel: 'Replace',
+});
+
 export function MemberSetcardScreen({ route }) {
   return (
     <LoadedPage title="Setcard" live={useProfile(route.params.memberId)}>
@@ -22,26 +35,29 @@ export function MemberSetcardScreen({ route }) {
 function MemberSetcard({ member }) {
   const { id: memberId, fullName, setcardKey } = member;
   const { isOutdated, summary } = useSetcardAge(member);
-  const { choose, isBusy } = useFileReplacement({
+  const { choose, clear, isBusy } = useFileReplacement({
     currentKey: setcardKey,
     place: { memberId, folder: 'setcard' },
     pick: pickDocument,
     attach: (key, requestId) => attachSetcard({ requestId, memberId, setcardKey: key }),
-    confirm: ({ name }) =>
-      setcardKey && {
-        title: 'Replace the setcard?',
-        message: `${fullName} gets ${name}, and the current setcard is deleted.`,
-        confirmLabel: 'Replace',
-      },
-    success: 'Setcard saved',
+    confirm: (picked) => setcardKey && (picked ? askToReplace(fullName, picked) : REMOVAL),
+    success: (key) => (key ? 'Setcard saved' : 'Setcard removed'),
   });
-  const label = setcardKey ? 'Replace setcard' : 'Upload setcard';
+  const choosing = { variant: 'primary', onPress: choose, isBusy };
+  const footer = setcardKey ? (
+    <ButtonRow>
+      <Button variant="danger" label="Remove" spokenLabel="Remove setcard" onPress={clear} disabled={isBusy} />
+      <Button {...choosing} label="Replace" spokenLabel="Replace setcard" />
+    </ButtonRow>
+  ) : (
+    <Button {...choosing} icon="cloud-upload-outline" label="Upload setcard" />
+  );
 
   return (
     <SetcardPage
       member={member}
       emptyMessage={`${fullName} is told as soon as you upload one. ${DOCUMENT_HINT}`}
-      footer={<Button variant="primary" icon="cloud-upload-outline" label={label} onPress={choose} isBusy={isBusy} />}
+      footer={footer}
     >
       <Text centered>{joinFacts(fullName, !isOutdated && summary)}</Text>
       {isOutdated && <Notice icon="alert-circle-outline" message={`${summary}.`} />}

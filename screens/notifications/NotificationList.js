@@ -31,15 +31,24 @@ function groupByKind(newestFirst, prefix = '') {
 }
 
 export function NotificationList() {
-  return useSession().isStaff ? <StaffNotifications /> : <Notifications />;
+  return useSession().isStaff ? (
+    <StaffNotifications />
+  ) : (
+    <Notifications topics="contracts, payments, shoots and events" />
+  );
 }
 
 function StaffNotifications() {
   const findMember = useMemberLookup();
-  return <Notifications nameOf={(memberId) => findMember(memberId)?.fullName} />;
+  return (
+    <Notifications
+      topics="offers, payments, support and deletions"
+      nameOf={(memberId) => findMember(memberId)?.fullName}
+    />
+  );
 }
 
-function Notifications({ nameOf }) {
+function Notifications({ topics, nameOf }) {
   const { uid } = useSession();
   const live = usePagedLive((count) => notificationsSource(uid, count));
   const unread = useUnreadCount();
@@ -61,7 +70,7 @@ function Notifications({ nameOf }) {
       empty={{
         icon: 'notifications-outline',
         title: 'No notifications yet',
-        message: 'News about contracts, payments, shoots and events will appear here.',
+        message: `News about ${topics} will appear here.`,
       }}
       renderRow={(item) => <NotificationRow {...item} name={nameOf?.(item.aboutMemberId)} onPress={() => open(item)} />}
     />

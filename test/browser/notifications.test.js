@@ -25,9 +25,13 @@ test('notifications are grouped, and a tap opens the target or says that it is g
   await phone.sees('This is no longer available');
   await phone.sees('2 unread');
   await phone.tap(/Payment received/);
-  await expect(phone.role('tab', 'Payments')).toHaveAttribute('aria-selected', 'true');
-  await phone.tapTab('Home');
-  await phone.button('Notifications, 1 unread').waitFor();
+  await phone.sees('Bank transfer');
+  await expect(phone.role('tab', 'Home')).toHaveCount(0);
+  await phone.tap('Back');
+  await phone.sees('1 unread');
+  await phone.tap(/New charge/);
+  await phone.button('Notifications').waitFor();
+  await expect(phone.page.getByRole('tab', { name: 'Home', includeHidden: true })).toHaveCount(1);
 });
 
 test("staff see a capped count on the Inbox tab and the member's name, and mark all as read", async ({ openPhone }) => {

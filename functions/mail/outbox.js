@@ -12,6 +12,9 @@ const RETRY_MINUTES = [6, 10, 15, 30, 60, 120, 240, 480];
 /** After any other failure the server itself is out, and each further recipient would only wait for it too. */
 const ONE_MAIL_REFUSED = ['EENVELOPE', 'EMESSAGE'];
 
+/** Retrying such an address would only harm the agency's standing as a sender. */
+const isDeadAddress = ({ command, responseCode }) => command === 'RCPT TO' && responseCode >= 500;
+
 /** Addresses are looked up at delivery, so the outbox holds none. */
 export function queueMail(writer, { id, memberIds, subject, now }) {
   for (let start = 0; start < memberIds.length; start += RECIPIENTS_PER_ENTRY) {
@@ -44,7 +47,10 @@ async function mailMember(memberId, subject) {
 /** One by one, so a run that is cut short does not mail the same people again. Gives whether anyone still waits. */
 function tickOff(ref, memberId) {
   return db.runTransaction(async (transaction) => {
-    const memberIds = (await transaction.get(ref)).get('memberIds')?.filter((id) => id !== memberId) ?? [];
+    const entry = (await transaction.get(ref)).data();
+    // With no attempts, it is later news of the same occasion, which took this entry's place meanwhile.
+    if (!entry?.attempts) return false;
+    const memberIds = entry.memberIds.filter((id) => id !== memberId);
     if (memberIds.length > 0) transaction.update(ref, { memberIds });
     else transaction.delete(ref);
     return memberIds.length > 0;
@@ -58,9 +64,9 @@ export async function deliverEntry(ref, now) {
     try {
       await mailMember(memberId, entry.subject);
     } catch (error) {
-      logger.warn('A notice was not delivered', { cause: error.code ?? error.message });
-      if (ONE_MAIL_REFUSED.includes(error.code)) continue;
-      return;
+      logger.warn('A notice was not delivered', { cause: error.code ?? error.message, status: error.responseCode });
+      if (!ONE_MAIL_REFUSED.includes(error.code)) return;
+      if (!isDeadAddress(error)) continue;
     }
     if (!(await tickOff(ref, memberId))) return;
   }

@@ -84,3 +84,18 @@ test('someone deactivated or erased meanwhile gets nothing, and holds nobody up'
   assert.deepEqual(await mailCounts(members), [0, 0, 1]);
   assert.deepEqual(await readAll('outbox'), []);
 });
+
+test('news that replaces an entry during its delivery is still sent', async (t) => {
+  const [member] = await addMembers([{}]);
+  const entry = await addWaitingEntry([member]);
+  const runTransaction = db.runTransaction.bind(db);
+  t.mock.method(db, 'runTransaction').mock.mockImplementationOnce(async (claim) => {
+    const claimed = await runTransaction(claim);
+    await entry.update({ subject: 'Later news', attempts: 0, dueAt: new Date() });
+    return claimed;
+  });
+  await deliverEntry(entry, later(2 * MINUTE_MS));
+  await retryMail(later(3 * MINUTE_MS));
+  const subjects = async () => (await mailTo(member.email)).map(({ subject }) => subject).sort();
+  await eventually(async () => assert.deepEqual(await subjects(), ['Later news', 'News']));
+});

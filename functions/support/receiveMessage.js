@@ -17,7 +17,8 @@ export async function receiveMessage({ id, threadId, memberId, senderRole, sentA
     const isLatest = sentAt >= thread.updatedAt;
     transaction.update(threadRef, { announcedAt: sentAt, ...(isLatest && { status: 'open', updatedAt: sentAt }) });
     notify(transaction, {
-      id: `support-${threadId}-${id}`,
+      // One for each thread, or a chat would bury all other news.
+      id: `support-${threadId}`,
       memberIds: staffIds,
       aboutMemberId: memberId,
       kind: 'other',

@@ -22,7 +22,7 @@ export const replyToThread = {
       transaction.create(db.doc(`threads/${threadId}/messages/${id}`), message);
       transaction.update(db.doc(`threads/${threadId}`), { status: 'answered', updatedAt: sentAt });
       notify(transaction, {
-        id: `support-${id}`,
+        id: `support-${threadId}`,
         memberIds: [memberId],
         kind: 'other',
         title: 'The agency replied to your request',

@@ -61,6 +61,7 @@ export function Composer({ thread: { id: threadId, memberId }, onSent }) {
             hidesLabel
             placeholder="Message"
             kind="note"
+            scrollEnabled
             value={draft}
             onChangeText={type}
             style={styles.draft}

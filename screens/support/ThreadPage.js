@@ -1,10 +1,10 @@
 import { useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { LoadedPage } from '../../components/Loaded';
 import { Page } from '../../components/Page';
-import { Spread } from '../../components/Spread';
 import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
 import { latestMessagesSource } from '../../src/firebase/threads';
 import { usePagedLive } from '../../src/hooks/usePagedLive';
 import { Composer } from './Composer';
@@ -20,13 +20,15 @@ export function ThreadPage({ threadId, live, title, action, memberName, children
     <LoadedPage title={title} live={live}>
       {(thread) => (
         <Page title={title} action={action} scrolls={false} footer={<Composer thread={thread} onSent={showNewest} />}>
-          <Spread>
-            <Text variant="heading" role="heading" aria-level={2} numberOfLines={3} style={styles.subject}>
+          <View style={[styles.line, styles.wrapping]}>
+            <Text variant="heading" role="heading" aria-level={2} numberOfLines={2} style={styles.subject}>
               {thread.subject}
             </Text>
-            <Badge {...THREAD_BADGES[thread.status]} />
-            {children}
-          </Spread>
+            <View style={styles.line}>
+              <Badge {...THREAD_BADGES[thread.status]} />
+              {children}
+            </View>
+          </View>
           {thread.status === 'closed' && <Text variant="hint">A new message reopens this request.</Text>}
           <Conversation messages={messages} memberName={memberName} listRef={list} />
         </Page>
@@ -36,5 +38,7 @@ export function ThreadPage({ threadId, live, title, action, memberName, children
 }
 
 const styles = StyleSheet.create({
-  subject: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wrapping: { flexWrap: 'wrap', rowGap: space.xs },
+  subject: { flexGrow: 1, flexBasis: 160, minWidth: 0 },
 });

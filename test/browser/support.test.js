@@ -109,9 +109,10 @@ test('a message sent twice by a retry appears once, and a retry that was edited 
 
 test('a message that is too long or fails keeps its text and image', async ({ openPhone }) => {
   const member = await addPerson();
-  const thread = await addThread(member, { text: 'Hello' });
+  const thread = await addThread(member, { subject: 'ş'.repeat(200), text: 'Hello' });
   const phone = await openPhone(member);
   await phone.visit(`/support/${thread.id}`);
+  await expect(phone.text('Open')).toBeInViewport({ ratio: 1 });
   await send(phone, 'ş'.repeat(2001));
   await phone.sees('Use at most 2,000 characters. This has 2,001.');
   await expect(phone.field('Message')).toHaveValue('ş'.repeat(2001));

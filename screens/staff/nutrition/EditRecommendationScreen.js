@@ -14,7 +14,7 @@ export function EditRecommendationScreen({ route }) {
   const live = useLive(id && recommendationSource(id));
   if (!id) return <RecommendationForm memberId={memberId} category={category} text="" />;
   return (
-    <LoadedPage title="Recommendation" live={live}>
+    <LoadedPage title="Nutrition card" live={live}>
       {(recommendation) => <RecommendationForm {...recommendation} />}
     </LoadedPage>
   );
@@ -27,7 +27,7 @@ function RecommendationForm({ id, memberId, category, text }) {
     save: ({ typed, requestId }) => saveRecommendation({ ...typed, id, memberId, requestId }),
   });
   return (
-    <FormPage title="Recommendation" editor={editor}>
+    <FormPage title="Nutrition card" editor={editor}>
       <WhoseRecord memberId={memberId} />
       <SelectField name="category" label="Category" options={NUTRITION_CATEGORIES} />
       <TextField name="text" label="Recommendation" kind="note" />

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Detail } from '../../components/Detail';
 import { TextField } from '../../components/fields/TextField';
 import { FormPage } from '../../components/FormPage';
 import { Page } from '../../components/Page';
+import { Row } from '../../components/Row';
 import { Spread } from '../../components/Spread';
 import { Text } from '../../components/Text';
 import { useSession } from '../../contexts/SessionContext';
@@ -27,6 +29,8 @@ export function DeleteAccountScreen() {
 }
 
 function PendingPage({ request }) {
+  const navigation = useNavigation();
+  const { isStaff } = useSession();
   return (
     <Page title={TITLE}>
       <Card outlined>
@@ -40,6 +44,9 @@ function PendingPage({ request }) {
           tell the agency before then.
         </Text>
       </Card>
+      {!isStaff && (
+        <Row icon="chatbubbles-outline" title="Write to the agency" onPress={() => navigation.navigate('NewThread')} />
+      )}
       <WhatIsErased />
     </Page>
   );

@@ -37,12 +37,14 @@ const ExpiredPerkList = () => <PerkList status="expired" />;
 
 function PerkList({ status = 'active' }) {
   const navigation = useNavigation();
+  const { isStaff } = useSession();
   const now = useNow();
+  const add = { label: 'Add a perk', onPress: () => navigation.navigate('EditPerk') };
   return (
     <LiveList
       live={usePagedLive((count) => perksSource(status, count))}
       groupOf={({ group }) => PERK_GROUPS[group]}
-      empty={{ icon: 'gift-outline', ...WHEN_EMPTY[status] }}
+      empty={{ icon: 'gift-outline', ...WHEN_EMPTY[status], action: isStaff && status === 'active' && add }}
       renderRow={(perk) => (
         <Row
           icon={ICONS[perk.group]}

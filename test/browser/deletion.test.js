@@ -34,6 +34,10 @@ test('acceptance 12: after a deletion request the status is pending and the pay 
   await phone.sees('Pending');
   await phone.sees('To be completed by');
   expect((await readRecord(`members/${member.id}`)).status).toBe('deletion_pending');
+  await phone.tap('Write to the agency');
+  await phone.sees('Send request');
+  await phone.tap('Back');
+  await phone.sees('Your request');
   await phone.tap('Back');
   await phone.button('Delete my account Pending').waitFor();
   await phone.tap('Back');

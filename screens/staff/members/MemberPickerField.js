@@ -8,7 +8,7 @@ import { Input } from '../../../components/fields/Input';
 import { LiveList } from '../../../components/LiveList';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import { foldName, matchName } from '../../../functions/shared/names.js';
+import { searchRoster } from '../../../functions/shared/roster/search.js';
 import { countOf } from '../../../functions/shared/text.js';
 import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
 import { useRoster } from '../../../src/hooks/useRoster';
@@ -54,13 +54,11 @@ function PickerSheet({ title, ids, onChange, onClose }) {
     () =>
       (roster.data ?? [])
         .filter(({ id, role, status }) => listedFirst.has(id) || (role === 'member' && status === 'active'))
-        .map((member) => ({ ...member, folded: foldName(member.fullName) }))
         .sort((a, b) => listedFirst.has(b.id) - listedFirst.has(a.id)),
     [roster.data, listedFirst],
   );
 
-  const matches = matchName(search);
-  const found = candidates.filter(({ folded }) => matches(folded));
+  const found = searchRoster(candidates, { name: search, filters: {} });
   const chosen = new Set(ids);
   const unchosen = found.map(({ id }) => id).filter((id) => !chosen.has(id));
   const chooseAll = unchosen.length > 1 && (

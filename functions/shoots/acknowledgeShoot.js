@@ -15,6 +15,7 @@ export const acknowledgeShoot = {
       const ref = ackRef(id, caller.id);
       const terms = callTermsOf(await requireShoot(id, transaction), caller.id);
       const ack = await requireOwnRecord(caller, ref.path, 'shoot', transaction);
+      if (ack.removal) throw new Refusal('You are no longer booked for this shoot.', { reason: 'gone' });
       if (findTermChanges(seen, terms).length > 0) {
         throw new Refusal('This shoot has just changed again. Check the new details first.', { reason: 'stale' });
       }

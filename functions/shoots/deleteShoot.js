@@ -4,7 +4,8 @@ import { runOnce } from '../core/runOnce.js';
 import { recordId, requestId } from '../shared/fields.js';
 import { isExpected, removalNotice, tellCast } from './notices.js';
 import { prepareRecast } from './projectMembers.js';
-import { ackRef, keepWritable, requireShoot } from './records.js';
+import { keepWritable, readAcks, requireShoot } from './records.js';
+import { releaseAcks } from './updateAcks.js';
 
 export const deleteShoot = {
   schema: z.object({ id: recordId, requestId }),
@@ -13,12 +14,13 @@ export const deleteShoot = {
     return runOnce(request, async (transaction) => {
       const shoot = await requireShoot(input.id, transaction);
       const memberIds = isExpected(shoot, now) ? await keepWritable(shoot.memberIds, transaction) : [];
+      const acks = await readAcks(shoot.id, transaction);
       const recastProject = await prepareRecast(transaction, { ...shoot, memberIds: [] });
 
       transaction.delete(db.doc(`shoots/${shoot.id}`));
-      shoot.memberIds.forEach((memberId) => transaction.delete(ackRef(shoot.id, memberId)));
+      releaseAcks(transaction, { shoot, acks, now });
       recastProject();
-      tellCast(transaction, { occasion: 'deleted', shoot, memberIds, now }, (id) => removalNotice(shoot, id));
+      tellCast(transaction, { occasion: 'deleted', shoot, memberIds, now }, removalNotice);
     });
   },
 };

@@ -1,3 +1,4 @@
+import { acknowledgeRemoval } from './acknowledgeRemoval.js';
 import { acknowledgeShoot } from './acknowledgeShoot.js';
 import { deleteProject } from './deleteProject.js';
 import { deleteShoot } from './deleteShoot.js';
@@ -6,6 +7,6 @@ import { saveProject } from './saveProject.js';
 import { saveShoot } from './saveShoot.js';
 
 export default {
-  memberActions: { acknowledgeShoot },
+  memberActions: { acknowledgeShoot, acknowledgeRemoval },
   staffActions: { saveProject, deleteProject, saveShoot, deleteShoot, remindCast },
 };

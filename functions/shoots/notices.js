@@ -41,38 +41,28 @@ function changeNotice(old, terms) {
 }
 
 /** What a save means to one member of the new cast, or null. `before` is null for a new shoot. */
-export function saveNotice(before, shoot, memberId, now) {
-  const terms = callTermsOf(shoot, memberId);
+export function saveNotice(terms, memberId, { before, shoot, now }) {
   if (!before?.memberIds.includes(memberId)) return isExpected(shoot, now) ? bookingNotice(terms) : null;
   const isHistory = before.closesAt <= now && shoot.closesAt <= now;
   return isHistory ? null : changeNotice(callTermsOf(before, memberId), terms);
 }
 
-const dayFor = (shoot, memberId) => showDay(callTermsOf(shoot, memberId).date);
+export const removalNotice = ({ date }) => ({ title: `You are no longer booked for the shoot on ${showDay(date)}` });
 
-/** They can no longer open the shoot, so it leads to the ones they still have. */
-export const removalNotice = (shoot, memberId) => ({
-  title: `You are no longer booked for the shoot on ${dayFor(shoot, memberId)}`,
-  target: { screen: 'Work', id: shoot.id },
-});
+export const photosNotice = ({ date }) => ({ title: `New photos from your shoot on ${showDay(date)}` });
 
-export const photosNotice = (shoot, memberId) => ({
-  title: `New photos from your shoot on ${dayFor(shoot, memberId)}`,
-});
-
-export function reminderNotice(shoot, memberId) {
-  const terms = callTermsOf(shoot, memberId);
+export function reminderNotice(terms) {
   const news = isCalledOff(terms)
     ? `that your shoot on ${showDay(terms.date)} is cancelled`
     : `your call on ${showDay(terms.date)} at ${showCall(terms)}`;
   return { title: `Please confirm you have seen ${news}` };
 }
 
-/** Sends each member what `noticeOf(memberId)` gives, if anything. Those told the same share their outbox entries. */
+/** Sends each member what `noticeOf(terms, memberId)` gives, if anything. Those told the same share outbox entries. */
 export function tellCast(transaction, { occasion, shoot, memberIds, now }, noticeOf) {
   const groups = new Map();
   for (const memberId of memberIds) {
-    const notice = noticeOf(memberId);
+    const notice = noticeOf(callTermsOf(shoot, memberId), memberId);
     if (!notice) continue;
     const key = JSON.stringify(notice);
     if (!groups.has(key)) groups.set(key, { ...notice, memberIds: [] });

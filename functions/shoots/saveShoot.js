@@ -42,13 +42,11 @@ function announce(transaction, { before, shoot, removedIds, now }) {
     tellCast(transaction, { occasion: `${topic}${shoot.revision}`, shoot, memberIds, now }, noticeOf);
   const isNewLink = ({ url }) => !before.photoLinks.some((link) => link.url === url);
 
-  tell('saved', shoot.memberIds, (memberId) => saveNotice(before, shoot, memberId, now));
-  if (before ? shoot.photoLinks.some(isNewLink) : shoot.photoUrl) {
-    tell('photos', shoot.memberIds, (memberId) => photosNotice(shoot, memberId));
-  }
+  tell('saved', shoot.memberIds, (terms, memberId) => saveNotice(terms, memberId, { before, shoot, now }));
+  if (before ? shoot.photoLinks.some(isNewLink) : shoot.photoUrl) tell('photos', shoot.memberIds, photosNotice);
   if (before && isExpected(before, now)) {
     const removal = { occasion: `removed${shoot.revision}`, shoot: before, memberIds: removedIds, now };
-    tellCast(transaction, removal, (memberId) => removalNotice(before, memberId));
+    tellCast(transaction, removal, removalNotice);
   }
 }
 

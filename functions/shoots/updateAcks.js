@@ -1,4 +1,4 @@
-import { callTermsOf, findTermChanges } from '../shared/shoots/terms.js';
+import { callTermsOf, findTermChanges, isCalledOff } from '../shared/shoots/terms.js';
 import { isExpected } from './notices.js';
 import { ackRef } from './records.js';
 
@@ -11,6 +11,7 @@ function firstAck(shoot, memberId, now) {
     acknowledgedAt: null,
     changedAt: null,
     remindedAt: null,
+    removal: null,
     closesAt: shoot.closesAt,
   };
 }
@@ -25,14 +26,29 @@ function ackChanges(ack, before, shoot, now) {
   return { closesAt, isWaiting: true, changedAt: now, remindedAt: null };
 }
 
+/**
+ * For those who leave the cast of `shoot`. Anyone who may still turn up keeps their ack until they have answered it,
+ * with the booking's outline as `removal`, since they can no longer read the shoot.
+ */
+export function releaseAcks(transaction, { shoot, acks, now }) {
+  for (const { memberId, isWaiting } of acks.filter((ack) => !ack.removal)) {
+    const ref = ackRef(shoot.id, memberId);
+    const { date, callTime } = callTermsOf(shoot, memberId);
+    const removal = { projectTitle: shoot.projectTitle, date, callTime };
+    const mayTurnUp = shoot.closesAt > now && (!isCalledOff(shoot) || isWaiting);
+    if (mayTurnUp) transaction.update(ref, { removal, isWaiting: true, changedAt: now, remindedAt: null });
+    else transaction.delete(ref);
+  }
+}
+
 /** `isWaiting` and `closesAt` are kept on each ack so that a phone can ask for only those that need an answer. */
 export function updateAcks(transaction, { before, shoot, acks, now }) {
   const unclaimed = new Map(acks.map((ack) => [ack.memberId, ack]));
   for (const memberId of shoot.memberIds) {
     const ack = unclaimed.get(memberId);
-    const fields = ack ? ackChanges(ack, before, shoot, now) : firstAck(shoot, memberId, now);
+    const fields = ack && !ack.removal ? ackChanges(ack, before, shoot, now) : firstAck(shoot, memberId, now);
     if (fields) transaction.set(ackRef(shoot.id, memberId), fields, { merge: true });
     unclaimed.delete(memberId);
   }
-  for (const memberId of unclaimed.keys()) transaction.delete(ackRef(shoot.id, memberId));
+  releaseAcks(transaction, { shoot: before, acks: [...unclaimed.values()], now });
 }

@@ -12,19 +12,27 @@ import { useSession } from '../../contexts/SessionContext';
 import { DAY_MS } from '../../functions/shared/days.js';
 import { callInstantOf, callOf, timelineOf } from '../../functions/shared/shoots/schedule.js';
 import { isCalledOff } from '../../functions/shared/shoots/terms.js';
+import { countOf } from '../../functions/shared/text.js';
+import { ownUpcomingShootsSource } from '../../src/firebase/shoots';
+import { useLive } from '../../src/hooks/useLive';
 import { useNow } from '../../src/hooks/useNow';
 import { joinFacts } from '../../utils/words';
 import { CallHeadline } from './CallHeadline';
+import { RemovalCard } from './RemovalCard';
 import { ShootRow } from './ShootRow';
-import { useUpcomingShoots, useWaitingAcks } from './useUpcomingShoots';
+import { useRemovals, useUpcomingShoots, useWaitingAcks } from './useUpcomingShoots';
 import { shootBadge, showCallDay } from './wording';
 
-/** Leads Home with the next shoot, followed by any other that has news or starts within a day. */
+const MOST_OTHERS = 4;
+
+/** Leads Home with the next shoot, followed by lost bookings and any other that has news or starts within a day. */
 export function NextShootCard() {
+  const navigation = useNavigation();
   const { uid } = useSession();
   const now = useNow();
-  const upcoming = useUpcomingShoots(uid);
+  const upcoming = useUpcomingShoots(useLive(ownUpcomingShootsSource(uid)), uid);
   const waitingAckOf = useWaitingAcks(uid);
+  const removals = useRemovals(uid);
 
   const shoots = upcoming.data ?? [];
   const next = shoots.find((shoot) => !isCalledOff(shoot));
@@ -41,7 +49,10 @@ export function NextShootCard() {
         />
       )}
       {next && <LeadingShoot shoot={next} memberId={uid} ack={waitingAckOf(next)} now={now} />}
-      {others.map((shoot) => (
+      {removals.map((removal) => (
+        <RemovalCard key={removal.shootId} {...removal} />
+      ))}
+      {others.slice(0, MOST_OTHERS).map((shoot) => (
         <ShootRow
           key={shoot.id}
           icon="camera-outline"
@@ -51,6 +62,13 @@ export function NextShootCard() {
           showsDay
         />
       ))}
+      {others.length > MOST_OTHERS && (
+        <Row
+          icon="camera-outline"
+          title={`${countOf(others.length - MOST_OTHERS, 'more shoot')} to check`}
+          onPress={() => navigation.navigate('Work', { part: 'shoots', shoots: 'upcoming' })}
+        />
+      )}
       {!next && others.length === 0 && !upcoming.error && <NoShoot isKnown={Boolean(upcoming.data)} />}
     </>
   );

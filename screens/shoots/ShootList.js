@@ -1,4 +1,6 @@
 import { useSession } from '../../contexts/SessionContext';
+import { ownUpcomingShootsSource } from '../../src/firebase/shoots';
+import { useLive } from '../../src/hooks/useLive';
 import { ShootRow } from './ShootRow';
 import { ShootsByDay } from './ShootsByDay';
 import { useWaitingAcks } from './useUpcomingShoots';
@@ -9,6 +11,7 @@ export function ShootList() {
   return (
     <ShootsByDay
       memberId={uid}
+      upcoming={useLive(ownUpcomingShootsSource(uid))}
       renderRow={(shoot) => <ShootRow shoot={shoot} memberId={uid} ack={waitingAckOf(shoot)} />}
       empty={{ message: "When the agency books you, you'll hear here and by email." }}
     />

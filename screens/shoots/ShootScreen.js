@@ -12,10 +12,14 @@ import { shootCalendarEntry } from './calendarEntry';
 import { CallCard } from './CallCard';
 import { CallSheet } from './CallSheet';
 import { callSheetText } from './callSheetText';
+import { RemovalCard } from './RemovalCard';
+import { useRemovals } from './useUpcomingShoots';
 
 export function ShootScreen({ navigation, route }) {
   const { uid } = useSession();
-  const live = useLive(shootSource(route.params.id));
+  const { id } = route.params;
+  const removal = useRemovals(uid).find(({ shootId }) => shootId === id);
+  const live = useLive(!removal && shootSource(id));
   const shareText = useShareText();
 
   const share = live.data && {
@@ -33,9 +37,13 @@ export function ShootScreen({ navigation, route }) {
   };
   return (
     <Page title="Shoot" action={share}>
-      <Loaded live={live} missing={missing}>
-        {(shoot) => <OwnCallSheet shoot={shoot} memberId={uid} />}
-      </Loaded>
+      {removal ? (
+        <RemovalCard {...removal} />
+      ) : (
+        <Loaded live={live} missing={missing}>
+          {(shoot) => <OwnCallSheet shoot={shoot} memberId={uid} />}
+        </Loaded>
+      )}
     </Page>
   );
 }

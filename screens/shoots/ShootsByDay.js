@@ -10,8 +10,8 @@ import { showWeekday } from './wording';
 
 const PERIODS = { upcoming: 'Upcoming', past: 'Past' };
 
-/** A member's shoots, or the agency's without `memberId`. `renderRow` and `empty` are for the upcoming ones. */
-export function ShootsByDay({ memberId, renderRow, empty }) {
+/** A member's shoots, or the agency's without `memberId`. `renderRow` and `empty` are for the live read `upcoming`. */
+export function ShootsByDay({ memberId, upcoming, renderRow, empty }) {
   const navigation = useNavigation();
   const period = useRoute().params?.shoots === 'past' ? 'past' : 'upcoming';
   const groupOf = (shoot) => showWeekday(callTermsOf(shoot, memberId).date);
@@ -21,15 +21,15 @@ export function ShootsByDay({ memberId, renderRow, empty }) {
       {period === 'past' ? (
         <PastShoots memberId={memberId} groupOf={groupOf} />
       ) : (
-        <UpcomingShoots memberId={memberId} groupOf={groupOf} renderRow={renderRow} empty={empty} />
+        <UpcomingShoots live={upcoming} memberId={memberId} groupOf={groupOf} renderRow={renderRow} empty={empty} />
       )}
     </>
   );
 }
 
-function UpcomingShoots({ memberId, empty, ...list }) {
+function UpcomingShoots({ live, memberId, empty, ...list }) {
   const nothing = { icon: 'camera-outline', title: 'No shoots coming up', ...empty };
-  return <LiveList live={useUpcomingShoots(memberId)} empty={nothing} {...list} />;
+  return <LiveList live={useUpcomingShoots(live, memberId)} empty={nothing} {...list} />;
 }
 
 function PastShoots({ memberId, groupOf }) {

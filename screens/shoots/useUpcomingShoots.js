@@ -1,25 +1,30 @@
 import { callInstantOf } from '../../functions/shared/shoots/schedule.js';
 import { ownWaitingAcksSource } from '../../src/firebase/shootAcks';
-import { upcomingShootsSource } from '../../src/firebase/shoots';
 import { useLive } from '../../src/hooks/useLive';
 import { useNow } from '../../src/hooks/useNow';
-import { usePagedLive } from '../../src/hooks/usePagedLive';
-
-/** The first page is what opens with no signal, so it is longer than anyone's diary. */
-const KEPT_SHOOTS = 50;
 
 export const byCallOf = (memberId) => (a, b) => callInstantOf(a, memberId) - callInstantOf(b, memberId);
 
-/** A member's shoots that are not over, earliest call first; without `memberId`, the agency's. */
-export function useUpcomingShoots(memberId) {
+/** Those of the shoots or acks that are not over. A query's idea of "now" is as old as the query. */
+export function useStillOpen(records) {
   const now = useNow();
-  const live = usePagedLive((count) => upcomingShootsSource(count, memberId), KEPT_SHOOTS);
-  return { ...live, data: live.data?.filter(({ closesAt }) => closesAt > now).sort(byCallOf(memberId)) };
+  return records?.filter(({ closesAt }) => closesAt > now);
 }
+
+/** Narrows a live read to the shoots that are not over, by `memberId`'s call or else the general one. */
+export function useUpcomingShoots(live, memberId) {
+  return { ...live, data: useStillOpen(live.data)?.sort(byCallOf(memberId)) };
+}
+
+const useOwnAcks = (memberId) => useStillOpen(useLive(memberId && ownWaitingAcksSource(memberId)).data);
 
 /** Gives `waitingAckOf(shoot)`: the ack that the member has yet to answer, null if none, undefined until known. */
 export function useWaitingAcks(memberId) {
-  const now = useNow();
-  const { data } = useLive(memberId && ownWaitingAcksSource(memberId, KEPT_SHOOTS));
-  return ({ id, closesAt }) => data && (data.find(({ shootId }) => shootId === id && closesAt > now) ?? null);
+  const acks = useOwnAcks(memberId);
+  return ({ id }) => acks && (acks.find(({ shootId }) => shootId === id) ?? null);
+}
+
+/** The bookings that the member has lost and not yet acknowledged, as `{ shootId, projectTitle, date, callTime }`. */
+export function useRemovals(memberId) {
+  return (useOwnAcks(memberId) ?? []).flatMap(({ shootId, removal }) => (removal ? { shootId, ...removal } : []));
 }

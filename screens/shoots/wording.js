@@ -17,6 +17,8 @@ const CHANGE_LABELS = {
   schedule: 'Schedule changed',
 };
 
+export const REMOVAL_BADGE = { label: 'No longer booked', tone: 'danger' };
+
 export const showWeekday = (day) => showDay(day, { weekday: true });
 
 export const nameDayShift = (dayShift) => ['day before', null, 'next day'][Math.sign(dayShift) + 1];
@@ -42,6 +44,7 @@ export function listChanges(shoot, ack) {
 
 /** Says why a waiting `ack` needs an answer. */
 function newsBadge(shoot, ack) {
+  if (ack.removal) return REMOVAL_BADGE;
   if (isCalledOff(shoot)) return statusBadge(shoot);
   if (isCalledOff(ack.seen)) return { label: 'Back on' };
   const isOption = shoot.status === 'option';

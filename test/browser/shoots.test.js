@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { instantOf } from '../../functions/core/time.js';
+import { db } from '../support/database.js';
 import { addPerson, addStaff } from '../support/people.js';
 import { acknowledge, addProject, addShoot, changeShoot, dayFromToday } from '../support/shoots.js';
 import { expect, test } from './support/test.js';
@@ -109,14 +110,16 @@ test('a phone in New York shows, shares and files an Istanbul call in Istanbul t
   expect(await readFile(await download.path(), 'utf8')).toContain('DTSTART:20980315T033000Z');
 });
 
-test('Home keeps a shoot through its day, and carries the news of later ones', async ({ openPhone }) => {
+test('Home keeps a shoot through its day, carries the news of later ones, and saves them all', async ({
+  openPhone,
+}) => {
   const [staff, member] = await Promise.all([addStaff(), addPerson()]);
   const shoots = [];
-  for (const [days, callTime] of Object.entries({ 1: '07:00', 4: '08:00', 6: '10:00' })) {
+  for (const [days, callTime] of Object.entries({ 1: '07:00', 4: '08:00', 6: '10:00', 8: '11:00' })) {
     shoots.push(await addShoot(staff, { date: dayFromToday(Number(days)), callTime, memberIds: [member.id] }));
     await acknowledge(member, shoots.at(-1));
   }
-  const [first, second, third] = shoots;
+  const [first, second, third, fourth] = shoots;
   const phone = await openPhone(member);
 
   await changeShoot(staff, second, { status: 'cancelled' });
@@ -131,6 +134,19 @@ test('Home keeps a shoot through its day, and carries the news of later ones', a
   await changeShoot(staff, third, { location: third.location });
   await phone.sees('Changed back');
 
+  await changeShoot(staff, fourth, { memberIds: [] });
+  await phone.sees('Your 11:00 call for Spring knitwear lookbook is off.');
+  await phone.tap(/^Notifications/);
+  await phone.tap(/^You are no longer booked/);
+  await phone.tap("Got it, I won't go");
+  await phone.sees("You're not booked for this shoot");
+
+  const { id, ...series } = fourth;
+  const batch = db.batch();
+  for (let day = 10; day < 70; day++) batch.set(db.doc(`shoots/${id}-${day}`), { ...series, location: `Set ${day}` });
+  await batch.commit();
+  await phone.page.waitForFunction(() => JSON.stringify(localStorage).includes('Set 69'));
+
   await phone.goOffline();
   await phone.page.clock.setFixedTime(instantOf(first.date, '23:50'));
   await phone.visit('/');
@@ -138,6 +154,8 @@ test('Home keeps a shoot through its day, and carries the news of later ones', a
   await phone.page.clock.setFixedTime(first.closesAt.toDate());
   await phone.visit('/');
   await phone.sees('10:00');
+  await phone.visit(`/shoots/${id}-69`);
+  await phone.sees('Set 69');
 });
 
 test('photos show on a past shoot, and leaving the cast closes it and its project', async ({ openPhone }) => {

@@ -96,13 +96,17 @@ test('the second of two bookers is told, keeps their typing and undoes nothing',
 test('a shoot is cancelled, then it and its project are deleted', async ({ openPhone }) => {
   const staff = await addStaff();
   const [member] = await addMembers([{}]);
-  const { projectId } = await addShoot(staff, { memberIds: [member.id] });
+  const shoot = await addShoot(staff, { memberIds: [member.id] });
   const desk = await openPhone(staff);
-  await desk.visit(`/projects/${projectId}`);
+  await desk.visit(`/projects/${shoot.projectId}`);
   await desk.tap(/09:00 · Studio 4/);
   await desk.tap('Cancel shoot');
   await desk.answer('Cancel shoot');
   await desk.sees('Has not acknowledged the cancellation');
+  await changeShoot(staff, shoot, { memberIds: [] });
+  await desk.sees('Has not acknowledged being taken off');
+  await actAs(member, 'acknowledgeRemoval', { id: shoot.id });
+  await desk.sees('Nobody cast yet');
   await desk.tap('Delete shoot');
   await desk.answer('Delete');
   await desk.tap('Delete project');

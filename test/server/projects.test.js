@@ -68,7 +68,7 @@ describe('projects and their casts', () => {
     await assert.rejects(actAs(staff, 'deleteProject', { id: project.id }), /still has shoots/);
     await actAs(staff, 'deleteShoot', { id: shoot.id });
     assert.deepEqual(await membersOf(project), [ipek.id]);
-    assert.equal(await readRecord(`shootAcks/${shoot.id}_${can.id}`), null);
+    assert.equal((await readRecord(`shootAcks/${shoot.id}_${can.id}`)).removal.callTime, '09:00');
     const told = (await readAll('notifications')).filter(({ title }) => /no longer booked/.test(title));
     assert.deepEqual(told.map(({ memberId }) => memberId).sort(), [ipek.id, can.id].sort());
     await actAs(staff, 'deleteProject', { id: project.id });

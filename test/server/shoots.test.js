@@ -135,12 +135,32 @@ describe('shoots', () => {
     assert.equal((await readRecord(`shoots/${shoot.id}`)).callTime, '06:30');
   });
 
-  test('someone removed is told, led to their own list, and leaves no trace on the shoot', async () => {
+  test('someone removed is told of the day they had, and is chased until they answer', async () => {
+    await acknowledgeAll();
     const recast = await change({ memberIds: [ipek.id], date: '2098-04-01' });
-    const { title, target } = (await noticesOf(can)).at(-1);
-    assert.deepEqual([title, target.screen], ['You are no longer booked for the shoot on 15 March', 'Work']);
-    assert.deepEqual([recast.ownCalls, await ackOf(can)], [[], null]);
-    await assert.rejects(acknowledge(can, recast), /no longer exists/);
+    await change({ location: 'Studio 9' });
+    await actAs(staff, 'remindCast', { id: shoot.id });
+    assert.deepEqual(await newsOf(can), Array(2).fill('You are no longer booked for the shoot on 15 March'));
+    assert.deepEqual([recast.ownCalls, await whoIsWaiting()], [[], [ipek, can]]);
+    const { removal } = await ackOf(can);
+    assert.deepEqual(removal, { projectTitle: shoot.projectTitle, date: '2098-03-15', callTime: '11:00' });
+    await assert.rejects(acknowledge(can, recast), /no longer booked/);
+    await actAs(can, 'acknowledgeRemoval', { id: shoot.id });
+    assert.equal(await ackOf(can), null);
+  });
+
+  test('someone put back is booked anew, and cannot answer the removal any more', async () => {
+    await acknowledgeAll();
+    await change({ memberIds: [ipek.id] });
+    await change({ memberIds: [ipek.id, can.id] });
+    await assert.rejects(actAs(can, 'acknowledgeRemoval', { id: shoot.id }), /booked for this shoot again/);
+    assert.deepEqual(await whoIsWaiting(), [can]);
+  });
+
+  test('deleting a cancelled shoot still asks those who have not seen that it is off', async () => {
+    await acknowledge(ipek, await change({ status: 'cancelled' }));
+    await actAs(staff, 'deleteShoot', { id: shoot.id });
+    assert.deepEqual([await ackOf(ipek), await whoIsWaiting()], [null, [can]]);
   });
 
   test('a reminder goes once, to those still waiting', async () => {

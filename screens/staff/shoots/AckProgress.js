@@ -1,16 +1,17 @@
 import { Text } from '../../../components/Text';
 import { countOf } from '../../../functions/shared/text.js';
 
-function describe(castSize, waitingCount) {
-  if (castSize === 0) return ['Nobody cast yet', 'hint'];
-  if (waitingCount === undefined) return [countOf(castSize, 'person', 'people'), 'hint'];
+function describe(askedCount, waitingCount) {
+  if (askedCount === 0) return ['Nobody cast yet', 'hint'];
+  if (waitingCount === undefined) return [countOf(askedCount, 'person', 'people'), 'hint'];
   if (waitingCount === 0) return ['Everyone has acknowledged', 'success'];
-  return [`${castSize - waitingCount} of ${castSize} acknowledged`, 'accent'];
+  return [`${askedCount - waitingCount} of ${askedCount} acknowledged`, 'accent'];
 }
 
-/** Without a `waitingCount`, only the size of the cast. */
-export function AckProgress({ castSize, waitingCount }) {
-  const [words, tone] = describe(castSize, waitingCount);
+/** `waiting` holds the unanswered acks, also of people taken off. Without it, this gives only the size of the cast. */
+export function AckProgress({ shoot, waiting }) {
+  const asked = new Set([...shoot.memberIds, ...(waiting ?? []).map(({ memberId }) => memberId)]);
+  const [words, tone] = describe(asked.size, waiting?.length);
   return (
     <Text variant="hint" tone={tone}>
       {words}

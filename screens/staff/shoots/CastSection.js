@@ -18,32 +18,35 @@ import { accountBadge } from '../members/accountBadge';
 
 const FIRST_SHOWN = 10;
 
-/** The cast, from the live read `acks`. Those who still need chasing come first. */
-export function CastSection({ shoot, acks, isOver }) {
+/** The cast, from the live read `acks`. Those `waiting` come first, and include anyone who was taken off. */
+export function CastSection({ shoot, acks, waiting, isOver }) {
   const findMember = useMemberLookup();
   const [shown, setShown] = useState(FIRST_SHOWN);
-  const orderOf = ({ isWaiting, memberId }) => `${isWaiting && !isOver ? 0 : 1}${findMember(memberId)?.sortKey}`;
+  const byName = (a, b) => (findMember(a.memberId)?.sortKey < findMember(b.memberId)?.sortKey ? -1 : 1);
+
+  function renderCast(all) {
+    const settled = all.filter((ack) => !ack.removal && !waiting.includes(ack));
+    const listed = [...[...waiting].sort(byName), ...settled.sort(byName)];
+    return (
+      <>
+        {listed.slice(0, shown).map((ack) => (
+          <CastRow key={ack.id} shoot={shoot} ack={ack} member={findMember(ack.memberId)} isOver={isOver} />
+        ))}
+        {listed.length > shown && <Button variant="link" label="Show more" onPress={() => setShown(shown * 3)} />}
+      </>
+    );
+  }
+
   return (
     <>
       <SectionTitle title="Cast" />
-      <Loaded live={acks}>
-        {(all) => (
-          <>
-            {[...all]
-              .sort((a, b) => (orderOf(a) < orderOf(b) ? -1 : 1))
-              .slice(0, shown)
-              .map((ack) => (
-                <CastRow key={ack.id} shoot={shoot} ack={ack} member={findMember(ack.memberId)} isOver={isOver} />
-              ))}
-            {all.length > shown && <Button variant="link" label="Show more" onPress={() => setShown(shown * 3)} />}
-          </>
-        )}
-      </Loaded>
+      <Loaded live={acks}>{renderCast}</Loaded>
     </>
   );
 }
 
 function nameNews(shoot, ack) {
+  if (ack.removal) return 'being taken off';
   if (isCalledOff(shoot)) return 'the cancellation';
   if (!ack.acknowledgedAt) return 'the booking';
   const changed = listChanges(shoot, ack).map(({ label }) => label.toLowerCase());
@@ -59,12 +62,13 @@ function describeAck(shoot, ack) {
 function CastRow({ shoot, ack, member, isOver }) {
   const { openInApp } = useOpenLink();
   const { fullName = 'Loading…', phone } = member ?? {};
+  const call = ack.removal ? 'No longer in the cast' : `Call ${callOf(shoot, ack.memberId).time}`;
   const [icon, tone] = ack.isWaiting ? ['time-outline', 'accent'] : ['checkmark-circle', 'success'];
   return (
     <Row
       leading={isOver ? null : <Icon name={icon} tone={tone} />}
       title={fullName}
-      subtitle={joinFacts(`Call ${callOf(shoot, ack.memberId).time}`, phone && showPhone(phone))}
+      subtitle={joinFacts(call, phone && showPhone(phone))}
       badge={member && accountBadge(member)}
       trailing={
         phone ? (

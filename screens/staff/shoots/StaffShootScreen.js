@@ -13,6 +13,7 @@ import { useSubmit } from '../../../src/hooks/useSubmit';
 import { joinFacts } from '../../../utils/words';
 import { CallHeadline } from '../../shoots/CallHeadline';
 import { CallSheet } from '../../shoots/CallSheet';
+import { useStillOpen } from '../../shoots/useUpcomingShoots';
 import { showWeekday, statusBadge } from '../../shoots/wording';
 import { AckProgress } from './AckProgress';
 import { CastSection } from './CastSection';
@@ -33,23 +34,26 @@ function Booking({ shoot }) {
   const isOver = shoot.closesAt <= useNow();
   const acks = useLive(castAcksSource(shoot.id));
   const reminder = useSubmit((_, requestId) => remindCast(shoot.id, requestId), { success: 'Reminder sent' });
-  const waitingCount = isOver ? undefined : acks.data?.filter(({ isWaiting }) => isWaiting).length;
+  const waiting = useStillOpen(acks.data)?.filter(({ isWaiting }) => isWaiting);
+  const isAnyoneWaiting = waiting?.length > 0;
   return (
     <>
       <Card outlined>
         <CallHeadline shoot={shoot} caption={joinFacts('Call', showWeekday(shoot.date))} badge={statusBadge(shoot)}>
-          <AckProgress castSize={shoot.memberIds.length} waitingCount={waitingCount} />
+          <AckProgress shoot={shoot} waiting={isOver ? undefined : waiting} />
         </CallHeadline>
-        {waitingCount > 0 && (
+        {isAnyoneWaiting && (
           <Button
             variant="primary"
-            label={`Remind ${countOf(waitingCount, 'person', 'people')}`}
+            label={`Remind ${countOf(waiting.length, 'person', 'people')}`}
             onPress={reminder.submit}
             isBusy={reminder.isBusy}
           />
         )}
       </Card>
-      {shoot.memberIds.length > 0 && <CastSection shoot={shoot} acks={acks} isOver={isOver} />}
+      {(shoot.memberIds.length > 0 || isAnyoneWaiting) && (
+        <CastSection shoot={shoot} acks={acks} waiting={waiting} isOver={isOver} />
+      )}
       <SectionTitle title="Call sheet" />
       <CallSheet shoot={shoot} />
       <ShootActions shoot={shoot} isExpected={!isOver && !isCalledOff(shoot)} />

@@ -1,9 +1,6 @@
 import { HOUR_MS } from '../../functions/shared/days.js';
-import { callInstantOf, timelineOf } from '../../functions/shared/shoots/schedule.js';
+import { callInstantOf, timelineOf, USUAL_SHOOT_HOURS } from '../../functions/shared/shoots/schedule.js';
 import { isCalledOff } from '../../functions/shared/shoots/terms.js';
-
-/** For a shoot whose schedule names nothing after the member's call. */
-const USUAL_LENGTH_MS = 8 * HOUR_MS;
 
 /** The shoot as one member's calendar entry, which starts at their own call. */
 export function shootCalendarEntry(shoot, memberId) {
@@ -14,7 +11,7 @@ export function shootCalendarEntry(shoot, memberId) {
     key: `shoots/${shoot.id}`,
     title: `${shoot.status === 'option' ? 'Option' : 'Shoot'}: ${shoot.projectTitle}`,
     startsAt,
-    endsAt: shoot.endsAt > startsAt ? shoot.endsAt : startsAt + USUAL_LENGTH_MS,
+    endsAt: shoot.endsAt > startsAt ? shoot.endsAt : startsAt + USUAL_SHOOT_HOURS * HOUR_MS,
     timeZone: shoot.timeZone,
     location: shoot.location,
     notes: [times.join('\n'), shoot.directions, contact && `On set: ${contact}`].filter(Boolean).join('\n\n'),

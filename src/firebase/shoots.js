@@ -1,4 +1,5 @@
 import { limit, orderBy, where } from 'firebase/firestore';
+import { shiftDay } from '../../functions/shared/days.js';
 import { callAsStaff } from './actions';
 import { documentSource, listSource } from './sources';
 
@@ -27,7 +28,8 @@ export const pastShootsSource = (count, memberId) =>
 export const projectShootsSource = (projectId, count, memberId) =>
   shootsSource(`project=${projectId}`, [where('projectId', '==', projectId), orderBy('startsAt')], { memberId, count });
 
-export const shootsOnDaySource = (day) => listSource('shoots', `day=${day}`, [where('date', '==', day)]);
+export const shootsAroundDaySource = (day) =>
+  listSource('shoots', `around=${day}`, [where('date', 'in', [shiftDay(day, -1), day, shiftDay(day, 1)])]);
 
 export const saveShoot = (shoot) => callAsStaff('saveShoot', shoot);
 export const deleteShoot = (id, requestId) => callAsStaff('deleteShoot', { id, requestId });

@@ -1,7 +1,9 @@
 import { readAll, readRecord } from '../support/database.js';
 import { actAs, addMembers, addStaff } from '../support/people.js';
-import { addShoot, changeShoot, dayFromToday } from '../support/shoots.js';
+import { addShoot, changeShoot } from '../support/shoots.js';
 import { expect, test } from './support/test.js';
+
+const [DAY, NEXT_DAY] = ['2098-03-15', '2098-03-16'];
 
 async function cast(desk, search, name) {
   await desk.tap(/^Cast: /);
@@ -18,7 +20,7 @@ test('an empty agency books its first shoot, and duplicates it', async ({ openPh
   await desk.tap('New shoot');
   await desk.fill({ Place: 'Karaköy pier', 'Call time': '1800' });
   await desk.tap('New project');
-  await desk.fill({ Title: 'Night film', Client: 'Lodos', 'First day': dayFromToday(3) });
+  await desk.fill({ Title: 'Night film', Client: 'Lodos', 'First day': DAY });
   await desk.tap('Save');
   await expect(desk.field('Place')).toHaveValue('Karaköy pier');
 
@@ -35,7 +37,7 @@ test('an empty agency books its first shoot, and duplicates it', async ({ openPh
   await desk.fill({ 'Link 1': 'example.com/a' });
   await desk.tap('Save');
   await expect(desk.text('Choose a date.')).toBeInViewport();
-  await desk.fill({ Day: dayFromToday(3) });
+  await desk.fill({ Day: DAY });
   await desk.tap('Save');
   await desk.sees('0 of 2 acknowledged');
   const booking = {
@@ -48,15 +50,17 @@ test('an empty agency books its first shoot, and duplicates it', async ({ openPh
   expect(await readAll('shoots')).toMatchObject([{ ...booking, photoUrl: 'https://example.com/a' }]);
 
   await desk.tap('Duplicate for the next day');
-  await expect(desk.field('Day')).toHaveValue(dayFromToday(4));
-  await desk.fill({ Day: dayFromToday(3) });
+  await expect(desk.field('Day')).toHaveValue(NEXT_DAY);
+  await desk.fill({ Day: DAY });
   await desk.sees(/Can Demir is already booked that day: Night film, 21:00/);
+  await desk.fill({ Day: NEXT_DAY, 'Call time': '7' });
+  await desk.sees("İpek Işık is already booked the day before, with under 8 hours' rest: Night film, 18:00.");
   await desk.tap('Save');
   await desk.answer('Cancel');
-  await desk.fill({ Day: dayFromToday(4) });
+  await desk.fill({ 'Call time': '18' });
   await desk.tap('Save');
   await desk.sees('0 of 2 acknowledged');
-  const copy = (await readAll('shoots')).find(({ date }) => date === dayFromToday(4));
+  const copy = (await readAll('shoots')).find(({ date }) => date === NEXT_DAY);
   expect(copy).toMatchObject({ ...booking, photoUrl: null });
 });
 

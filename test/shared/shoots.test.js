@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { findClashes } from '../../functions/shared/shoots/clashes.js';
 import { EMPTY_SHOOT_DRAFT, mergeShootDrafts } from '../../functions/shared/shoots/draft.js';
 import { splitNote } from '../../functions/shared/shoots/notes.js';
 import { timelineOf } from '../../functions/shared/shoots/schedule.js';
@@ -70,6 +71,26 @@ describe('what changed', () => {
       { field: 'status', from: 'confirmed', to: 'cancelled' },
     ]);
   });
+});
+
+describe('double bookings', () => {
+  const night = { date: '2027-03-14', callTime: '18:00', schedule: lines({ '04:00': 'Wrap' }) };
+  const CASES = [
+    ['the same day, before a time is typed', { callTime: '' }, { memberIds: ['can', 'nil'] }, ['can']],
+    ['a night that runs into the morning', { callTime: '9' }, night, ['ipek', 'can']],
+    ['the morning after the night being typed', { ...night, schedule: lines({ 4: '', '': '' }) }, {}, ['ipek', 'can']],
+    ['a night with no wrap time', {}, { ...night, callTime: '22:00', schedule: [] }, ['ipek', 'can']],
+    ['a late call of their own', { schedule: [], ownCalls: [{ memberId: 'can', time: '14' }] }, night, ['ipek']],
+    ['two ordinary days in a row', {}, { date: '2027-03-14' }, []],
+    ['two nights in a row', { ...night, date: '2027-03-15' }, night, []],
+    ['a cancelled shoot', {}, { status: 'cancelled' }, []],
+  ];
+  for (const [name, draft, other, expected] of CASES) {
+    test(name, () => {
+      const found = findClashes({ ...SHOOT, ...draft }, [{ ...SHOOT, ...other }]).map(({ memberId }) => memberId);
+      assert.deepEqual(found, expected);
+    });
+  }
 });
 
 describe('two edits at once', () => {

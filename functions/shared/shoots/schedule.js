@@ -5,7 +5,11 @@ const DAY = 24 * HOUR;
 const LEAD_UP = 4 * HOUR;
 const DAWN = 5 * HOUR;
 
+/** How long someone is taken to work when the schedule names nothing after their call. */
+export const USUAL_SHOOT_HOURS = 8;
+
 const minutesOf = (clock) => Number(clock.slice(0, 2)) * HOUR + Number(clock.slice(3));
+const minutesInto = ({ time, dayShift }) => dayShift * DAY + minutesOf(time);
 const minutesUntil = (from, to) => (to - from + DAY) % DAY;
 
 /** The working day opens with the lead-up, or earlier with a first line from which the schedule runs past the call. */
@@ -43,7 +47,16 @@ export function callInstantOf(shoot, memberId) {
 
 /** The schedule in the order it happens, with the member's call among its lines as `isCall`. */
 export function timelineOf(shoot, memberId) {
-  const orderOf = ({ time, dayShift }) => dayShift * DAY + minutesOf(time);
   const lines = [{ ...callOf(shoot, memberId), isCall: true }, ...placeSchedule(shoot)];
-  return lines.sort((a, b) => orderOf(a) - orderOf(b));
+  return lines.sort((a, b) => minutesInto(a) - minutesInto(b));
+}
+
+/** When a member starts and finishes, as `{ from, to }` in hours after the midnight that opens the shoot's day. */
+export function workingHoursOf(shoot, memberId) {
+  const timeline = timelineOf(shoot, memberId);
+  const last = timeline.at(-1);
+  return {
+    from: minutesInto(timeline[0]) / HOUR,
+    to: minutesInto(last) / HOUR + (last.isCall ? USUAL_SHOOT_HOURS : 0),
+  };
 }

@@ -40,15 +40,10 @@ export function useShootEditor(start) {
     setMerge({ ...merge, taken: [...merge.taken, field], disputed: merge.disputed.filter((other) => other !== field) });
   }
 
-  const booksAnew = ({ date, memberIds }) =>
-    !base.id || date !== base.draft.date || memberIds.some((id) => !base.draft.memberIds.includes(id));
-
   const editor = useEditor({
     schema: shootSchema,
     values: opening.draft,
-    confirm: ({ typed }) =>
-      doubleBookings &&
-      booksAnew(typed) && { title: 'Book them twice?', message: doubleBookings, confirmLabel: 'Book anyway' },
+    confirm: () => isNew && { title: 'Book them twice?', message: warning, confirmLabel: 'Book anyway' },
     async save({ typed, requestId }) {
       const draft = JSON.parse(JSON.stringify(typed));
       const saved = await saveShoot({ ...draft, id: isDeleted ? null : base.id, revision: base.revision, requestId });
@@ -62,7 +57,7 @@ export function useShootEditor(start) {
     },
     leave: ({ id }) => (id === opening.id ? navigation.goBack() : navigation.replace('Shoot', { id })),
   });
-  const doubleBookings = useDoubleBookings(editor.form.control, base.id);
+  const { warning, isNew } = useDoubleBookings(editor.form.control, stored);
 
-  return { editor, merge, takeTheirs, doubleBookings, isDeleted };
+  return { editor, merge, takeTheirs, doubleBookings: warning, isDeleted };
 }

@@ -1,5 +1,6 @@
 import { db } from '../core/admin.js';
 import { isWritable, recordOf, recordsOf, requireRecord } from '../core/records.js';
+import { Refusal } from '../shared/refusal.js';
 
 export const ackRef = (shootId, memberId) => db.doc(`shootAcks/${shootId}_${memberId}`);
 
@@ -9,6 +10,15 @@ export const shootsOfProject = (projectId) => db.collection('shoots').where('pro
 export async function requireShoot(id, transaction) {
   const shoot = await requireRecord(`shoots/${id}`, 'shoot', transaction);
   return { ...shoot, closesAt: shoot.closesAt.toDate() };
+}
+
+/** The revision that a save makes of `before` (null for a new record). Refuses an editor that began from an older one. */
+export function nextRevision(before, startedFrom, noun) {
+  if (!before) return 1;
+  if (before.revision === startedFrom) return startedFrom + 1;
+  throw new Refusal(`Not saved yet: someone else has changed this ${noun}. Check their changes, then save again.`, {
+    reason: 'stale',
+  });
 }
 
 export async function readAcks(shootId, transaction) {

@@ -14,7 +14,7 @@ export async function removeFromCasts(memberId) {
     }),
   );
   await drain(including('projects'), (transaction, { ref }) =>
-    transaction.update(ref, { memberIds: without, listedIds: without }),
+    transaction.update(ref, { memberIds: without, listedIds: without, revision: FieldValue.increment(1) }),
   );
   await drain(db.collection('shootAcks').where('memberId', '==', memberId));
 }

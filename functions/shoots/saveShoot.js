@@ -3,30 +3,21 @@ import { db } from '../core/admin.js';
 import { requireMembers, requireRecord } from '../core/records.js';
 import { runOnce } from '../core/runOnce.js';
 import { recordId, requestId } from '../shared/fields.js';
-import { Refusal } from '../shared/refusal.js';
 import { shootSchema } from '../shared/shoots/schemas.js';
 import { instantsOf } from './instants.js';
 import { isExpected, photosNotice, removalNotice, saveNotice, tellCast } from './notices.js';
 import { prepareRecast } from './projectMembers.js';
-import { keepWritable, readAcks, requireShoot } from './records.js';
+import { keepWritable, nextRevision, readAcks, requireShoot } from './records.js';
 import { updateAcks } from './updateAcks.js';
 
-async function requireRevision(id, revision, transaction) {
-  const shoot = await requireShoot(id, transaction);
-  if (shoot.revision === revision) return shoot;
-  throw new Refusal('Not saved yet: someone else has changed this shoot. Check their changes, then save again.', {
-    reason: 'stale',
-  });
-}
-
-function buildShoot(fields, project, before) {
+function buildShoot(fields, project, revision) {
   const ownCalls = fields.ownCalls.filter(({ memberId }) => fields.memberIds.includes(memberId));
   return {
     ...fields,
     ...instantsOf({ ...fields, ownCalls }),
     projectTitle: project.title,
     photoUrl: fields.photoLinks[0]?.url ?? null,
-    revision: (before?.revision ?? 0) + 1,
+    revision,
   };
 }
 
@@ -57,9 +48,9 @@ export const saveShoot = {
     const { input, now } = request;
     const { id, revision, requestId: newId, ...fields } = input;
     return runOnce(request, async (transaction) => {
-      const before = id ? await requireRevision(id, revision, transaction) : null;
+      const before = id ? await requireShoot(id, transaction) : null;
       const project = await requireRecord(`projects/${fields.projectId}`, 'project', transaction);
-      const stored = buildShoot(fields, project, before);
+      const stored = buildShoot(fields, project, nextRevision(before, revision, 'shoot'));
       const shoot = { ...stored, id: id ?? newId };
       const leaving = before?.memberIds.filter((memberId) => !shoot.memberIds.includes(memberId)) ?? [];
       await requireMembers(shoot.memberIds, transaction);

@@ -1,6 +1,6 @@
 import { readAll, readRecord } from '../support/database.js';
 import { actAs, addMembers, addStaff } from '../support/people.js';
-import { addShoot, changeShoot } from '../support/shoots.js';
+import { addProject, addShoot, changeShoot } from '../support/shoots.js';
 import { expect, test } from './support/test.js';
 
 const [DAY, NEXT_DAY] = ['2098-03-15', '2098-03-16'];
@@ -95,6 +95,17 @@ test('the second of two bookers is told, keeps their typing and undoes nothing',
   await desk.sees(/Someone else has deleted this shoot/);
   await desk.tap('Save');
   await desk.sees('• Dry hair');
+
+  await desk.tap(/^Project/);
+  await desk.tap('Edit project');
+  await cast(desk, 'can', 'Can Demir');
+  await addProject(colleague, { id: shoot.projectId, revision: 1, client: 'Lodos', memberIds: [ipek.id] });
+  await desk.tap('Save');
+  await desk.sees('Someone else saved this project first');
+  await desk.tap('Save');
+  await desk.button('Add a shoot').waitFor();
+  const project = await readRecord(`projects/${shoot.projectId}`);
+  expect(project).toMatchObject({ client: 'Lodos', listedIds: [can.id, ipek.id] });
 });
 
 test('a shoot is cancelled, then it and its project are deleted', async ({ openPhone }) => {

@@ -43,7 +43,7 @@ describe('projects and their casts', () => {
   });
 
   test('a project is open to those listed on it and to its casts, for as long as they are cast', async () => {
-    await addProject(staff, { id: project.id, memberIds: [outsider.id] });
+    await addProject(staff, { id: project.id, revision: 1, memberIds: [outsider.id] });
     assert.deepEqual(await membersOf(project), [outsider.id, ipek.id, can.id]);
     await changeShoot(staff, shoot, { memberIds: [can.id] });
     assert.deepEqual(await membersOf(project), [outsider.id, can.id]);
@@ -54,10 +54,11 @@ describe('projects and their casts', () => {
     assert.equal(moved.projectTitle, 'Denim');
   });
 
-  test('a new title reaches the shoots without making an open editor stale', async () => {
-    await addProject(staff, { id: project.id, title: 'Autumn knitwear' });
+  test('a new title reaches the shoots and makes an open editor of the project stale, but not theirs', async () => {
+    await addProject(staff, { id: project.id, revision: 1, title: 'Autumn knitwear' });
     const { projectTitle, revision } = await readRecord(`shoots/${shoot.id}`);
     assert.deepEqual([projectTitle, revision], ['Autumn knitwear', shoot.revision]);
+    await assert.rejects(addProject(staff, { id: project.id, revision: 1 }), /someone else has changed this project/);
   });
 
   test('a project cannot end before it starts', () =>

@@ -34,6 +34,10 @@ export function draftOfNextDay(shoot) {
   return { ...draftOfShoot(shoot), status, date: shiftDay(shoot.date, 1), photoLinks: [] };
 }
 
+export function draftOfProject({ title, client, role, startDate, endDate, listedIds }) {
+  return { title, client, role, startDate, endDate: endDate ?? '', memberIds: listedIds };
+}
+
 // Naming the keys also fixes their order, which the database does not keep.
 const ROW_KEYS = ['memberId', 'time', 'url', 'label'];
 const isSame = (a, b) => JSON.stringify(a, ROW_KEYS) === JSON.stringify(b, ROW_KEYS);
@@ -57,9 +61,9 @@ const ROW_SUBJECTS = { memberIds: (id) => id, ownCalls: ({ memberId }) => member
  * Joins two edits of the draft `base`. `taken` names the fields where their change came in.
  * `disputed` names those that both changed in different ways: there the result keeps mine.
  */
-export function mergeShootDrafts(base, mine, theirs) {
+export function mergeDrafts(base, mine, theirs) {
   const merge = { draft: { ...mine }, taken: [], disputed: [] };
-  for (const field of Object.keys(EMPTY_SHOOT_DRAFT)) {
+  for (const field of Object.keys(theirs)) {
     if (isSame(theirs[field], base[field]) || isSame(theirs[field], mine[field])) continue;
     const joined = isSame(mine[field], base[field])
       ? theirs[field]

@@ -1,53 +1,58 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { DayField } from '../../../components/fields/DayField';
 import { TextField } from '../../../components/fields/TextField';
-import { FormPage } from '../../../components/FormPage';
-import { LoadedPage } from '../../../components/Loaded';
+import { draftOfProject } from '../../../functions/shared/shoots/draft.js';
 import { projectSchema } from '../../../functions/shared/shoots/schemas.js';
 import { projectSource, saveProject } from '../../../src/firebase/projects';
-import { useEditor } from '../../../src/hooks/useEditor';
-import { useLive } from '../../../src/hooks/useLive';
 import { MemberPickerField } from '../members/MemberPickerField';
+import { FirstRead, MergingFormPage } from '../shoots/MergingFormPage';
+import { useMergingEditor } from '../shoots/useMergingEditor';
 
 const NEW_PROJECT = { title: '', client: '', role: '', startDate: '', listedIds: [] };
+const LABELS = {
+  title: 'Title',
+  client: 'Client',
+  role: 'Role',
+  startDate: 'First day',
+  endDate: 'Last day',
+  memberIds: 'People',
+};
+
+const field = (name) => ({ name, label: LABELS[name] });
 
 /** `openedBy` is the route key of a shoot editor that waits for the new project. */
 export function EditProjectScreen({ route }) {
   const { id, openedBy } = route.params ?? {};
-  const live = useLive(id && projectSource(id));
   if (!id) return <ProjectForm title="New project" project={NEW_PROJECT} openedBy={openedBy} />;
   return (
-    <LoadedPage title="Edit project" live={live}>
+    <FirstRead title="Edit project" source={projectSource(id)}>
       {(project) => <ProjectForm title="Edit project" project={project} />}
-    </LoadedPage>
+    </FirstRead>
   );
 }
 
-function ProjectForm({ title: pageTitle, project, openedBy }) {
+function ProjectForm({ title, project, openedBy }) {
   const navigation = useNavigation();
-  const { id, title, client, role, startDate, endDate, listedIds } = project;
-  const editor = useEditor({
+  const start = { id: project.id, revision: project.revision, draft: draftOfProject(project) };
+  const editing = useMergingEditor(start, {
     schema: projectSchema,
-    values: { title, client, role, startDate, endDate: endDate ?? '', memberIds: listedIds },
-    save: ({ typed, requestId }) => saveProject({ ...typed, id, requestId }),
-    leave(saved) {
-      if (openedBy) navigation.dispatch({ ...CommonActions.setParams({ projectId: saved.id }), source: openedBy });
-      if (id || openedBy) navigation.goBack();
-      else navigation.replace('Project', saved);
+    sourceOf: projectSource,
+    draftOf: draftOfProject,
+    save: saveProject,
+    leave({ id }) {
+      if (openedBy) navigation.dispatch({ ...CommonActions.setParams({ projectId: id }), source: openedBy });
+      if (openedBy || id === project.id) navigation.goBack();
+      else navigation.replace('Project', { id });
     },
   });
   return (
-    <FormPage title={pageTitle} editor={editor}>
-      <TextField name="title" label="Title" />
-      <TextField name="client" label="Client" kind="name" />
-      <TextField name="role" label="Role" hint="What the talent is booked as, such as Lead model." />
-      <DayField name="startDate" label="First day" />
-      <DayField name="endDate" label="Last day" isOptional />
-      <MemberPickerField
-        name="memberIds"
-        label="People"
-        hint="Anyone cast in one of its shoots sees the project too."
-      />
-    </FormPage>
+    <MergingFormPage title={title} noun="project" labels={LABELS} {...editing}>
+      <TextField {...field('title')} />
+      <TextField {...field('client')} kind="name" />
+      <TextField {...field('role')} hint="What the talent is booked as, such as Lead model." />
+      <DayField {...field('startDate')} />
+      <DayField {...field('endDate')} isOptional />
+      <MemberPickerField {...field('memberIds')} hint="Anyone cast in one of its shoots sees the project too." />
+    </MergingFormPage>
   );
 }

@@ -1,15 +1,15 @@
-import { useEffect, useRef, useState } from 'react';
-import { FormPage } from '../../../components/FormPage';
-import { LoadedPage } from '../../../components/Loaded';
-import { Notice } from '../../../components/Notice';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { draftOfNextDay, draftOfShoot, EMPTY_SHOOT_DRAFT } from '../../../functions/shared/shoots/draft.js';
+import { shootSchema } from '../../../functions/shared/shoots/schemas.js';
 import { projectSource } from '../../../src/firebase/projects';
-import { shootSource } from '../../../src/firebase/shoots';
-import { useLive } from '../../../src/hooks/useLive';
+import { saveShoot, shootSource } from '../../../src/firebase/shoots';
 import { settings } from '../../../utils/settings';
-import { MergeCard } from './MergeCard';
+import { SHOOT_LABELS } from './labels';
+import { FirstRead, MergingFormPage } from './MergingFormPage';
 import { ShootFields } from './ShootFields';
-import { useShootEditor } from './useShootEditor';
+import { useDoubleBookings } from './useDoubleBookings';
+import { useMergingEditor } from './useMergingEditor';
 
 const newDraft = (fields) => ({ ...EMPTY_SHOOT_DRAFT, timeZone: settings.timeZone, ...fields });
 
@@ -31,34 +31,34 @@ function findOrigin({ id, copyOf, projectId } = {}) {
 
 export function EditShootScreen({ route }) {
   const title = route.params?.id ? 'Edit shoot' : 'New shoot';
-  const origin = findOrigin(route.params);
-  // Fixed once known, so that nothing which happens to the record later can take the typing away.
-  const [start, setStart] = useState(origin ? null : { draft: newDraft() });
-  const live = useLive(!start && origin.source);
-  if (start) return <ShootForm title={title} start={start} />;
-  if (live.data) setStart(origin.startOf(live.data));
+  // A project made from inside the form also arrives as a parameter, and must not start it anew.
+  const [origin] = useState(() => findOrigin(route.params));
+  if (!origin) return <ShootForm title={title} start={{ draft: newDraft() }} />;
   return (
-    <LoadedPage title={title} live={live}>
-      {() => null}
-    </LoadedPage>
+    <FirstRead title={title} source={origin.source}>
+      {(record) => <ShootForm title={title} start={origin.startOf(record)} />}
+    </FirstRead>
   );
 }
 
 function ShootForm({ title, start }) {
-  const { editor, merge, takeTheirs, doubleBookings, isDeleted } = useShootEditor(start);
-  const scrollRef = useRef(null);
-  const { errors, submitCount } = editor.form.formState;
+  const navigation = useNavigation();
+  const editing = useMergingEditor(start, {
+    schema: shootSchema,
+    sourceOf: shootSource,
+    draftOf: draftOfShoot,
+    save: saveShoot,
+    confirm: () => isNew && { title: 'Book them twice?', message: warning, confirmLabel: 'Book anyway' },
+    leave: ({ id }) => (id === start.id ? navigation.goBack() : navigation.replace('Shoot', { id })),
+  });
+  const { form, isBusy } = editing.editor;
+  const { warning, isNew } = useDoubleBookings(form.control, editing.stored);
+  const { errors } = form.formState;
   // A refused text box takes the focus, and so comes into view. These choices cannot.
-  const hasNewsAtTop = Boolean(merge || isDeleted || errors.projectId || errors.date || errors.memberIds);
-  useEffect(() => {
-    if (hasNewsAtTop) scrollRef.current.scrollTo({ y: 0, animated: false });
-  }, [hasNewsAtTop, submitCount]);
-
+  const hasErrorAtTop = errors.projectId || errors.date || errors.memberIds;
   return (
-    <FormPage title={title} editor={editor} scrollRef={scrollRef}>
-      {isDeleted && <Notice message="Someone else has deleted this shoot. Saving books it again as a new one." />}
-      {merge && <MergeCard merge={merge} onTakeTheirs={takeTheirs} />}
-      <ShootFields doubleBookings={!editor.isBusy && doubleBookings} />
-    </FormPage>
+    <MergingFormPage title={title} noun="shoot" labels={SHOOT_LABELS} hasErrorAtTop={hasErrorAtTop} {...editing}>
+      <ShootFields doubleBookings={!isBusy && warning} />
+    </MergingFormPage>
   );
 }

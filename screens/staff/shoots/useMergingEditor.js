@@ -1,0 +1,53 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { mergeDrafts } from '../../../functions/shared/shoots/draft.js';
+import { useEditor } from '../../../src/hooks/useEditor';
+import { useLive } from '../../../src/hooks/useLive';
+
+/**
+ * `useEditor` for a shoot or project, from `start`: `{ draft, id?, revision? }`. When the server says that someone else
+ * saved first, their changes are joined with the typing and described in `merge`; the next save builds on theirs.
+ * `stored` is the record as it stands, and null once it is deleted: saving then makes it anew.
+ */
+export function useMergingEditor(start, { sourceOf, draftOf, save, ...options }) {
+  const [values] = useState(start.draft);
+  const [base, setBase] = useState(start);
+  const [isBehind, setIsBehind] = useState(false);
+  const [merge, setMerge] = useState(null);
+  const { data: stored } = useLive(base.id && sourceOf(base.id));
+
+  const editor = useEditor({
+    ...options,
+    values,
+    async save({ typed, requestId }) {
+      const draft = JSON.parse(JSON.stringify(typed));
+      const saved = await save({ ...draft, id: stored === null ? null : base.id, revision: base.revision, requestId });
+      // The editor stays open if more was typed meanwhile, and must then build on this save.
+      setBase({ ...saved, draft });
+      setMerge(null);
+      return saved;
+    },
+    onFailure: ({ reason }) => setIsBehind(reason === 'stale'),
+  });
+  const fill = (field, value) => editor.form.setValue(field, value, { shouldDirty: true });
+
+  const catchUp = useEffectEvent((record) => {
+    if (!record || record.revision <= base.revision) return;
+    const theirs = draftOf(record);
+    const { draft, taken, disputed } = mergeDrafts(base.draft, editor.form.getValues(), theirs);
+    taken.forEach((field) => fill(field, draft[field]));
+    setBase({ id: record.id, revision: record.revision, draft: theirs });
+    setMerge({ theirs: { ...record, ...theirs }, taken, disputed });
+    setIsBehind(false);
+  });
+  // The refusal may reach this phone before the other's save does.
+  useEffect(() => {
+    if (isBehind) return sourceOf(base.id).listen((record) => catchUp(record), () => setIsBehind(false));
+  }, [isBehind, sourceOf, base.id]);
+
+  function takeTheirs(field) {
+    fill(field, base.draft[field]);
+    setMerge({ ...merge, taken: [...merge.taken, field], disputed: merge.disputed.filter((other) => other !== field) });
+  }
+
+  return { editor, stored, merge: merge && { ...merge, takeTheirs } };
+}

@@ -6,15 +6,21 @@ import { callOf } from '../../functions/shared/shoots/schedule.js';
 import { isCalledOff } from '../../functions/shared/shoots/terms.js';
 import { zoneNote } from '../../utils/zones';
 
+export function CallCaption({ caption, badge }) {
+  return (
+    <View style={styles.top}>
+      <Text variant="label">{caption}</Text>
+      {badge && <Badge {...badge} />}
+    </View>
+  );
+}
+
 /** The call time, large, under a `caption` and `badge`. `aside` stands next to the time. */
 export function CallHeadline({ shoot, memberId, caption, badge, aside, children }) {
   const zone = zoneNote(shoot);
   return (
     <View style={styles.headline}>
-      <View style={styles.top}>
-        <Text variant="label">{caption}</Text>
-        {badge && <Badge {...badge} />}
-      </View>
+      <CallCaption caption={caption} badge={badge} />
       <View style={styles.time}>
         <Text variant="display" style={isCalledOff(shoot) && styles.struck}>
           {callOf(shoot, memberId).time}

@@ -6,7 +6,7 @@ import { expect, test } from './support/test.js';
 const [DAY, NEXT_DAY] = ['2098-03-15', '2098-03-16'];
 
 async function cast(desk, search, name) {
-  await desk.tap(/^Cast: /);
+  await desk.tap(/^(Cast|People): /);
   await desk.fill({ 'Search by name': search });
   await expect(desk.page.getByRole('checkbox')).toHaveCount(1);
   await desk.role('checkbox', name).click();

@@ -5,7 +5,8 @@ import { draftOfProject } from '../../../functions/shared/shoots/draft.js';
 import { projectSchema } from '../../../functions/shared/shoots/schemas.js';
 import { projectSource, saveProject } from '../../../src/firebase/projects';
 import { MemberPickerField } from '../members/MemberPickerField';
-import { FirstRead, MergingFormPage } from '../shoots/MergingFormPage';
+import { FirstRead } from '../shoots/FirstRead';
+import { MergingFormPage } from '../shoots/MergingFormPage';
 import { useMergingEditor } from '../shoots/useMergingEditor';
 
 const NEW_PROJECT = { title: '', client: '', role: '', startDate: '', listedIds: [] };

@@ -62,7 +62,7 @@ function describeAck(shoot, ack) {
 function CastRow({ shoot, ack, member, isOver }) {
   const { openInApp } = useOpenLink();
   const { fullName = 'Loading…', phone } = member ?? {};
-  const call = ack.removal ? 'No longer in the cast' : `Call ${callOf(shoot, ack.memberId).time}`;
+  const call = ack.removal ? 'Taken off' : `Call ${callOf(shoot, ack.memberId).time}`;
   const [icon, tone] = ack.isWaiting ? ['time-outline', 'accent'] : ['checkmark-circle', 'success'];
   return (
     <Row

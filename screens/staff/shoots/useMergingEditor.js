@@ -41,7 +41,11 @@ export function useMergingEditor(start, { sourceOf, draftOf, save, ...options })
   });
   // The refusal may reach this phone before the other's save does.
   useEffect(() => {
-    if (isBehind) return sourceOf(base.id).listen((record) => catchUp(record), () => setIsBehind(false));
+    if (isBehind)
+      return sourceOf(base.id).listen(
+        (record) => catchUp(record),
+        () => setIsBehind(false),
+      );
   }, [isBehind, sourceOf, base.id]);
 
   function takeTheirs(field) {

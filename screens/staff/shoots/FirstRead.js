@@ -1,0 +1,15 @@
+import { useState } from 'react';
+import { LoadedPage } from '../../../components/Loaded';
+import { useLive } from '../../../src/hooks/useLive';
+
+/** Calls `children(record)` with the record as first read, so that nothing which happens to it takes the typing away. */
+export function FirstRead({ title, source, children }) {
+  const [record, setRecord] = useState(null);
+  const live = useLive(!record && source);
+  if (live.data && !record) setRecord(live.data);
+  return (
+    <LoadedPage title={title} live={record ? { data: record } : live}>
+      {children}
+    </LoadedPage>
+  );
+}

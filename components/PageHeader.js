@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
   },
   side: { width: TOUCH_SIZE },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: space.xs },
 });

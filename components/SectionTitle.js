@@ -20,5 +20,12 @@ export function SectionTitle({ title, note, action }) {
 
 const styles = StyleSheet.create({
   line: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', marginBottom: -space.xs },
-  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+    paddingVertical: space.xs,
+  },
 });

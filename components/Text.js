@@ -20,5 +20,5 @@ const styles = StyleSheet.create({
   hint: { color: colors.hint, fontSize: fontSize.caption, lineHeight: 17 },
   wrapping: { flexShrink: 1, minWidth: 0 },
   bold: { fontWeight: 'bold' },
-  centered: { textAlign: 'center' },
+  centered: { textAlign: 'center', maxWidth: '100%' },
 });

@@ -79,6 +79,7 @@ module.exports = defineConfig([
       'prefer-const': 'error',
     },
   },
+  { files: START_UP, rules: forbid(FIREBASE, WHOLE_LIBRARY) },
   { files: filesIn(LAYERS), rules: forbid(FIREBASE, ADAPTER, WHOLE_LIBRARY) },
   { files: filesIn(['src/firebase']), rules: forbid(ADAPTER, WHOLE_LIBRARY) },
   {

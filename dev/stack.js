@@ -18,13 +18,14 @@ export function stopAndExit(code) {
   return stopping;
 }
 
+function fail(error) {
+  if (!stopping) console.error(error instanceof SetupProblem ? error.message : error);
+  return stopAndExit(1);
+}
+
 /** Runs `main`, and leaves nothing running if it fails or is interrupted. */
 export async function supervise(main, { interruptedCode }) {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopAndExit(interruptedCode));
-  const fail = (error) => {
-    if (!stopping) console.error(error instanceof SetupProblem ? error.message : error);
-    return stopAndExit(1);
-  };
   process.on('uncaughtException', fail);
   await main().catch(fail);
 }
@@ -35,5 +36,11 @@ export async function startBackend(options) {
   options.onStarting?.();
   own(await startMailCatcher(options));
   own(await startFakeGateway(options));
-  await own(launchEmulators(options)).ready;
+  const { ready, closed } = own(launchEmulators(options));
+  await ready;
+  closed.then(() =>
+    fail(new SetupProblem(`The emulators stopped by themselves: see their logs in ${options.folder}.`)),
+  );
+  // An interruption has waited for this moment, and nothing more may start.
+  if (stopping) throw new SetupProblem('Interrupted.');
 }

@@ -15,13 +15,22 @@ const url = `http://${LOOPBACK}:${ports.app}`;
 // The emulators have no access control, so the network sees them only when asked.
 const isForPhones = process.argv.includes('--lan');
 
+let isRunning = false;
+
 function printMail({ to, subject, text }) {
+  // The sample agency's own mail would bury the logins.
+  if (!isRunning) return;
   console.log(`\n--- Mail to ${to}: ${subject}\n${text.trim()}\n---`);
 }
 
 function printEmulatorLine(line) {
   // The Auth emulator prints its password-reset mail here instead of sending it.
   if (/To reset the password|"severity":"ERROR"|Error:/.test(line)) console.log(line);
+}
+
+function sayStopping() {
+  rmSync(LOGINS, { force: true });
+  console.log('Stopping, and saving the data…');
 }
 
 function startExpo() {
@@ -56,6 +65,7 @@ async function main() {
     host: isForPhones ? '0.0.0.0' : LOOPBACK,
     onStarting() {
       rmSync(LOGINS, { force: true });
+      own({ stop: sayStopping });
       console.log('Starting the emulators…');
     },
     onMail: printMail,
@@ -70,6 +80,7 @@ async function main() {
   // The emulator never fires schedules.
   setInterval(() => runSweep(new Date()).catch((error) => console.warn(`Sweep: ${error.message}`)), SWEEP_EVERY_MS);
 
+  isRunning = true;
   writeFileSync(LOGINS, JSON.stringify({ url, member, staff }, null, 2), { mode: 0o600 });
   console.log(`
 Kulis is running at ${url}

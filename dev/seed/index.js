@@ -1,7 +1,10 @@
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import assert from 'node:assert/strict';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { runSweep } from '../../functions/areas.js';
 import { db } from '../../functions/core/admin.js';
 import { dayAt } from '../../functions/core/time.js';
+import { eventually, resetAgency } from '../../test/support/stack.js';
 import contracts from './contracts.js';
 import deletion from './deletion.js';
 import events from './events.js';
@@ -30,21 +33,29 @@ const AREAS = [
   deletion,
 ];
 
+const isEmpty = async (collection) => (await db.collection(collection).limit(1).get()).empty;
+
 export async function seedAgency() {
   const sample = { ...(await seedPeople()), today: dayAt(new Date()) };
   for (const seedArea of AREAS) Object.assign(sample, await seedArea(sample));
   return sample;
 }
 
-/** Seeds an empty database, and gives the sample logins. */
+async function sendWaitingMail() {
+  await runSweep(new Date());
+  await eventually(async () => assert.ok(await isEmpty('outbox'), 'Some mail is still on its way.'));
+}
+
+/** Gives the sample logins, seeding the database if it is empty or its seeding was cut short. */
 export async function openSampleAgency(stateFolder) {
   const file = path.join(stateFolder, 'sample-accounts.json');
-  const { empty } = await db.collection('members').limit(1).get();
-  if (empty) {
+  if (!existsSync(file) || (await isEmpty('members'))) {
+    rmSync(file, { force: true });
+    await resetAgency();
     const { member, staff } = await seedAgency();
     const loginOf = ({ signInEmail, password }) => ({ email: signInEmail, password });
     writeFileSync(file, JSON.stringify({ member: loginOf(member), staff: loginOf(staff) }), { mode: 0o600 });
+    await sendWaitingMail().catch(({ message }) => console.warn(message));
   }
-  if (!existsSync(file)) throw new Error('The sample logins are gone. Delete dev/.state to start a new sample agency.');
   return JSON.parse(readFileSync(file));
 }

@@ -78,7 +78,7 @@ function findFirebase() {
   return fetched.stdout.trim();
 }
 
-/** Starts Auth, Firestore and Functions, with logs in `folder` and, if given, data kept in `dataFolder`. Gives `{ ready, stop }`. */
+/** Starts Auth, Firestore and Functions, with logs in `folder` and, if given, data kept in `dataFolder`. Gives `{ ready, closed, stop }`. */
 export function launchEmulators({ ports, folder, dataFolder, host = LOOPBACK, onLine }) {
   const env = privateEnvironment(folder);
   const config = writeConfig(ports, host);
@@ -106,11 +106,11 @@ export function launchEmulators({ ports, folder, dataFolder, host = LOOPBACK, on
     closed.then(() => reject(new Error(`The emulators stopped:\n${startUpLines.join('\n')}`)));
   });
 
-  let isStopping = false;
-  function stop() {
-    if (!isStopping && cli.exitCode === null) cli.kill('SIGINT');
-    isStopping = true;
+  async function stop() {
+    // Interrupted while starting, the CLI saves half-imported data over the whole, and can leave Java running.
+    await ready.catch(() => {});
+    cli.kill('SIGINT');
     return closed;
   }
-  return { ready, stop };
+  return { ready, closed, stop };
 }

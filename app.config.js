@@ -1,3 +1,5 @@
+const { AndroidConfig, withAndroidStyles } = require('expo/config-plugins');
+
 const SETTING_NAMES = {
   projectId: 'KULIS_FIREBASE_PROJECT_ID',
   apiKey: 'KULIS_FIREBASE_API_KEY',
@@ -8,6 +10,7 @@ const SETTING_NAMES = {
   appId: 'KULIS_APP_ID',
 };
 const BLACK = '#000000';
+const GOLD = '#D8A353';
 /** Libraries ask for these on Android, for features that Kulis does not use. */
 const UNUSED_PERMISSIONS = [
   'ACCESS_WIFI_STATE',
@@ -24,6 +27,14 @@ function readSettings(env) {
     throw new Error(`Missing settings: ${missing.join(', ')}. Copy .env.example to .env and fill it in.`);
   return Object.fromEntries(Object.entries(SETTING_NAMES).map(([key, name]) => [key, env[name]]));
 }
+
+/** Android's date dialog would otherwise be teal. The date picker's own plugin would make it light. */
+const withGoldDialogs = (config) =>
+  withAndroidStyles(config, (mod) => {
+    const { assignStylesValue, getAppThemeGroup } = AndroidConfig.Styles;
+    const accent = { add: true, parent: getAppThemeGroup(), name: 'colorAccent', value: GOLD };
+    return { ...mod, modResults: assignStylesValue(mod.modResults, accent) };
+  });
 
 module.exports = () => {
   const { appId, ...settings } = readSettings(process.env);
@@ -72,8 +83,11 @@ module.exports = () => {
           remindersPermission: false,
         },
       ],
+      // Android draws only an icon's outline, and the app's own would be a plain disc.
+      ['expo-notifications', { icon: './assets/notification.png', color: GOLD, defaultChannel: 'agency' }],
       '@config-plugins/react-native-blob-util',
       '@config-plugins/react-native-pdf',
+      withGoldDialogs,
     ],
     extra: { settings },
   };

@@ -29,11 +29,13 @@ describe('the native projects that app.config.js makes', () => {
   const env = releaseEnvironment('.env.example');
   let manifest;
   let infoPlist;
+  let resources;
 
   before(async () => {
     const { android, ios } = JSON.parse((await runExpo(['config', '--type', 'introspect', '--json'], { env })).stdout)
       ._internal.modResults;
     [manifest, infoPlist] = [android.manifest.manifest, ios.infoPlist];
+    resources = { ...android.styles.resources, ...android.strings.resources, ...android.colors.resources };
   });
 
   test('a missing setting is named', async () => {
@@ -61,6 +63,15 @@ describe('the native projects that app.config.js makes', () => {
       'NSPhotoLibraryUsageDescription',
     ]);
     for (const [, reason] of reasons) assert.match(reason, /^Kulis /);
+  });
+
+  test("Android's own dialogs and banners are dark, in the theme's gold", () => {
+    const [, gold] = /accent: '(.+)'/.exec(readFileSync('components/theme.js', 'utf8'));
+    const named = (entries, name) => entries.find(({ $ }) => ($.name ?? $['android:name']) === name);
+    assert.equal(named(resources.string, 'expo_system_ui_user_interface_style')._, 'dark');
+    assert.equal(named(named(resources.style, 'AppTheme').item, 'colorAccent')._, gold);
+    assert.equal(named(resources.color, 'notification_icon_color')._, gold);
+    assert.ok(named(manifest.application[0]['meta-data'], 'expo.modules.notifications.default_notification_icon'));
   });
 
   test('cleartext traffic and Android backups are off', () => {

@@ -19,6 +19,7 @@ function project(platform) {
   return {
     preset,
     displayName: platform,
+    clearMocks: true,
     testMatch: ['<rootDir>/test/native/**/*.test.js'],
     modulePathIgnorePatterns: ['<rootDir>/test/.output', '<rootDir>/dev/.state', '<rootDir>/functions/node_modules'],
     setupFilesAfterEnv: ['<rootDir>/test/native/support/setUp.js', ...MOCKS],

@@ -112,7 +112,7 @@ export const removeFromCalendar = (entry, memberId) =>
 /** What Kulis once added for this member and starts after `since`, as `{ key, title, startsAt }`. */
 export async function listInCalendar(memberId, since) {
   if (!(await hasAccess())) return [];
-  return (await listItemsAround(since + SEARCH_MS))
+  return (await inTurn(() => listItemsAround(since + SEARCH_MS)))
     .map(({ notes, title, startDate }) => ({
       key: calendarKeyIn(notes, memberId),
       title,

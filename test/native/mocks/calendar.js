@@ -56,6 +56,10 @@ class ExpoCalendar {
   async listEvents(from, to) {
     requireAccess();
     requireDates(from, to);
+    if (phoneCalendar.isSearching) throw new Error('Two threads are using one date parser');
+    phoneCalendar.isSearching = true;
+    await new Promise(setImmediate);
+    phoneCalendar.isSearching = false;
     return phoneCalendar.items
       .filter(({ calendarId, startDate, endDate }) => calendarId === this.id && endDate >= from && startDate <= to)
       .map((item) => new ExpoCalendarEvent(item));

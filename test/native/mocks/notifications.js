@@ -10,3 +10,6 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(async () => null),
   setNotificationHandler: jest.fn(),
 }));
+
+// The preset lacks these two, and the real package needs them to load for the check of the names above.
+Object.assign(globalThis.expo.modules, { ExpoNotificationChannelManager: {}, ExpoNotificationChannelGroupManager: {} });

@@ -1,11 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import mediaStore from '../../adapters/functionMediaStore';
-import noPush from '../../adapters/noPush';
-import * as AdaptersContext from '../../contexts/AdaptersContext';
-import { openApp, sees, tap, visit } from './support/app';
-import { backend } from './support/backend';
+import mediaStore from '../../../adapters/functionMediaStore';
+import noPush from '../../../adapters/noPush';
+import * as AdaptersContext from '../../../contexts/AdaptersContext';
+import { openApp, sees, tap, visit } from '../support/app';
+import { backend } from '../support/backend';
 
 const tokenOf = async ({ id }) => (await backend.readRecord(`members/${id}`)).pushToken;
 
@@ -46,9 +46,10 @@ test('push asks for permission, shows a banner that opens its target, and can be
 });
 
 test('with no adapter, the toggle says that push is not set up', async () => {
-  jest.spyOn(AdaptersContext, 'useAdapters').mockReturnValue({ mediaStore, pushService: noPush });
+  const adapters = jest.spyOn(AdaptersContext, 'useAdapters').mockReturnValue({ mediaStore, pushService: noPush });
   await openApp(await backend.addPerson());
   await visit('settings');
   await sees(/^Push is not set up/);
   expect(screen.getByRole('switch', { name: /Push notifications/ })).toBeDisabled();
+  adapters.mockRestore();
 });

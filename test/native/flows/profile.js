@@ -1,8 +1,8 @@
 import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { NativeModules, Platform } from 'react-native';
-import { openApp, sees, tap, type, visit } from './support/app';
-import { backend } from './support/backend';
+import { openApp, sees, tap, type, visit } from '../support/app';
+import { backend } from '../support/backend';
 
 test('a member signs in and saves a measurement', async () => {
   const member = await backend.addPerson();

@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { openApp, sees, tap, type, visit } from './support/app';
-import { backend } from './support/backend';
+import { openApp, sees, tap, type, visit } from '../support/app';
+import { backend } from '../support/backend';
 
 test('"Measure me" takes feet and inches from a number pad, and catches centimetres', async () => {
   const member = await backend.addPerson();

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import PagerView from 'react-native-pager-view';
-import { openApp, sees, tap, visit } from './support/app';
-import { backend } from './support/backend';
+import { openApp, sees, tap, visit } from '../support/app';
+import { backend } from '../support/backend';
 
 test('the category tabs and the native pager follow each other', async () => {
   const [staff, member] = [await backend.addStaff(), await backend.addPerson()];

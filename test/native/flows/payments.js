@@ -2,9 +2,9 @@
 import { act } from '@testing-library/react-native';
 import browser from 'expo-web-browser/build/ExpoWebBrowser';
 import { AppState, Linking, Platform } from 'react-native';
-import { finishAtBank } from '../support/gateway.js';
-import { openApp, sees, tap, type } from './support/app';
-import { backend } from './support/backend';
+import { finishAtBank } from '../../support/gateway.js';
+import { openApp, sees, tap, type } from '../support/app';
+import { backend } from '../support/backend';
 
 function emit({ addEventListener: { mock } }, event, value) {
   const isListening = ([name], place) => name === event && mock.results[place].value.remove.mock.calls.length === 0;

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import browser from 'expo-web-browser/build/ExpoWebBrowser';
 import { Linking, Platform, Share } from 'react-native';
-import { openApp, sees, tap } from './support/app';
-import { backend } from './support/backend';
+import { openApp, sees, tap } from '../support/app';
+import { backend } from '../support/backend';
 
 test("a call sheet is answered, and reaches the phone's maps, dialler, browser and share sheet", async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });

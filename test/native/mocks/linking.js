@@ -1,0 +1,5 @@
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  clearInitialURL: jest.fn(),
+  getLinkingURL: jest.fn(() => null),
+}));

@@ -26,11 +26,11 @@ export function ContractScreen({ navigation, route }) {
           <>
             <WhoseRecord memberId={contract.memberId} />
             <Card outlined>
+              <Text variant="heading">{contract.title}</Text>
               <Spread>
-                <Text variant="heading">{contract.title}</Text>
+                <Detail label="Period" value={showPeriod(contract.startDate, contract.endDate)} />
                 <Badge {...badgeAt(contract, now)} />
               </Spread>
-              <Detail label="Period" value={showPeriod(contract.startDate, contract.endDate)} />
               <Detail
                 label="Terminated on"
                 value={contract.terminatedOn && showDay(contract.terminatedOn, { year: true })}

@@ -13,7 +13,7 @@ export const DOCUMENT_HINT = `${DOCUMENT_FILES.label}, up to ${LIMITS.fileBytes 
 /** Its value is a file from `pickDocument`, or null. A refused file leaves the earlier choice in place. */
 export function FileField({ name, label, hint = DOCUMENT_HINT }) {
   const {
-    field: { value, onChange },
+    field: { value, onChange, ref },
     fieldState,
   } = useController({ name });
   const [refusal, setRefusal] = useState(null);
@@ -30,7 +30,7 @@ export function FileField({ name, label, hint = DOCUMENT_HINT }) {
     );
 
   return (
-    <FieldFrame label={label} hint={hint} error={refusal ?? fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} hint={hint} error={refusal ?? fieldState.error?.message}>
       <ChoiceButton label={label} shown={value?.name} placeholder="Choose a file" icon="attach" onPress={choose} />
       {Boolean(value) && <IconButton icon="close" label={`Remove ${value.name}`} onPress={() => change(null)} />}
     </FieldFrame>

@@ -40,5 +40,5 @@ export function ThreadPage({ threadId, live, title, action, memberName, children
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrapping: { flexWrap: 'wrap', rowGap: space.xs },
-  subject: { flexGrow: 1, flexBasis: 160, minWidth: 0 },
+  subject: { flexGrow: 1, flexBasis: 160 },
 });

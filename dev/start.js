@@ -30,7 +30,7 @@ function printEmulatorLine(line) {
 
 function sayStopping() {
   rmSync(LOGINS, { force: true });
-  console.log('Stopping, and saving the data…');
+  console.log('Stopping…');
 }
 
 function startExpo() {

@@ -16,9 +16,3 @@ export function sortKeyOf(name) {
   const letters = [...lower.replace(/-/g, ' ').replace(/['’.]/g, '')];
   return letters.map((letter) => RANKS.get(letter) ?? RANKS.get(dropAccents(letter)) ?? letter).join('');
 }
-
-/** Gives a test for folded names that holds when every typed word is found, in any order. */
-export function matchName(search) {
-  const words = foldName(search).split(' ');
-  return (foldedName) => words.every((word) => foldedName.includes(word));
-}

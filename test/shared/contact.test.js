@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 import * as fc from 'fast-check';
 import { ageOn, readDay, shiftDay } from '../../functions/shared/days.js';
 import { readEmail } from '../../functions/shared/email.js';
-import { foldName, matchName, sortKeyOf } from '../../functions/shared/names.js';
+import { foldName, sortKeyOf } from '../../functions/shared/names.js';
 import { readPhone } from '../../functions/shared/phone.js';
 import { PLATFORMS, profileLinkOf, readHandle } from '../../functions/shared/socials.js';
 
@@ -103,10 +103,6 @@ describe('contact details as people type them', () => {
 describe('names and days', () => {
   test('a plain keyboard finds Turkish names', () => {
     assert.deepEqual(['İpek', 'IŞIK', 'Çağla  Öztürk '].map(foldName), ['ipek', 'isik', 'cagla ozturk']);
-    assert.deepEqual(
-      ['isik ipek', 'IŞ', 'ipek can'].map((search) => matchName(search)(foldName('İpek IŞIK'))),
-      [true, true, false],
-    );
   });
 
   test('names sort by the Turkish alphabet', () => {

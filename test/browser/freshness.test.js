@@ -27,6 +27,10 @@ test('stale sizes bring a card to Home, and one tap confirms them unchanged', as
 
 test('a booker asks one member and sees the answer, then asks all who are stale', async ({ openPhone }) => {
   const member = await addPerson(measured(5));
+  // An answered request. The emulator can hide a document that is created just as its listeners start.
+  await db
+    .doc(`sizeRequests/${member.id}`)
+    .set({ memberId: member.id, askedBy: 'staff', askedAt: new Date(0), measuredAt: null });
   await addMembers([{ fullName: 'Can Demir', ...measured(120) }, { fullName: 'Nil Ünal' }]);
   const [phone, desk] = await Promise.all([openPhone(member), openPhone(await addStaff())]);
   await phone.seesNo(QUESTION);

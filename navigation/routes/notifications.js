@@ -1,13 +1,11 @@
 import { ContractsScreen } from '../../screens/contracts/ContractsScreen';
 import { NoticeBoardScreen } from '../../screens/notifications/NoticeBoardScreen';
 import { PaymentsScreen } from '../../screens/payments/PaymentsScreen';
-import { WorkScreen } from '../../screens/work/WorkScreen';
 
 export default {
   member: {
     Notifications: { path: 'notifications', screen: () => NoticeBoardScreen },
     // From a screen above the tabs, a tab's name opens it as a page, so that Back returns to that screen.
-    Work: { path: 'notifications/work', screen: () => WorkScreen },
     Contracts: { path: 'notifications/contracts', screen: () => ContractsScreen },
     Payments: { path: 'notifications/payments', screen: () => PaymentsScreen },
   },

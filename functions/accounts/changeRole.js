@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { auth, db } from '../core/admin.js';
+import { drain } from '../core/drain.js';
 import { requireMember } from '../core/records.js';
 import { recordId, requiredChoice } from '../shared/fields.js';
 import { ROLES } from '../shared/member.js';
@@ -16,6 +17,8 @@ export const changeRole = {
       transaction.update(db.doc(`members/${memberId}`), { role });
     });
     if ((await auth.getUser(memberId)).customClaims?.role === role) return;
+    // They belong to the old role: a booker's are about other members.
+    await drain(db.collection('notifications').where('memberId', '==', memberId));
     await auth.setCustomUserClaims(memberId, { role });
     await endSessions(memberId);
   },

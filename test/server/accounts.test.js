@@ -129,6 +129,16 @@ describe('accounts', () => {
     );
   });
 
+  test('a demoted booker keeps no notifications about other members', async () => {
+    const other = await addStaff();
+    for (const { id } of [staff, other]) await db.doc(`notifications/${id}`).set({ memberId: id });
+    await actAs(staff, 'changeRole', { memberId: other.id, role: 'member' });
+    assert.deepEqual(
+      (await readAll('notifications')).map(({ memberId }) => memberId),
+      [staff.id],
+    );
+  });
+
   test('granting a role or moving a sign-in needs a sign-in under five minutes old', async () => {
     const member = await addPerson();
     const requests = {

@@ -114,12 +114,13 @@ service cloud.firestore {
           'size', 'suitSize', 'braSize', 'shoeSize'];
         let measurements = refreshing.concat(['measuredBy', 'weightKg', 'inseamCm', 'outseamCm', 'shoulderCm',
           'sleeveCm', 'hairColor', 'eyeColor', 'marks']);
-        let others = ['address', 'socials', 'sizeChart', 'photoKey', 'pushToken'];
+        let others = ['address', 'socials', 'sizeChart', 'photoKey', 'pushToken', 'updatedAt'];
         return changed.hasOnly(personal.concat(contact).concat(measurements).concat(others))
           && (!changed.hasAny(personal) || hasValidPersonal(data))
           && (!changed.hasAny(contact) || hasValidContact(data))
           && (!changed.hasAny(measurements) || (data.measuredBy == 'member' && hasValidMeasurements(data)))
           && (!changed.hasAny(refreshing) || data.measuredAt == request.time)
+          && (!('updatedAt' in changed) || data.updatedAt == request.time)
           && (!('address' in changed) || isAddress(data.address))
           && (!('socials' in changed) || areSocials(data.socials))
           && (!('sizeChart' in changed) || data.sizeChart in [null, 'women', 'men'])

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -5,6 +6,7 @@ import { colors, disabledLook, radius, space } from './theme';
 import { Touchable } from './Touchable';
 
 const LABEL_TONES = { primary: 'onBright', outline: 'accent', danger: 'danger', link: 'body' };
+const InRowContext = createContext(false);
 
 /** A screen has one `primary` button. `spokenLabel` replaces `label` for screen readers when the label alone is unclear. */
 export function Button({
@@ -18,6 +20,7 @@ export function Button({
   compact,
 }) {
   if (!spokenLabel) throw new Error('A button needs a label.');
+  const isInRow = use(InRowContext);
   const tone = LABEL_TONES[variant];
   return (
     <Touchable
@@ -25,7 +28,13 @@ export function Button({
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={onPress}
-      style={[styles.button, styles[variant], compact && styles.compact, disabled && disabledLook]}
+      style={[
+        styles.button,
+        styles[variant],
+        compact && styles.compact,
+        isInRow && styles.asTallAsRow,
+        disabled && disabledLook,
+      ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[tone]} />}
       {icon && !isBusy && <Icon name={icon} tone={tone} size={18} />}
@@ -51,7 +60,7 @@ export function ButtonRow({ children, minWidth = 110 }) {
         (button, place) =>
           Boolean(button) && (
             <View key={place} style={part}>
-              {button}
+              <InRowContext value>{button}</InRowContext>
             </View>
           ),
       )}
@@ -75,6 +84,7 @@ const styles = StyleSheet.create({
   danger: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.danger },
   link: { alignSelf: 'center' },
   compact: { minHeight: 44 },
+  asTallAsRow: { flexGrow: 1 },
   underlined: { textDecorationLine: 'underline' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

@@ -7,6 +7,7 @@ const PICTURES = [
   { file: 'icon.png', size: 1024, zoom: 1.35, ground: 'black' },
   { file: 'mark.png', size: 1024, zoom: 1, ground: 'transparent' },
   { file: 'favicon.png', size: 64, zoom: 1.7, ground: 'black' },
+  { file: 'notification.png', size: 96, zoom: 2, ground: 'transparent' },
 ];
 
 const browser = await chromium.launch(launchOptions);

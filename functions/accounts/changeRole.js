@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { auth, db } from '../core/admin.js';
 import { drain } from '../core/drain.js';
 import { requireMember } from '../core/records.js';
+import { updateMember } from '../core/updateMember.js';
 import { recordId, requiredChoice } from '../shared/fields.js';
 import { ROLES } from '../shared/member.js';
 import { endSessions } from './credentials.js';
@@ -14,7 +15,7 @@ export const changeRole = {
     await db.runTransaction(async (transaction) => {
       const member = await requireMember(memberId, transaction);
       if (role !== 'staff') await requireAnotherStaff(member, transaction);
-      transaction.update(db.doc(`members/${memberId}`), { role });
+      updateMember(transaction, memberId, { role });
     });
     if ((await auth.getUser(memberId)).customClaims?.role === role) return;
     // They belong to the old role: a booker's are about other members.

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import * as logger from 'firebase-functions/logger';
 import { auth, db } from '../core/admin.js';
 import { agencyName } from '../core/settings.js';
+import { updateMember } from '../core/updateMember.js';
 import { sendMail } from '../mail/sendMail.js';
 import { HOUR_MS } from '../shared/days.js';
 import { TEMPORARY_PASSWORD_HOURS } from '../shared/member.js';
@@ -28,10 +29,8 @@ export async function hasOwnPassword(user, { signInEmail }) {
 /** Accepts the password that `user` has now as their own, and ends the sessions that began before it. */
 export function acceptPassword(user) {
   const validAfter = validAfterOf(user);
-  return db
-    .batch()
+  return updateMember(db.batch(), user.uid, { mustChangePassword: false, sessionsValidFrom: validAfter })
     .set(credentialsRef(user.uid), { validAfter })
-    .update(db.doc(`members/${user.uid}`), { mustChangePassword: false, sessionsValidFrom: validAfter })
     .commit();
 }
 
@@ -39,10 +38,8 @@ export function acceptPassword(user) {
 export async function endSessions(memberId, { member = {}, credentials = {} } = {}) {
   await auth.revokeRefreshTokens(memberId);
   const validAfter = validAfterOf(await auth.getUser(memberId));
-  await db
-    .batch()
+  await updateMember(db.batch(), memberId, { ...member, sessionsValidFrom: validAfter })
     .set(credentialsRef(memberId), { ...credentials, validAfter }, { merge: true })
-    .update(db.doc(`members/${memberId}`), { ...member, sessionsValidFrom: validAfter })
     .commit();
 }
 

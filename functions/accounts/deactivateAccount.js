@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { auth, db } from '../core/admin.js';
 import { requireMember } from '../core/records.js';
+import { updateMember } from '../core/updateMember.js';
 import { recordId } from '../shared/fields.js';
 import { endSessions } from './credentials.js';
 import { requireAnotherStaff } from './guards.js';
@@ -10,7 +11,7 @@ export const deactivateAccount = {
   async run({ input: { memberId } }) {
     await db.runTransaction(async (transaction) => {
       await requireAnotherStaff(await requireMember(memberId, transaction), transaction);
-      transaction.update(db.doc(`members/${memberId}`), { status: 'inactive', pushToken: null });
+      updateMember(transaction, memberId, { status: 'inactive', pushToken: null });
     });
     await auth.updateUser(memberId, { disabled: true });
     await endSessions(memberId);

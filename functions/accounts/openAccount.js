@@ -19,6 +19,7 @@ export function buildMember({ id, fullName, email, role }, now) {
     mustChangePassword: true,
     sessionsValidFrom: 0,
     createdAt: now,
+    updatedAt: now,
   };
 }
 

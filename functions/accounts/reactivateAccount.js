@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { auth, db } from '../core/admin.js';
 import { requireMember } from '../core/records.js';
+import { updateMember } from '../core/updateMember.js';
 import { recordId } from '../shared/fields.js';
 
 export const reactivateAccount = {
@@ -16,7 +17,7 @@ export const reactivateAccount = {
     await db.runTransaction(async (transaction) => {
       await requireMember(memberId, transaction);
       const { empty } = await transaction.get(openRequests);
-      transaction.update(db.doc(`members/${memberId}`), { status: empty ? 'active' : 'deletion_pending' });
+      updateMember(transaction, memberId, { status: empty ? 'active' : 'deletion_pending' });
     });
   },
 };

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { requireAnotherStaff } from '../accounts/guards.js';
 import { db } from '../core/admin.js';
 import { requireMember, requireRecord } from '../core/records.js';
+import { updateMember } from '../core/updateMember.js';
 import { recordId } from '../shared/fields.js';
 import { Refusal } from '../shared/refusal.js';
 import { runErasure } from './erasure.js';
@@ -23,7 +24,7 @@ function markForErasure(id) {
     await requireAnotherStaff(await requireMember(request.memberId, transaction), transaction);
     await requireNoPendingPayment(request.memberId, transaction);
 
-    transaction.update(db.doc(`members/${request.memberId}`), { status: 'inactive', erasing: true, pushToken: null });
+    updateMember(transaction, request.memberId, { status: 'inactive', erasing: true, pushToken: null });
     transaction.update(db.doc(`deletionRequests/${id}`), { erasing: true, remindAt: null });
     return request;
   });

@@ -1,6 +1,7 @@
 import { db } from '../core/admin.js';
 import { requireMember, requireRecord } from '../core/records.js';
 import { runOnce } from '../core/runOnce.js';
+import { updateMember } from '../core/updateMember.js';
 import { notify } from '../notifications/notify.js';
 import { deletionRejectionSchema } from '../shared/deletion.js';
 import { recordId, requestId } from '../shared/fields.js';
@@ -22,7 +23,7 @@ export const rejectDeletion = {
         remindAt: null,
       });
       // Someone who was deactivated in the meantime stays so.
-      if (member.status === 'deletion_pending') transaction.update(db.doc(`members/${memberId}`), { status: 'active' });
+      if (member.status === 'deletion_pending') updateMember(transaction, memberId, { status: 'active' });
       notify(transaction, {
         id: `deletion-${id}-rejected`,
         memberIds: [memberId],

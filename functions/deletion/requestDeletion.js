@@ -2,6 +2,7 @@ import { requireAnotherStaff } from '../accounts/guards.js';
 import { db } from '../core/admin.js';
 import { requireMember } from '../core/records.js';
 import { runOnce } from '../core/runOnce.js';
+import { updateMember } from '../core/updateMember.js';
 import { listStaffIds } from '../notifications/notify.js';
 import { deletionRequestSchema } from '../shared/deletion.js';
 import { requestId } from '../shared/fields.js';
@@ -25,7 +26,7 @@ export const requestDeletion = {
         requestedAt: now,
         remindAt: nextReminderAt(now, now),
       });
-      transaction.update(db.doc(`members/${memberId}`), { status: 'deletion_pending' });
+      updateMember(transaction, memberId, { status: 'deletion_pending' });
       tellStaff(transaction, { id, memberId }, { staffIds, occasion: 'new', title: 'New deletion request', now });
     });
   },

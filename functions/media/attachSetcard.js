@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { db } from '../core/admin.js';
 import { requireMember } from '../core/records.js';
 import { runOnce } from '../core/runOnce.js';
+import { updateMember } from '../core/updateMember.js';
 import { notify } from '../notifications/notify.js';
 import { recordId, requestId } from '../shared/fields.js';
 import { removeFile, requireFile } from './files.js';
@@ -16,7 +16,7 @@ export const attachSetcard = {
     await runOnce({ caller, input, now }, async (transaction) => {
       replacedKey = (await requireMember(memberId, transaction)).setcardKey;
       if (setcardKey !== null) await requireFile(setcardKey, { memberId, folder: 'setcard' }, transaction);
-      transaction.update(db.doc(`members/${memberId}`), { setcardKey, setcardAt: setcardKey && now });
+      updateMember(transaction, memberId, { setcardKey, setcardAt: setcardKey && now });
       if (!setcardKey) return;
       notify(transaction, {
         id: `setcard-${input.requestId}`,

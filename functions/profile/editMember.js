@@ -11,6 +11,6 @@ export const editMember = {
       serverTime: FieldValue.serverTimestamp(),
       confirmsSizes,
     });
-    if (Object.keys(update).length > 0) await db.doc(`members/${memberId}`).update(update);
+    await db.doc(`members/${memberId}`).update(update);
   },
 };

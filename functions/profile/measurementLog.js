@@ -1,5 +1,6 @@
 import { db } from '../core/admin.js';
 import { isWritable } from '../core/records.js';
+import { updateMember } from '../core/updateMember.js';
 import { MEASUREMENT_FIELDS, MEASUREMENTS } from '../shared/measurements/catalogue.js';
 
 function changesBetween(before, after) {
@@ -34,7 +35,7 @@ export async function logMeasurementChange({ id, at, memberId, before, after }) 
 
     const { measuredAt, measuredBy } = before;
     if (measuredBy && displacesConfirmer(before, after) && isFirstSince(measuredAt, at, member)) {
-      transaction.update(memberRef, { confirmation: { measuredAt, by: measuredBy, displacedAt: at } });
+      updateMember(transaction, memberId, { confirmation: { measuredAt, by: measuredBy, displacedAt: at } });
     }
   });
 }

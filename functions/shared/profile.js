@@ -83,5 +83,6 @@ export function buildProfileUpdate({ address = {}, ...changes }, { by, serverTim
     ...('fullName' in changes && { sortKey: sortKeyOf(changes.fullName) }),
     ...((isFresh || measured.length > 0) && { measuredBy: by }),
     ...(isFresh && { measuredAt: serverTime }),
+    updatedAt: serverTime,
   };
 }

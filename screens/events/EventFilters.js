@@ -1,13 +1,11 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
 import { Chips } from '../../components/Chips';
+import { useRouteChoice } from '../../src/hooks/useRouteChoice';
 
 const LABELS = { upcoming: 'Upcoming', invited: 'Invited', past: 'Past' };
 
 /** `lists` maps a filter to its list. The choice is the route's `events` parameter, so a link can open any of them. */
 export function EventFilters({ lists }) {
-  const navigation = useNavigation();
-  const asked = useRoute().params?.events;
-  const filter = Object.hasOwn(lists, asked) ? asked : 'upcoming';
+  const [filter, choose] = useRouteChoice('events', lists);
   const List = lists[filter];
   return (
     <>
@@ -15,7 +13,7 @@ export function EventFilters({ lists }) {
         label="Filter events"
         options={Object.fromEntries(Object.keys(lists).map((key) => [key, LABELS[key]]))}
         value={filter}
-        onChange={(events) => navigation.setParams({ events })}
+        onChange={choose}
       />
       <List />
     </>

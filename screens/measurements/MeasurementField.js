@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Input } from '../../components/fields/Input';
 import { Select } from '../../components/fields/Select';
+import { useBringIntoView } from '../../components/pageScroll';
 import { Spread } from '../../components/Spread';
 import { Text } from '../../components/Text';
 import { fontSize, space } from '../../components/theme';
@@ -27,7 +28,8 @@ const KEYBOARDS = { size: 'code', text: 'text' };
 /** One measurement of a `useMeasurementEditor`. When `isAlone` on its page it is larger. */
 export function MeasurementField({ editor, field, isAlone = false, onSubmitEditing }) {
   const { kind, options, example, isDiscreet } = MEASUREMENTS[field];
-  const { member, draft, attention, scrollRef } = editor;
+  const { member, draft, attention } = editor;
+  const bringIntoView = useBringIntoView();
   const entry = useEntry(editor, field);
   const [isAskedFor, setIsAskedFor] = useState(entry.isEdited);
   const isVeiled = isDiscreet && member[field] != null && !entry.isEdited && !isAskedFor;
@@ -36,10 +38,9 @@ export function MeasurementField({ editor, field, isAlone = false, onSubmitEditi
 
   useEffect(() => {
     if (attention.field !== field || attention.typingIn) return;
-    const page = scrollRef.current;
     firstBox.current?.focus();
-    frame.current?.measureLayout(page.getInnerViewRef(), (_, y) => page.scrollTo({ y: y - space.sm }));
-  }, [attention, field, scrollRef]);
+    bringIntoView(frame.current);
+  }, [attention, field, bringIntoView]);
 
   const { label, beside } = describeMeasurement(field, draft, entry.units);
   if (isVeiled) return <WeightToggle isShown={false} onChange={() => setIsAskedFor(true)} />;

@@ -31,26 +31,10 @@ function groupByKind(newestFirst, prefix = '') {
 }
 
 export function NotificationList() {
-  return useSession().isStaff ? (
-    <StaffNotifications />
-  ) : (
-    <Notifications topics="contracts, payments, shoots and events" />
-  );
-}
-
-function StaffNotifications() {
-  const findMember = useMemberLookup();
-  return (
-    <Notifications
-      topics="offers, payments, support and deletions"
-      nameOf={(memberId) => findMember(memberId)?.fullName}
-    />
-  );
-}
-
-function Notifications({ topics, nameOf }) {
-  const { uid } = useSession();
+  const { uid, isStaff } = useSession();
+  const topics = isStaff ? 'offers, payments, support and deletions' : 'contracts, payments, shoots and events';
   const live = usePagedLive((count) => notificationsSource(uid, count));
+  const findMember = useMemberLookup(isStaff ? live.data?.map(({ aboutMemberId }) => aboutMemberId) : []);
   const unread = useUnreadCount();
   const open = useOpenNotification();
   const markAll = useSubmit(markAllNotificationsRead);
@@ -72,7 +56,9 @@ function Notifications({ topics, nameOf }) {
         title: 'No notifications yet',
         message: `News about ${topics} will appear here.`,
       }}
-      renderRow={(item) => <NotificationRow {...item} name={nameOf?.(item.aboutMemberId)} onPress={() => open(item)} />}
+      renderRow={(item) => (
+        <NotificationRow {...item} name={findMember(item.aboutMemberId)?.fullName} onPress={() => open(item)} />
+      )}
     />
   );
 }

@@ -1,9 +1,9 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
 import { Chips } from '../../components/Chips';
 import { LiveList } from '../../components/LiveList';
 import { callTermsOf } from '../../functions/shared/shoots/terms.js';
 import { pastShootsSource } from '../../src/firebase/shoots';
 import { usePagedLive } from '../../src/hooks/usePagedLive';
+import { useRouteChoice } from '../../src/hooks/useRouteChoice';
 import { ShootRow } from './ShootRow';
 import { byCallOf, useUpcomingShoots } from './useUpcomingShoots';
 import { showWeekday } from './wording';
@@ -12,12 +12,11 @@ const PERIODS = { upcoming: 'Upcoming', past: 'Past' };
 
 /** A member's shoots, or the agency's without `memberId`. `renderRow` and `empty` are for the live read `upcoming`. */
 export function ShootsByDay({ memberId, upcoming, renderRow, empty }) {
-  const navigation = useNavigation();
-  const period = useRoute().params?.shoots === 'past' ? 'past' : 'upcoming';
+  const [period, choose] = useRouteChoice('shoots', PERIODS);
   const groupOf = (shoot) => showWeekday(callTermsOf(shoot, memberId).date);
   return (
     <>
-      <Chips label="Shoots" options={PERIODS} value={period} onChange={(shoots) => navigation.setParams({ shoots })} />
+      <Chips label="Shoots" options={PERIODS} value={period} onChange={choose} />
       {period === 'past' ? (
         <PastShoots memberId={memberId} groupOf={groupOf} />
       ) : (

@@ -1,4 +1,4 @@
-import { doc, limit, orderBy, serverTimestamp, updateDoc } from 'firebase/firestore';
+import { doc, documentId, serverTimestamp, updateDoc, where } from 'firebase/firestore';
 import { buildProfileUpdate } from '../../functions/shared/profile.js';
 import { callAsStaff } from './actions';
 import { firebase } from './client';
@@ -6,9 +6,20 @@ import { documentSource, listSource } from './sources';
 
 export const memberSource = (memberId) => documentSource('members', memberId, { pinned: true });
 
-export const rosterSource = () => listSource('members', 'all', [orderBy('sortKey')]);
+/** Firestore's limit for an `in` filter. */
+export const MOST_BY_ID = 30;
 
-export const rosterStartSource = (count) => listSource('members', `first=${count}`, [orderBy('sortKey'), limit(count)]);
+export const membersByIdSource = (ids) => ({
+  ...listSource('members', `ids=${ids}`, [where(documentId(), 'in', ids)]),
+  listedAs: {
+    prefix: 'members?',
+    pickFrom(members) {
+      const wanted = new Set(ids);
+      const found = members.filter(({ id }) => wanted.has(id));
+      return found.length === ids.length ? found : undefined;
+    },
+  },
+});
 
 export function saveOwnProfile(memberId, changes, { confirmsSizes = false } = {}) {
   const update = buildProfileUpdate(changes, { by: 'member', serverTime: serverTimestamp(), confirmsSizes });

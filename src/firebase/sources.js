@@ -24,7 +24,7 @@ const isConfirmed = ({ metadata }) => !metadata.fromCache && !metadata.hasPendin
 export function documentSource(path, id, { pinned = false } = {}) {
   return {
     key: `${path}/${id}`,
-    listedAs: { prefix: `${path}?`, id },
+    listedAs: { prefix: `${path}?`, pickFrom: (records) => records.find((record) => record.id === id) },
     pinned,
     listen(onData, onError, onReach) {
       // An id may come from a link, and a slash in it would name another path.

@@ -1,14 +1,12 @@
-import { useRoster } from './useRoster';
+import { useMemo } from 'react';
+import { MOST_BY_ID, membersByIdSource } from '../firebase/members';
+import { ROSTER } from '../firebase/roster';
+import { useLive } from './useLive';
 
-// Shared by every screen that looks members up in the same roster.
-const indexes = new WeakMap();
-
-/** For staff screens: gives `findMember(id)`, from the roster already in memory. Undefined while it loads. */
-export function useMemberLookup() {
-  const { data } = useRoster();
-  return (id) => {
-    if (!data) return undefined;
-    if (!indexes.has(data)) indexes.set(data, new Map(data.map((member) => [member.id, member])));
-    return indexes.get(data).get(id);
-  };
+/** For staff screens: gives `findMember(id)` for any of `memberIds`. It gives undefined while they load. */
+export function useMemberLookup(memberIds) {
+  const ids = [...new Set(memberIds)].filter(Boolean).sort();
+  const { data } = useLive(ids.length > MOST_BY_ID ? ROSTER : ids.length > 0 && membersByIdSource(ids));
+  const byId = useMemo(() => new Map(data?.map((member) => [member.id, member])), [data]);
+  return (id) => byId.get(id);
 }

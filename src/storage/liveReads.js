@@ -13,7 +13,7 @@ function findKnown({ key, listedAs }) {
   if (listedAs) {
     const liveLists = [...reads.keys()].filter((other) => other.startsWith(listedAs.prefix));
     for (const list of [...new Set([...liveLists, ...listSavedKeys(listedAs.prefix)])].map(knownState)) {
-      const data = list.data?.find(({ id }) => id === listedAs.id);
+      const data = list.data && listedAs.pickFrom(list.data);
       if (data) candidates.push({ data, savedAt: list.savedAt });
     }
   }

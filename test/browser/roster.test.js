@@ -2,7 +2,8 @@ import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
 import { DAY_MS } from '../../functions/shared/days.js';
 import { db } from '../support/database.js';
-import { addMembers, addStaff } from '../support/people.js';
+import { askForDeletion } from '../support/deletion.js';
+import { actAs, addMembers, addPerson, addStaff } from '../support/people.js';
 import { expect, test } from './support/test.js';
 
 const SEARCH = 'Search by name, or paste a brief';
@@ -130,4 +131,27 @@ test('the export holds the whole result for a Turkish Excel, with text kept as t
     'Clothing size': '="10/12"',
     'Tattoos, piercings, scars': `'-scar; "left", =2+2`,
   });
+});
+
+test('a list longer than its first page follows a new name, a new account, a deactivation and an erasure', async ({
+  openPhone,
+}) => {
+  const daysAgo = (days) => new Date(Date.now() - days * DAY_MS);
+  const people = Array.from({ length: 30 }, (_, place) => ({
+    fullName: `Can ${10 + place}`,
+    updatedAt: daysAgo(60 - place),
+  }));
+  await addMembers(people.slice(3));
+  const [staff, renamed, leaving, resting] = await Promise.all([addStaff(), ...people.slice(0, 3).map(addPerson)]);
+  const desk = await openPhone(staff);
+  await desk.sees('30 members · 1 other account');
+
+  await actAs(staff, 'editMember', { memberId: renamed.id, changes: { fullName: 'Ada Yeni' } });
+  await desk.sees('Ada Yeni');
+  await actAs(staff, 'deactivateAccount', { memberId: resting.id });
+  await desk.sees('29 members · 2 other accounts');
+  await actAs(staff, 'completeDeletion', { id: await askForDeletion(leaving) });
+  await desk.sees('28 members · 2 other accounts');
+  await actAs(staff, 'createAccount', { fullName: 'Aylin Genç', email: 'aylin@example.com', role: 'member' });
+  await desk.sees('Aylin Genç');
 });

@@ -29,7 +29,7 @@ test('a write still on its way does not outlive a wipe', async () => {
 
 test('a record that was never opened is found in a saved list', () => {
   writeSaved('shoots?upcoming', [{ id: 'a', callTime: '06:30' }]);
-  const source = { key: 'shoots/a', listedAs: { prefix: 'shoots?', id: 'a' } };
+  const source = { key: 'shoots/a', listedAs: { prefix: 'shoots?', pickFrom: ([first]) => first } };
   expect(stateOfRead(source)).toMatchObject({ data: { callTime: '06:30' }, isLive: false });
 });
 

@@ -78,7 +78,9 @@ describe('profile rules', () => {
   test('a member cannot pass sizes off as the agency’s, or date them', async () => {
     const confirmed = { measuredBy: 'member', measuredAt: serverTimestamp() };
     await refusesButAllows({ ...confirmed, measuredBy: 'staff' }, confirmed, write);
-    await refusesButAllows({ ...confirmed, measuredAt: new Date(2099, 0) }, confirmed, write);
+    for (const field of ['measuredAt', 'updatedAt']) {
+      await refusesButAllows({ ...confirmed, [field]: new Date(2099, 0) }, confirmed, write);
+    }
   });
 
   test("the server's fields cannot be changed or removed", async () => {

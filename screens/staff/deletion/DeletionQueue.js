@@ -16,11 +16,12 @@ const EMPTY = {
 };
 
 export function DeletionQueue() {
-  const findMember = useMemberLookup();
+  const queue = usePagedLive(deletionQueueSource);
+  const findMember = useMemberLookup(queue.data?.map(({ memberId }) => memberId));
   const now = useNow();
   return (
     <LiveList
-      live={usePagedLive(deletionQueueSource)}
+      live={queue}
       empty={EMPTY}
       renderRow={(request) => <RequestRow request={request} member={findMember(request.memberId)} now={now} />}
     />

@@ -9,7 +9,7 @@ import { deletionBadge } from './deletionBadge';
 import { useDuesSummary } from './useDuesSummary';
 
 export function RequestCard({ request, children }) {
-  const member = useMemberLookup()(request.memberId);
+  const member = useMemberLookup([request.memberId])(request.memberId);
   const dues = useDuesSummary(request.memberId);
   const isDone = request.status === 'done';
   return (

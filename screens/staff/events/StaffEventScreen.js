@@ -18,7 +18,7 @@ const ANSWER_ORDER = Object.keys(ANSWERS);
 export function StaffEventScreen({ navigation, route }) {
   const { id } = route.params;
   const guestList = useLive(guestListSource(id));
-  const findMember = useMemberLookup();
+  const findMember = useMemberLookup(guestList.data?.map(({ memberId }) => memberId));
   const now = useNow();
   const placeOf = ({ rsvp, memberId }) => `${ANSWER_ORDER.indexOf(rsvp)}${findMember(memberId)?.sortKey ?? ''}`;
 

@@ -26,13 +26,13 @@ function namePeople(ids, findMember) {
 /** A form field holding an array of member ids, chosen by search in a sheet. */
 export function MemberPickerField({ name, label, hint }) {
   const {
-    field: { value: ids, onChange },
+    field: { ref, value: ids, onChange },
     fieldState,
   } = useController({ name });
   const [isOpen, setIsOpen] = useState(false);
-  const hints = [namePeople(ids, useMemberLookup()), hint].filter(Boolean);
+  const hints = [namePeople(ids, useMemberLookup(ids.slice(0, NAMED))), hint].filter(Boolean);
   return (
-    <FieldFrame label={label} hint={hints.join('\n')} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} hint={hints.join('\n')} error={fieldState.error?.message}>
       <ChoiceButton
         label={label}
         shown={ids.length > 0 && countPeople(ids.length)}

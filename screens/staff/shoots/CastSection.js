@@ -20,7 +20,7 @@ const FIRST_SHOWN = 10;
 
 /** The cast, from the live read `acks`. Those `waiting` come first, and include anyone who was taken off. */
 export function CastSection({ shoot, acks, waiting, isOver }) {
-  const findMember = useMemberLookup();
+  const findMember = useMemberLookup(acks.data?.map(({ memberId }) => memberId));
   const [shown, setShown] = useState(FIRST_SHOWN);
   const byName = (a, b) => (findMember(a.memberId)?.sortKey < findMember(b.memberId)?.sortKey ? -1 : 1);
 

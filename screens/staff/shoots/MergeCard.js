@@ -28,7 +28,7 @@ function showField(record, field, nameOf) {
 
 /** What a colleague saved while this editor was open. */
 export function MergeCard({ noun, labels, theirs, taken, disputed, takeTheirs }) {
-  const findMember = useMemberLookup();
+  const findMember = useMemberLookup(theirs.memberIds);
   const renderTheirs = (field) => (
     <Detail key={field} label={labels[field]} value={showField(theirs, field, (id) => findMember(id)?.fullName)} />
   );

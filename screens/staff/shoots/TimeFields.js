@@ -52,7 +52,7 @@ export function ScheduleFields() {
 export function OwnCallFields() {
   const cast = useWatch({ name: 'memberIds' });
   const { callTime, rows } = useReadTimes('ownCalls');
-  const findMember = useMemberLookup();
+  const findMember = useMemberLookup([...cast, ...rows.map(({ memberId }) => memberId)]);
   const optionsOf = (ids) => Object.fromEntries(ids.map((id) => [id, findMember(id)?.fullName ?? 'Loading…']));
 
   function renderRow(path, place) {

@@ -16,7 +16,7 @@ const WATCHED = ['status', 'date', 'callTime', 'memberIds', 'ownCalls', 'schedul
 export function useDoubleBookings(control, saved) {
   const typed = useWatch({ control, name: WATCHED });
   const draft = Object.fromEntries(WATCHED.map((field, place) => [field, typed[place]]));
-  const findMember = useMemberLookup();
+  const findMember = useMemberLookup(draft.memberIds);
   const day = readDay(draft.date).value;
   const { data: nearby = [] } = useLive(day && shootsAroundDaySource(day));
 

@@ -4,10 +4,11 @@ import { usePagedLive } from '../../../src/hooks/usePagedLive';
 import { ThreadRow } from '../../support/ThreadRow';
 
 export function StaffThreadList({ sourceOf, ...list }) {
-  const findMember = useMemberLookup();
+  const threads = usePagedLive(sourceOf);
+  const findMember = useMemberLookup(threads.data?.map(({ memberId }) => memberId));
   return (
     <LiveList
-      live={usePagedLive(sourceOf)}
+      live={threads}
       renderRow={(thread) => <ThreadRow thread={thread} memberName={findMember(thread.memberId)?.fullName} />}
       {...list}
     />

@@ -15,7 +15,8 @@ const CLOSE = {
 export function StaffThreadScreen({ navigation, route }) {
   const { id } = route.params;
   const thread = useLive(threadSource(id));
-  const member = useMemberLookup()(thread.data?.memberId);
+  const memberId = thread.data?.memberId;
+  const member = useMemberLookup([memberId])(memberId);
   const close = useSubmit(() => closeThread(id), { confirm: CLOSE, success: 'Request closed' });
   const openFile = () => navigation.navigate('MemberFile', { id: member.id });
   return (

@@ -13,7 +13,8 @@ const { indexes, fieldOverrides } = JSON.parse(readFileSync('firestore.indexes.j
 
 const EQUALITY_MODES = { '==': 'ASCENDING', in: 'ASCENDING', 'array-contains': 'CONTAINS' };
 /** Equality filters alone are served by the automatic indexes; these are what can need another. */
-const MAY_NEED_AN_INDEX = /\.(orderBy|aggregate|collectionGroup)\(|\.where\([^,]+, '([<>!]|not-in)/;
+const MAY_NEED_AN_INDEX =
+  /\.(orderBy|aggregate|collectionGroup)\((?!FieldPath\.documentId)|\.where\([^,]+, '([<>!]|not-in)/;
 
 const unique = (list) => [...new Set(list)].sort();
 

@@ -18,8 +18,12 @@ service cloud.firestore {
       return request.auth != null && holdsSession(account());
     }
 
+    function holdsStaffSession(member) {
+      return member.role == 'staff' && holdsSession(member);
+    }
+
     function isStaff() {
-      return isAdmitted() && request.auth.token.get('role', '') == 'staff' && account().role == 'staff';
+      return request.auth != null && request.auth.token.get('role', '') == 'staff' && holdsStaffSession(account());
     }
 
     function isOwner(uid) {
@@ -40,6 +44,10 @@ service cloud.firestore {
 
     function isEmptyOrWithin(value, min, max) {
       return value == null || (value is number && value >= min && value <= max);
+    }
+
+    function isEmptyOrInSteps(value, min, max, parts) {
+      return value == null || (isEmptyOrWithin(value, min, max) && value * parts == math.floor(value * parts));
     }
 
     function isEmptyOrLike(value, pattern) {
@@ -82,45 +90,34 @@ service cloud.firestore {
           && (count < 4 || isSocial(all[3])) && (count < 5 || isSocial(all[4])) && (count < 6 || isSocial(all[5]));
       }
 
-      function hasValidMeasurements(data) {
-        let height = data.get('heightCm', null);
-        let shoe = data.get('shoeSize', null);
-        return isEmptyOrWithin(height, 100, 230) && (height == null || height == math.floor(height))
-          && isEmptyOrWithin(shoe, 20, 55) && (shoe == null || shoe * 2 == math.floor(shoe * 2))
-          && isEmptyOrWithin(data.get('weightKg', null), 30, 200)
-          && isEmptyOrWithin(data.get('chestCm', null), 40, 200)
-          && isEmptyOrWithin(data.get('waistCm', null), 35, 200)
-          && isEmptyOrWithin(data.get('hipsCm', null), 40, 200)
-          && isEmptyOrWithin(data.get('inseamCm', null), 30, 120)
-          && isEmptyOrWithin(data.get('outseamCm', null), 50, 150)
-          && isEmptyOrWithin(data.get('neckCm', null), 20, 65)
-          && isEmptyOrWithin(data.get('shoulderCm', null), 20, 70)
-          && isEmptyOrWithin(data.get('sleeveCm', null), 35, 120)
-          && isEmptyOrWithin(data.get('headCm', null), 40, 70)
-          && isEmptyOrText(data.get('size', null), 12)
-          && isEmptyOrText(data.get('suitSize', null), 12)
-          && isEmptyOrText(data.get('braSize', null), 12)
-          && isEmptyOrText(data.get('marks', null), 200)
-          && isEmptyOrLike(data.get('hairColor', null), 'black|brown|auburn|red|blonde|grey|white|bald|other')
-          && isEmptyOrLike(data.get('eyeColor', null), 'brown|hazel|green|blue|grey|amber|black|other');
+      function hasValidMeasurements(data, changed) {
+        return (!('heightCm' in changed) || isEmptyOrInSteps(data.heightCm, 100, 230, 1))
+          && (!('shoeSize' in changed) || isEmptyOrInSteps(data.shoeSize, 20, 55, 2))
+          && (!('weightKg' in changed) || isEmptyOrWithin(data.weightKg, 30, 200))
+          && (!('chestCm' in changed) || isEmptyOrWithin(data.chestCm, 40, 200))
+          && (!('waistCm' in changed) || isEmptyOrWithin(data.waistCm, 35, 200))
+          && (!('hipsCm' in changed) || isEmptyOrWithin(data.hipsCm, 40, 200))
+          && (!('inseamCm' in changed) || isEmptyOrWithin(data.inseamCm, 30, 120))
+          && (!('outseamCm' in changed) || isEmptyOrWithin(data.outseamCm, 50, 150))
+          && (!('neckCm' in changed) || isEmptyOrWithin(data.neckCm, 20, 65))
+          && (!('shoulderCm' in changed) || isEmptyOrWithin(data.shoulderCm, 20, 70))
+          && (!('sleeveCm' in changed) || isEmptyOrWithin(data.sleeveCm, 35, 120))
+          && (!('headCm' in changed) || isEmptyOrWithin(data.headCm, 40, 70))
+          && (!('size' in changed) || isEmptyOrText(data.size, 12))
+          && (!('suitSize' in changed) || isEmptyOrText(data.suitSize, 12))
+          && (!('braSize' in changed) || isEmptyOrText(data.braSize, 12))
+          && (!('marks' in changed) || isEmptyOrText(data.marks, 200))
+          && (!('hairColor' in changed) || isEmptyOrLike(data.hairColor, 'black|brown|auburn|red|blonde|grey|white|bald|other'))
+          && (!('eyeColor' in changed) || isEmptyOrLike(data.eyeColor, 'brown|hazel|green|blue|grey|amber|black|other'));
       }
 
-      // A request may evaluate 1,000 expressions, so only the sections that changed are checked.
-      function isValidEdit(data) {
-        let changed = data.diff(resource.data).affectedKeys();
+      function hasValidDetails(data, changed) {
         let personal = ['fullName', 'sortKey', 'birthDate', 'gender'];
         let contact = ['phone', 'email'];
-        let refreshing = ['measuredAt', 'heightCm', 'chestCm', 'waistCm', 'hipsCm', 'neckCm', 'headCm',
-          'size', 'suitSize', 'braSize', 'shoeSize'];
-        let measurements = refreshing.concat(['measuredBy', 'weightKg', 'inseamCm', 'outseamCm', 'shoulderCm',
-          'sleeveCm', 'hairColor', 'eyeColor', 'marks']);
         let others = ['address', 'socials', 'sizeChart', 'photoKey', 'pushToken', 'updatedAt'];
-        return changed.hasOnly(personal.concat(contact).concat(measurements).concat(others))
+        return changed.hasOnly(personal.concat(contact).concat(others))
           && (!changed.hasAny(personal) || hasValidPersonal(data))
           && (!changed.hasAny(contact) || hasValidContact(data))
-          && (!changed.hasAny(measurements) || (data.measuredBy == 'member' && hasValidMeasurements(data)))
-          && (!changed.hasAny(refreshing) || data.measuredAt == request.time)
-          && (!('updatedAt' in changed) || data.updatedAt == request.time)
           && (!('address' in changed) || isAddress(data.address))
           && (!('socials' in changed) || areSocials(data.socials))
           && (!('sizeChart' in changed) || data.sizeChart in [null, 'women', 'men'])
@@ -128,11 +125,24 @@ service cloud.firestore {
           && (!('pushToken' in changed) || isEmptyOrText(data.pushToken, 4096));
       }
 
+      // A request may evaluate 1,000 expressions, so only what changed is checked.
+      function isValidEdit(data, changed) {
+        let refreshing = ['measuredAt', 'heightCm', 'chestCm', 'waistCm', 'hipsCm', 'neckCm', 'headCm',
+          'size', 'suitSize', 'braSize', 'shoeSize'];
+        let details = changed.difference(refreshing.concat(['measuredBy', 'weightKg', 'inseamCm', 'outseamCm',
+          'shoulderCm', 'sleeveCm', 'hairColor', 'eyeColor', 'marks']).toSet());
+        return (details == changed || (data.measuredBy == 'member' && hasValidMeasurements(data, changed)))
+          && (!changed.hasAny(refreshing) || data.measuredAt == request.time)
+          && (!('updatedAt' in changed) || data.updatedAt == request.time)
+          && (details.hasOnly(['updatedAt']) || hasValidDetails(data, details));
+      }
+
       // Always open to its owner: it is how the app learns of a deactivation or a forced password change.
       allow get: if request.auth != null && request.auth.uid == uid;
       allow read: if isStaff();
       allow update: if request.auth != null && request.auth.uid == uid
-        && holdsSession(resource.data) && isValidEdit(request.resource.data);
+        && holdsSession(resource.data)
+        && isValidEdit(request.resource.data, request.resource.data.diff(resource.data).affectedKeys());
 
       match /measurementLog/{id} {
         allow read: if isOwner(uid) || isStaff();

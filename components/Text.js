@@ -1,12 +1,13 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { colors, fontSize } from './theme';
 
 /** `variant` is a key of the style sheet below; `tone` a key of the theme's colours. */
-export function Text({ variant = 'body', tone, bold, centered, style, ...props }) {
+export const Text = memo(function Text({ variant = 'body', tone, bold, centered, style, ...props }) {
   const look = [styles[variant], tone && { color: colors[tone] }, bold && styles.bold, centered && styles.centered];
   const isLarge = variant === 'display' || variant === 'title' || variant === 'figure';
   return <NativeText maxFontSizeMultiplier={isLarge ? 1.5 : 2} style={[styles.wrapping, look, style]} {...props} />;
-}
+});
 
 const styles = StyleSheet.create({
   display: { color: colors.strong, fontSize: fontSize.display, fontWeight: 'bold' },

@@ -44,6 +44,6 @@ export function useMeasurementEditor(profile, { checked = [], startAt } = {}) {
     ...editor,
     ...{ member, values, problems, attention, setAttention, raiseProblem, scrollRef },
     draft: { ...member, ...values, sizeChart: entries.sizeChart || null },
-    submit: () => raiseProblem() ?? editor.submit(),
+    submit: () => (TOP_TO_BOTTOM.some((field) => problems[field]) ? raiseProblem() : editor.submit()),
   };
 }

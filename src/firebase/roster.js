@@ -13,33 +13,56 @@ export const lastClosedDeletionSource = () =>
 
 const byName = (a, b) => (a.sortKey > b.sortKey) - (a.sortKey < b.sortKey);
 
+/** The screens that are showing the roster now, and what to call when that changes. */
+const audience = { count: 0, onChange: null };
+
+/** Keeps the roster following changes until the function that this gives is called. */
+export function showRoster() {
+  function add(count) {
+    audience.count += count;
+    audience.onChange?.();
+  }
+  add(1);
+  return () => add(-1);
+}
+
 function followRoster(onData, onError) {
   const publish = (members, isWhole) => onData(Object.assign(members, { isWhole }));
-  let stopStep;
+  let byId = null;
+  let stopStep = null;
 
   function step(source, onRecords) {
     stopStep?.();
-    stopStep = source.listen(onRecords, fail);
+    stopStep = source?.listen(onRecords, fail);
   }
 
-  function followChanges(everyone) {
-    publish(everyone, true);
-    const byId = new Map(everyone.map((member) => [member.id, member]));
+  function followChanges() {
+    if (audience.count === 0) return step(null);
+    const latest = [...byId.values()].reduce((time, { updatedAt = 0 }) => Math.max(time, updatedAt), 0);
     // A write is stamped a moment before it commits, so the window starts a little early.
-    const since = everyone.reduce((latest, { updatedAt = 0 }) => Math.max(latest, updatedAt), 0) - MINUTE_MS;
-    step(changedMembersSource(since), (changed) => {
+    step(changedMembersSource(latest - MINUTE_MS), (changed) => {
       changed.forEach((member) => byId.set(member.id, member));
       publish([...byId.values()].sort(byName), true);
     });
   }
 
-  const readEveryone = () => step(allMembersSource(), followChanges);
+  function acceptEveryone(members) {
+    byId = new Map(members.map((member) => [member.id, member]));
+    publish(members, true);
+    followChanges();
+  }
+
+  function readEveryone() {
+    byId = null;
+    step(allMembersSource(), acceptEveryone);
+  }
 
   step(firstMembersSource(), (members) => {
-    if (members.length < FIRST_PAGE) return followChanges(members);
+    if (members.length < FIRST_PAGE) return acceptEveryone(members);
     publish(members, false);
     readEveryone();
   });
+  audience.onChange = () => byId && followChanges();
 
   // An erased member leaves no change to follow.
   let lastClosedAt;
@@ -49,7 +72,8 @@ function followRoster(onData, onError) {
   }, fail);
 
   function stop() {
-    stopStep();
+    audience.onChange = null;
+    step(null);
     stopErasures();
   }
 
@@ -63,6 +87,7 @@ function followRoster(onData, onError) {
 
 /**
  * Every account in Turkish alphabetical order: the first page, then all, with `isWhole` on the array.
- * Everyone is read once and only changes are followed, since a listener on all would read them again at each reconnection.
+ * A listener on everyone would read them again at each reconnection, so they are read once, and only changes are
+ * followed, while `showRoster` asks for it.
  */
 export const ROSTER = { key: 'members?roster', listen: followRoster };

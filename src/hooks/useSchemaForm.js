@@ -35,16 +35,19 @@ export function useSchemaForm({ schema, values, save, onFailure, ...submitOption
     },
   });
 
-  const submitValid = form.handleSubmit((parsed) => {
-    const changed = Object.fromEntries(Object.entries(parsed).filter(([field]) => isDirty(dirtyFields[field])));
-    const typed = form.getValues();
-    const sent = JSON.stringify(typed);
-    submit({ typed, parsed, changed, isStillTyped: () => JSON.stringify(form.getValues()) === sent });
-  });
+  const showErrors = form.handleSubmit(() => {});
 
   function checkAndSubmit() {
-    setFailure(null);
-    return submitValid();
+    if (failure) setFailure(null);
+    const typed = form.getValues();
+    // Parsed here, because handleSubmit would redraw every field before a valid form is sent.
+    const { success, data: parsed } = schema.safeParse(typed);
+    if (!success) return showErrors();
+    const refused = Object.keys(typed).filter((field) => form.getFieldState(field).invalid);
+    if (refused.length > 0) form.clearErrors(refused);
+    const changed = Object.fromEntries(Object.entries(parsed).filter(([field]) => isDirty(dirtyFields[field])));
+    const sent = JSON.stringify(typed);
+    submit({ typed, parsed, changed, isStillTyped: () => JSON.stringify(form.getValues()) === sent });
   }
 
   return { form, submit: checkAndSubmit, isBusy, failure, hasChanges: isDirty(dirtyFields) };

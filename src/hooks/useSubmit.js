@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { useIsOffline } from '../../contexts/ConnectionContext';
 import { useConfirm } from '../../contexts/DialogContext';
 import { useToast } from '../../contexts/ToastContext';
@@ -40,7 +40,8 @@ export function useSubmit(write, { confirm: question, success, onDone, onFailure
       setIsBusy(false);
     };
     awaited.current = attempt;
-    setIsBusy(true);
+    // The write leaves first; drawing the busy state can wait for it.
+    startTransition(() => setIsBusy(true));
     const timer = setTimeout(
       () => {
         stopWaiting();

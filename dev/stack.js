@@ -1,3 +1,6 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { ROOT } from '../test/emulators/environment.js';
 import { checkMachine, launchEmulators, SetupProblem } from '../test/emulators/launch.js';
 import { startFakeGateway } from './gateway/server.js';
 import { startMailCatcher } from './mailCatcher.js';
@@ -9,6 +12,13 @@ let stopping;
 export function own(service) {
   services.push(service);
   return service;
+}
+
+export function startOwned([command, ...args], options) {
+  const child = spawn(command, args, { cwd: ROOT, ...options });
+  const exitCode = once(child, 'close').then(([code]) => code ?? 1);
+  own({ stop: () => child.kill() && exitCode });
+  return { child, exitCode };
 }
 
 export function stopAndExit(code) {

@@ -35,6 +35,8 @@ const pathsOf = (routes) =>
 /** A deep link such as kulis://shoots/abc opens above the area's root, so Back always leads somewhere. */
 export function linkingOf({ routes }) {
   return {
+    // On web this would replace the link that is waiting for the account to open.
+    enabled: !routes.OpeningAccount,
     prefixes: ['kulis://'],
     config: { initialRouteName: Object.keys(routes)[0], screens: pathsOf(routes) },
     ...(routes.Tabs && { getInitialURL: takeLaunchLink, subscribe: watchLinks }),

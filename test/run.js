@@ -1,11 +1,9 @@
 // npm test                      lint and every suite
 // npm test -- SUITE [ARGS...]   one suite; ARGS go to its runner
 // npm test -- serve             keep a backend running, which single suites then reuse
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { own, stopAndExit, supervise } from '../dev/stack.js';
+import { startOwned, stopAndExit, supervise } from '../dev/stack.js';
 import { ROOT } from './emulators/environment.js';
 import { SetupProblem } from './emulators/launch.js';
 import { openTestBackend, ports } from './support/testBackend.js';
@@ -43,16 +41,9 @@ const SUITES = {
 const LANES = [['browser'], ['server', 'native'], ['lint', 'shared', 'release']];
 const PORTS_PER_LANE = 20;
 
-function start([command, ...args], options) {
-  const child = spawn(command, args, { cwd: ROOT, ...options });
-  const exitCode = once(child, 'close').then(([code]) => code ?? 1);
-  own({ stop: () => child.kill() && exitCode });
-  return { child, exitCode };
-}
-
 async function runSuite({ needsBackend, prepare, command }, args) {
   await Promise.all([prepare?.(), needsBackend && openTestBackend({ mayReuse: true })]);
-  return start(command(args), { stdio: 'inherit' }).exitCode;
+  return startOwned(command(args), { stdio: 'inherit' }).exitCode;
 }
 
 /** A suite's output is held until it ends, so that lanes do not print over each other. */
@@ -61,7 +52,7 @@ async function runLane(names, lane) {
   const verdicts = [];
   for (const name of names) {
     const [started, output] = [Date.now(), []];
-    const { child, exitCode } = start([process.execPath, 'test/run.js', name], { env });
+    const { child, exitCode } = startOwned([process.execPath, 'test/run.js', name], { env });
     [child.stdout, child.stderr].forEach((stream) => stream.on('data', (chunk) => output.push(chunk)));
     const verdict = (await exitCode) === 0 ? 'passed' : 'FAILED';
     verdicts.push(`${verdict}  ${name} (${Math.round((Date.now() - started) / 1000)} s)`);

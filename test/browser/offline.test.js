@@ -37,6 +37,15 @@ test('the saved copy shows while Auth is still waiting for the server', async ({
   await phone.sees('178 cm');
 });
 
+test('with no saved copy, a link still opens its screen', async ({ openPhone }) => {
+  const phone = await openPhone(await addPerson({ heightCm: 178 }));
+  await phone.page.addInitScript(() =>
+    Object.keys(localStorage).forEach((key) => key.startsWith('kulis:') && localStorage.removeItem(key)),
+  );
+  await phone.visit('/profile');
+  await phone.sees('178 cm');
+});
+
 test('a save with no answer gives no success and no endless spinner, and an edited retry is confirmed', async ({
   openPhone,
 }) => {

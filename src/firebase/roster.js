@@ -29,6 +29,7 @@ export function showRoster() {
 function followRoster(onData, onError) {
   const publish = (members, isWhole) => onData(Object.assign(members, { isWhole }));
   let byId = null;
+  let needsEveryone = false;
   let stopStep = null;
 
   function step(source, onRecords) {
@@ -52,9 +53,17 @@ function followRoster(onData, onError) {
     followChanges();
   }
 
+  function catchUp() {
+    if (needsEveryone && audience.count > 0) {
+      [needsEveryone, byId] = [false, null];
+      step(allMembersSource(), acceptEveryone);
+    } else if (byId) followChanges();
+  }
+
   function readEveryone() {
-    byId = null;
-    step(allMembersSource(), acceptEveryone);
+    needsEveryone = true;
+    step(null);
+    catchUp();
   }
 
   step(firstMembersSource(), (members) => {
@@ -62,7 +71,7 @@ function followRoster(onData, onError) {
     publish(members, false);
     readEveryone();
   });
-  audience.onChange = () => byId && followChanges();
+  audience.onChange = catchUp;
 
   // An erased member leaves no change to follow.
   let lastClosedAt;
@@ -87,7 +96,7 @@ function followRoster(onData, onError) {
 
 /**
  * Every account in Turkish alphabetical order: the first page, then all, with `isWhole` on the array.
- * A listener on everyone would read them again at each reconnection, so they are read once, and only changes are
- * followed, while `showRoster` asks for it.
+ * A listener on everyone would read them again at each reconnection, so they are read once and only changes are
+ * followed. Both wait for `showRoster`, or they would hold up the screen on top.
  */
 export const ROSTER = { key: 'members?roster', listen: followRoster };

@@ -1,7 +1,7 @@
 import { PushListener } from '../screens/notifications/PushListener';
 import { AgencyScreen } from '../screens/staff/agency/AgencyScreen';
 import { StaffInboxScreen } from '../screens/staff/inbox/StaffInboxScreen';
-import { RosterScreen } from '../screens/staff/members/RosterScreen';
+import { RosterScreen } from '../screens/staff/roster/RosterScreen';
 import { StaffWorkScreen } from '../screens/staff/work/StaffWorkScreen';
 import { useUnreadCount } from '../src/hooks/useUnreadCount';
 import { TabBar } from './TabBar';

@@ -1,5 +1,5 @@
 import { EditSectionScreen } from '../../screens/profile/EditSectionScreen';
-import { MemberFileScreen } from '../../screens/staff/members/MemberFileScreen';
+import { MemberFileScreen } from '../../screens/staff/roster/MemberFileScreen';
 
 export default {
   both: {

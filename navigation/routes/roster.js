@@ -1,4 +1,4 @@
-import { RosterFiltersScreen } from '../../screens/staff/members/RosterFiltersScreen';
+import { RosterFiltersScreen } from '../../screens/staff/roster/RosterFiltersScreen';
 
 export default {
   staff: { RosterFilters: { path: 'member-filters', screen: () => RosterFiltersScreen } },

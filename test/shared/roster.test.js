@@ -107,11 +107,16 @@ describe('searching', () => {
     }
   });
 
-  test('a whole reference code finds its member', () => {
-    const found = ['kls7k2m9qxa', ' KLS 7K2M 9QXA', 'KLS7K2M9QXB'].map((name) =>
-      finds({ name }, { referenceCode: 'KLS7K2M9QXA' }),
-    );
-    assert.deepEqual(found, [true, true, false]);
+  test('a whole reference code finds its member, also inside a bank statement’s line', () => {
+    const isFound = (name) => finds({ name }, { referenceCode: 'KLS7K2M9QXA' });
+    const LINES = [
+      'kls7k2m9qxa',
+      ' KLS 7K2M 9QXA',
+      '08.01.2027 FAST GÖNDEREN: AYŞE IŞIK*KLS7K2M9QXA OCAK TAKSİDİ* 1.500,00 TL',
+      'EFT/0062/Açıklama:kls-7k2m9qxa.taksit',
+    ];
+    for (const line of LINES) assert.ok(isFound(line), line);
+    for (const line of ['KLS7K2M9QXB', 'HAVALE KLS7K2M9QX 1.500,00 TL']) assert.ok(!isFound(line), line);
   });
 
   test('weight is no filter', () => assert.ok(!('weightKg' in ROSTER_FILTERS)));

@@ -12,9 +12,10 @@ function patternOf(word) {
 /** Looks in the stored sort key, since folding thousands of names would take longer than a keystroke may. */
 function nameTest(name) {
   const patterns = name.split(/[\s.-]/).map(patternOf);
-  // A bank statement often names a member by nothing but this code.
-  const code = name.replace(/[\s-]/g, '').toUpperCase();
-  return ({ sortKey, referenceCode }) => referenceCode === code || patterns.every((pattern) => pattern.test(sortKey));
+  // A bank statement's line often names a member by nothing but this code, broken wherever the bank likes.
+  const line = name.replace(/[^a-z\d]/gi, '').toUpperCase();
+  return ({ sortKey, referenceCode }) =>
+    line.includes(referenceCode) || patterns.every((pattern) => pattern.test(sortKey));
 }
 
 /**

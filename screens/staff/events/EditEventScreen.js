@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DayField } from '../../../components/fields/DayField';
+import { MemberPickerField } from '../../../components/fields/MemberPickerField';
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
 import { FormPage } from '../../../components/FormPage';
@@ -13,7 +14,6 @@ import { guestListSource } from '../../../src/firebase/invitations';
 import { useEditor } from '../../../src/hooks/useEditor';
 import { useLive } from '../../../src/hooks/useLive';
 import { settings } from '../../../utils/settings';
-import { MemberPickerField } from '../members/MemberPickerField';
 
 const schema = eventSchema.safeExtend({ memberIds: guestIdsSchema });
 

@@ -1,10 +1,10 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { DayField } from '../../../components/fields/DayField';
+import { MemberPickerField } from '../../../components/fields/MemberPickerField';
 import { TextField } from '../../../components/fields/TextField';
 import { draftOfProject } from '../../../functions/shared/shoots/draft.js';
 import { projectSchema } from '../../../functions/shared/shoots/schemas.js';
 import { projectSource, saveProject } from '../../../src/firebase/projects';
-import { MemberPickerField } from '../members/MemberPickerField';
 import { FirstRead } from '../shoots/FirstRead';
 import { MergingFormPage } from '../shoots/MergingFormPage';
 import { useMergingEditor } from '../shoots/useMergingEditor';

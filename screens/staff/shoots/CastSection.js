@@ -14,7 +14,7 @@ import { useOpenLink } from '../../../src/hooks/useOpenLink';
 import { showMoment } from '../../../utils/dates';
 import { joinFacts } from '../../../utils/words';
 import { listChanges } from '../../shoots/wording';
-import { accountBadge } from '../members/accountBadge';
+import { accountBadge } from '../accounts/accountBadge';
 
 const FIRST_SHOWN = 10;
 

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { DayField } from '../../../components/fields/DayField';
+import { MemberPickerField } from '../../../components/fields/MemberPickerField';
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
 import { Notice } from '../../../components/Notice';
@@ -10,7 +11,6 @@ import { SHOOT_STATUSES } from '../../../functions/shared/shoots/terms.js';
 import { zoneChoices } from '../../../functions/shared/timeZones.js';
 import { localDay } from '../../../utils/dates';
 import { settings } from '../../../utils/settings';
-import { MemberPickerField } from '../members/MemberPickerField';
 import { Cell, FieldRows } from './FieldRows';
 import { shootField } from './labels';
 import { ProjectField } from './ProjectField';

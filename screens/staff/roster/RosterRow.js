@@ -9,7 +9,7 @@ import { useUnits } from '../../../src/hooks/useUnits';
 import { localDay, showAgo } from '../../../utils/dates';
 import { joinFacts } from '../../../utils/words';
 import { showKeySizes } from '../../freshness/keySizes';
-import { accountBadge } from './accountBadge';
+import { accountBadge } from '../accounts/accountBadge';
 
 // A change to one member redraws one row: the other records keep their identity.
 export const RosterRow = memo(function RosterRow({ member, now }) {

@@ -1,17 +1,17 @@
 import { useMemo, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Button } from '../../../components/Button';
-import { CheckRow } from '../../../components/CheckRow';
-import { ChoiceButton } from '../../../components/fields/ChoiceButton';
-import { FieldFrame } from '../../../components/fields/FieldFrame';
-import { Input } from '../../../components/fields/Input';
-import { LiveList } from '../../../components/LiveList';
-import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
-import { searchRoster } from '../../../functions/shared/roster/search.js';
-import { countOf } from '../../../functions/shared/text.js';
-import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
-import { useRoster } from '../../../src/hooks/useRoster';
+import { searchRoster } from '../../functions/shared/roster/search.js';
+import { countOf } from '../../functions/shared/text.js';
+import { useMemberLookup } from '../../src/hooks/useMemberLookup';
+import { useRoster } from '../../src/hooks/useRoster';
+import { Button } from '../Button';
+import { CheckRow } from '../CheckRow';
+import { LiveList } from '../LiveList';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+import { ChoiceButton } from './ChoiceButton';
+import { FieldFrame } from './FieldFrame';
+import { Input } from './Input';
 
 const NAMED = 6;
 

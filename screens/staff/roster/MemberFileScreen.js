@@ -8,9 +8,9 @@ import { useProfile } from '../../../src/hooks/useProfile';
 import { MeasurementsSection } from '../../measurements/MeasurementsSection';
 import { ProfileHeading } from '../../profile/ProfileHeading';
 import { ProfileSections } from '../../profile/ProfileSections';
+import { accountBadge } from '../accounts/accountBadge';
 import { AskToMeasureButton } from '../freshness/AskToMeasureButton';
 import { SetcardRow } from '../setcard/SetcardRow';
-import { accountBadge } from './accountBadge';
 
 const LINKS = [
   { route: 'MemberContracts', icon: 'document-text-outline', title: 'Contracts and offers' },

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Detail } from '../../components/Detail';
+import { ConfirmPasswordField } from '../../components/fields/ConfirmPasswordField';
 import { TextField } from '../../components/fields/TextField';
 import { FormPage } from '../../components/FormPage';
 import { Page } from '../../components/Page';
@@ -15,7 +16,6 @@ import { confirmPassword } from '../../src/firebase/auth';
 import { lastDeletionRequestSource, requestDeletion } from '../../src/firebase/deletionRequests';
 import { useLive } from '../../src/hooks/useLive';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
-import { ConfirmPasswordField } from '../auth/ConfirmPasswordField';
 import { RequestDates } from './RequestDates';
 import { WhatIsErased } from './WhatIsErased';
 

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { mergeDrafts } from '../../functions/shared/mergeDrafts.js';
 import { findClashes } from '../../functions/shared/shoots/clashes.js';
-import { EMPTY_SHOOT_DRAFT, mergeDrafts } from '../../functions/shared/shoots/draft.js';
+import { EMPTY_SHOOT_DRAFT, ROW_SUBJECTS } from '../../functions/shared/shoots/draft.js';
 import { splitNote } from '../../functions/shared/shoots/notes.js';
 import { timelineOf } from '../../functions/shared/shoots/schedule.js';
 import { shootSchema } from '../../functions/shared/shoots/schemas.js';
@@ -94,7 +95,8 @@ describe('double bookings', () => {
 });
 
 describe('two edits at once', () => {
-  const merge = (mine, theirs, base = SHOOT) => mergeDrafts(base, { ...base, ...mine }, { ...base, ...theirs });
+  const merge = (mine, theirs, base = SHOOT) =>
+    mergeDrafts(base, { ...base, ...mine }, { ...base, ...theirs }, ROW_SUBJECTS);
   const calls = (times) => ({ ownCalls: Object.entries(times).map(([memberId, time]) => ({ memberId, time })) });
 
   test('different fields both survive, also one that was emptied', () => {

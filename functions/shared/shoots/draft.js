@@ -38,38 +38,9 @@ export function draftOfProject({ title, client, role, startDate, endDate, listed
   return { title, client, role, startDate, endDate: endDate ?? '', memberIds: listedIds };
 }
 
-// Naming the keys also fixes their order, which the database does not keep.
-const ROW_KEYS = ['memberId', 'time', 'url', 'label'];
-const isSame = (a, b) => JSON.stringify(a, ROW_KEYS) === JSON.stringify(b, ROW_KEYS);
-
-/** Takes their additions and removals into my list. Null when we each did something else about one subject. */
-function mergeRows(base, mine, theirs, subjectOf) {
-  const lacks = (rows) => (row) => !rows.some((other) => isSame(row, other));
-  const kept = mine.filter(lacks(base.filter(lacks(theirs))));
-  const added = theirs.filter(lacks(base)).filter(lacks(mine));
-  const touchedIn = (rows) => [...rows.filter(lacks(base)), ...base.filter(lacks(rows))].map(subjectOf);
-  const about = (rows, subject) => rows.filter((row) => subjectOf(row) === subject);
-  const touchedByThem = touchedIn(theirs);
-  const isDisputed = (subject) =>
-    touchedByThem.includes(subject) && !isSame(about(mine, subject), about(theirs, subject));
-  return touchedIn(mine).some(isDisputed) ? null : [...kept, ...added];
-}
-
-const ROW_SUBJECTS = { memberIds: (id) => id, ownCalls: ({ memberId }) => memberId, photoLinks: ({ url }) => url };
-
-/**
- * Joins two edits of the draft `base`. `taken` names the fields where their change came in.
- * `disputed` names those that both changed in different ways: there the result keeps mine.
- */
-export function mergeDrafts(base, mine, theirs) {
-  const merge = { draft: { ...mine }, taken: [], disputed: [] };
-  for (const field of Object.keys(theirs)) {
-    if (isSame(theirs[field], base[field]) || isSame(theirs[field], mine[field])) continue;
-    const joined = isSame(mine[field], base[field])
-      ? theirs[field]
-      : ROW_SUBJECTS[field] && mergeRows(base[field], mine[field], theirs[field], ROW_SUBJECTS[field]);
-    merge[joined == null ? 'disputed' : 'taken'].push(field);
-    merge.draft[field] = joined ?? mine[field];
-  }
-  return merge;
-}
+/** What each row of a draft's lists is about, for `mergeDrafts`. */
+export const ROW_SUBJECTS = {
+  memberIds: (id) => id,
+  ownCalls: ({ memberId }) => memberId,
+  photoLinks: ({ url }) => url,
+};

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { ConfirmPasswordField } from '../../../components/fields/ConfirmPasswordField';
 import { SelectField } from '../../../components/fields/SelectField';
 import { FormPage } from '../../../components/FormPage';
 import { LoadedPage } from '../../../components/Loaded';
@@ -9,7 +10,6 @@ import { changeRole } from '../../../src/firebase/accounts';
 import { confirmPassword } from '../../../src/firebase/auth';
 import { useEditor } from '../../../src/hooks/useEditor';
 import { useProfile } from '../../../src/hooks/useProfile';
-import { ConfirmPasswordField } from '../../auth/ConfirmPasswordField';
 
 const schema = z.object({ role: newAccountSchema.shape.role, password: enteredPassword });
 

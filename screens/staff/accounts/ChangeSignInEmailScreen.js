@@ -1,3 +1,4 @@
+import { ConfirmPasswordField } from '../../../components/fields/ConfirmPasswordField';
 import { TextField } from '../../../components/fields/TextField';
 import { FormPage } from '../../../components/FormPage';
 import { LoadedPage } from '../../../components/Loaded';
@@ -7,7 +8,6 @@ import { changeSignInEmail } from '../../../src/firebase/accounts';
 import { confirmPassword } from '../../../src/firebase/auth';
 import { useEditor } from '../../../src/hooks/useEditor';
 import { useProfile } from '../../../src/hooks/useProfile';
-import { ConfirmPasswordField } from '../../auth/ConfirmPasswordField';
 import { useMailReport } from './useMailReport';
 
 const TITLE = 'Sign-in email';

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
+import { ConfirmPasswordField } from '../../../components/fields/ConfirmPasswordField';
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
 import { FormPage } from '../../../components/FormPage';
@@ -8,7 +9,6 @@ import { ROLES, TEMPORARY_PASSWORD_HOURS } from '../../../functions/shared/membe
 import { createAccount } from '../../../src/firebase/accounts';
 import { confirmPassword } from '../../../src/firebase/auth';
 import { useEditor } from '../../../src/hooks/useEditor';
-import { ConfirmPasswordField } from '../../auth/ConfirmPasswordField';
 import { useMailReport } from './useMailReport';
 
 const schema = newAccountSchema

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { ConfirmPasswordField } from '../../../components/fields/ConfirmPasswordField';
 import { FormPage } from '../../../components/FormPage';
 import { LoadedPage } from '../../../components/Loaded';
 import { Text } from '../../../components/Text';
@@ -8,7 +9,6 @@ import { confirmPassword } from '../../../src/firebase/auth';
 import { completeDeletion, deletionRequestSource } from '../../../src/firebase/deletionRequests';
 import { useEditor } from '../../../src/hooks/useEditor';
 import { useLive } from '../../../src/hooks/useLive';
-import { ConfirmPasswordField } from '../../auth/ConfirmPasswordField';
 import { WhatIsErased } from '../../deletion/WhatIsErased';
 import { RequestCard } from './RequestCard';
 

@@ -1,3 +1,4 @@
+import { ConfirmPasswordField } from '../../../components/fields/ConfirmPasswordField';
 import { TextField } from '../../../components/fields/TextField';
 import { FormPage } from '../../../components/FormPage';
 import { LoadedPage } from '../../../components/Loaded';
@@ -9,7 +10,6 @@ import { confirmPassword } from '../../../src/firebase/auth';
 import { bankDetailsSource, saveBankDetails } from '../../../src/firebase/bankInfo';
 import { useEditor } from '../../../src/hooks/useEditor';
 import { useLive } from '../../../src/hooks/useLive';
-import { ConfirmPasswordField } from '../../auth/ConfirmPasswordField';
 
 const TITLE = 'Bank details';
 const BLANK = { bankName: '', holder: '', iban: '' };

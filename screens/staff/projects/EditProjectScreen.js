@@ -2,12 +2,13 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { DayField } from '../../../components/fields/DayField';
 import { MemberPickerField } from '../../../components/fields/MemberPickerField';
 import { TextField } from '../../../components/fields/TextField';
-import { draftOfProject } from '../../../functions/shared/shoots/draft.js';
+import { FirstRead } from '../../../components/FirstRead';
+import { MergingFormPage } from '../../../components/MergingFormPage';
+import { draftOfProject, ROW_SUBJECTS } from '../../../functions/shared/shoots/draft.js';
 import { projectSchema } from '../../../functions/shared/shoots/schemas.js';
 import { projectSource, saveProject } from '../../../src/firebase/projects';
-import { FirstRead } from '../shoots/FirstRead';
-import { MergingFormPage } from '../shoots/MergingFormPage';
-import { useMergingEditor } from '../shoots/useMergingEditor';
+import { useMergingEditor } from '../../../src/hooks/useMergingEditor';
+import { useShownField } from '../shoots/useShownField';
 
 const NEW_PROJECT = { title: '', client: '', role: '', startDate: '', listedIds: [] };
 const LABELS = {
@@ -39,6 +40,7 @@ function ProjectForm({ title, project, openedBy }) {
     schema: projectSchema,
     sourceOf: projectSource,
     draftOf: draftOfProject,
+    rowSubjects: ROW_SUBJECTS,
     save: saveProject,
     leave({ id }) {
       if (openedBy) navigation.dispatch({ ...CommonActions.setParams({ projectId: id }), source: openedBy });
@@ -46,8 +48,9 @@ function ProjectForm({ title, project, openedBy }) {
       else navigation.replace('Project', { id });
     },
   });
+  const showField = useShownField(editing.merge);
   return (
-    <MergingFormPage title={title} noun="project" labels={LABELS} {...editing}>
+    <MergingFormPage title={title} noun="project" labels={LABELS} showField={showField} {...editing}>
       <TextField {...field('title')} />
       <TextField {...field('client')} kind="name" />
       <TextField {...field('role')} hint="What the talent is booked as, such as Lead model." />

@@ -1,16 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { draftOfNextDay, draftOfShoot, EMPTY_SHOOT_DRAFT } from '../../../functions/shared/shoots/draft.js';
+import { FirstRead } from '../../../components/FirstRead';
+import { MergingFormPage } from '../../../components/MergingFormPage';
+import {
+  draftOfNextDay,
+  draftOfShoot,
+  EMPTY_SHOOT_DRAFT,
+  ROW_SUBJECTS,
+} from '../../../functions/shared/shoots/draft.js';
 import { shootSchema } from '../../../functions/shared/shoots/schemas.js';
 import { projectSource } from '../../../src/firebase/projects';
 import { saveShoot, shootSource } from '../../../src/firebase/shoots';
+import { useMergingEditor } from '../../../src/hooks/useMergingEditor';
 import { settings } from '../../../utils/settings';
-import { FirstRead } from './FirstRead';
 import { SHOOT_LABELS } from './labels';
-import { MergingFormPage } from './MergingFormPage';
 import { ShootFields } from './ShootFields';
 import { useDoubleBookings } from './useDoubleBookings';
-import { useMergingEditor } from './useMergingEditor';
+import { useShownField } from './useShownField';
 
 const newDraft = (fields) => ({ ...EMPTY_SHOOT_DRAFT, timeZone: settings.timeZone, ...fields });
 
@@ -48,17 +54,26 @@ function ShootForm({ title, start }) {
     schema: shootSchema,
     sourceOf: shootSource,
     draftOf: draftOfShoot,
+    rowSubjects: ROW_SUBJECTS,
     save: saveShoot,
     confirm: () => isNew && { title: 'Book them twice?', message: warning, confirmLabel: 'Book anyway' },
     leave: ({ id }) => (id === start.id ? navigation.goBack() : navigation.replace('Shoot', { id })),
   });
   const { form, isBusy } = editing.editor;
   const { warning, isNew } = useDoubleBookings(form.control, editing.stored);
+  const showField = useShownField(editing.merge);
   const { errors } = form.formState;
   // A refused text box takes the focus, and so comes into view. These choices cannot.
   const hasErrorAtTop = errors.projectId || errors.date || errors.memberIds;
   return (
-    <MergingFormPage title={title} noun="shoot" labels={SHOOT_LABELS} hasErrorAtTop={hasErrorAtTop} {...editing}>
+    <MergingFormPage
+      title={title}
+      noun="shoot"
+      labels={SHOOT_LABELS}
+      showField={showField}
+      hasErrorAtTop={hasErrorAtTop}
+      {...editing}
+    >
       <ShootFields doubleBookings={!isBusy && warning} />
     </MergingFormPage>
   );

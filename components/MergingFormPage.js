@@ -1,10 +1,13 @@
 import { useEffect, useRef } from 'react';
-import { FormPage } from '../../../components/FormPage';
-import { Notice } from '../../../components/Notice';
+import { FormPage } from './FormPage';
 import { MergeCard } from './MergeCard';
+import { Notice } from './Notice';
 
-/** The page for what `useMergingEditor` gives. `noun` names the record, and `labels` its fields. */
-export function MergingFormPage({ title, noun, labels, editor, stored, merge, hasErrorAtTop, children }) {
+/**
+ * The page for what `useMergingEditor` gives. `noun` is 'shoot', 'project' or 'event', `labels` names the fields, and
+ * `showField(record, field)` words a value.
+ */
+export function MergingFormPage({ title, noun, labels, showField, editor, stored, merge, hasErrorAtTop, children }) {
   const scrollRef = useRef(null);
   const { submitCount } = editor.form.formState;
   const isDeleted = stored === null;
@@ -16,7 +19,7 @@ export function MergingFormPage({ title, noun, labels, editor, stored, merge, ha
   return (
     <FormPage title={title} editor={editor} scrollRef={scrollRef}>
       {isDeleted && <Notice message={`Someone else has deleted this ${noun}. Saving adds it again as a new one.`} />}
-      {merge && <MergeCard noun={noun} labels={labels} {...merge} />}
+      {merge && <MergeCard noun={noun} labels={labels} showField={showField} {...merge} />}
       {children}
     </FormPage>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { LoadedPage } from '../../../components/Loaded';
-import { useLive } from '../../../src/hooks/useLive';
+import { useLive } from '../src/hooks/useLive';
+import { LoadedPage } from './Loaded';
 
 /** Calls `children(record)` with the record as first read, so that nothing which happens to it takes the typing away. */
 export function FirstRead({ title, source, children }) {

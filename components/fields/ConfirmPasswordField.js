@@ -1,4 +1,4 @@
-import { TextField } from '../../components/fields/TextField';
+import { TextField } from './TextField';
 
 /** For actions that need a recent sign-in: add `password: enteredPassword` to the schema and call `confirmPassword` first. */
 export function ConfirmPasswordField() {

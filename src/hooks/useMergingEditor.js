@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { mergeDrafts } from '../../../functions/shared/shoots/draft.js';
-import { useEditor } from '../../../src/hooks/useEditor';
-import { useLive } from '../../../src/hooks/useLive';
+import { mergeDrafts } from '../../functions/shared/mergeDrafts.js';
+import { useEditor } from './useEditor';
+import { useLive } from './useLive';
 
 /**
- * `useEditor` for a shoot or project, from `start`: `{ draft, id?, revision? }`. When the server says that someone else
+ * `useEditor` for a record with a `revision`, from `start`: `{ draft, id?, revision? }`. When the server says that someone else
  * saved first, their changes are joined with the typing and described in `merge`; the next save builds on theirs.
  * `stored` is the record as it stands, and null once it is deleted: saving then makes it anew.
  */
-export function useMergingEditor(start, { sourceOf, draftOf, save, ...options }) {
+export function useMergingEditor(start, { sourceOf, draftOf, rowSubjects, save, ...options }) {
   const [values] = useState(start.draft);
   const [base, setBase] = useState(start);
   const [isBehind, setIsBehind] = useState(false);
@@ -33,7 +33,7 @@ export function useMergingEditor(start, { sourceOf, draftOf, save, ...options })
   const catchUp = useEffectEvent((record) => {
     if (!record || record.revision <= base.revision) return;
     const theirs = draftOf(record);
-    const { draft, taken, disputed } = mergeDrafts(base.draft, editor.form.getValues(), theirs);
+    const { draft, taken, disputed } = mergeDrafts(base.draft, editor.form.getValues(), theirs, rowSubjects);
     taken.forEach((field) => fill(field, draft[field]));
     setBase({ id: record.id, revision: record.revision, draft: theirs });
     setMerge({ theirs: { ...record, ...theirs }, taken, disputed });

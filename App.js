@@ -13,7 +13,9 @@ import { SessionProvider } from './contexts/SessionContext';
 import { ToastProvider } from './contexts/ToastContext';
 import { KulisNavigation } from './navigation/KulisNavigation';
 import { startFirebase } from './src/firebase/client';
+import { loadLanguage } from './src/storage/language';
 
+loadLanguage();
 startFirebase(connectBackend);
 
 const adapters = { mediaStore, pushService };

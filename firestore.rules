@@ -114,13 +114,14 @@ service cloud.firestore {
       function hasValidDetails(data, changed) {
         let personal = ['fullName', 'sortKey', 'birthDate', 'gender'];
         let contact = ['phone', 'email'];
-        let others = ['address', 'socials', 'sizeChart', 'photoKey', 'pushToken', 'updatedAt'];
+        let others = ['address', 'socials', 'sizeChart', 'photoKey', 'pushToken', 'language', 'updatedAt'];
         return changed.hasOnly(personal.concat(contact).concat(others))
           && (!changed.hasAny(personal) || hasValidPersonal(data))
           && (!changed.hasAny(contact) || hasValidContact(data))
           && (!('address' in changed) || isAddress(data.address))
           && (!('socials' in changed) || areSocials(data.socials))
           && (!('sizeChart' in changed) || data.sizeChart in [null, 'women', 'men'])
+          && (!('language' in changed) || data.language in ['tr', 'en'])
           && (!('photoKey' in changed) || isOwnFile(data.photoKey, 'photo'))
           && (!('pushToken' in changed) || isEmptyOrText(data.pushToken, 4096));
       }
@@ -201,6 +202,10 @@ service cloud.firestore {
 
     match /deletionRequests/{id} {
       allow read: if isStaff() || isOwner(resource.data.memberId);
+    }
+
+    match /outbox/{id} {
+      allow read: if isStaff();
     }
 
     match /events/{id} {

@@ -35,7 +35,7 @@ function project(platform) {
       '^@adapter/push$': '<rootDir>/dev/adapters/localPush.js',
       // functions/shared would otherwise load the server's copies.
       ...Object.fromEntries(
-        ['zod', 'ibantools', 'libphonenumber-js/min'].map((name) => [`^${name}$`, require.resolve(name)]),
+        ['zod', 'i18next', 'ibantools', 'libphonenumber-js/min'].map((name) => [`^${name}$`, require.resolve(name)]),
       ),
     },
   };

@@ -1,4 +1,4 @@
-// node dev/screenshots.js [--width 320] [--height 844] [--text 1.6] [--out FOLDER] [NAME...]
+// node dev/screenshots.js [--language tr] [--width 320] [--height 844] [--text 1.6] [--out FOLDER] [NAME...]
 // Pictures of the sample agency's screens, by their names in test/tour/.
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -9,11 +9,13 @@ import { exportWebBuild, OUTPUT } from '../test/support/webBuild.js';
 import { tourOf } from '../test/tour/index.js';
 import { own, stopAndExit, supervise } from './stack.js';
 
+const LOAD_MS = 10 * 1000;
 const SETTLE_MS = 400;
 
 const { values: options, positionals: names } = parseArgs({
   allowPositionals: true,
   options: {
+    language: { type: 'string', default: 'en' },
     width: { type: 'string', default: '390' },
     height: { type: 'string', default: '844' },
     text: { type: 'string', default: '1' },
@@ -45,11 +47,20 @@ async function main() {
   own({ stop: () => browser.close() });
   const viewport = { width: Number(options.width), height: Number(options.height) };
   const phones = {};
-  for (const stop of tourOf(sample).filter(({ name }) => names.length === 0 || names.includes(name))) {
-    const phone = (phones[stop.role] ??= await Phone.open(browser, sample[stop.role], { viewport }));
+  for (const stop of tourOf(sample, options.language).filter(
+    ({ name }) => names.length === 0 || names.includes(name),
+  )) {
+    const phone = (phones[stop.role] ??= await Phone.open(browser, sample[stop.role], {
+      viewport,
+      locale: options.language,
+    }));
     const file = path.join(options.out, `${stop.name}.png`);
     await phone.visit(`/${stop.path}`);
-    await phone.sees(stop.sees);
+    await phone
+      .text(stop.sees)
+      .first()
+      .waitFor({ timeout: LOAD_MS })
+      .catch(() => console.warn(`${stop.name} never showed ${stop.sees}`));
     await phone.page.waitForTimeout(SETTLE_MS);
     await phone.page.evaluate(enlargeText, Number(options.text));
     await phone.page.screenshot({ path: file });

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import accounts from './accounts/index.js';
 import contracts from './contracts/index.js';
 import { attemptEach } from './core/attemptEach.js';
@@ -6,6 +7,7 @@ import deletion from './deletion/index.js';
 import events from './events/index.js';
 import freshness from './freshness/index.js';
 import mail from './mail/index.js';
+import { runMail } from './mail/mailRun.js';
 import mediaArea from './media/index.js';
 import notifications from './notifications/index.js';
 import nutrition from './nutrition/index.js';
@@ -15,7 +17,9 @@ import profile from './profile/index.js';
 import shoots from './shoots/index.js';
 import support from './support/index.js';
 
-/** Each area may offer `memberActions`, `staffActions` and `sweepSteps`. Mail is last: a slow mail server delays nothing. */
+const TURN_WAIT_MS = 20 * 1000;
+
+/** Each area may offer `memberActions`, `staffActions`, `sweepSteps`, `letters` and `memberData`. */
 const AREAS = [
   accounts,
   profile,
@@ -36,7 +40,18 @@ const AREAS = [
 export const memberActions = Object.assign({}, ...AREAS.map((area) => area.memberActions));
 export const staffActions = Object.assign({}, ...AREAS.map((area) => area.staffActions));
 
-const SWEEP_STEPS = [dropOldReceipts, ...AREAS.flatMap((area) => area.sweepSteps ?? [])];
+const letters = Object.assign({}, ...AREAS.map((area) => area.letters));
+
+export const sendQueuedMail = (now) => runMail(letters, now);
+
+/** Retries that fall due during another run ring no bell, so this waits a little for its turn. */
+export async function retryMail(now) {
+  const giveUpAt = Date.now() + TURN_WAIT_MS;
+  while (!(await sendQueuedMail(now)) && Date.now() < giveUpAt) await sleep(250);
+}
+
+/** Mail is last, so a slow mail server delays nothing. */
+const SWEEP_STEPS = [dropOldReceipts, ...AREAS.flatMap((area) => area.sweepSteps ?? []), retryMail];
 
 /** All timed work, as of the Date `now`. */
 export const runSweep = (now) => attemptEach(SWEEP_STEPS, (step) => step(now));

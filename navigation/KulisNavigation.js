@@ -1,8 +1,9 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { Fragment, useMemo } from 'react';
 import { colors } from '../components/theme';
 import { useSession } from '../contexts/SessionContext';
+import { useLanguage, useReportedLanguage } from '../src/hooks/useLanguage';
 import { chooseArea, linkingOf } from './areas';
 import { covering } from './covering';
 
@@ -17,8 +18,20 @@ const DOCUMENT_TITLE = { formatter: () => 'Kulis' };
 export function KulisNavigation() {
   const session = useSession();
   const area = chooseArea(session);
+  const isReady = Boolean(useLanguage()) && session.isReady;
+  useReportedLanguage();
   // A new container for each area, so no screen of one is left under another.
-  return useMemo(() => session.isReady && <AreaNavigation key={area.name} area={area} />, [session.isReady, area]);
+  return useMemo(() => isReady && <AreaNavigation key={area.name} area={area} />, [isReady, area]);
+}
+
+/** Draws a screen anew when the language changes, and leaves the stack as it is. */
+function InAppLanguage({ children }) {
+  return <Fragment key={useLanguage()}>{children}</Fragment>;
+}
+
+function layOutScreen({ children }) {
+  const screen = <InAppLanguage>{children}</InAppLanguage>;
+  return covering.screenLayout?.({ children: screen }) ?? screen;
 }
 
 function AreaNavigation({ area }) {
@@ -26,7 +39,7 @@ function AreaNavigation({ area }) {
     <NavigationContainer theme={THEME} linking={linkingOf(area)} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, presentation: covering.presentation }}
-        screenLayout={covering.screenLayout}
+        screenLayout={layOutScreen}
       >
         {Object.entries(area.routes).map(([name, { screen }]) => (
           <Stack.Screen

@@ -12,7 +12,15 @@ import { exportWebBuild } from './support/webBuild.js';
 function nodeTests(folder, args) {
   const files = readdirSync(path.join(ROOT, folder), { recursive: true }).filter((file) => file.endsWith('.test.js'));
   const chosen = args.some((arg) => arg.endsWith('.js')) ? [] : files.sort().map((file) => path.join(folder, file));
-  return ['node', '--test', '--test-reporter=spec', '--test-concurrency=1', ...args, ...chosen];
+  return [
+    'node',
+    '--import=./test/support/strictWords.js',
+    '--test',
+    '--test-reporter=spec',
+    '--test-concurrency=1',
+    ...args,
+    ...chosen,
+  ];
 }
 
 const SUITES = {

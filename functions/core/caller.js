@@ -1,3 +1,4 @@
+import { t } from '../shared/language.js';
 import { findSessionEnding, SESSION_ENDINGS } from '../shared/member.js';
 import { db } from './admin.js';
 import { httpsRefusal } from './httpsRefusal.js';
@@ -13,13 +14,13 @@ export async function identifyCaller(token, { staffOnly, openDuringForcedChange 
   const caller = recordOf(await db.doc(`members/${token.uid}`).get());
   const ending = findSessionEnding(caller, token);
   if (ending) throw deny(ending, SESSION_ENDINGS[ending]);
-  if (caller.mustChangePassword && !openDuringForcedChange) throw deny('forced-change', 'Change your password first.');
-  if (staffOnly && caller.role !== 'staff') throw deny('staff-only', 'Only agency staff can do this.');
+  if (caller.mustChangePassword && !openDuringForcedChange) throw deny('forced-change', t('server.forcedChange'));
+  if (staffOnly && caller.role !== 'staff') throw deny('staff-only', t('server.staffOnly'));
   return caller;
 }
 
 export function requireRecentSignIn(token, now) {
   if (now.getTime() / 1000 - token.auth_time > RECENT_SIGN_IN_SECONDS) {
-    throw deny('recent-sign-in', 'Enter your password again to do this.');
+    throw deny('recent-sign-in', t('server.recentSignIn'));
   }
 }

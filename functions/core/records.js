@@ -1,3 +1,4 @@
+import { t } from '../shared/language.js';
 import { Refusal } from '../shared/refusal.js';
 import { db } from './admin.js';
 
@@ -7,14 +8,14 @@ export const recordsOf = (querySnapshot) => querySnapshot.docs.map(recordOf);
 /** Reads the document at `path`, inside `transaction` if given, or refuses with "This `noun` no longer exists." */
 export async function requireRecord(path, noun, transaction) {
   const record = recordOf(await (transaction ? transaction.get(db.doc(path)) : db.doc(path).get()));
-  if (!record) throw new Refusal(`This ${noun} no longer exists.`, { reason: 'gone' });
+  if (!record) throw new Refusal(t(`server.gone.${noun}`), { reason: 'gone' });
   return record;
 }
 
 /** Someone else's record gets the same answer as a missing one. */
 export async function requireOwnRecord(caller, path, noun, transaction) {
   const record = await requireRecord(path, noun, transaction);
-  if (record.memberId !== caller.id) throw new Refusal(`This ${noun} no longer exists.`, { reason: 'gone' });
+  if (record.memberId !== caller.id) throw new Refusal(t(`server.gone.${noun}`), { reason: 'gone' });
   return record;
 }
 
@@ -23,7 +24,7 @@ export const isWritable = (member) => Boolean(member) && !member.erasing;
 
 export async function requireMember(memberId, transaction) {
   const member = await requireRecord(`members/${memberId}`, 'member', transaction);
-  if (!isWritable(member)) throw new Refusal('This account is being erased.', { reason: 'gone' });
+  if (!isWritable(member)) throw new Refusal(t('server.beingErased'), { reason: 'gone' });
   return member;
 }
 
@@ -33,6 +34,6 @@ export async function requireMembers(memberIds, transaction) {
   const refs = memberIds.map((id) => db.doc(`members/${id}`));
   const members = await transaction.getAll(...refs, { fieldMask: ['erasing'] });
   if (!members.map(recordOf).every(isWritable)) {
-    throw new Refusal('Someone on this list no longer has an account.', { field: 'memberIds', reason: 'gone' });
+    throw new Refusal(t('server.listedMemberGone'), { field: 'memberIds', reason: 'gone' });
   }
 }

@@ -1,6 +1,8 @@
+import { t } from '../shared/language.js';
 import { Refusal } from '../shared/refusal.js';
 import { identifyCaller, requireRecentSignIn } from './caller.js';
 import { httpsRefusal } from './httpsRefusal.js';
+import { speaking } from './speaking.js';
 
 function parseInput(schema, input) {
   const { data, error } = schema.safeParse(input ?? {});
@@ -10,18 +12,18 @@ function parseInput(schema, input) {
 }
 
 /**
- * The handler of a callable that takes `{ action, input }`. An action is
+ * The handler of a callable that takes `{ action, input, language }`. An action is
  * `{ schema, run({ caller, input, now }), needsRecentSignIn?(input), openDuringForcedChange? }`.
  */
 export function routeActions(actions, { staffOnly }) {
-  return async ({ auth, data }) => {
+  async function answer({ auth, data }) {
     const action =
       typeof data?.action === 'string' && Object.hasOwn(actions, data.action) ? actions[data.action] : null;
     const caller = await identifyCaller(auth?.token, {
       staffOnly,
       openDuringForcedChange: action?.openDuringForcedChange,
     });
-    if (!action) throw httpsRefusal('not-found', { message: 'Update the app to do this.', reason: 'unknown-action' });
+    if (!action) throw httpsRefusal('not-found', { message: t('server.unknownAction'), reason: 'unknown-action' });
 
     const now = new Date();
     const input = parseInput(action.schema, data.input);
@@ -36,5 +38,6 @@ export function routeActions(actions, { staffOnly }) {
         reason: error.reason ?? 'refused',
       });
     }
-  };
+  }
+  return (request) => speaking(request.data?.language, () => answer(request));
 }

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { DAY_MS } from '../shared/days.js';
+import { t } from '../shared/language.js';
 import { Refusal } from '../shared/refusal.js';
 import { db } from './admin.js';
 
@@ -17,11 +18,7 @@ export function runOnce({ caller, input, now }, work) {
   return db.runTransaction(async (transaction) => {
     const receipt = (await transaction.get(receiptRef)).data();
     if (receipt?.fingerprint === fingerprint) return receipt.result;
-    if (receipt) {
-      throw new Refusal('Your first attempt was saved after all, without these last edits. Go back to check it.', {
-        reason: 'already-saved',
-      });
-    }
+    if (receipt) throw new Refusal(t('server.alreadySaved'), { reason: 'already-saved' });
     const result = (await work(transaction)) ?? null;
     transaction.create(receiptRef, { fingerprint, result, expiresAt: new Date(now.getTime() + RECEIPT_DAYS * DAY_MS) });
     return result;

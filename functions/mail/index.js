@@ -1,8 +1,57 @@
-import { onDocumentCreated } from 'firebase-functions/firestore';
-import { deliverEntry, retryMail } from './outbox.js';
+import { onRequest } from 'firebase-functions/https';
+import * as z from 'zod';
+import { db } from '../core/admin.js';
+import { bookkeeping, ownedRecords } from '../core/memberData.js';
+import { agencyName } from '../core/settings.js';
+import { dayAt } from '../core/time.js';
+import { listStaffIds, notify } from '../notifications/notify.js';
+import { ageOn } from '../shared/days.js';
+import { t } from '../shared/language.js';
+import { wordNotice } from '../shared/notices/index.js';
+import { linkTo, sendToApp } from './links.js';
+import { causeOf, sendMail } from './sendMail.js';
 
-export const deliverMail = onDocumentCreated({ document: 'outbox/{id}', timeoutSeconds: 300 }, ({ data }) =>
-  deliverEntry(data.ref, new Date()),
-);
+/** One failure is often a server asking a new sender to wait. */
+const STUCK_AFTER_ATTEMPTS = 3;
 
-export default { sweepSteps: [retryMail] };
+export const open = onRequest(sendToApp);
+
+const signed = (...paragraphs) => `${[...paragraphs, agencyName()].join('\n\n')}\n`;
+
+const notice = {
+  compose(member, facts, now) {
+    if (member.status === 'inactive') return null;
+    const { title } = wordNotice(facts);
+    const guardian = member.birthDate && ageOn(member.birthDate, dayAt(now)) < 18 && member.guardian?.email;
+    const text = signed(title, t('mail.openForDetails', { link: linkTo(facts.target, facts.aboutMemberId) }));
+    return { to: [member.email, guardian].filter(Boolean), subject: title, text };
+  },
+};
+
+/** Gives `{ to }`, with `cause` and the server's own `answer` if it failed. */
+const sendTestMail = {
+  schema: z.object({}),
+  run: ({ caller: { email: to } }) =>
+    sendMail({ to, subject: t('mail.test.subject'), text: signed(t('mail.test.text')) }).then(
+      () => ({ to }),
+      (error) => ({ to, cause: causeOf(error), answer: error.response ?? error.message }),
+    ),
+};
+
+/** Once a day at most, and in the app, since mail cannot say it. */
+async function warnOfStuckMail(now) {
+  if ((await db.collection('outbox').where('attempts', '>=', STUCK_AFTER_ATTEMPTS).limit(1).get()).empty) return;
+  const [day, memberIds, warned] = [dayAt(now), await listStaffIds(), db.doc('sweeps/mailWarning')];
+  await db.runTransaction(async (transaction) => {
+    if ((await transaction.get(warned)).get('day') === day) return;
+    transaction.set(warned, { day });
+    notify(transaction, { id: 'mail-stuck', memberIds, type: 'mailStuck', now });
+  });
+}
+
+export default {
+  staffActions: { sendTestMail },
+  sweepSteps: [warnOfStuckMail],
+  letters: { notice },
+  memberData: [ownedRecords('outbox'), ownedRecords('outbox', { field: 'facts.aboutMemberId' })].map(bookkeeping),
+};

@@ -1,21 +1,36 @@
 import { db } from '../core/admin.js';
-import { queueMail } from '../mail/outbox.js';
+import { dropMail, queueMail } from '../mail/outbox.js';
+import { AGENCY_LANGUAGE, inLanguage } from '../shared/language.js';
+import { NOTICE_TYPES, titleFactsOf, wordNotice } from '../shared/notices/index.js';
+
+const mailKey = (topic, targetId) => [topic, targetId].filter(Boolean).join('_');
 
 /**
  * Adds a notification for each of `memberIds` to the transaction or batch that makes the change.
- * `id` names the occasion, so a repeat overwrites. `target` is `{ screen, id }`: a route and its `id` parameter.
- * With `mail`, the title also goes out by e-mail, so it must hold no amount, measurement, place or typed text.
+ * `id` names the occasion, so a repeat overwrites. `type` is a row of NOTICE_TYPES, and `values` its plain facts.
  */
 export function notify(
   writer,
-  { id, memberIds, kind, title, body = '', target, aboutMemberId = null, mail = false, now },
+  { id, memberIds, type, values = {}, targetId = null, aboutMemberId = null, now, ...worded },
 ) {
+  const { kind, screen, mailTopic } = type ? NOTICE_TYPES[type] : { kind: worded.kind, mailTopic: worded.mail && id };
+  const notice = type
+    ? { type, values, target: { screen, id: targetId }, aboutMemberId }
+    : { title: worded.title, body: worded.body ?? '', target: worded.target, aboutMemberId };
+  // For a phone whose release does not know this type.
+  const storedWords = inLanguage(AGENCY_LANGUAGE, () => wordNotice(notice));
   for (const memberId of memberIds) {
-    const notification = { memberId, kind, title, body, target, aboutMemberId, read: false, createdAt: now };
+    const notification = { ...notice, ...storedWords, memberId, kind, read: false, createdAt: now };
     writer.set(db.doc(`notifications/${id}_${memberId}`), notification);
   }
-  if (mail) queueMail(writer, { id, memberIds, subject: title, now });
+  if (!mailTopic) return;
+  const facts = { ...notice, values: titleFactsOf(values) };
+  queueMail(writer, { key: mailKey(mailTopic, targetId), memberIds, letter: 'notice', facts, now });
 }
+
+/** For mail that has stopped being true, when no new mail takes its place. */
+export const withdrawMail = (writer, { mailTopic, targetId, memberIds }) =>
+  dropMail(writer, { key: mailKey(mailTopic, targetId), memberIds });
 
 /** The recipients of a staff notification, which names its member only through `aboutMemberId`. */
 export async function listStaffIds() {

@@ -1,3 +1,4 @@
+import { t } from './language.js';
 import { lowerAscii, tidyLine } from './text.js';
 
 const CLOCK = /^(\d{1,2})(?: ?[:.,h ]? ?(\d\d))?(?::00)? ?(?:([ap])\.? ?m\.?)?$/;
@@ -5,11 +6,11 @@ const twoDigits = (number) => String(number).padStart(2, '0');
 
 export function readClock(text) {
   const match = CLOCK.exec(lowerAscii(tidyLine(text)));
-  if (!match) return { error: 'Enter a time such as 06:30.' };
+  if (!match) return { error: t('input.clock.unreadable') };
   const [hour, minute, half] = [Number(match[1]), Number(match[2] ?? 0), match[3]];
-  if (minute > 59) return { error: 'Minutes go from 00 to 59.' };
-  if (half && (hour < 1 || hour > 12)) return { error: 'With am or pm, hours go from 1 to 12.' };
-  if (hour > 23) return { error: 'Hours go from 00 to 23.' };
+  if (minute > 59) return { error: t('input.clock.minutes') };
+  if (half && (hour < 1 || hour > 12)) return { error: t('input.clock.halfDayHours') };
+  if (hour > 23) return { error: t('input.clock.hours') };
   const hourOfDay = half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour;
   return { value: `${twoDigits(hourOfDay)}:${twoDigits(minute)}` };
 }

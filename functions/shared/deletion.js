@@ -11,7 +11,7 @@ const TYPE_THE_WORD = `Type the word ${DELETION_WORD}.`;
 const readWord = (text) =>
   tidyLine(text).toUpperCase() === DELETION_WORD ? { value: true } : { error: TYPE_THE_WORD };
 
-export const deletionRequestSchema = z.object({ confirmation: requiredInput(readWord, TYPE_THE_WORD) });
+export const deletionRequestSchema = z.object({ confirmation: requiredInput(readWord, () => TYPE_THE_WORD) });
 export const deletionRejectionSchema = z.object({ reason: requiredNote(LIMITS.messageLength) });
 
 /** Times here are epoch milliseconds. */

@@ -1,10 +1,11 @@
 import { httpsCallable } from 'firebase/functions';
+import { currentLanguage } from '../../functions/shared/language.js';
 import { Refusal } from '../../functions/shared/refusal.js';
 import { firebase } from './client';
 
 const callerOf = (callable) => async (action, input) => {
   try {
-    return (await httpsCallable(firebase.functions, callable)({ action, input })).data;
+    return (await httpsCallable(firebase.functions, callable)({ action, input, language: currentLanguage() })).data;
   } catch (error) {
     throw error.details?.reason ? new Refusal(error.details.message, error.details) : error;
   }

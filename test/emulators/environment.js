@@ -37,6 +37,9 @@ export function enterLocalEnvironment(appPort) {
     KULIS_MAIL_FROM: 'kulis@example.com',
     KULIS_SMTP_HOST: LOOPBACK,
     KULIS_SMTP_PORT: ports.smtp,
+    KULIS_MAILS_PER_MINUTE: '3000',
+    KULIS_FUNCTIONS_URL: `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/europe-west1`,
+    KULIS_APP_URL: `http://${LOOPBACK}:${ports.app}/`,
     KULIS_CARD_ADAPTER: path.join(ROOT, 'dev/gateway/adapter.js'),
   });
   return ports;

@@ -31,7 +31,13 @@ export function describeMember({
   email = `${id}@example.com`,
   ...fields
 } = {}) {
-  return { ...buildMember({ id, fullName, email, role }, new Date()), mustChangePassword: false, ...fields, id };
+  return {
+    ...buildMember({ id, fullName, email, role }, new Date()),
+    mustChangePassword: false,
+    language: 'en',
+    ...fields,
+    id,
+  };
 }
 
 /** Members who never sign in, written in bulk. */

@@ -1,3 +1,4 @@
+import { inLanguage } from '../../functions/shared/language.js';
 import accounts from './accounts.js';
 import contracts from './contracts.js';
 import deletion from './deletion.js';
@@ -36,4 +37,5 @@ const AREAS = [
  * Every screen of the sample agency, as `{ name, role, path, sees }`: `sees` is text that shows once its data has loaded.
  * The accessibility audit, the phone-preset check, the benchmark and the screenshots all walk it.
  */
-export const tourOf = (sample) => AREAS.flatMap((stopsOf) => stopsOf(sample));
+export const tourOf = (sample, language = 'en') =>
+  inLanguage(language, () => AREAS.flatMap((stopsOf) => stopsOf(sample)));

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { expect } from '@playwright/test';
+import { inLanguage, t } from '../../../functions/shared/language.js';
 import { PHONE } from '../../support/chromium.js';
 import { urlOf } from '../../support/stack.js';
 import { WEB_BUILD } from '../../support/webBuild.js';
@@ -9,7 +10,7 @@ import { WEB_BUILD } from '../../support/webBuild.js';
 export class Phone {
   static async open(browser, person, options) {
     const context = await browser.newContext({ ...PHONE, baseURL: urlOf('app'), ...options });
-    const phone = new Phone(await context.newPage());
+    const phone = new Phone(await context.newPage(), (options?.locale ?? PHONE.locale).slice(0, 2));
     await phone.visit('/');
     if (person) await phone.signIn(person);
     return phone;
@@ -17,11 +18,14 @@ export class Phone {
 
   crashes = [];
 
-  constructor(page) {
+  constructor(page, language = 'en') {
     this.page = page;
+    this.language = language;
     page.on('pageerror', (error) => this.crashes.push(error.stack ?? error.message));
   }
 
+  /** A catalogue's words, as this phone shows them. */
+  words = (key, values) => inLanguage(this.language, () => t(key, values));
   role = (role, name) => this.page.getByRole(role, { name, exact: true });
   button = (name) => this.role('button', name);
   // Screens under the current one stay in the page.
@@ -50,13 +54,14 @@ export class Phone {
   }
 
   async enterCredentials({ signInEmail, password }) {
-    await this.fill({ Email: signInEmail, Password: password });
-    await this.tap('Sign in');
+    await this.field(/^(Email|E-posta)$/).fill(signInEmail);
+    await this.field(/^(Password|Şifre)$/).fill(password);
+    await this.tap(/^(Sign in|Giriş yap)$/);
   }
 
   async signIn(person) {
     await this.enterCredentials(person);
-    await this.role('tab', 'Work').waitFor();
+    await this.role('tab', /^(Work|İşler)(,|$)/).waitFor();
   }
 
   /** Cuts the network. The app itself still starts, as an installed one would. */

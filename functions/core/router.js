@@ -36,6 +36,7 @@ export function routeActions(actions, { staffOnly }) {
         message: error.message,
         field: error.field,
         reason: error.reason ?? 'refused',
+        result: error.result,
       });
     }
   }

@@ -2,31 +2,17 @@ import { onRequest } from 'firebase-functions/https';
 import * as z from 'zod';
 import { db } from '../core/admin.js';
 import { bookkeeping, ownedRecords } from '../core/memberData.js';
-import { agencyName } from '../core/settings.js';
 import { dayAt } from '../core/time.js';
 import { listStaffIds, notify } from '../notifications/notify.js';
-import { ageOn } from '../shared/days.js';
 import { t } from '../shared/language.js';
-import { wordNotice } from '../shared/notices/index.js';
-import { linkTo, sendToApp } from './links.js';
+import { composeNotice, signed } from './composeNotice.js';
+import { sendToApp } from './links.js';
 import { causeOf, sendMail } from './sendMail.js';
 
 /** One failure is often a server asking a new sender to wait. */
 const STUCK_AFTER_ATTEMPTS = 3;
 
 export const open = onRequest(sendToApp);
-
-const signed = (...paragraphs) => `${[...paragraphs, agencyName()].join('\n\n')}\n`;
-
-const notice = {
-  compose(member, facts, now) {
-    if (member.status === 'inactive') return null;
-    const { title } = wordNotice(facts);
-    const guardian = member.birthDate && ageOn(member.birthDate, dayAt(now)) < 18 && member.guardian?.email;
-    const text = signed(title, t('mail.openForDetails', { link: linkTo(facts.target, facts.aboutMemberId) }));
-    return { to: [member.email, guardian].filter(Boolean), subject: title, text };
-  },
-};
 
 /** Gives `{ to }`, with `cause` and the server's own `answer` if it failed. */
 const sendTestMail = {
@@ -52,6 +38,6 @@ async function warnOfStuckMail(now) {
 export default {
   staffActions: { sendTestMail },
   sweepSteps: [warnOfStuckMail],
-  letters: { notice },
+  letters: { notice: { compose: composeNotice } },
   memberData: [ownedRecords('outbox'), ownedRecords('outbox', { field: 'facts.aboutMemberId' })].map(bookkeeping),
 };

@@ -8,12 +8,18 @@ const mailKey = (topic, targetId) => [topic, targetId].filter(Boolean).join('_')
 /**
  * Adds a notification for each of `memberIds` to the transaction or batch that makes the change.
  * `id` names the occasion, so a repeat overwrites. `type` is a row of NOTICE_TYPES, and `values` its plain facts.
+ * `mailAbout` lets one mail replace another about a different target, such as another day of the same job.
  */
 export function notify(
   writer,
-  { id, memberIds, type, values = {}, targetId = null, aboutMemberId = null, now, ...worded },
+  { id, memberIds, type, values = {}, targetId = null, mailAbout = targetId, aboutMemberId = null, now, ...worded },
 ) {
-  const { kind, screen, mailTopic } = type ? NOTICE_TYPES[type] : { kind: worded.kind, mailTopic: worded.mail && id };
+  const {
+    kind,
+    screen,
+    mailTopic,
+    letter = 'notice',
+  } = type ? NOTICE_TYPES[type] : { kind: worded.kind, mailTopic: worded.mail && id };
   const notice = type
     ? { type, values, target: { screen, id: targetId }, aboutMemberId }
     : { title: worded.title, body: worded.body ?? '', target: worded.target, aboutMemberId };
@@ -24,8 +30,8 @@ export function notify(
     writer.set(db.doc(`notifications/${id}_${memberId}`), notification);
   }
   if (!mailTopic) return;
-  const facts = { ...notice, values: titleFactsOf(values) };
-  queueMail(writer, { key: mailKey(mailTopic, targetId), memberIds, letter: 'notice', facts, now });
+  const facts = { ...notice, mailAbout, values: titleFactsOf(values) };
+  queueMail(writer, { key: mailKey(mailTopic, mailAbout), memberIds, letter, facts, now });
 }
 
 /** For mail that has stopped being true, when no new mail takes its place. */

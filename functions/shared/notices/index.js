@@ -10,7 +10,7 @@ import shoots from './shoots.js';
 import support from './support.js';
 
 /**
- * type → `{ kind, screen, mailTopic?, title(values), body?(values) }`. `kind` is its group and `screen` the route
+ * type → `{ kind, screen, mailTopic?, letter?, title(values), body?(values) }`. `kind` is its group and `screen` the route
  * that it opens. With a `mailTopic` it is also mailed, in place of anything still queued on that topic and target.
  */
 export const NOTICE_TYPES = {

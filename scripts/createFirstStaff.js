@@ -1,34 +1,45 @@
-// Makes an agency's first staff account and mails its temporary password. See docs/deploying.md.
+// Mails a temporary password for a staff account, while the agency has none that works. See docs/deploying.md.
 import { randomUUID } from 'node:crypto';
 import { parseArgs } from 'node:util';
 import { newAccountSchema } from '../functions/shared/accounts.js';
 
 const USAGE =
-  'Usage: node --env-file=functions/.env.PROJECT scripts/createFirstStaff.js --project PROJECT --name "Full Name" --email ADDRESS';
+  'Usage: node --env-file=functions/.env.PROJECT scripts/createFirstStaff.js --project PROJECT --name "Full Name" --email ADDRESS [--language tr|en]';
 
 function readArguments() {
   const text = { type: 'string' };
-  const { project, name, email } = parseArgs({ options: { project: text, name: text, email: text } }).values;
+  const options = { project: text, name: text, email: text, language: text };
+  const { project, name, email, language } = parseArgs({ options }).values;
   if (!project || !name || !email) throw new Error(USAGE);
-  const { data: account, error } = newAccountSchema.safeParse({ fullName: name, email, role: 'staff' });
+  const { data: account, error } = newAccountSchema.safeParse({ fullName: name, email, role: 'staff', language });
   if (error) throw new Error(error.issues[0].message);
   return { project, account };
 }
 
 async function inviteFirstStaff(account, now) {
   // Loaded only now, because the Admin SDK reads its project as it loads.
-  const { changeSignInEmail } = await import('../functions/accounts/changeSignInEmail.js');
-  const { issueTemporaryPassword } = await import('../functions/accounts/credentials.js');
+  const { reactivateAccount } = await import('../functions/accounts/accountStatus.js');
+  const { changeSignInEmail } = await import('../functions/accounts/addresses.js');
+  const { workingStaff } = await import('../functions/accounts/guards.js');
+  const { inviteNow } = await import('../functions/accounts/invitations.js');
   const { openAccount } = await import('../functions/accounts/openAccount.js');
   const { db } = await import('../functions/core/admin.js');
-  const { recordsOf } = await import('../functions/core/records.js');
+  const { recordsOf, requireMember } = await import('../functions/core/records.js');
 
-  const [first, second] = recordsOf(await db.collection('members').where('role', '==', 'staff').limit(2).get());
-  if (!first) return openAccount({ ...account, id: randomUUID() }, now);
-  if (second || !first.mustChangePassword) throw new Error('This agency has staff already. Add more from the app.');
-  // A second run mends a mail that failed or went to a mistyped address.
-  if (first.signInEmail === account.email) return issueTemporaryPassword(first, now);
-  return changeSignInEmail.run({ input: { memberId: first.id, email: account.email }, now });
+  if (!(await workingStaff().limit(1).get()).empty) {
+    throw new Error('This agency has staff already. Add more from the app.');
+  }
+  const staff = recordsOf(await db.collection('members').where('role', '==', 'staff').get());
+  const named = staff.find(({ signInEmail }) => signInEmail === account.email);
+  if (named) {
+    await reactivateAccount.run({ input: { memberId: named.id } });
+    return inviteNow(await requireMember(named.id), now);
+  }
+  // The agency's only invitation went to a mistyped address.
+  if (staff.length === 1 && staff[0].status === 'active') {
+    return changeSignInEmail.run({ input: { memberId: staff[0].id, email: account.email }, now });
+  }
+  return openAccount({ ...account, id: randomUUID() }, now);
 }
 
 try {

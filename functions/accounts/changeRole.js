@@ -5,7 +5,7 @@ import { requireMember } from '../core/records.js';
 import { updateMember } from '../core/updateMember.js';
 import { recordId, requiredChoice } from '../shared/fields.js';
 import { ROLES } from '../shared/member.js';
-import { endSessions } from './credentials.js';
+import { endSessions, unlessNoSignIn } from './credentials.js';
 import { requireAnotherStaff } from './guards.js';
 
 export const changeRole = {
@@ -17,9 +17,11 @@ export const changeRole = {
       if (role !== 'staff') await requireAnotherStaff(member, transaction);
       updateMember(transaction, memberId, { role });
     });
-    if ((await auth.getUser(memberId)).customClaims?.role === role) return;
+    const user = await auth.getUser(memberId).catch(unlessNoSignIn);
+    if (user?.customClaims?.role === role) return;
     // They belong to the old role: a booker's are about other members.
     await drain(db.collection('notifications').where('memberId', '==', memberId));
+    if (!user) return;
     await auth.setCustomUserClaims(memberId, { role });
     await endSessions(memberId);
   },

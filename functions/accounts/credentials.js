@@ -1,11 +1,7 @@
 import { randomInt } from 'node:crypto';
-import * as logger from 'firebase-functions/logger';
 import { auth, db } from '../core/admin.js';
-import { agencyName } from '../core/settings.js';
 import { updateMember } from '../core/updateMember.js';
-import { sendMail } from '../mail/sendMail.js';
-import { HOUR_MS } from '../shared/days.js';
-import { TEMPORARY_PASSWORD_HOURS } from '../shared/member.js';
+import { addressTaken } from './guards.js';
 
 // No 0, O, 1, I or l: people copy these by eye.
 export const CLEAR_CAPITALS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
@@ -16,49 +12,42 @@ export const randomText = (length, alphabet = CLEAR_CHARACTERS) =>
 
 export const credentialsRef = (memberId) => db.doc(`credentials/${memberId}`);
 
-/** Auth moves this time whenever the password changes, which is the server's only proof that it did. */
+/** In whole seconds. Auth moves it on a new password or address, a revocation, and a restore from backup. */
 export const validAfterOf = (user) => Math.floor(Date.parse(user.tokensValidAfterTime) / 1000);
 
-export async function hasOwnPassword(user, { signInEmail }) {
-  // A new e-mail moves Auth's time too, and is no new password.
-  if (user.email !== signInEmail) return false;
-  const credentials = (await credentialsRef(user.uid).get()).data();
-  return Boolean(credentials) && validAfterOf(user) > credentials.validAfter;
+/** For `catch`: a member has no Auth user until they are invited. */
+export function unlessNoSignIn(error) {
+  if (error.code !== 'auth/user-not-found') throw error;
 }
 
-/** Accepts the password that `user` has now as their own, and ends the sessions that began before it. */
-export function acceptPassword(user) {
-  const validAfter = validAfterOf(user);
-  return updateMember(db.batch(), user.uid, { mustChangePassword: false, sessionsValidFrom: validAfter })
-    .set(credentialsRef(user.uid), { validAfter })
-    .commit();
+/** An Auth user with no member document is a stranger's, or was left by a crash, and has no claim to an address. */
+async function freeAddress(email, memberId) {
+  const holder = await auth.getUserByEmail(email).catch(unlessNoSignIn);
+  if (!holder || holder.uid === memberId) return;
+  if ((await db.doc(`members/${holder.uid}`).get()).exists) throw addressTaken();
+  await auth.deleteUser(holder.uid).catch(unlessNoSignIn);
+}
+
+/** Gives the member an Auth user with this password, and with the address, role and status of their document. */
+export async function resetSignIn({ id, signInEmail: email, role, status }, password) {
+  const user = { email, password, emailVerified: false, disabled: status === 'inactive' };
+  await freeAddress(email, id);
+  if (!(await auth.updateUser(id, user).catch(unlessNoSignIn))) await auth.createUser({ ...user, uid: id });
+  await auth.setCustomUserClaims(id, { role });
+}
+
+/** Gives the Auth user, if the member has one. */
+export async function moveSignIn(memberId, email) {
+  await freeAddress(email, memberId);
+  return auth.updateUser(memberId, { email }).catch(unlessNoSignIn);
 }
 
 /** Signs the account out everywhere, and records Auth's new time so that it is not taken for a password change. */
 export async function endSessions(memberId, { member = {}, credentials = {} } = {}) {
-  await auth.revokeRefreshTokens(memberId);
-  const validAfter = validAfterOf(await auth.getUser(memberId));
+  await auth.revokeRefreshTokens(memberId).catch(unlessNoSignIn);
+  const user = await auth.getUser(memberId).catch(unlessNoSignIn);
+  const validAfter = user ? validAfterOf(user) : 0;
   await updateMember(db.batch(), memberId, { ...member, sessionsValidFrom: validAfter })
     .set(credentialsRef(memberId), { ...credentials, validAfter }, { merge: true })
     .commit();
-}
-
-/** The password exists only in the mail. Gives `{ mailed }`. */
-export async function issueTemporaryPassword({ id, signInEmail }, now) {
-  const password = randomText(14);
-  const expiresAt = new Date(now.getTime() + TEMPORARY_PASSWORD_HOURS * HOUR_MS);
-  await auth.updateUser(id, { password });
-  await endSessions(id, { member: { mustChangePassword: true }, credentials: { expiresAt } });
-  const text = [
-    `${agencyName()} has set up your sign-in for the Kulis app.`,
-    `Email: ${signInEmail}\nTemporary password: ${password}`,
-    `It works for ${TEMPORARY_PASSWORD_HOURS} hours. You will choose your own password when you sign in.\n`,
-  ].join('\n\n');
-  try {
-    await sendMail({ to: signInEmail, subject: 'Your Kulis sign-in details', text });
-    return { mailed: true };
-  } catch (error) {
-    logger.warn('Sign-in details were not delivered', { cause: error.code ?? error.message });
-    return { mailed: false };
-  }
 }

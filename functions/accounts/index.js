@@ -1,14 +1,23 @@
+import { bookkeeping, keyedRecord } from '../core/memberData.js';
+import { deactivateAccount, reactivateAccount } from './accountStatus.js';
+import { addressChanged, changeSignInEmail } from './addresses.js';
 import { changeRole } from './changeRole.js';
-import { changeSignInEmail } from './changeSignInEmail.js';
-import { createAccount } from './createAccount.js';
-import { deactivateAccount } from './deactivateAccount.js';
-import { expirePasswords } from './expirePasswords.js';
-import { finishPasswordChange } from './finishPasswordChange.js';
-import { reactivateAccount } from './reactivateAccount.js';
-import { reissuePassword } from './reissuePassword.js';
+import { expirePasswords, invitation, inviteMembers, reissuePassword } from './invitations.js';
+import { createAccount } from './openAccount.js';
+import { acceptResetPasswords, beginPasswordChange, finishPasswordChange } from './passwordChange.js';
 
 export default {
-  memberActions: { finishPasswordChange },
-  staffActions: { createAccount, reissuePassword, changeSignInEmail, changeRole, deactivateAccount, reactivateAccount },
-  sweepSteps: [expirePasswords],
+  memberActions: { beginPasswordChange, finishPasswordChange },
+  staffActions: {
+    createAccount,
+    inviteMembers,
+    reissuePassword,
+    changeSignInEmail,
+    changeRole,
+    deactivateAccount,
+    reactivateAccount,
+  },
+  sweepSteps: [acceptResetPasswords, expirePasswords],
+  letters: { invitation, addressChanged },
+  memberData: [bookkeeping(keyedRecord('credentials'))],
 };

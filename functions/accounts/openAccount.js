@@ -1,10 +1,16 @@
-import { auth, db } from '../core/admin.js';
+import { db, FieldValue } from '../core/admin.js';
+import { recordOf } from '../core/records.js';
+import { newAccountSchema } from '../shared/accounts.js';
+import { requestId } from '../shared/fields.js';
+import { AGENCY_LANGUAGE, t } from '../shared/language.js';
 import { sortKeyOf } from '../shared/names.js';
 import { Refusal } from '../shared/refusal.js';
-import { CLEAR_CAPITALS, credentialsRef, issueTemporaryPassword, randomText } from './credentials.js';
-import { refuseTakenEmail } from './guards.js';
+import { CLEAR_CAPITALS, randomText } from './credentials.js';
+import { requireFreeAddress } from './guards.js';
+import { inviteNow } from './invitations.js';
 
-export function buildMember({ id, fullName, email, role }, now) {
+/** The document of someone who is not invited yet. */
+export function buildMember({ id, fullName, email, role, language = AGENCY_LANGUAGE }, now) {
   return {
     authUid: id,
     role,
@@ -13,43 +19,43 @@ export function buildMember({ id, fullName, email, role }, now) {
     sortKey: sortKeyOf(fullName),
     email,
     signInEmail: email,
+    language,
     address: { line: '', district: '', city: '', postcode: '' },
     socials: [],
     referenceCode: `KLS${randomText(8, CLEAR_CAPITALS)}`,
     mustChangePassword: true,
+    invitation: 'none',
     sessionsValidFrom: 0,
     createdAt: now,
     updatedAt: now,
   };
 }
 
-async function ensureAuthUser(id, email) {
-  try {
-    return await auth.createUser({ uid: id, email });
-  } catch (error) {
-    return auth.getUser(id).catch(() => refuseTakenEmail(error));
-  }
-}
+const isSameAccount = (member, { role, fullName, email, language }) =>
+  member.role === role && member.fullName === fullName && member.signInEmail === email && member.language === language;
 
-const alreadyCreated = () =>
-  new Refusal('Your first attempt created this account, without these last edits. Find it in the member list.');
-
-/** Repeating a call with the same `id` makes no second account and sends no second password. */
+/**
+ * Repeating a call with the same `id` makes no second account and sends no second password.
+ * The document comes first, so a run that is cut short leaves an account that staff can see and invite.
+ */
 export async function openAccount(account, now) {
-  const { id, fullName, email, role } = account;
-  if ((await ensureAuthUser(id, email)).email !== email) throw alreadyCreated();
-
+  const { id } = account;
   const memberRef = db.doc(`members/${id}`);
-  const isNew = await db.runTransaction(async (transaction) => {
-    const existing = (await transaction.get(memberRef)).data();
-    if (existing && (existing.role !== role || existing.fullName !== fullName)) throw alreadyCreated();
-    if (!existing) transaction.create(memberRef, buildMember(account, now));
-    return !existing;
+  const member = buildMember(account, now);
+  const existing = await db.runTransaction(async (transaction) => {
+    const found = recordOf(await transaction.get(memberRef));
+    if (found) return found;
+    await requireFreeAddress(account.email, transaction);
+    transaction.create(memberRef, { ...member, updatedAt: FieldValue.serverTimestamp() });
+    return null;
   });
-  await auth.setCustomUserClaims(id, { role });
-  if (!isNew) return { memberId: id, mailed: (await credentialsRef(id).get()).get('mailed') === true };
-
-  const { mailed } = await issueTemporaryPassword({ id, signInEmail: email }, now);
-  await credentialsRef(id).update({ mailed });
-  return { memberId: id, mailed };
+  if (!existing) return { memberId: id, ...(await inviteNow({ ...member, id }, now)) };
+  if (!isSameAccount(existing, account)) throw new Refusal(t('accounts.refusal.alreadyCreated'));
+  return { memberId: id, mailed: !['none', 'failed'].includes(existing.invitation) };
 }
+
+export const createAccount = {
+  schema: newAccountSchema.extend({ requestId }),
+  needsRecentSignIn: ({ role }) => role === 'staff',
+  run: ({ input, now }) => openAccount({ ...input, id: input.requestId }, now),
+};

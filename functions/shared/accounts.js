@@ -1,13 +1,18 @@
 import * as z from 'zod';
 import { readEmail } from './email.js';
 import { requiredChoice, requiredInput, requiredLine } from './fields.js';
+import { AGENCY_LANGUAGE, LANGUAGE_CODES, saying } from './language.js';
 import { LIMITS } from './limits.js';
 import { ROLES } from './member.js';
+import { tidyLine } from './text.js';
 
 export const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 128;
+export const INVITATIONS_PER_CALL = 500;
 
-const email = requiredInput(readEmail, 'Enter an email address.');
-export const enteredPassword = z.string().min(1, 'Enter your password.');
+const email = requiredInput(readEmail, saying('accounts.address.needed'));
+export const enteredPassword = z.string().min(1, { error: saying('accounts.password.needed') });
+export const accountLanguage = z.enum(LANGUAGE_CODES).default(AGENCY_LANGUAGE);
 
 export const emailSchema = z.object({ email });
 export const signInSchema = z.object({ email, password: enteredPassword });
@@ -15,6 +20,7 @@ export const newAccountSchema = z.object({
   fullName: requiredLine(LIMITS.nameLength),
   email,
   role: requiredChoice(ROLES),
+  language: accountLanguage,
 });
 
 export const passwordChangeSchema = z
@@ -22,15 +28,15 @@ export const passwordChangeSchema = z
     current: enteredPassword,
     password: z
       .string()
-      .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
-      .max(128, 'Use at most 128 characters.'),
+      .min(MIN_PASSWORD_LENGTH, { error: saying('accounts.password.tooShort', { min: MIN_PASSWORD_LENGTH }) })
+      .max(MAX_PASSWORD_LENGTH, { error: saying('accounts.password.tooLong', { max: MAX_PASSWORD_LENGTH }) }),
     repeated: z.string(),
   })
-  .refine(({ current, password }) => password !== current, {
+  .refine(({ current, password }) => tidyLine(password) !== tidyLine(current), {
     path: ['password'],
-    error: 'Choose a password that differs from the current one.',
+    error: saying('accounts.password.same'),
   })
   .refine(({ password, repeated }) => password === repeated, {
     path: ['repeated'],
-    error: 'The two passwords differ.',
+    error: saying('accounts.password.differ'),
   });

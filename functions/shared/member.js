@@ -1,15 +1,49 @@
-export const GENDERS = { female: 'Female', male: 'Male', other: 'Other' };
-export const ROLES = { member: 'Member', staff: 'Staff' };
-export const ACCOUNT_STATUSES = { active: 'Active', inactive: 'Inactive', deletion_pending: 'Deletion pending' };
+import { labelsOf } from './language.js';
+
+export const GENDERS = labelsOf('accounts.gender', ['female', 'male', 'other']);
+export const ROLES = labelsOf('accounts.kind', ['member', 'staff']);
+export const ACCOUNT_STATUSES = labelsOf('accounts.kind', ['active', 'inactive', 'deletion_pending']);
+
+/** The kind of account for each stored `invitation`. */
+const INVITATION_KINDS = {
+  none: 'notInvited',
+  queued: 'inviting',
+  sent: 'invited',
+  failed: 'inviteFailed',
+  expired: 'inviteExpired',
+};
+
+export const ACCOUNT_KINDS = labelsOf('accounts.kind', [
+  ...Object.keys(ROLES),
+  ...Object.values(INVITATION_KINDS),
+  'inactive',
+  'deletion_pending',
+]);
 
 export const TEMPORARY_PASSWORD_HOURS = 72;
 
+/** Until they choose their own password, they see nothing in Kulis. */
+export const hasJoined = ({ mustChangePassword }) => !mustChangePassword;
+
+export const isInvitable = (member) =>
+  member.status === 'active' && !hasJoined(member) && member.invitation !== 'queued';
+
+/** They have never heard of Kulis, so it sends them no mail. */
+export const isUninvited = (member) => !hasJoined(member) && member.invitation === 'none';
+
+/** `{ address, cause }` if mail was given up on at an address that is still one of theirs. */
+export function mailProblemOf({ mailProblem, email, signInEmail, guardian }) {
+  return mailProblem && [email, signInEmail, guardian?.email].includes(mailProblem.address) ? mailProblem : null;
+}
+
+/** A key of ACCOUNT_KINDS, or a status or role that only a later release knows. */
+export function accountKindOf(member) {
+  if (member.status !== 'active') return member.status;
+  return hasJoined(member) ? member.role : (INVITATION_KINDS[member.invitation] ?? 'invited');
+}
+
 /** Why a session is over, in the words that the sign-in screen shows. */
-export const SESSION_ENDINGS = {
-  stranger: 'Check your details or contact the agency',
-  inactive: 'Account inactive',
-  expired: 'Your session has expired. Sign in again.',
-};
+export const SESSION_ENDINGS = labelsOf('accounts.ending', ['stranger', 'inactive', 'expired']);
 
 /** A token outlives changes to its account, so the member document has the last word. Null while the session holds. */
 export function findSessionEnding(member, claims) {

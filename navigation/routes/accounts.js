@@ -3,6 +3,7 @@ import { AppSettingsScreen } from '../../screens/settings/AppSettingsScreen';
 import { AccountScreen } from '../../screens/staff/accounts/AccountScreen';
 import { ChangeRoleScreen } from '../../screens/staff/accounts/ChangeRoleScreen';
 import { ChangeSignInEmailScreen } from '../../screens/staff/accounts/ChangeSignInEmailScreen';
+import { InvitationsScreen } from '../../screens/staff/accounts/InvitationsScreen';
 import { NewAccountScreen } from '../../screens/staff/accounts/NewAccountScreen';
 
 export default {
@@ -12,6 +13,7 @@ export default {
   },
   staff: {
     NewAccount: { path: 'new-account', screen: () => NewAccountScreen },
+    Invitations: { path: 'invitations', screen: () => InvitationsScreen },
     Account: { path: 'members/:memberId/account', screen: () => AccountScreen },
     ChangeSignInEmail: { path: 'members/:memberId/sign-in-email', screen: () => ChangeSignInEmailScreen },
     ChangeRole: { path: 'members/:memberId/role', screen: () => ChangeRoleScreen },

@@ -6,7 +6,8 @@ import { Text } from '../../components/Text';
 import { useIsOffline } from '../../contexts/ConnectionContext';
 import { useSession } from '../../contexts/SessionContext';
 import { MIN_PASSWORD_LENGTH, passwordChangeSchema } from '../../functions/shared/accounts.js';
-import { changePassword, finishPasswordChange } from '../../src/firebase/auth';
+import { t } from '../../functions/shared/language.js';
+import { finishPasswordChange, preparePasswordChange } from '../../src/firebase/auth';
 import { useEditor } from '../../src/hooks/useEditor';
 
 export function ChangePasswordScreen({ navigation }) {
@@ -14,8 +15,9 @@ export function ChangePasswordScreen({ navigation }) {
   const isOffline = useIsOffline();
   const isForced = member.mustChangePassword;
   const [asksCurrent, setAsksCurrent] = useState(!temporaryPassword);
+  const [changePassword] = useState(preparePasswordChange);
 
-  // Someone who came through "Forgot password" already has their own. For anyone else the server says no.
+  // A change that was cut off at its last step needs only that step. For anyone else the server says no.
   useEffect(() => {
     if (isForced && !isOffline) finishPasswordChange().catch(() => {});
   }, [isForced, isOffline]);
@@ -23,8 +25,8 @@ export function ChangePasswordScreen({ navigation }) {
   const editor = useEditor({
     schema: passwordChangeSchema,
     values: { current: temporaryPassword ?? '', password: '', repeated: '' },
-    save: ({ parsed }) => changePassword(parsed),
-    success: 'Password changed',
+    save: ({ parsed }) => changePassword(parsed, { isForced }),
+    success: t('accounts.change.done'),
     leave: () => !isForced && navigation.goBack(),
     onFailure(error) {
       if (error.field === 'current') setAsksCurrent(true);
@@ -32,26 +34,31 @@ export function ChangePasswordScreen({ navigation }) {
   });
 
   return (
-    <FormPage title="Change password" editor={editor} submitLabel="Save password">
-      {isForced && <Text>Welcome. Replace the temporary password with one that only you know.</Text>}
+    <FormPage title={t('accounts.change.title')} editor={editor} submitLabel={t('accounts.change.submit')}>
+      {isForced && <Text>{t('accounts.change.welcome')}</Text>}
       {asksCurrent && (
-        <TextField name="current" label="Current password" kind="password" autoComplete="current-password" />
+        <TextField
+          name="current"
+          label={t('accounts.change.current')}
+          kind="password"
+          autoComplete="current-password"
+        />
       )}
       <TextField
         name="password"
-        label="New password"
+        label={t('accounts.change.next')}
         kind="password"
         autoComplete="new-password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
+        hint={t('accounts.change.hint', { min: MIN_PASSWORD_LENGTH })}
       />
       <TextField
         name="repeated"
-        label="Repeat new password"
+        label={t('accounts.change.repeated')}
         kind="password"
         autoComplete="new-password"
         onSubmitEditing={editor.submit}
       />
-      {isForced && <Button variant="link" label="Sign out" onPress={signOut} />}
+      {isForced && <Button variant="link" label={t('accounts.signOut')} onPress={signOut} />}
     </FormPage>
   );
 }

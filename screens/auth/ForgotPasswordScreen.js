@@ -5,10 +5,9 @@ import { FormPage } from '../../components/FormPage';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { emailSchema } from '../../functions/shared/accounts.js';
+import { t } from '../../functions/shared/language.js';
 import { sendResetLink } from '../../src/firebase/auth';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
-
-const TITLE = 'Forgot password';
 
 export function ForgotPasswordScreen({ navigation, route }) {
   const [isSent, setIsSent] = useState(false);
@@ -21,20 +20,26 @@ export function ForgotPasswordScreen({ navigation, route }) {
 
   if (isSent) {
     return (
-      <Page title={TITLE}>
+      <Page title={t('accounts.forgot.title')}>
         <EmptyState
           icon="mail-outline"
-          title="Check your email"
-          message="If that address has an account, a link to choose a new password is on its way."
-          action={{ label: 'Back to sign in', onPress: navigation.goBack }}
+          title={t('accounts.forgot.sentTitle')}
+          message={t('accounts.forgot.sentMessage')}
+          action={{ label: t('accounts.forgot.back'), onPress: navigation.goBack }}
         />
       </Page>
     );
   }
   return (
-    <FormPage title={TITLE} editor={editor} submitLabel="Send reset link">
-      <Text>Enter the address you sign in with, and we will send you a link to choose a new password.</Text>
-      <TextField name="email" label="Email" kind="email" autoComplete="username" onSubmitEditing={editor.submit} />
+    <FormPage title={t('accounts.forgot.title')} editor={editor} submitLabel={t('accounts.forgot.submit')}>
+      <Text>{t('accounts.forgot.intro')}</Text>
+      <TextField
+        name="email"
+        label={t('accounts.address.label')}
+        kind="email"
+        autoComplete="username"
+        onSubmitEditing={editor.submit}
+      />
     </FormPage>
   );
 }

@@ -3,6 +3,7 @@ import { Page } from '../../components/Page';
 import { Spinner } from '../../components/Spinner';
 import { useIsOffline } from '../../contexts/ConnectionContext';
 import { useSession } from '../../contexts/SessionContext';
+import { t } from '../../functions/shared/language.js';
 
 /** Between signing in and the first sight of the member document. */
 export function OpeningAccountScreen() {
@@ -12,9 +13,9 @@ export function OpeningAccountScreen() {
       {useIsOffline() ? (
         <EmptyState
           icon="cloud-offline-outline"
-          title="Waiting for a connection"
-          message="Your account will open once you're connected."
-          action={{ label: 'Sign out', onPress: signOut }}
+          title={t('accounts.opening.title')}
+          message={t('accounts.opening.message')}
+          action={{ label: t('accounts.signOut'), onPress: signOut }}
         />
       ) : (
         <Spinner />

@@ -3,17 +3,21 @@ import { Image, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/fields/TextField';
 import { SubmitButton } from '../../components/FormPage';
+import { LanguageSwitch } from '../../components/LanguageSwitch';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { useSession } from '../../contexts/SessionContext';
 import { signInSchema } from '../../functions/shared/accounts.js';
+import { t } from '../../functions/shared/language.js';
+import { useOpenLink } from '../../src/hooks/useOpenLink';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { settings } from '../../utils/settings';
 
 export function SignInScreen({ navigation }) {
   const { signIn, notice } = useSession();
+  const { openWebPage } = useOpenLink();
   const editor = useSchemaForm({
     schema: signInSchema,
     values: { email: '', password: '' },
@@ -33,7 +37,7 @@ export function SignInScreen({ navigation }) {
         </View>
         <TextField
           name="email"
-          label="Email"
+          label={t('accounts.address.label')}
           kind="email"
           autoComplete="username"
           enterKeyHint="next"
@@ -42,7 +46,7 @@ export function SignInScreen({ navigation }) {
         />
         <TextField
           name="password"
-          label="Password"
+          label={t('accounts.password.label')}
           kind="password"
           autoComplete="current-password"
           enterKeyHint="go"
@@ -50,8 +54,12 @@ export function SignInScreen({ navigation }) {
         />
         <View style={styles.actions}>
           {notice && !editor.failure && <Notice message={notice} />}
-          <SubmitButton editor={editor} label="Sign in" />
-          <Button variant="link" label="Forgot password" onPress={openReset} />
+          <SubmitButton editor={editor} label={t('accounts.signIn')} />
+          <Button variant="link" label={t('accounts.forgot.title')} onPress={openReset} />
+        </View>
+        <View style={styles.foot}>
+          <LanguageSwitch />
+          <Button variant="link" label={t('accounts.privacy')} onPress={() => openWebPage(settings.privacyUrl)} />
         </View>
       </Page>
     </FormProvider>
@@ -62,4 +70,5 @@ const styles = StyleSheet.create({
   brand: { alignItems: 'center', paddingTop: 2 * space.lg, paddingBottom: space.lg },
   mark: { width: 160, height: 160, marginBottom: -space.lg },
   actions: { gap: space.sm, marginTop: space.sm },
+  foot: { marginTop: 'auto', alignSelf: 'center', minWidth: 200, maxWidth: '100%' },
 });

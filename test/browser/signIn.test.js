@@ -1,11 +1,16 @@
 import { readRecord } from '../support/database.js';
-import { callAuth } from '../support/http.js';
+import { callAuth, idTokenOf } from '../support/http.js';
 import { latestTemporaryPassword } from '../support/mailbox.js';
 import { actAs, addPerson, addStaff } from '../support/people.js';
 import { nextSecond, urlOf } from '../support/stack.js';
 import { expect, test } from './support/test.js';
 
 const NEW_PASSWORD = { 'New password': 'my own secret', 'Repeat new password': 'my own secret' };
+
+const cutLastStep = ({ page }) =>
+  page.route('**/memberAction', (route) =>
+    route.request().postData()?.includes('finishPasswordChange') ? route.abort() : route.continue(),
+  );
 
 async function invite(signInEmail) {
   const { memberId } = await actAs(await addStaff(), 'createAccount', {
@@ -20,7 +25,7 @@ async function invite(signInEmail) {
 test('acceptance 1: a temporary password leads to Change password, then Home', async ({ openPhone }) => {
   const invited = await invite('cagla@example.com');
   const phone = await openPhone();
-  await phone.enterCredentials(invited);
+  await phone.enterCredentials({ ...invited, password: `${invited.password} ` });
   await expect(phone.role('heading', 'Change password')).toBeVisible();
   await expect(phone.role('tab', 'Home')).toHaveCount(0);
 
@@ -29,10 +34,10 @@ test('acceptance 1: a temporary password leads to Change password, then Home', a
   await phone.sees('Choose a password that differs from the current one.');
 
   // The password changes, but the server never hears of it: the same form must work a second time.
-  await phone.page.route('**/memberAction', (route) => route.abort());
+  await cutLastStep(phone);
   await phone.fill(NEW_PASSWORD);
   await phone.tap('Save password');
-  await phone.sees(/could not be reached/);
+  await phone.sees(/^Your password has changed, so use the new one/);
   await phone.page.unrouteAll();
   await phone.tap('Save password');
   await phone.sees('Hello, Çağla');
@@ -130,6 +135,40 @@ test('changing the password in Settings keeps this phone signed in and ends the 
   await phone.fill({ City: 'İzmir' });
   await phone.tap('Save');
   await phone.sees('Saved');
+});
+
+test('the form says that the password changed when it did, and only then', async ({ openPhone }) => {
+  const member = await addPerson();
+  const phone = await openPhone(member);
+  await phone.visit('/settings/password');
+  await phone.fill({
+    'Current password': 'a guess',
+    'New password': member.password,
+    'Repeat new password': member.password,
+  });
+  await phone.tap('Save password');
+  await phone.sees('This password is not right.');
+
+  await phone.page.route('**/accounts:update*', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await phone.fill({ 'Current password': member.password, ...NEW_PASSWORD });
+  await phone.tap('Save password');
+  await phone.sees(/may already have changed/);
+
+  await cutLastStep(phone);
+  await phone.tap('Save password');
+  await phone.sees('Password changed');
+  expect(await idTokenOf({ ...member, password: NEW_PASSWORD['New password'] })).toBeTruthy();
+});
+
+test('the language chosen on Sign-in is also that of the reset mail', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.role('tab', 'Türkçe').click();
+  await expect(phone.button('Aydınlatma metni')).toBeVisible();
+  await phone.tap('Şifremi unuttum');
+  await expect(phone.button('Bağlantıyı gönder')).toBeVisible();
+  await phone.fill({ 'E-posta': 'cagla@example.com' });
+  const [request] = await Promise.all([phone.page.waitForRequest(/sendOobCode/), phone.tap('Bağlantıyı gönder')]);
+  expect(request.headers()['x-firebase-locale']).toBe('tr');
 });
 
 test('nothing of one member remains when the next signs in', async ({ openPhone }) => {

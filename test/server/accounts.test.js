@@ -6,11 +6,12 @@ import { promisify } from 'node:util';
 import { runSweep, staffActions } from '../../functions/areas.js';
 import { routeActions } from '../../functions/core/router.js';
 import { HOUR_MS } from '../../functions/shared/days.js';
+import { findSessionEnding } from '../../functions/shared/member.js';
 import { auth, db, readAll, readRecord } from '../support/database.js';
 import { callAction, callAuth, idTokenOf } from '../support/http.js';
 import { latestTemporaryPassword, mailTo, setMailOutage } from '../support/mailbox.js';
-import { actAs, addPerson, addStaff } from '../support/people.js';
-import { nextSecond, resetAgency } from '../support/stack.js';
+import { actAs, addMembers, addPerson, addStaff } from '../support/people.js';
+import { eventually, nextSecond, resetAgency } from '../support/stack.js';
 
 const ACCOUNT = { fullName: 'Çağla Öztürk', email: 'cagla@example.com', role: 'member' };
 const hoursOn = (hours) => new Date(Date.now() + hours * HOUR_MS);
@@ -25,9 +26,29 @@ async function invite() {
 }
 
 async function chooseOwnPassword(invited) {
-  await callAuth('update', { idToken: await idTokenOf(invited), password: 'my own secret' });
+  const idToken = await idTokenOf(invited);
+  await callAction(idToken, 'memberAction', 'beginPasswordChange');
+  await callAuth('update', { idToken, password: 'my own secret' });
   return { ...invited, password: 'my own secret' };
 }
+
+async function resetByLink(person) {
+  await nextSecond();
+  const oobCode = new URL(await auth.generatePasswordResetLink(person.signInEmail)).searchParams.get('oobCode');
+  await callAuth('resetPassword', { oobCode, newPassword: 'from the link' });
+  return { ...person, password: 'from the link' };
+}
+
+const runScript = (email) =>
+  promisify(execFile)(process.execPath, [
+    'scripts/createFirstStaff.js',
+    ...['--project', process.env.GCLOUD_PROJECT, '--name', 'Selin Aksoy', '--email', email],
+  ]);
+
+const invitationOf = async ({ id }) => (await readRecord(`members/${id}`)).invitation;
+const subjectsTo = async (address) => (await mailTo(address)).map(({ subject }) => subject);
+const signInAsInvited = async (signInEmail) =>
+  idTokenOf({ signInEmail, password: await latestTemporaryPassword(signInEmail) });
 
 describe('accounts', () => {
   beforeEach(async () => {
@@ -181,31 +202,116 @@ describe('accounts', () => {
   });
 
   test('the script makes the first staff account, mends its address, and makes no second', async () => {
-    const run = (email) =>
-      promisify(execFile)(process.execPath, [
-        'scripts/createFirstStaff.js',
-        '--project',
-        process.env.GCLOUD_PROJECT,
-        '--name',
-        'Selin Aksoy',
-        '--email',
-        email,
-      ]);
-    await assert.rejects(run('selin@example.com'), /has staff already/);
+    await assert.rejects(runScript('selin@example.com'), /has staff already/);
 
     await resetAgency();
-    await run('mistyped@example.com');
-    await run('selin@example.com');
+    await runScript('mistyped@example.com');
+    await runScript('selin@example.com');
     const members = await readAll('members');
     assert.deepEqual(
       members.map(({ role, signInEmail }) => [role, signInEmail]),
       [['staff', 'selin@example.com']],
     );
-    assert.ok(
-      await idTokenOf({
-        signInEmail: 'selin@example.com',
-        password: await latestTemporaryPassword('selin@example.com'),
-      }),
-    );
+    assert.ok(await signInAsInvited('selin@example.com'));
+  });
+
+  test('the script recovers an agency whose staff are all deactivated or only invited', async () => {
+    await actAs(staff, 'createAccount', { ...ACCOUNT, role: 'staff' });
+    await db.doc(`members/${staff.id}`).update({ status: 'inactive' });
+    await auth.updateUser(staff.id, { disabled: true });
+    for (const email of [staff.signInEmail, 'new.booker@example.com']) {
+      await runScript(email);
+      assert.ok(await signInAsInvited(email));
+    }
+    assert.equal((await readRecord(`members/${staff.id}`)).status, 'active');
+  });
+
+  test('staff who are only invited do not let the last working staff account go', async () => {
+    await actAs(staff, 'createAccount', { ...ACCOUNT, role: 'staff' });
+    await assert.rejects(actAs(staff, 'deactivateAccount', { memberId: staff.id }), /last active staff/);
+    await assert.rejects(actAs(staff, 'changeRole', { memberId: staff.id, role: 'member' }), /last active staff/);
+  });
+
+  test('after a reset by link, older sessions end at the next sign-in, or else at the next sweep', async () => {
+    for (const findOut of [async (member) => finish(await idTokenOf(member)), () => runSweep(new Date())]) {
+      const member = await addPerson();
+      await idTokenOf(member);
+      const lostPhone = { auth_time: Math.floor(Date.now() / 1000), role: 'member' };
+      await findOut(await resetByLink(member));
+      assert.equal(findSessionEnding(await readRecord(`members/${member.id}`), lostPhone), 'expired');
+    }
+  });
+
+  test("a restore, which moves Auth's time for everyone, is not taken for a password change", async () => {
+    const invited = await invite();
+    await auth.revokeRefreshTokens(invited.id);
+    await assert.rejects(finish(await idTokenOf(invited)), /Choose a new password first/);
+    await callAction(await idTokenOf(invited), 'memberAction', 'beginPasswordChange');
+    await runSweep(new Date());
+    await assert.rejects(finish(await idTokenOf(invited)), /Choose a new password first/);
+    await runSweep(hoursOn(73));
+    await assert.rejects(idTokenOf(invited));
+  });
+
+  test('a sign-in that no account stands behind does not block its address', async () => {
+    await auth.createUser({ email: ACCOUNT.email, password: 'left behind' });
+    assert.ok(await idTokenOf(await invite()));
+    await assert.rejects(idTokenOf({ signInEmail: ACCOUNT.email, password: 'left behind' }));
+  });
+
+  test('the old address is told when the sign-in or the contact email changes', async () => {
+    const member = await addPerson({ email: 'contact@example.com', signInEmail: 'old@example.com' });
+    await actAs(staff, 'changeSignInEmail', { memberId: member.id, email: 'new@example.com' });
+    await actAs(staff, 'editMember', { memberId: member.id, changes: { email: 'new@example.com' } });
+    await eventually(async () => {
+      assert.deepEqual(await subjectsTo('old@example.com'), ['Your Kulis sign-in email has changed']);
+      assert.deepEqual(await subjectsTo('contact@example.com'), ['Your Kulis contact email has changed']);
+    });
+  });
+
+  test('the invitation is Turkish unless staff choose English, and says where to get the app', async (context) => {
+    process.env.KULIS_ANDROID_APP_URL = 'https://example.com/android';
+    context.after(() => delete process.env.KULIS_ANDROID_APP_URL);
+    await actAs(staff, 'createAccount', ACCOUNT);
+    await actAs(staff, 'createAccount', { ...ACCOUNT, email: 'anna@example.com', language: 'en' });
+    const [[turkish], [english]] = await Promise.all([ACCOUNT.email, 'anna@example.com'].map(mailTo));
+    assert.match(turkish.text, /^Merhaba Çağla Öztürk.*Android: https:\/\/example.com\/android.*Geçici şifre: /s);
+    assert.match(english.text, /Get the app:.*Temporary password: /s);
+  });
+
+  test('inviting passes over those who have joined or left, and a repeat sends no second password', async () => {
+    const uninvited = { mustChangePassword: true, invitation: 'none' };
+    const [first, second, ...others] = await addMembers([
+      uninvited,
+      uninvited,
+      { ...uninvited, status: 'inactive' },
+      {},
+    ]);
+    const request = { memberIds: [first, second, ...others].map(({ id }) => id), requestId: randomUUID() };
+    assert.deepEqual(await actAs(staff, 'inviteMembers', request), { count: 2 });
+    for (const member of [first, second]) {
+      await eventually(async () => assert.equal(await invitationOf(member), 'sent'));
+      assert.ok(await signInAsInvited(member.signInEmail));
+    }
+    await actAs(staff, 'inviteMembers', request);
+    assert.equal(await invitationOf(first), 'sent');
+    for (const { email } of others) assert.deepEqual(await mailTo(email), []);
+
+    await runSweep(hoursOn(73));
+    assert.equal(await invitationOf(first), 'expired');
+    await actAs(staff, 'inviteMembers', { memberIds: [first.id] });
+    await eventually(() => signInAsInvited(first.signInEmail));
+  });
+
+  test('someone not yet invited can be readdressed, deactivated and reactivated, and hears of none of it', async () => {
+    const [member] = await addMembers([{ mustChangePassword: true, invitation: 'none' }]);
+    const memberId = member.id;
+    await assert.rejects(actAs(staff, 'createAccount', { ...ACCOUNT, email: member.email }), /already signs in/);
+    await actAs(staff, 'changeSignInEmail', { memberId, email: ACCOUNT.email });
+    await actAs(staff, 'deactivateAccount', { memberId });
+    await actAs(staff, 'reactivateAccount', { memberId });
+    await runSweep(new Date());
+    assert.equal(await invitationOf(member), 'none');
+    assert.deepEqual([await mailTo(member.email), await mailTo(ACCOUNT.email)], [[], []]);
   });
 });

@@ -7,5 +7,7 @@ export async function mailTo(address) {
 export const setMailOutage = (isDown) => fetch(`${urlOf('mailbox')}/outage`, { method: isDown ? 'PUT' : 'DELETE' });
 
 export function latestTemporaryPassword(address) {
-  return eventually(async () => /Temporary password: (\S+)/.exec((await mailTo(address)).at(-1).text)[1]);
+  return eventually(
+    async () => /(?:Temporary password|Geçici şifre): (\S+)/.exec((await mailTo(address)).at(-1).text)[1],
+  );
 }

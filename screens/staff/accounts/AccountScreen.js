@@ -6,41 +6,45 @@ import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { Row } from '../../../components/Row';
 import { useSession } from '../../../contexts/SessionContext';
-import { ACCOUNT_STATUSES, ROLES, TEMPORARY_PASSWORD_HOURS } from '../../../functions/shared/member.js';
+import { labelOf, t } from '../../../functions/shared/language.js';
+import {
+  ACCOUNT_STATUSES,
+  accountKindOf,
+  hasJoined,
+  isUninvited,
+  mailProblemOf,
+  ROLES,
+} from '../../../functions/shared/member.js';
 import { deactivateAccount, reactivateAccount, reissuePassword } from '../../../src/firebase/accounts';
 import { useProfile } from '../../../src/hooks/useProfile';
 import { useSubmit } from '../../../src/hooks/useSubmit';
-import { useMailReport } from './useMailReport';
+import { useInvite, useMailReport } from './inviting';
 
 export function AccountScreen({ navigation, route }) {
   const { memberId } = route.params;
   return (
-    <Page title="Account">
+    <Page title={t('accounts.account.title')}>
       <Loaded live={useProfile(memberId)}>
         {(member) => (
           <>
             <Card title={member.fullName}>
-              <Detail label="Status" value={ACCOUNT_STATUSES[member.status]} />
-              <Detail label="Reference code" value={member.referenceCode} />
+              <Detail label={t('accounts.account.status')} value={labelOf(ACCOUNT_STATUSES, member.status)} />
+              <Detail label={t('accounts.account.referenceCode')} value={member.referenceCode} />
             </Card>
-            {member.mustChangePassword && (
-              <Notice
-                message={`They have not chosen their own password yet. If the email did not arrive, or is over ${TEMPORARY_PASSWORD_HOURS} hours old, issue another.`}
-              />
-            )}
+            <AccountNotices member={member} />
             <Row
               icon="mail-outline"
-              title="Sign-in email"
+              title={t('accounts.signInEmail.title')}
               subtitle={member.signInEmail}
               onPress={() => navigation.navigate('ChangeSignInEmail', { memberId })}
             />
             <Row
               icon="shield-outline"
-              title="Role"
-              subtitle={ROLES[member.role]}
+              title={t('accounts.role.title')}
+              subtitle={labelOf(ROLES, member.role)}
               onPress={() => navigation.navigate('ChangeRole', { memberId })}
             />
-            <AccessButtons member={member} />
+            {member.status === 'inactive' ? <ReactivateButton member={member} /> : <AccessButtons member={member} />}
           </>
         )}
       </Loaded>
@@ -48,35 +52,69 @@ export function AccountScreen({ navigation, route }) {
   );
 }
 
-function AccessButtons({ member: { id, fullName, signInEmail, status } }) {
+function AccountNotices({ member }) {
+  const problem = mailProblemOf(member);
+  return (
+    <>
+      {problem && (
+        <Notice
+          icon="alert-circle-outline"
+          message={t(
+            problem.cause === 'address' ? 'accounts.mailProblem.address' : 'accounts.mailProblem.server',
+            problem,
+          )}
+        />
+      )}
+      {member.status === 'active' && !hasJoined(member) && (
+        <Notice message={t(`accounts.account.state.${accountKindOf(member)}`)} />
+      )}
+    </>
+  );
+}
+
+function ReactivateButton({ member }) {
+  const { submit, isBusy } = useSubmit(() => reactivateAccount(member.id), {
+    success: t('accounts.account.reactivated'),
+  });
+  return <Button variant="primary" label={t('accounts.account.reactivate')} onPress={submit} isBusy={isBusy} />;
+}
+
+function AccessButtons({ member }) {
+  const { id, fullName: name, signInEmail: email } = member;
   const { uid } = useSession();
+  const invite = useInvite([member]);
   const reissue = useSubmit(() => reissuePassword(id), {
     confirm: {
-      title: 'Issue a new password?',
-      message: `It goes to ${signInEmail}. The current password stops working, and ${fullName} is signed out.`,
-      confirmLabel: 'Issue',
+      title: t('accounts.account.reissueTitle'),
+      message: t('accounts.account.reissueMessage', { email, name }),
+      confirmLabel: t('accounts.account.reissueConfirm'),
     },
     onDone: useMailReport(),
   });
   const deactivate = useSubmit(() => deactivateAccount(id), {
     confirm: {
-      title: 'Deactivate this account?',
-      message: `${fullName} is signed out at once. Their data is kept, and you can reactivate them later.`,
-      confirmLabel: 'Deactivate',
+      title: t('accounts.account.deactivateTitle'),
+      message: t('accounts.account.deactivateMessage', { name }),
+      confirmLabel: t('accounts.account.deactivateConfirm'),
       isDestructive: true,
     },
-    success: 'Account deactivated',
+    success: t('accounts.account.deactivated'),
   });
-  const reactivate = useSubmit(() => reactivateAccount(id), { success: 'Account reactivated' });
 
-  if (status === 'inactive')
-    return (
-      <Button variant="primary" label="Reactivate account" onPress={reactivate.submit} isBusy={reactivate.isBusy} />
-    );
   return (
     <>
-      {id !== uid && <Button label="Issue a new password" onPress={reissue.submit} isBusy={reissue.isBusy} />}
-      <Button variant="danger" label="Deactivate account" onPress={deactivate.submit} isBusy={deactivate.isBusy} />
+      {isUninvited(member) && (
+        <Button variant="primary" label={t('accounts.invite.one')} onPress={invite.submit} isBusy={invite.isBusy} />
+      )}
+      {!isUninvited(member) && id !== uid && (
+        <Button label={t('accounts.account.reissue')} onPress={reissue.submit} isBusy={reissue.isBusy} />
+      )}
+      <Button
+        variant="danger"
+        label={t('accounts.account.deactivate')}
+        onPress={deactivate.submit}
+        isBusy={deactivate.isBusy}
+      />
     </>
   );
 }

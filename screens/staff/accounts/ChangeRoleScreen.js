@@ -5,6 +5,7 @@ import { FormPage } from '../../../components/FormPage';
 import { LoadedPage } from '../../../components/Loaded';
 import { Text } from '../../../components/Text';
 import { enteredPassword, newAccountSchema } from '../../../functions/shared/accounts.js';
+import { t } from '../../../functions/shared/language.js';
 import { ROLES } from '../../../functions/shared/member.js';
 import { changeRole } from '../../../src/firebase/accounts';
 import { confirmPassword } from '../../../src/firebase/auth';
@@ -15,7 +16,7 @@ const schema = z.object({ role: newAccountSchema.shape.role, password: enteredPa
 
 export function ChangeRoleScreen({ route }) {
   return (
-    <LoadedPage title="Role" live={useProfile(route.params.memberId)}>
+    <LoadedPage title={t('accounts.role.title')} live={useProfile(route.params.memberId)}>
       {(member) => <RoleForm member={member} />}
     </LoadedPage>
   );
@@ -28,9 +29,9 @@ function RoleForm({ member }) {
     save: ({ typed }) => confirmPassword(typed.password).then(() => changeRole(member.id, typed.role)),
   });
   return (
-    <FormPage title="Role" editor={editor}>
-      <Text>{member.fullName} will be signed out, and will have the new role at the next sign-in.</Text>
-      <SelectField name="role" label="Role" options={ROLES} hint="Staff see and edit every member's data." />
+    <FormPage title={t('accounts.role.title')} editor={editor}>
+      <Text>{t('accounts.role.effect', { name: member.fullName })}</Text>
+      <SelectField name="role" label={t('accounts.role.title')} options={ROLES} hint={t('accounts.role.staffHint')} />
       <ConfirmPasswordField />
     </FormPage>
   );

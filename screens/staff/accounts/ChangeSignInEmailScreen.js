@@ -4,18 +4,18 @@ import { FormPage } from '../../../components/FormPage';
 import { LoadedPage } from '../../../components/Loaded';
 import { Text } from '../../../components/Text';
 import { emailSchema, enteredPassword } from '../../../functions/shared/accounts.js';
+import { t } from '../../../functions/shared/language.js';
 import { changeSignInEmail } from '../../../src/firebase/accounts';
 import { confirmPassword } from '../../../src/firebase/auth';
 import { useEditor } from '../../../src/hooks/useEditor';
 import { useProfile } from '../../../src/hooks/useProfile';
-import { useMailReport } from './useMailReport';
+import { useMailReport } from './inviting';
 
-const TITLE = 'Sign-in email';
 const schema = emailSchema.extend({ password: enteredPassword });
 
 export function ChangeSignInEmailScreen({ route }) {
   return (
-    <LoadedPage title={TITLE} live={useProfile(route.params.memberId)}>
+    <LoadedPage title={t('accounts.signInEmail.title')} live={useProfile(route.params.memberId)}>
       {(member) => <EmailForm member={member} />}
     </LoadedPage>
   );
@@ -32,12 +32,12 @@ function EmailForm({ member }) {
       if (issued) reportMail(issued);
       return issued;
     },
-    success: (issued) => !issued && 'Saved',
+    success: (issued) => !issued && t('common.saved'),
   });
   return (
-    <FormPage title={TITLE} editor={editor}>
-      <Text>{member.fullName} will be signed out, and will sign in with the new address.</Text>
-      <TextField name="email" label="Sign-in email" kind="email" />
+    <FormPage title={t('accounts.signInEmail.title')} editor={editor}>
+      <Text>{t('accounts.signInEmail.effect', { name: member.fullName })}</Text>
+      <TextField name="email" label={t('accounts.signInEmail.title')} kind="email" />
       <ConfirmPasswordField />
     </FormPage>
   );

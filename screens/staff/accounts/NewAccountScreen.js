@@ -4,22 +4,27 @@ import { ConfirmPasswordField } from '../../../components/fields/ConfirmPassword
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
 import { FormPage } from '../../../components/FormPage';
+import { nameLanguages } from '../../../components/LanguageSwitch';
 import { newAccountSchema } from '../../../functions/shared/accounts.js';
+import { AGENCY_LANGUAGE, saying, t } from '../../../functions/shared/language.js';
 import { ROLES, TEMPORARY_PASSWORD_HOURS } from '../../../functions/shared/member.js';
 import { createAccount } from '../../../src/firebase/accounts';
 import { confirmPassword } from '../../../src/firebase/auth';
 import { useEditor } from '../../../src/hooks/useEditor';
-import { useMailReport } from './useMailReport';
+import { useMailReport } from './inviting';
 
 const schema = newAccountSchema
   .extend({ password: z.string() })
-  .refine(({ role, password }) => role !== 'staff' || password, { path: ['password'], error: 'Enter your password.' });
+  .refine(({ role, password }) => role !== 'staff' || password, {
+    path: ['password'],
+    error: saying('accounts.password.needed'),
+  });
 
 export function NewAccountScreen({ navigation }) {
   const reportMail = useMailReport();
   const editor = useEditor({
     schema,
-    values: { fullName: '', email: '', role: 'member', password: '' },
+    values: { fullName: '', email: '', role: 'member', language: AGENCY_LANGUAGE, password: '' },
     async save({ typed: { password, ...account }, requestId }) {
       if (account.role === 'staff') await confirmPassword(password);
       const created = await createAccount({ ...account, requestId });
@@ -33,19 +38,20 @@ export function NewAccountScreen({ navigation }) {
   const isStaff = useWatch({ control: editor.form.control, name: 'role' }) === 'staff';
 
   return (
-    <FormPage title="New account" editor={editor} submitLabel="Create account">
-      <TextField name="fullName" label="Full name" kind="name" />
+    <FormPage title={t('accounts.create.title')} editor={editor} submitLabel={t('accounts.create.submit')}>
+      <TextField name="fullName" label={t('accounts.create.fullName')} kind="name" />
       <TextField
         name="email"
-        label="Email"
+        label={t('accounts.address.label')}
         kind="email"
-        hint={`A temporary password goes to this address. It works for ${TEMPORARY_PASSWORD_HOURS} hours.`}
+        hint={t('accounts.create.emailHint', { hours: TEMPORARY_PASSWORD_HOURS })}
       />
+      <SelectField name="language" label={t('accounts.create.language')} options={nameLanguages()} />
       <SelectField
         name="role"
-        label="Role"
+        label={t('accounts.role.title')}
         options={ROLES}
-        hint={isStaff && "Staff see and edit every member's data."}
+        hint={isStaff && t('accounts.role.staffHint')}
       />
       {isStaff && <ConfirmPasswordField />}
     </FormPage>

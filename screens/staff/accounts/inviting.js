@@ -1,0 +1,55 @@
+import { Notice } from '../../../components/Notice';
+import { useToast } from '../../../contexts/ToastContext';
+import { showList, t } from '../../../functions/shared/language.js';
+import { accountKindOf, hasJoined, isInvitable, TEMPORARY_PASSWORD_HOURS } from '../../../functions/shared/member.js';
+import { inviteMembers } from '../../../src/firebase/accounts';
+import { useSubmit } from '../../../src/hooks/useSubmit';
+
+const MOST_NAMES = 5;
+
+/** Gives `reportMail({ mailed })`, which tells staff whether a temporary password went out. */
+export function useMailReport() {
+  const showToast = useToast();
+  return ({ mailed }) =>
+    mailed ? showToast(t('accounts.account.mailed')) : showToast(t('accounts.account.notMailed'), { tone: 'danger' });
+}
+
+/** Gives `{ submit, isBusy }`, which asks and then invites those of `members` who can be invited. */
+export function useInvite(members, { onDone } = {}) {
+  const showToast = useToast();
+  const waiting = members.filter(isInvitable);
+  const { submit, isBusy } = useSubmit(inviteMembers, {
+    confirm: () => ({
+      title: t('accounts.invite.question', { count: waiting.length, name: waiting[0].fullName }),
+      message: t('accounts.invite.effect', { hours: TEMPORARY_PASSWORD_HOURS }),
+      confirmLabel: t('accounts.invite.one'),
+    }),
+    success: ({ count }) => (count > 0 ? t('accounts.invite.queued', { count }) : t('accounts.invite.nobody')),
+    onDone,
+  });
+  return {
+    submit: () =>
+      waiting.length > 0
+        ? submit(waiting.map(({ id }) => id))
+        : showToast(t('accounts.invite.nobody'), { tone: 'info' }),
+    isBusy,
+  };
+}
+
+/** Warns a booker that some of `members` will not hear of a booking through Kulis. */
+export function NotJoinedNotice({ members }) {
+  const absent = members.filter((member) => member?.status === 'active' && !hasJoined(member));
+  // Another invitation would void a password that still works.
+  const uninvited = absent.filter((member) => isInvitable(member) && accountKindOf(member) !== 'invited');
+  const invite = useInvite(uninvited);
+  const count = absent.length;
+  if (count === 0) return null;
+  const names = count > MOST_NAMES ? t('common.people', { count }) : showList(absent.map(({ fullName }) => fullName));
+  return (
+    <Notice
+      icon="eye-off-outline"
+      message={t('accounts.invite.cannotSee', { count, names })}
+      action={uninvited.length > 0 && { label: t('accounts.invite.one'), onPress: invite.submit }}
+    />
+  );
+}

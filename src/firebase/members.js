@@ -9,15 +9,26 @@ export const memberSource = (memberId) => documentSource('members', memberId, { 
 /** Firestore's limit for an `in` filter. */
 export const MOST_BY_ID = 30;
 
+/** The whole documents of any number of members. */
 export const membersByIdSource = (ids) => ({
-  ...listSource('members', `ids=${ids}`, [where(documentId(), 'in', ids)]),
-  listedAs: {
-    prefix: 'members?',
-    pickFrom(members) {
-      const wanted = new Set(ids);
-      const found = members.filter(({ id }) => wanted.has(id));
-      return found.length === ids.length ? found : undefined;
-    },
+  ...listSource('members', `ids=${ids}`, []),
+  listen(onData, onError) {
+    const groups = Array.from({ length: Math.ceil(ids.length / MOST_BY_ID) });
+    const stops = groups.map((_, place) => {
+      const some = ids.slice(place * MOST_BY_ID, (place + 1) * MOST_BY_ID);
+      return listSource('members', `ids=${some}`, [where(documentId(), 'in', some)]).listen(
+        (members) => {
+          groups[place] = members;
+          if (groups.every(Boolean)) onData(groups.flat());
+        },
+        (error) => {
+          stop();
+          onError(error);
+        },
+      );
+    });
+    const stop = () => stops.forEach((stopGroup) => stopGroup());
+    return stop;
   },
 });
 

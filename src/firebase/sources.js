@@ -1,4 +1,4 @@
-import { collection, doc, onSnapshot, query, Timestamp } from 'firebase/firestore';
+import { collection, doc, onSnapshot, query, Timestamp, where as whereOnServer } from 'firebase/firestore';
 import { firebase } from './client';
 
 const WITH_METADATA = { includeMetadataChanges: true };
@@ -24,7 +24,9 @@ const isConfirmed = ({ metadata }) => !metadata.fromCache && !metadata.hasPendin
 export function documentSource(path, id, { pinned = false } = {}) {
   return {
     key: `${path}/${id}`,
-    listedAs: { prefix: `${path}?`, pickFrom: (records) => records.find((record) => record.id === id) },
+    collection: path,
+    borrowFrom: (lender, records) =>
+      lender.isList && lender.collection === path && records.find((record) => record.id === id),
     pinned,
     listen(onData, onError, onReach) {
       // An id may come from a link, and a slash in it would name another path.
@@ -35,10 +37,27 @@ export function documentSource(path, id, { pinned = false } = {}) {
           onReach?.(!snapshot.metadata.fromCache);
           if (isConfirmed(snapshot)) onData(toRecord(snapshot));
         },
-        (error) => (error.code === 'permission-denied' ? onData(null) : onError(error)),
+        (error) => (error.code === 'permission-denied' ? onData(null, { isRefused: true }) : onError(error)),
       );
     },
   };
+}
+
+const COMPARISONS = {
+  '==': (stored, asked) => stored === asked,
+  '<': (stored, asked) => stored < asked,
+  '<=': (stored, asked) => stored <= asked,
+  '>': (stored, asked) => stored > asked,
+  '>=': (stored, asked) => stored >= asked,
+  in: (stored, asked) => asked.includes(stored),
+  'array-contains': (stored, asked) => Array.isArray(stored) && stored.includes(asked),
+};
+
+/** Firestore's `where`, which a saved list applies too: its records may have changed since it was saved. */
+export function where(field, operator, value) {
+  const storedIn = (record) => field.split('.').reduce((outer, name) => outer?.[name], record);
+  const fits = (record) => COMPARISONS[operator](storedIn(record), value instanceof Date ? value.getTime() : value);
+  return Object.assign(whereOnServer(field, operator, value), { fits });
 }
 
 /**
@@ -48,6 +67,10 @@ export function documentSource(path, id, { pinned = false } = {}) {
 export function listSource(path, name, constraints, { pinned = false } = {}) {
   return {
     key: `${path}?${name}`,
+    collection: path,
+    isList: true,
+    fits: (record) => constraints.every(({ fits }) => fits?.(record) ?? true),
+    recordSource: (id) => documentSource(path, id),
     pinned,
     listen(onData, onError) {
       // Only changed documents are converted, and the rest keep their identity.

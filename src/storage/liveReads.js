@@ -1,37 +1,37 @@
-import { listSavedKeys, readSaved, writeSaved } from './savedCopy';
+import { doubtRecord, dropSavedReadsExcept, findSavedRead, saveRead } from './savedReads';
 
 /** Going back to a screen within this time costs no new reads. */
 const LINGER_MS = 30 * 1000;
 
-/** key → `{ state, watchers, stop, timer }`. Screens that show the same source share one listener. */
+/** key → `{ source, keep, state, watchers, stop, timer, isRefused }`. Screens on one source share a listener. */
 const reads = new Map();
 
-const knownState = (key) => reads.get(key)?.state ?? readSaved(key);
+const readsOf = (collection) => [...reads.values()].filter(({ source }) => source.collection === collection);
 
-function findKnown({ key, listedAs }) {
-  const candidates = [readSaved(key)];
-  if (listedAs) {
-    const liveLists = [...reads.keys()].filter((other) => other.startsWith(listedAs.prefix));
-    for (const list of [...new Set([...liveLists, ...listSavedKeys(listedAs.prefix)])].map(knownState)) {
-      const data = list.data && listedAs.pickFrom(list.data);
-      if (data) candidates.push({ data, savedAt: list.savedAt });
-    }
+/** What to show until the server answers: the same data inside a read that is live, or else the saved copy's. */
+function findKnown(source) {
+  for (const { source: lender, state } of reads.values()) {
+    const data = state.isLive && source.borrowFrom?.(lender, state.data);
+    if (data) return { data, savedAt: state.savedAt };
   }
-  return candidates.filter(Boolean).sort((a, b) => b.savedAt - a.savedAt)[0];
+  return findSavedRead(source);
 }
 
-function dropLater(key, read) {
-  read.timer = setTimeout(() => {
-    read.stop?.();
-    reads.delete(key);
-  }, LINGER_MS);
+function drop(read) {
+  clearTimeout(read.timer);
+  read.stop?.();
+  reads.delete(read.source.key);
+}
+
+function dropLater(read) {
+  read.timer = setTimeout(() => drop(read), LINGER_MS);
 }
 
 function readOf(source) {
   if (!reads.has(source.key)) {
-    const read = { state: { ...findKnown(source), isLive: false }, watchers: new Set() };
+    const read = { source, state: { ...findKnown(source), isLive: false }, watchers: new Set() };
     reads.set(source.key, read);
-    dropLater(source.key, read);
+    dropLater(read);
   }
   return reads.get(source.key);
 }
@@ -41,16 +41,45 @@ function publish(read, state) {
   read.watchers.forEach((notifyWatcher) => notifyWatcher());
 }
 
-/** Starts the listener unless it is running. A failed one can be started again. */
+/** Asks the server what became of a record that left `list`, unless a live read is about to say. */
+function followUp(list, id) {
+  const holdsIt = ({ state }) => state.isLive && [state.data].flat().some((record) => record?.id === id);
+  if (!readsOf(list.collection).some(holdsIt) && doubtRecord(list, id)) {
+    connectRead(list.recordSource(id), { keep: true });
+  }
+}
+
+function shareWithWaiting(collection) {
+  for (const read of readsOf(collection).filter(({ state }) => !state.isLive)) {
+    const { data, savedAt } = findKnown(read.source) ?? {};
+    if (JSON.stringify(data) !== JSON.stringify(read.state.data)) publish(read, { ...read.state, data, savedAt });
+  }
+}
+
+/** A refused listener is dead. Whatever makes a record ours again brings other news too, such as its notification. */
+function reviveRefused() {
+  for (const read of reads.values()) if (read.isRefused && read.watchers.size > 0) connectRead(read.source, read);
+}
+
+function receive(read, data, { isRefused = false } = {}) {
+  const { source } = read;
+  if (isRefused) Object.assign(read, { isRefused, stop: null });
+  publish(read, { data, savedAt: Date.now(), isLive: true });
+  const departed = saveRead(source, data, read);
+  if (!source.collection) return;
+  departed.forEach((id) => followUp(source, id));
+  shareWithWaiting(source.collection);
+  if (data) reviveRefused();
+}
+
+/** Starts the listener unless it is running. A failed or refused one can be started again. */
 export function connectRead(source, { keep }) {
   const read = readOf(source);
   if (read.stop) return;
   if (read.state.error) publish(read, { ...read.state, error: undefined });
+  Object.assign(read, { keep, isRefused: false });
   read.stop = source.listen(
-    (data) => {
-      publish(read, { data, savedAt: Date.now(), isLive: true });
-      if (keep) writeSaved(source.key, data, { pinned: source.pinned });
-    },
+    (data, outcome) => receive(read, data, outcome),
     (error) => {
       read.stop = null;
       publish(read, { ...read.state, isLive: false, error });
@@ -68,17 +97,18 @@ export function watchRead(source, options, notifyWatcher) {
   return () => {
     read.watchers.delete(notifyWatcher);
     if (read.watchers.size > 0 || reads.get(source.key) !== read) return;
-    if (read.state.data !== null) return dropLater(source.key, read);
-    // A refused listener is dead, and the record may be ours again by the next visit.
-    read.stop?.();
-    reads.delete(source.key);
+    if (read.isRefused) drop(read);
+    else dropLater(read);
   };
 }
 
-export function dropAllReads() {
-  for (const read of reads.values()) {
-    clearTimeout(read.timer);
-    read.stop?.();
-  }
-  reads.clear();
+export const dropAllReads = () => reads.forEach(drop);
+
+/**
+ * After a crash: forgets whatever may have caused it, so that it comes from the server next time.
+ * What other screens are showing stays, as do the `kept` sources. Their listeners will bring any repair.
+ */
+export function forgetUnwatchedReads(kept) {
+  for (const read of reads.values()) if (read.watchers.size === 0) drop(read);
+  dropSavedReadsExcept([...kept, ...[...reads.values()].map(({ source }) => source)]);
 }

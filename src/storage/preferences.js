@@ -1,7 +1,7 @@
-import { readSaved, removeSaved, writeSaved } from './savedCopy';
+import { PREFERENCES, readSaved, removeSaved, writeSaved } from './savedCopy';
 
 const watchers = new Set();
-const keyOf = (name) => `preferences/${name}`;
+const keyOf = (name) => PREFERENCES + name;
 
 /** Preferences stay on this phone, in the saved copy, and go with it at sign-out. */
 export const readPreference = (name) => readSaved(keyOf(name))?.data;

@@ -1,13 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const NAMESPACE = 'kulis:';
-const PREFIX = `${NAMESPACE}1:`;
+const FORMAT = '2';
+/** Format, owner and key. */
+const STORAGE_KEY = new RegExp(`^${NAMESPACE}(\\d+):([^:]+):(.+)$`);
+export const PREFERENCES = 'preferences/';
 export const MAX_COPY_BYTES = 3 * 1024 * 1024;
 
 let owner = null;
 /** key → `{ savedAt, pinned, json }`. The JSON is parsed only when a screen asks for it. */
 const entries = new Map();
+const watchers = new Set();
 let pendingWork = Promise.resolve();
+/** Storage key → its text, or null to remove it. Changes made together reach the disk together. */
+let nextBatch = null;
 
 // In order, so a late write cannot land after a wipe. A full disk only costs the offline copy.
 function inTurn(work) {
@@ -15,25 +21,46 @@ function inTurn(work) {
   return pendingWork;
 }
 
-const storageKey = (key) => `${PREFIX}${owner}:${key}`;
+async function flush(batch) {
+  if (nextBatch === batch) nextBatch = null;
+  watchers.forEach((notifyWatcher) => notifyWatcher());
+  const removed = [...batch.keys()].filter((key) => !batch.get(key));
+  const written = [...batch].filter(([, text]) => text);
+  if (removed.length > 0) await AsyncStorage.multiRemove(removed);
+  if (written.length > 0) await AsyncStorage.multiSet(written);
+}
+
+const storageKeyOf = (key) => `${NAMESPACE}${FORMAT}:${owner}:${key}`;
 const bytesOf = ({ json }) => json.length * 2;
 
-/** Reads the copy into memory, and gives the uid it belongs to. */
+function store(key, entry) {
+  entries.delete(key);
+  if (entry) entries.set(key, entry);
+  if (!nextBatch) {
+    const batch = (nextBatch = new Map());
+    inTurn(() => flush(batch));
+  }
+  nextBatch.set(storageKeyOf(key), entry && `${entry.savedAt} ${Number(entry.pinned)} ${entry.json}`);
+}
+
+/** Reads the copy into memory, and gives the uid it belongs to. Of another format only the preferences are kept. */
 export async function loadCopy() {
   await inTurn(async () => {
-    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
-    const stored = await AsyncStorage.multiGet(keys);
-    owner = keys[0]?.slice(PREFIX.length).split(':')[0] ?? null;
+    const storageKeys = (await AsyncStorage.getAllKeys()).filter((key) => STORAGE_KEY.test(key));
+    const stored = await AsyncStorage.multiGet(storageKeys);
+    const [carriedOver, outdated] = [[], []];
+    owner = STORAGE_KEY.exec(storageKeys[0])?.[2] ?? null;
     entries.clear();
-    for (const [key, text] of stored) {
+    for (const [storageKey, text] of stored) {
+      const [, format, uid, key] = STORAGE_KEY.exec(storageKey);
       const [head, savedAt, pinned] = /^(\d+) ([01]) /.exec(text) ?? [];
-      if (!head || !key.startsWith(storageKey(''))) continue;
-      entries.set(key.slice(storageKey('').length), {
-        savedAt: Number(savedAt),
-        pinned: pinned === '1',
-        json: text.slice(head.length),
-      });
+      if (format !== FORMAT) outdated.push(storageKey);
+      if (!head || uid !== owner || (format !== FORMAT && !key.startsWith(PREFERENCES))) continue;
+      if (format !== FORMAT) carriedOver.push([storageKeyOf(key), text]);
+      entries.set(key, { savedAt: Number(savedAt), pinned: pinned === '1', json: text.slice(head.length) });
     }
+    if (carriedOver.length > 0) await AsyncStorage.multiSet(carriedOver);
+    if (outdated.length > 0) await AsyncStorage.multiRemove(outdated);
   });
   return owner;
 }
@@ -42,6 +69,7 @@ export async function loadCopy() {
 export function resetCopy(uid) {
   owner = uid;
   entries.clear();
+  nextBatch = null;
   return inTurn(async () => {
     const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(NAMESPACE));
     if (keys.length > 0) await AsyncStorage.multiRemove(keys);
@@ -49,6 +77,15 @@ export function resetCopy(uid) {
 }
 
 export const listSavedKeys = (prefix) => [...entries.keys()].filter((key) => key.startsWith(prefix));
+export const isSaved = (key) => entries.has(key);
+export const isPinned = (key) => Boolean(entries.get(key)?.pinned);
+export const copyMentions = (text) => [...entries.values()].some(({ json }) => json.includes(text));
+
+/** Reports each group of changes, until the function that this gives is called. */
+export function watchCopy(notifyWatcher) {
+  watchers.add(notifyWatcher);
+  return () => watchers.delete(notifyWatcher);
+}
 
 /** Gives `{ data, savedAt }`, or undefined. */
 export function readSaved(key) {
@@ -57,12 +94,12 @@ export function readSaved(key) {
 }
 
 export function removeSaved(key) {
-  const stored = storageKey(key);
-  if (entries.delete(key)) inTurn(() => AsyncStorage.removeItem(stored));
+  if (entries.has(key)) store(key, null);
 }
 
 function dropOldest() {
-  let excess = [...entries.values()].reduce((sum, entry) => sum + bytesOf(entry), 0) - MAX_COPY_BYTES;
+  let excess = -MAX_COPY_BYTES;
+  entries.forEach((entry) => (excess += bytesOf(entry)));
   if (excess <= 0) return;
   const droppable = [...entries].filter(([, { pinned }]) => !pinned).sort(([, a], [, b]) => a.savedAt - b.savedAt);
   for (const [key, entry] of droppable) {
@@ -74,9 +111,6 @@ function dropOldest() {
 
 export function writeSaved(key, data, { pinned = false } = {}) {
   if (!owner) return;
-  const entry = { savedAt: Date.now(), pinned, json: JSON.stringify(data) };
-  const stored = storageKey(key);
-  entries.set(key, entry);
+  store(key, { savedAt: Date.now(), pinned, json: JSON.stringify(data) });
   dropOldest();
-  if (entries.has(key)) inTurn(() => AsyncStorage.setItem(stored, `${entry.savedAt} ${Number(pinned)} ${entry.json}`));
 }

@@ -3,9 +3,9 @@ import mediaStore from '@adapter/media';
 import pushService from '@adapter/push';
 import { StatusBar } from 'expo-status-bar';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { CrashBoundary } from './components/CrashBoundary';
+import { CrashBoundary, CrashedApp } from './components/CrashBoundary';
 import { DialogHost } from './components/DialogHost';
-import { ToastHost } from './components/ToastHost';
+import { TapShieldProvider } from './components/TapShield';
 import { AdaptersProvider } from './contexts/AdaptersContext';
 import { ConnectionProvider } from './contexts/ConnectionContext';
 import { DialogProvider } from './contexts/DialogContext';
@@ -24,15 +24,16 @@ export default function App() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="light" />
-      <CrashBoundary>
+      <CrashBoundary Fallback={CrashedApp}>
         <AdaptersProvider value={adapters}>
           <ToastProvider>
             <SessionProvider>
               <ConnectionProvider>
                 <DialogProvider>
-                  <KulisNavigation />
-                  <DialogHost />
-                  <ToastHost />
+                  <TapShieldProvider>
+                    <KulisNavigation />
+                    <DialogHost />
+                  </TapShieldProvider>
                 </DialogProvider>
               </ConnectionProvider>
             </SessionProvider>

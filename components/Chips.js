@@ -1,4 +1,4 @@
-import { TabChoices } from './TabChoices';
+import { TabChoices } from './Segments';
 import { Tag, TagRow } from './Tag';
 
 /** Filters for a list that already sits under `Segments`, whose props it takes. */

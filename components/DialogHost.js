@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useCurrentQuestion } from '../contexts/DialogContext';
+import { t } from '../functions/shared/language.js';
 import { Button, ButtonRow } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -8,7 +9,7 @@ import { fontSize, space } from './theme';
 export function DialogHost() {
   const question = useCurrentQuestion();
   if (!question) return null;
-  const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, answer } = question;
+  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), isDestructive, answer } = question;
   return (
     <Overlay label={title} onClose={() => answer(false)}>
       <ScrollView style={styles.words} contentContainerStyle={styles.spaced}>

@@ -1,4 +1,5 @@
 import { FormProvider } from 'react-hook-form';
+import { t } from '../functions/shared/language.js';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Page } from './Page';
@@ -14,7 +15,7 @@ export function SubmitButton({ editor, label, variant = 'primary', disabled }) {
 }
 
 /** A page of fields, with its submit button kept above the keyboard. */
-export function FormPage({ editor, submitLabel = 'Save', submitVariant, ...page }) {
+export function FormPage({ editor, submitLabel = t('common.save'), submitVariant, ...page }) {
   return (
     <FormProvider {...editor.form}>
       <Page footer={<SubmitButton editor={editor} label={submitLabel} variant={submitVariant} />} {...page} />

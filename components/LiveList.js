@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../contexts/ConnectionContext';
+import { t } from '../functions/shared/language.js';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Loaded } from './Loaded';
@@ -21,10 +22,17 @@ export function MoreRows({ live }) {
   if (useIsOffline())
     return (
       <Text variant="hint" centered>
-        Connect to see more.
+        {t('kit.reading.connectForMore')}
       </Text>
     );
-  return <Button variant="link" label="Show more" onPress={live.loadMore} isBusy={!live.isLive && !live.error} />;
+  return (
+    <Button
+      variant="link"
+      label={t('kit.reading.showMore')}
+      onPress={live.loadMore}
+      isBusy={!live.isLive && !live.error}
+    />
+  );
 }
 
 /**

@@ -1,4 +1,5 @@
 import { useIsOffline } from '../contexts/ConnectionContext';
+import { t } from '../functions/shared/language.js';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 import { CopyAge } from './OfflineBanner';
@@ -11,14 +12,14 @@ import { Spinner } from './Spinner';
  */
 export function Loaded({ live, missing, children }) {
   const isOffline = useIsOffline();
-  const retry = { label: 'Try again', onPress: live.retry };
+  const retry = { label: t('common.tryAgain'), onPress: live.retry };
 
   if (live.data === null) {
     return (
       <EmptyState
         icon="eye-off-outline"
-        title="This is no longer available"
-        message="The agency may have removed it."
+        title={t('kit.reading.gone')}
+        message={t('kit.reading.goneHint')}
         {...missing}
       />
     );
@@ -27,18 +28,18 @@ export function Loaded({ live, missing, children }) {
     return (
       <>
         <CopyAge live={live} />
-        {live.error && <Notice icon="alert-circle-outline" message="This could not be refreshed." action={retry} />}
+        {live.error && <Notice icon="alert-circle-outline" message={t('kit.reading.notRefreshed')} action={retry} />}
         {children(live.data)}
       </>
     );
   }
-  if (live.error) return <EmptyState icon="alert-circle-outline" title="This could not be loaded" action={retry} />;
+  if (live.error) return <EmptyState icon="alert-circle-outline" title={t('kit.reading.notLoaded')} action={retry} />;
   if (isOffline)
     return (
       <EmptyState
         icon="cloud-offline-outline"
-        title="Not saved on this phone"
-        message="It will load once you're connected."
+        title={t('kit.reading.notSaved')}
+        message={t('kit.reading.notSavedHint')}
       />
     );
   return <Spinner />;

@@ -1,13 +1,14 @@
 import { useEffect, useRef } from 'react';
+import { t } from '../functions/shared/language.js';
 import { FormPage } from './FormPage';
 import { MergeCard } from './MergeCard';
 import { Notice } from './Notice';
 
 /**
- * The page for what `useMergingEditor` gives. `noun` is 'shoot', 'project' or 'event', `labels` names the fields, and
+ * The page for what `useMergingEditor` gives. `labels` names the fields, and
  * `showField(record, field)` words a value.
  */
-export function MergingFormPage({ title, noun, labels, showField, editor, stored, merge, hasErrorAtTop, children }) {
+export function MergingFormPage({ labels, showField, editor, stored, merge, hasErrorAtTop, children, ...page }) {
   const scrollRef = useRef(null);
   const { submitCount } = editor.form.formState;
   const isDeleted = stored === null;
@@ -17,9 +18,9 @@ export function MergingFormPage({ title, noun, labels, showField, editor, stored
   }, [hasNewsAtTop, submitCount]);
 
   return (
-    <FormPage title={title} editor={editor} scrollRef={scrollRef}>
-      {isDeleted && <Notice message={`Someone else has deleted this ${noun}. Saving adds it again as a new one.`} />}
-      {merge && <MergeCard noun={noun} labels={labels} showField={showField} {...merge} />}
+    <FormPage editor={editor} scrollRef={scrollRef} {...page}>
+      {isDeleted && <Notice message={t('kit.merge.deleted')} />}
+      {merge && <MergeCard labels={labels} showField={showField} {...merge} />}
       {children}
     </FormPage>
   );

@@ -1,17 +1,20 @@
 import { StyleSheet, View } from 'react-native';
-import { useIsOffline } from '../contexts/ConnectionContext';
+import { useIsClockWrong, useIsOffline } from '../contexts/ConnectionContext';
+import { t } from '../functions/shared/language.js';
 import { showAgo } from '../utils/dates';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { colors, space } from './theme';
 
+/** Says why the page may mislead: there is no connection, or the phone's clock is wrong. */
 export function OfflineBanner() {
-  if (!useIsOffline()) return null;
+  const [isOffline, isClockWrong] = [useIsOffline(), useIsClockWrong()];
+  if (!isOffline && !isClockWrong) return null;
   return (
     <View style={styles.banner}>
-      <Icon name="cloud-offline-outline" size={16} />
+      <Icon name={isOffline ? 'cloud-offline-outline' : 'time-outline'} size={16} />
       <Text variant="label" tone="strong" role="status">
-        Offline
+        {isOffline ? t('kit.offline') : t('kit.wrongClock')}
       </Text>
     </View>
   );
@@ -22,7 +25,7 @@ export function CopyAge({ live }) {
   if (!useIsOffline() || !live.savedAt) return null;
   return (
     <Text variant="hint" centered>
-      Last updated {showAgo(live.savedAt)}
+      {t('kit.reading.lastUpdated', { ago: showAgo(live.savedAt) })}
     </Text>
   );
 }
@@ -33,7 +36,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    padding: space.xs,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.lg,
     backgroundColor: colors.tint,
   },
 });

@@ -1,10 +1,17 @@
+import { useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TapShield, useTapShield } from './TapShield';
 import { colors, MAX_PAGE_WIDTH, radius, space } from './theme';
 
-/** What a dialog and a sheet share: a scrim that closes it, and a surface with a gold hairline. */
+/**
+ * What a dialog and a sheet share: a scrim that closes it, and a surface with a gold hairline.
+ * A double tap that opens it does not answer it, and one that closes it does not reach the page.
+ */
 export function Overlay({ label, onClose, isAtBottom, isTall, children }) {
   const insets = useSafeAreaInsets();
+  const shieldTaps = useTapShield();
+  useLayoutEffect(() => shieldTaps, [shieldTaps]);
   const shape = isAtBottom ? [styles.sheet, { paddingBottom: insets.bottom + space.md }] : styles.dialog;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
@@ -14,6 +21,7 @@ export function Overlay({ label, onClose, isAtBottom, isTall, children }) {
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.surface, shape, isTall && styles.tall]}>{children}</View>
+        <TapShield />
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,5 +1,6 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../functions/shared/language.js';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { space, TOUCH_SIZE } from './theme';
@@ -11,7 +12,7 @@ export function PageHeader({ title, action }) {
   return (
     <View style={styles.header}>
       <View style={styles.side}>
-        {isPushed && <IconButton icon="arrow-back" label="Back" tone="strong" onPress={navigation.goBack} />}
+        {isPushed && <IconButton icon="arrow-back" label={t('kit.back')} tone="strong" onPress={navigation.goBack} />}
       </View>
       <Text variant="title" role="heading" centered numberOfLines={2} style={styles.title}>
         {title}

@@ -1,8 +1,21 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { TabChoices } from './TabChoices';
 import { Text } from './Text';
 import { colors, radius, space } from './theme';
 import { Touchable } from './Touchable';
+
+/** One `Tab` for each of `options`, which maps a value to its label. */
+export function TabChoices({ Tab, options, value, onChange }) {
+  return Object.entries(options).map(([option, label]) => (
+    <Tab
+      key={option}
+      role="tab"
+      label={label}
+      isOn={option === value}
+      aria-selected={option === value}
+      onPress={() => onChange(option)}
+    />
+  ));
+}
 
 /** `TabChoices` on a track, which scrolls sideways when they do not fit. */
 export function Segments({ label, ...choices }) {

@@ -1,53 +1,67 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCurrentToast } from '../contexts/ToastContext';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useToastStage } from '../contexts/ToastContext';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { colors, radius, space } from './theme';
 
+// eslint-disable-next-line no-restricted-syntax -- `success` is a tone here
 const ICONS = { success: 'checkmark-circle', info: 'information-circle', danger: 'alert-circle' };
 
-/** At the top, where no keyboard covers it. Taps go through to the screen. */
-export function ToastHost() {
-  const toast = useCurrentToast();
-  const insets = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
-  }, [toast]);
-
-  if (!toast) return null;
+/** Floats at the foot of its parent, clear of the title, the main button and the keyboard. Taps go through it. */
+function Toast({ message, tone, action, dismiss }) {
   function act() {
-    toast.dismiss();
-    toast.action.onPress();
+    dismiss();
+    action.onPress();
   }
   return (
-    <View style={[styles.layer, { top: insets.top + space.sm }]}>
-      <View role="alert" style={styles.toast}>
-        <View style={styles.message}>
-          <Icon name={ICONS[toast.tone]} tone={toast.tone} />
-          <Text variant="strong">{toast.message}</Text>
-        </View>
-        {toast.action && <Button compact label={toast.action.label} onPress={act} />}
+    <View role="alert" style={styles.toast}>
+      <View style={styles.message}>
+        <Icon name={ICONS[tone]} tone={tone} />
+        <Text variant="strong">{message}</Text>
       </View>
+      {action && <Button compact label={action.label} onPress={act} />}
     </View>
   );
 }
 
+const WhileFocused = ({ children }) => useIsFocused() && children;
+
+export function PageToastHost() {
+  const { toast, topSheet } = useToastStage();
+  if (!toast || topSheet) return null;
+  return (
+    <WhileFocused>
+      <Toast {...toast} />
+    </WhileFocused>
+  );
+}
+
+export function SheetToastHost() {
+  const { toast, topSheet, setSheets } = useToastStage();
+  const id = useId();
+  useEffect(() => {
+    setSheets((open) => [...open, id]);
+    return () => setSheets((open) => open.filter((other) => other !== id));
+  }, [id, setSheets]);
+  return toast && topSheet === id && <Toast {...toast} />;
+}
+
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', left: space.sm, right: space.sm, alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
-    width: '100%',
-    maxWidth: 480,
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    bottom: space.sm,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.raised,
     borderRadius: radius.medium,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.accent,

@@ -12,13 +12,14 @@ export function DialogProvider({ children }) {
   if (question && question.uid !== uid) setQuestion(null);
 
   const confirm = useCallback(
-    (wording) =>
+    ({ signal, ...wording }) =>
       new Promise((resolve) => {
         function answer(isYes) {
           setQuestion(null);
           resolve(isYes);
         }
         setQuestion({ ...wording, uid, answer });
+        signal?.addEventListener('abort', () => setQuestion((shown) => (shown?.answer === answer ? null : shown)));
       }),
     [uid],
   );
@@ -30,7 +31,10 @@ export function DialogProvider({ children }) {
   );
 }
 
-/** Gives `confirm({ title, message, confirmLabel, cancelLabel, isDestructive })`, which resolves to the answer. */
+/**
+ * Gives `confirm({ title, message, confirmLabel, cancelLabel, isDestructive, signal })`, which resolves to the answer.
+ * Aborting `signal` withdraws the question unanswered.
+ */
 export const useConfirm = () => use(ConfirmContext);
 
 export const useCurrentQuestion = () => use(CurrentQuestionContext);

@@ -1,30 +1,48 @@
-import { createContext, use, useCallback, useEffect, useState } from 'react';
+import { createContext, use, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 const SHOWN_MS = { success: 3000, info: 6000, danger: 8000 };
 
-const ShowToastContext = createContext(null);
-const CurrentToastContext = createContext(null);
+const SetToastContext = createContext(null);
+const ToastStageContext = createContext(null);
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
-
-  const showToast = useCallback((message, { tone = 'success', action } = {}) => {
-    setToast({ message, tone, action, dismiss: () => setToast(null) });
-  }, []);
+  const [sheets, setSheets] = useState([]);
 
   useEffect(() => {
-    const timer = toast && setTimeout(toast.dismiss, SHOWN_MS[toast.tone]);
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(toast.dismiss, SHOWN_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast]);
 
+  const stage = useMemo(() => ({ toast, topSheet: sheets.at(-1), setSheets }), [toast, sheets]);
   return (
-    <ShowToastContext value={showToast}>
-      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
-    </ShowToastContext>
+    <SetToastContext value={setToast}>
+      <ToastStageContext value={stage}>{children}</ToastStageContext>
+    </SetToastContext>
   );
 }
 
-/** Gives `showToast(message, { tone: 'success' | 'info' | 'danger', action: { label, onPress } })`. */
-export const useToast = () => use(ShowToastContext);
+/**
+ * Gives `showToast(message, { tone: 'success' | 'info' | 'danger', action: { label, onPress } })`.
+ * With no message it withdraws the caller's last toast, so that an error does not outlive its retry.
+ */
+export function useToast() {
+  const setToast = use(SetToastContext);
+  const last = useRef(null);
+  return useCallback(
+    (message, { tone = 'success', action } = {}) => {
+      const dismiss = () => setToast((shown) => (shown === toast ? null : shown));
+      const toast = message ? { message, tone, action, dismiss } : null;
+      if (toast) setToast(toast);
+      else last.current?.dismiss();
+      last.current = toast;
+    },
+    [setToast],
+  );
+}
 
-export const useCurrentToast = () => use(CurrentToastContext);
+/** For the hosts: the `toast`, and the open sheets, whose topmost shows it in place of the page. */
+export const useToastStage = () => use(ToastStageContext);

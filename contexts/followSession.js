@@ -30,12 +30,13 @@ export function followSession(report) {
 
   function followMember() {
     const source = memberSource(uid);
-    let isFollowed = true;
+    let latest;
     let retry;
     async function accept(member) {
+      latest = member;
       // Without a token there is nothing to judge the session by; the rules still do.
       const claims = await readClaims().catch(() => ({ auth_time: Infinity, role: member?.role }));
-      if (!isFollowed) return;
+      if (latest !== member) return;
       const ending = findSessionEnding(member, claims);
       if (ending) return signOut(SESSION_ENDINGS[ending]);
       writeSaved(source.key, member, { pinned: true });
@@ -47,7 +48,7 @@ export function followSession(report) {
     }
     const stop = source.listen(accept, tryAgainLater, (isReachable) => report({ isReachable }));
     stopMember = () => {
-      isFollowed = false;
+      latest = undefined;
       clearTimeout(retry);
       stop();
     };
@@ -63,6 +64,8 @@ export function followSession(report) {
   const started = loadCopy().then((owner) => {
     if (isStopped) return null;
     uid = owner;
+    // A phone restored from a backup may hold files that nobody is signed in to own.
+    if (!owner) wipeSavedFiles();
     const saved = uid && readSaved(memberSource(uid).key);
     if (saved) report({ isReady: true, uid, member: saved.data, savedAt: saved.savedAt });
     return watchSignIn(followSignIn);

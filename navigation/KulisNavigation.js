@@ -1,11 +1,11 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, useMemo } from 'react';
+import { useMemo } from 'react';
 import { colors } from '../components/theme';
 import { useSession } from '../contexts/SessionContext';
 import { useLanguage, useReportedLanguage } from '../src/hooks/useLanguage';
 import { chooseArea, linkingOf } from './areas';
-import { covering } from './covering';
+import { layOutScreen, PRESENTATION } from './screenLayouts';
 
 const Stack = createNativeStackNavigator();
 
@@ -24,30 +24,30 @@ export function KulisNavigation() {
   return useMemo(() => isReady && <AreaNavigation key={area.name} area={area} />, [isReady, area]);
 }
 
-/** Draws a screen anew when the language changes, and leaves the stack as it is. */
-function InAppLanguage({ children }) {
-  return <Fragment key={useLanguage()}>{children}</Fragment>;
-}
+const recordIdOf = ({ params }) => params?.id ?? params?.memberId;
 
-function layOutScreen({ children }) {
-  const screen = <InAppLanguage>{children}</InAppLanguage>;
-  return covering.screenLayout?.({ children: screen }) ?? screen;
-}
+/**
+ * A link, banner or tap to a record that is open further down goes back to it. The router would lift it to the top,
+ * and a reordered native stack stops taking touches on Android.
+ */
+const withoutReordering = (router) => ({
+  getStateForAction(state, action, options) {
+    const opensRecord = action.type === 'NAVIGATE' && recordIdOf(action.payload) !== undefined;
+    const payload = opensRecord ? { ...action.payload, pop: true } : action.payload;
+    return router.getStateForAction(state, { ...action, payload }, options);
+  },
+});
 
 function AreaNavigation({ area }) {
   return (
     <NavigationContainer theme={THEME} linking={linkingOf(area)} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false, presentation: covering.presentation }}
+        screenOptions={{ headerShown: false, presentation: PRESENTATION }}
         screenLayout={layOutScreen}
+        UNSTABLE_router={withoutReordering}
       >
         {Object.entries(area.routes).map(([name, { screen }]) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            getComponent={screen}
-            getId={({ params }) => params?.id ?? params?.memberId}
-          />
+          <Stack.Screen key={name} name={name} getComponent={screen} getId={recordIdOf} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,3 +1,4 @@
+import { CrashBoundary, QuietCrash } from '../components/CrashBoundary';
 import { CalendarFollower } from '../screens/calendar/CalendarFollower';
 import { ContractsScreen } from '../screens/contracts/ContractsScreen';
 import { MemberHomeScreen } from '../screens/home/MemberHomeScreen';
@@ -19,7 +20,9 @@ export function MemberTabs() {
   return (
     <>
       <TabBar tabs={MEMBER_TABS} />
-      <CalendarFollower />
+      <CrashBoundary Fallback={QuietCrash}>
+        <CalendarFollower />
+      </CrashBoundary>
       <PushListener />
     </>
   );

@@ -2,10 +2,14 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
-import { colors } from '../components/theme';
+import { colors, SYSTEM_FONT } from '../components/theme';
+import { t } from '../functions/shared/language.js';
+import { layOutTab } from './screenLayouts';
 
 const Tabs = createBottomTabNavigator();
 const BAR_HEIGHT = 60;
+
+const nameTab = (name) => t(`kit.tabs.${name}`);
 
 /** `unread` maps a tab's name to the count on its badge. */
 export function TabBar({ tabs, unread = {} }) {
@@ -21,14 +25,17 @@ export function TabBar({ tabs, unread = {} }) {
     tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
   };
   return (
-    <Tabs.Navigator screenOptions={look}>
+    <Tabs.Navigator screenOptions={look} screenLayout={layOutTab}>
       {Object.entries(tabs).map(([name, { icon, screen }]) => (
         <Tabs.Screen
           key={name}
           name={name}
           getComponent={screen}
           options={{
-            tabBarAccessibilityLabel: unread[name] ? `${name}, ${unread[name]} unread` : name,
+            title: nameTab(name),
+            tabBarAccessibilityLabel: unread[name]
+              ? t('kit.unreadTab', { tab: nameTab(name), badge: unread[name] })
+              : nameTab(name),
             tabBarBadge: unread[name],
             tabBarIcon: ({ focused }) => (
               <Icon name={focused ? icon : `${icon}-outline`} tone={focused ? 'accent' : 'idle'} size={24} />
@@ -45,9 +52,9 @@ const styles = StyleSheet.create({
   badge: {
     backgroundColor: colors.danger,
     color: colors.onBright,
-    fontFamily: 'System',
+    fontFamily: SYSTEM_FONT,
     fontSize: 11,
     fontWeight: 'bold',
   },
-  label: { fontFamily: 'System', fontSize: 11, lineHeight: 15 },
+  label: { fontFamily: SYSTEM_FONT, fontSize: 11, lineHeight: 15 },
 });

@@ -22,9 +22,10 @@ export const AREAS = {
   staff: { name: 'staff', routes: { Tabs: { tabs: STAFF_TABS, screen: () => StaffTabs }, ...routesFor('staff') } },
 };
 
-export function chooseArea({ uid, member }) {
+export function chooseArea({ uid, member, isStaff }) {
   if (!member) return uid ? AREAS.opening : AREAS.signedOut;
-  return member.mustChangePassword ? AREAS.forcedChange : AREAS[member.role];
+  if (member.mustChangePassword) return AREAS.forcedChange;
+  return isStaff ? AREAS.staff : AREAS.member;
 }
 
 const pathsOf = (routes) =>

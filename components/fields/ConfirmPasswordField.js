@@ -1,3 +1,4 @@
+import { t } from '../../functions/shared/language.js';
 import { TextField } from './TextField';
 
 /** For actions that need a recent sign-in: add `password: enteredPassword` to the schema and call `confirmPassword` first. */
@@ -5,10 +6,10 @@ export function ConfirmPasswordField() {
   return (
     <TextField
       name="password"
-      label="Your password"
+      label={t('kit.fields.ownPassword')}
       kind="password"
       autoComplete="current-password"
-      hint="To confirm that it is you."
+      hint={t('kit.fields.ownPasswordHint')}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { t } from '../../functions/shared/language.js';
 import { IconButton } from '../IconButton';
 import { DayPicker } from './DayPicker';
 import { FieldFrame } from './FieldFrame';
@@ -13,7 +14,7 @@ export function DayField({ name, label, hint, isOptional, openingDay }) {
     <FieldFrame ref={ref} label={label} hint={hint} error={fieldState.error?.message}>
       <DayPicker label={label} day={value ?? ''} openingDay={openingDay} onChange={onChange} />
       {isOptional && Boolean(value) && (
-        <IconButton icon="close" tone="hint" label={`Clear ${label.toLowerCase()}`} onPress={() => onChange('')} />
+        <IconButton icon="close" tone="hint" label={t('kit.fields.clear', { label })} onPress={() => onChange('')} />
       )}
     </FieldFrame>
   );

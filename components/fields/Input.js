@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
+import { t } from '../../functions/shared/language.js';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { colors, space } from '../theme';
@@ -16,8 +17,9 @@ const KEYBOARDS = {
   email: { ...VERBATIM, inputMode: 'email' },
   link: { ...VERBATIM, inputMode: 'url' },
   password: VERBATIM,
-  phone: { inputMode: 'tel' },
-  number: { inputMode: 'decimal' },
+  // These pads have no return key on iOS. Naming one puts a Done button above them.
+  phone: { inputMode: 'tel', returnKeyType: 'done' },
+  number: { inputMode: 'decimal', returnKeyType: 'done' },
   search: { ...VERBATIM, inputMode: 'search' },
 };
 
@@ -31,6 +33,7 @@ export function Input({ label, hidesLabel, hint, error, suffix, kind = 'text', o
         aria-label={label}
         aria-invalid={Boolean(error)}
         keyboardAppearance="dark"
+        inputAccessoryViewButtonLabel={KEYBOARDS[kind].returnKeyType && t('common.done')}
         placeholderTextColor={colors.idle}
         // Android paints the selection opaque, behind white text.
         selectionColor={Platform.OS === 'android' ? colors.tint : colors.accent}
@@ -54,7 +57,7 @@ export function Input({ label, hidesLabel, hint, error, suffix, kind = 'text', o
       {kind === 'password' && (
         <IconButton
           icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-          label={isRevealed ? 'Hide what you typed' : 'Show what you typed'}
+          label={isRevealed ? t('kit.fields.hideTyped') : t('kit.fields.showTyped')}
           tone="hint"
           onPress={() => setIsRevealed(!isRevealed)}
         />

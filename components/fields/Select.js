@@ -1,16 +1,19 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { labelOf, t } from '../../functions/shared/language.js';
 import { Sheet } from '../Sheet';
-import { colors, space } from '../theme';
+import { colors, space, SYSTEM_FONT } from '../theme';
 import { ChoiceButton } from './ChoiceButton';
 import { controlLook, FieldFrame } from './FieldFrame';
 
 /** A choice outside a form. `options` maps each value to its label; `emptyLabel` adds a choice of none, which is ''. */
 export function Select({ ref, label, hint, error, options, emptyLabel, value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
-  const placeholder = emptyLabel ?? 'Choose';
-  const choices = [...(emptyLabel || !value ? [['', placeholder]] : []), ...Object.entries(options)];
+  const placeholder = emptyLabel ?? t('kit.fields.choose');
+  // A stored value that this release does not know stays chosen, rather than pass for the first option.
+  const offered = value ? { ...options, [value]: labelOf(options, value) } : options;
+  const choices = [...(emptyLabel || !value ? [['', placeholder]] : []), ...Object.entries(offered)];
   // On iOS the picker is a wheel, too tall to stand in a form.
   const isWheel = Platform.OS === 'ios';
 
@@ -33,7 +36,7 @@ export function Select({ ref, label, hint, error, options, emptyLabel, value, on
   return (
     <FieldFrame ref={ref} label={label} hint={hint} error={error}>
       {isWheel ? (
-        <ChoiceButton label={label} shown={options[value]} placeholder={placeholder} onPress={() => setIsOpen(true)} />
+        <ChoiceButton label={label} shown={offered[value]} placeholder={placeholder} onPress={() => setIsOpen(true)} />
       ) : (
         picker
       )}
@@ -47,6 +50,6 @@ export function Select({ ref, label, hint, error, options, emptyLabel, value, on
 }
 
 const styles = StyleSheet.create({
-  inline: { ...controlLook, fontFamily: 'System', paddingLeft: space.sm, marginRight: space.sm },
+  inline: { ...controlLook, fontFamily: SYSTEM_FONT, paddingLeft: space.sm, marginRight: space.sm },
   wheelItem: { color: colors.strong },
 });

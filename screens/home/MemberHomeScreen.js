@@ -3,6 +3,7 @@ import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { useSession } from '../../contexts/SessionContext';
+import { t } from '../../functions/shared/language.js';
 import { useNow } from '../../src/hooks/useNow';
 import { localDay, showDay } from '../../utils/dates';
 import { firstNameOf } from '../../utils/words';
@@ -22,7 +23,7 @@ export function MemberHomeScreen() {
       <View style={styles.header}>
         <View style={styles.greeting}>
           <Text variant="title" role="heading">
-            Hello, {firstNameOf(member.fullName)}
+            {t('kit.greeting', { name: firstNameOf(member.fullName) })}
           </Text>
           <Text variant="hint">{showDay(today, { weekday: true })}</Text>
         </View>

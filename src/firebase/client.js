@@ -1,6 +1,12 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
-import { initializeFirestore, memoryEagerGarbageCollector, memoryLocalCache } from 'firebase/firestore';
+import {
+  disableNetwork,
+  enableNetwork,
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+} from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { settings } from '../../utils/settings';
 import { authPersistence } from './authPersistence';
@@ -17,4 +23,10 @@ export function startFirebase(connectBackend) {
     functions: getFunctions(app, settings.region),
   };
   Object.assign(firebase, services, connectBackend(services));
+}
+
+/** Tries the server at once. On a phone the SDK does not notice a returning network, and waits up to a minute. */
+export async function reconnect() {
+  await disableNetwork(firebase.db);
+  await enableNetwork(firebase.db);
 }

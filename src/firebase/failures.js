@@ -1,7 +1,6 @@
+import { saying, t } from '../../functions/shared/language.js';
 import { SESSION_ENDINGS } from '../../functions/shared/member.js';
 import { Refusal } from '../../functions/shared/refusal.js';
-
-const UNREACHABLE = 'The agency could not be reached. Check your connection and try again.';
 
 export const WRONG_CREDENTIALS = [
   'auth/invalid-credential',
@@ -9,23 +8,23 @@ export const WRONG_CREDENTIALS = [
   'auth/user-not-found',
   'auth/invalid-email',
 ];
+const LOST_ANSWERS = ['functions/internal', 'functions/unavailable', 'functions/deadline-exceeded', 'unavailable'];
 
-const MESSAGES = {
-  ...Object.fromEntries(WRONG_CREDENTIALS.map((code) => [code, SESSION_ENDINGS.stranger])),
-  'auth/user-disabled': SESSION_ENDINGS.inactive,
-  'auth/user-token-expired': SESSION_ENDINGS.expired,
-  'auth/too-many-requests': 'Too many attempts. Wait a few minutes and try again.',
-  'auth/weak-password': 'Choose a stronger password.',
-  'auth/password-does-not-meet-requirements': 'Choose a stronger password.',
-  'auth/network-request-failed': UNREACHABLE,
-  'functions/unauthenticated': SESSION_ENDINGS.expired,
-  'functions/internal': UNREACHABLE,
-  'functions/unavailable': UNREACHABLE,
-  'functions/deadline-exceeded': UNREACHABLE,
-  unavailable: UNREACHABLE,
-  'permission-denied': 'Your account is not allowed to do this.',
-};
+const WORDINGS = [
+  [WRONG_CREDENTIALS, () => SESSION_ENDINGS.stranger],
+  [['auth/user-disabled'], () => SESSION_ENDINGS.inactive],
+  [['auth/user-token-expired', 'functions/unauthenticated'], () => SESSION_ENDINGS.expired],
+  [['auth/too-many-requests'], saying('kit.failure.tooManyAttempts')],
+  [['auth/weak-password', 'auth/password-does-not-meet-requirements'], saying('kit.failure.weakPassword')],
+  [['auth/network-request-failed', ...LOST_ANSWERS], saying('kit.failure.unreachable')],
+  [['permission-denied'], saying('kit.failure.notAllowed')],
+];
 
 export function describeFailure(error) {
-  return error instanceof Refusal ? error.message : (MESSAGES[error?.code] ?? 'Something went wrong. Try again.');
+  if (error instanceof Refusal) return error.message;
+  const [, word] = WORDINGS.find(([codes]) => codes.includes(error?.code)) ?? [];
+  return word ? word() : t('kit.failure.unknown');
 }
+
+/** True when a request may have been carried out although it failed here. */
+export const isAnswerLost = (error) => LOST_ANSWERS.includes(error.code);

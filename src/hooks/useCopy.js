@@ -1,4 +1,5 @@
 import { useToast } from '../../contexts/ToastContext';
+import { t } from '../../functions/shared/language.js';
 import { copyText } from '../device/clipboard';
 
 /** Gives `copy(text, what)`, whose toast says "`what` copied". */
@@ -6,7 +7,7 @@ export function useCopy() {
   const showToast = useToast();
   return (text, what) =>
     copyText(text).then(
-      () => showToast(`${what} copied`),
-      () => showToast('This could not be copied. Try again.', { tone: 'danger' }),
+      () => showToast(t('kit.handOver.copied', { what })),
+      () => showToast(t('kit.handOver.notCopied'), { tone: 'danger' }),
     );
 }

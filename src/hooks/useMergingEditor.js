@@ -7,6 +7,7 @@ import { useLive } from './useLive';
  * `useEditor` for a record with a `revision`, from `start`: `{ draft, id?, revision? }`. When the server says that someone else
  * saved first, their changes are joined with the typing and described in `merge`; the next save builds on theirs.
  * `stored` is the record as it stands, and null once it is deleted: saving then makes it anew.
+ * `save(record, unlessDiscarded)` resolves to `{ id, revision }`.
  */
 export function useMergingEditor(start, { sourceOf, draftOf, rowSubjects, save, ...options }) {
   const [values] = useState(start.draft);
@@ -18,9 +19,18 @@ export function useMergingEditor(start, { sourceOf, draftOf, rowSubjects, save, 
   const editor = useEditor({
     ...options,
     values,
-    async save({ typed, requestId }) {
+    async save({ typed, requestId, unlessDiscarded }) {
       const draft = JSON.parse(JSON.stringify(typed));
-      const saved = await save({ ...draft, id: stored === null ? null : base.id, revision: base.revision, requestId });
+      // An earlier attempt whose answer never came may have been saved. The corrections then go on top of it.
+      const saveOnto = ({ id, revision }) =>
+        save({ ...draft, id, revision, requestId: `${requestId}-${revision ?? 'new'}` }, unlessDiscarded).catch(
+          (error) => {
+            if (error.result?.revision === undefined || error.result.revision === revision) throw error;
+            setBase({ ...error.result, draft: base.draft });
+            return saveOnto(error.result);
+          },
+        );
+      const saved = await saveOnto({ ...base, id: stored === null ? null : base.id });
       // The editor stays open if more was typed meanwhile, and must then build on this save.
       setBase({ ...saved, draft });
       setMerge(null);

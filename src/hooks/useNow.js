@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { watchForeground } from '../device/foreground';
 
 const TICK_MS = 30 * 1000;
 
@@ -10,10 +10,10 @@ export function useNow() {
   useEffect(() => {
     const tick = () => setNow(Date.now());
     const timer = setInterval(tick, TICK_MS);
-    const foreground = AppState.addEventListener('change', tick);
+    const stopWatching = watchForeground(tick);
     return () => {
       clearInterval(timer);
-      foreground.remove();
+      stopWatching();
     };
   }, []);
 

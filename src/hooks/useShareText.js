@@ -1,4 +1,5 @@
 import { useToast } from '../../contexts/ToastContext';
+import { t } from '../../functions/shared/language.js';
 import { shareText } from '../device/share';
 
 /** Gives `share(text)`. Where there is no share sheet it copies, and says so. */
@@ -6,7 +7,7 @@ export function useShareText() {
   const showToast = useToast();
   return (text) =>
     shareText(text).then(
-      (outcome) => outcome === 'copied' && showToast('Copied, ready to paste'),
-      () => showToast('This could not be shared. Try again.', { tone: 'danger' }),
+      (outcome) => showToast(outcome === 'copied' && t('kit.handOver.readyToPaste')),
+      () => showToast(t('kit.handOver.notShared'), { tone: 'danger' }),
     );
 }

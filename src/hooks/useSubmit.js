@@ -1,74 +1,84 @@
-import { randomUUID } from 'expo-crypto';
-import { startTransition, useRef, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useIsOffline } from '../../contexts/ConnectionContext';
 import { useConfirm } from '../../contexts/DialogContext';
 import { useToast } from '../../contexts/ToastContext';
+import { t } from '../../functions/shared/language.js';
 import { describeFailure } from '../firebase/failures';
+import { Attempts } from './Attempts';
 
 const PATIENCE_MS = 10 * 1000;
-const OFFLINE = "You're offline, so nothing was sent. Try again when you're connected.";
-const UNCONFIRMED = 'Not confirmed yet. Check your connection; what you entered is still here.';
+
+export const resolveOption = (option, ...facts) => (typeof option === 'function' ? option(...facts) : option);
 
 /**
- * The one way to write. `submit(value)` calls `write(value, requestId)` unless offline or already busy.
- * The request id stays the same until a write succeeds, so a retry makes no second record.
+ * Sends a write. `submit(value)` calls `write(value, requestId, unlessDiscarded)` unless offline or already busy.
+ * The request id stays the same until a write has landed, or for good with `keepsRequestId`, so a retry makes no
+ * second record. A write that starts with an upload awaits `unlessDiscarded(upload)`, which lets it go on only if the
+ * screen is still open. `delivery` is 'onItsWay' while a write is unanswered, and 'unknown' if its answer was lost.
  *
  * Options: `confirm` (dialog wording) and `patienceMs`, or functions of the value; `success` (toast text), or a
  * function of the result; `onDone(result, value)`; `onFailure(error)`, which returns true if it showed the error.
  */
-export function useSubmit(write, { confirm: question, success, onDone, onFailure, patienceMs } = {}) {
+export function useSubmit(write, { confirm: question, success, onDone, onFailure, patienceMs, keepsRequestId } = {}) {
   const isOffline = useIsOffline();
   const confirm = useConfirm();
   const showToast = useToast();
+  const [attempts] = useState(() => new Attempts());
   const [isBusy, setIsBusy] = useState(false);
-  const awaited = useRef(null);
-  const requestId = useRef(null);
-  const lastSaved = useRef(null);
+  const [delivery, setDelivery] = useState(null);
+  useEffect(() => () => attempts.discardUnsent(), [attempts]);
 
-  async function submit(value) {
-    if (awaited.current) return;
-    if (isOffline) return showToast(OFFLINE, { tone: 'danger' });
-    const wording = resolve(question, value);
-    if (wording && !(await confirm(wording))) return;
-
-    const attempt = { id: (requestId.current ??= randomUUID()), sent: JSON.stringify(value) };
-    // A slow attempt and its retry may both be answered. The second answer is news only if the retry was edited.
-    const isOldNews = () => lastSaved.current?.id === attempt.id && lastSaved.current.sent === attempt.sent;
-    const stopWaiting = () => {
-      if (awaited.current !== attempt) return;
-      awaited.current = null;
-      setIsBusy(false);
-    };
-    awaited.current = attempt;
-    // The write leaves first; drawing the busy state can wait for it.
-    startTransition(() => setIsBusy(true));
-    const timer = setTimeout(
-      () => {
-        stopWaiting();
-        showToast(UNCONFIRMED, { tone: 'info' });
-      },
-      resolve(patienceMs, value) || PATIENCE_MS,
-    );
-
-    try {
-      const result = await write(value, attempt.id);
-      if (isOldNews()) return;
-      lastSaved.current = attempt;
-      if (requestId.current === attempt.id) requestId.current = null;
-      const message = resolve(success, result);
-      if (message) showToast(message);
-      onDone?.(result, value);
-    } catch (error) {
-      if (isOldNews()) return;
-      if (error.reason === 'already-saved') requestId.current = null;
-      if (!onFailure?.(error)) showToast(describeFailure(error), { tone: 'danger' });
-    } finally {
-      clearTimeout(timer);
-      stopWaiting();
-    }
+  function showProgress() {
+    setIsBusy(attempts.isBusy);
+    setDelivery(attempts.delivery);
   }
 
-  return { submit, isBusy };
-}
+  async function submit(value) {
+    if (attempts.isBusy) return;
+    if (isOffline) return showToast(t('kit.sending.offline'), { tone: 'danger' });
+    const wording = resolveOption(question, value);
+    if (wording && !(await confirm(wording))) return;
 
-const resolve = (option, argument) => (typeof option === 'function' ? option(argument) : option);
+    const attempt = attempts.begin(value);
+    function mark(progress) {
+      Object.assign(attempt, progress);
+      // The write leaves first; drawing can wait for it.
+      startTransition(showProgress);
+    }
+    async function unlessDiscarded(preparing) {
+      mark({ isPreparing: true });
+      const prepared = await preparing;
+      if (!attempts.open.includes(attempt)) throw new Error('Discarded before it was sent.');
+      mark({ isPreparing: false });
+      return prepared;
+    }
+    function stopWaiting() {
+      if (!attempts.open.includes(attempt)) return;
+      mark({ isAwaited: false });
+      showToast(t('kit.sending.unconfirmed'), { tone: 'info' });
+    }
+    mark({ isPreparing: false });
+    showToast(null);
+    const timer = setTimeout(stopWaiting, resolveOption(patienceMs, value) || PATIENCE_MS);
+
+    let result;
+    try {
+      result = await write(value, attempt.requestId, unlessDiscarded);
+    } catch (error) {
+      const isNews = attempts.fail(attempt, error);
+      showProgress();
+      if (!isNews) return;
+      if (error.reason === 'already-saved' && !keepsRequestId) attempts.retire(attempt);
+      return showToast(!onFailure?.(error) && describeFailure(error), { tone: 'danger' });
+    } finally {
+      clearTimeout(timer);
+    }
+    if (!attempts.succeed(attempt)) return;
+    showProgress();
+    if (!keepsRequestId) attempts.retire(attempt);
+    showToast(resolveOption(success, result, value));
+    onDone?.(result, value);
+  }
+
+  return { submit, isBusy, delivery };
+}

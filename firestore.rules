@@ -59,16 +59,64 @@ service cloud.firestore {
     }
 
     match /members/{uid} {
+      // One line with a letter in it, and nothing that hides or reorders what is shown.
+      function isName(value) {
+        return isText(value, 100) && value.matches('.*\\pL.*')
+          && value.matches('[^\\p{Cc}\\x{115F}\\x{1160}\\x{2028}-\\x{202E}\\x{2066}-\\x{2069}\\x{3164}\\x{FFA0}]+');
+      }
+
+      function isBirthDate(day) {
+        return day == null || (day.matches('(19|20)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+          && int(day[0:4]) <= request.time.year());
+      }
+
+      function isPhone(value) {
+        return isEmptyOrLike(value, '[+][1-9][0-9]{5,14}');
+      }
+
+      function isEmail(value) {
+        return isText(value, 254) && value.matches("[a-z0-9_%+'.-]+@([a-z0-9-]+[.])+[a-z0-9-]{2,}");
+      }
+
       function hasValidPersonal(data) {
-        return isFilledText(data.fullName, 100)
-          && isText(data.sortKey, 200)
-          && isEmptyOrLike(data.get('birthDate', null), '(19|20)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        return isName(data.fullName) && isFilledText(data.sortKey, 200) && isBirthDate(data.get('birthDate', null))
           && data.get('gender', null) in [null, 'female', 'male', 'other'];
       }
 
       function hasValidContact(data) {
-        return isEmptyOrLike(data.get('phone', null), '[+][1-9][0-9]{5,14}')
-          && isText(data.email, 254) && data.email.matches("[a-z0-9_%+'.-]+@([a-z0-9-]+[.])+[a-z0-9-]{2,}");
+        return isPhone(data.get('phone', null)) && isEmail(data.email);
+      }
+
+      function isGuardian(guardian) {
+        return guardian == null || (guardian.size() == 3 && (guardian.name == '' || isName(guardian.name))
+          && isPhone(guardian.phone) && (guardian.email == null || isEmail(guardian.email)));
+      }
+
+      // Whatever is stored may stay, so an entry that these rules do not know blocks no edit.
+      function hasChoices(data, field, options) {
+        let chosen = data.get(field, []);
+        return chosen is list && chosen.size() <= 30 && chosen.removeAll(resource.data.get(field, [])).hasOnly(options);
+      }
+
+      function hasValidWork(data) {
+        let showreel = data.get('showreelUrl', null);
+        return hasChoices(data, 'talents', ['model', 'actor', 'host', 'dancer'])
+          && hasChoices(data, 'spokenLanguages', ['turkish', 'english', 'german', 'french', 'spanish', 'italian',
+            'russian', 'arabic', 'persian', 'kurdish'])
+          && hasChoices(data, 'skills', ['dance', 'singing', 'instrument', 'voiceOver', 'swimming', 'riding',
+            'driving', 'martialArts', 'yoga', 'tennis', 'football', 'skiing'])
+          && isEmptyOrText(showreel, 2008) && isEmptyOrLike(showreel, 'https://[^\\s<>"]+');
+      }
+
+      function isPolaroid(picture) {
+        return picture == null || (picture.size() == 2 && picture.key != null && isOwnFile(picture.key, 'polaroid')
+          && picture.takenAt <= request.time);
+      }
+
+      function arePolaroids(all) {
+        return all.diff(resource.data.get('polaroids', {})).affectedKeys().hasOnly(['face', 'half', 'full', 'hairUp', 'side'])
+          && isPolaroid(all.get('face', null)) && isPolaroid(all.get('half', null)) && isPolaroid(all.get('full', null))
+          && isPolaroid(all.get('hairUp', null)) && isPolaroid(all.get('side', null));
       }
 
       function isAddress(address) {
@@ -84,10 +132,11 @@ service cloud.firestore {
       }
 
       function areSocials(all) {
-        let count = all.size();
-        return all is list && count <= 6
-          && (count < 1 || isSocial(all[0])) && (count < 2 || isSocial(all[1])) && (count < 3 || isSocial(all[2]))
-          && (count < 4 || isSocial(all[3])) && (count < 5 || isSocial(all[4])) && (count < 6 || isSocial(all[5]));
+        let added = all.removeAll(resource.data.socials);
+        let count = added.size();
+        return all is list && all.size() <= 6
+          && (count < 1 || isSocial(added[0])) && (count < 2 || isSocial(added[1])) && (count < 3 || isSocial(added[2]))
+          && (count < 4 || isSocial(added[3])) && (count < 5 || isSocial(added[4])) && (count < 6 || isSocial(added[5]));
       }
 
       function hasValidMeasurements(data, changed) {
@@ -114,10 +163,14 @@ service cloud.firestore {
       function hasValidDetails(data, changed) {
         let personal = ['fullName', 'sortKey', 'birthDate', 'gender'];
         let contact = ['phone', 'email'];
-        let others = ['address', 'socials', 'sizeChart', 'photoKey', 'pushToken', 'language', 'updatedAt'];
-        return changed.hasOnly(personal.concat(contact).concat(others))
+        let work = ['talents', 'spokenLanguages', 'skills', 'showreelUrl'];
+        let others = ['address', 'socials', 'guardian', 'sizeChart', 'photoKey', 'polaroids', 'pushToken', 'language', 'updatedAt'];
+        return changed.hasOnly(personal.concat(contact).concat(work).concat(others))
           && (!changed.hasAny(personal) || hasValidPersonal(data))
           && (!changed.hasAny(contact) || hasValidContact(data))
+          && (!changed.hasAny(work) || hasValidWork(data))
+          && (!('guardian' in changed) || isGuardian(data.guardian))
+          && (!('polaroids' in changed) || arePolaroids(data.polaroids))
           && (!('address' in changed) || isAddress(data.address))
           && (!('socials' in changed) || areSocials(data.socials))
           && (!('sizeChart' in changed) || data.sizeChart in [null, 'women', 'men'])
@@ -134,7 +187,7 @@ service cloud.firestore {
           'shoulderCm', 'sleeveCm', 'hairColor', 'eyeColor', 'marks']).toSet());
         return (details == changed || (data.measuredBy == 'member' && hasValidMeasurements(data, changed)))
           && (!changed.hasAny(refreshing) || data.measuredAt == request.time)
-          && (!('updatedAt' in changed) || data.updatedAt == request.time)
+          && data.updatedAt == request.time
           && (details.hasOnly(['updatedAt']) || hasValidDetails(data, details));
       }
 
@@ -152,6 +205,15 @@ service cloud.firestore {
 
     match /sizeRequests/{uid} {
       allow read: if isOwner(uid) || isStaff();
+    }
+
+    // Closed to its own member, even one who has since joined the staff.
+    match /staffNotes/{uid} {
+      allow get: if isStaff() && request.auth.uid != uid;
+    }
+
+    match /agency/{id} {
+      allow get: if id == 'contact' && isAdmitted();
     }
 
     match /balances/{uid} {

@@ -1,30 +1,42 @@
 import { Image, StyleSheet, Text, View } from 'react-native';
+import { avatarKeyOf, portraitKeyOf } from '../functions/shared/polaroids.js';
 import { useMediaFile } from '../src/hooks/useMediaFile';
 import { initialsOf } from '../utils/words';
-import { colors, radius } from './theme';
+import { colors, fontSize, radius } from './theme';
 
-/** Initials, which the photo covers once it is on the phone. */
-export function Avatar({ member, size = 120 }) {
-  const uri = useMediaFile(member.photoKey).data?.uri;
+/** Initials, which the thumbnail covers once it is on the phone. */
+function Likeness({ fullName, fileKey, initialsSize, style }) {
+  const uri = useMediaFile(fileKey, 'thumbnail').data?.uri;
   return (
-    <View aria-hidden style={[styles.ring, { width: size, height: size }]}>
-      <Text allowFontScaling={false} style={{ color: colors.accent, fontSize: size / 3 }}>
-        {initialsOf(member.fullName)}
+    <View aria-hidden style={[styles.frame, style]}>
+      <Text allowFontScaling={false} style={{ color: colors.accent, fontSize: initialsSize }}>
+        {initialsOf(fullName)}
       </Text>
       {/* The key keeps a recycled list row from showing the last person's face. */}
-      {uri && <Image key={uri} source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />}
+      {uri && <Image key={fileKey} source={{ uri }} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
 
+export function Avatar({ member, size = 120 }) {
+  const style = [styles.ring, { width: size, height: size }];
+  return <Likeness fullName={member.fullName} fileKey={avatarKeyOf(member)} initialsSize={size / 3} style={style} />;
+}
+
+/** An upright tile, as wide as `style` makes it. */
+export function Portrait({ member, style }) {
+  return (
+    <Likeness
+      fullName={member.fullName}
+      fileKey={portraitKeyOf(member)}
+      initialsSize={fontSize.large}
+      style={[styles.tile, style]}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  ring: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    backgroundColor: colors.surface,
-    borderRadius: radius.pill,
-    borderWidth: 1,
-    borderColor: colors.accent,
-  },
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  ring: { backgroundColor: colors.surface, borderRadius: radius.pill, borderWidth: 1, borderColor: colors.accent },
+  tile: { aspectRatio: 3 / 4, backgroundColor: colors.divider, borderRadius: radius.small },
 });

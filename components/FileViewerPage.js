@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useIsOffline } from '../contexts/ConnectionContext';
 import { useToast } from '../contexts/ToastContext';
 import { PDF_TYPE } from '../functions/shared/files.js';
+import { t } from '../functions/shared/language.js';
 import { shareFile } from '../src/device/share';
 import { useMediaFile } from '../src/hooks/useMediaFile';
 import { EmptyState } from './EmptyState';
@@ -16,10 +17,8 @@ export function FileViewerPage({ title, fileKey, fileName, footer, children }) {
   const file = useMediaFile(fileKey);
   const showToast = useToast();
   const share = () =>
-    shareFile({ ...file.data, name: fileName }).catch(() =>
-      showToast('The file could not be shared. Try again.', { tone: 'danger' }),
-    );
-  const action = file.data && { icon: 'share-outline', label: 'Share', onPress: share };
+    shareFile({ ...file.data, name: fileName }).catch(() => showToast(t('files.shareFailed'), { tone: 'danger' }));
+  const action = file.data && { icon: 'share-outline', label: t('common.share'), onPress: share };
 
   return (
     <Page title={title} action={action} footer={footer} scrolls={false}>
@@ -38,13 +37,7 @@ function FileView({ file, label }) {
   if (file.data === null) return <Loaded live={file} />;
   if (!file.data) return <Spinner />;
   if (isUnreadable) {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        title="This file cannot be shown"
-        message="It may be damaged or locked with a password. Share it to open it in another app."
-      />
-    );
+    return <EmptyState icon="alert-circle-outline" title={t('files.cannotShow')} message={t('files.cannotShowHint')} />;
   }
   const Viewer = file.data.type === PDF_TYPE ? PdfView : ImageView;
   return <Viewer uri={file.data.uri} label={label} onError={() => setIsUnreadable(true)} />;

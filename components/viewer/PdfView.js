@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
+import { t } from '../../functions/shared/language.js';
 import { colors } from '../theme';
-import { Caption } from './Caption';
-import { MAX_ZOOM, stageLook } from './stage';
+import { Caption, MAX_ZOOM, stageLook } from './stage';
 
 export function PdfView({ uri, label, onError }) {
   const [page, setPage] = useState(1);
@@ -23,7 +23,7 @@ export function PdfView({ uri, label, onError }) {
           style={styles.pages}
         />
       </View>
-      <Caption text={pageCount > 1 ? `Page ${page} of ${pageCount}` : undefined} />
+      <Caption text={pageCount > 1 ? t('files.page', { page, total: pageCount }) : undefined} />
     </>
   );
 }

@@ -2,14 +2,20 @@ import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { Caption } from './Caption';
-import { stageLook } from './stage';
+import { colors } from '../theme';
+import { Caption, stageLook } from './stage';
 import { useZoom } from './useZoom';
+
+/** What is transparent was drawn for a white page. This one is a hair smaller than the picture, so no edge shows. */
+function Paper({ stage, aspectRatio }) {
+  const width = Math.min(stage.width, stage.height * aspectRatio);
+  return <View style={[styles.paper, { width: width - 2, height: width / aspectRatio - 2 }]} />;
+}
 
 export function ZoomableImage({ uri, label, onError }) {
   const [stage, setStage] = useState({ width: 0, height: 0 });
-  const [aspectRatio, setAspectRatio] = useState(1);
-  const { gesture, style } = useZoom(stage, aspectRatio);
+  const [aspectRatio, setAspectRatio] = useState(null);
+  const { gesture, style } = useZoom(stage, aspectRatio ?? 1);
 
   useEffect(() => {
     // The image itself reports a failure.
@@ -26,7 +32,8 @@ export function ZoomableImage({ uri, label, onError }) {
       <GestureHandlerRootView style={stageLook}>
         <GestureDetector gesture={gesture}>
           <View collapsable={false} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)} style={styles.fill}>
-            <Animated.View style={[styles.fill, style]}>
+            <Animated.View style={[styles.fill, styles.centred, style]}>
+              {aspectRatio && stage.width > 0 && <Paper stage={stage} aspectRatio={aspectRatio} />}
               <Image
                 accessible
                 accessibilityLabel={label}
@@ -46,6 +53,8 @@ export function ZoomableImage({ uri, label, onError }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  paper: { backgroundColor: colors.strong },
   // A phone decodes a file at the size it is laid out at. Twice the size, shrunk to fit, leaves detail for zooming.
   picture: {
     position: 'absolute',

@@ -21,10 +21,8 @@ export const attachSetcard = {
       notify(transaction, {
         id: `setcard-${input.requestId}`,
         memberIds: [memberId],
-        kind: 'other',
-        title: replacedKey ? 'You have a new setcard' : 'Your setcard is ready',
-        body: 'Open it once and it stays on your phone for castings.',
-        target: { screen: 'Setcard', id: memberId },
+        type: replacedKey ? 'setcardReplaced' : 'setcardReady',
+        targetId: memberId,
         now,
       });
     });

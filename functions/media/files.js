@@ -4,7 +4,9 @@ import { attemptEach } from '../core/attemptEach.js';
 import { requireMember } from '../core/records.js';
 import { DAY_MS } from '../shared/days.js';
 import { FILE_FOLDERS, MEGABYTE, placeOfFile, requireAcceptableFile } from '../shared/files.js';
+import { t } from '../shared/language.js';
 import { Refusal } from '../shared/refusal.js';
+import { makePreviews } from './previews.js';
 import * as storage from './storage.js';
 
 /** For each folder of a member, so their own uploads can never crowd out a contract. */
@@ -16,15 +18,17 @@ const keepsFiles = () => (process.env.KULIS_MEDIA_ADAPTER || 'functionMediaStore
 async function requireRoom(manifest, transaction) {
   const used = await storage.measureFolder(manifest, transaction);
   if (used.files < QUOTA.files && used.bytes + manifest.size <= QUOTA.bytes) return;
-  const limit = `${QUOTA.files} ${manifest.folder} files, ${QUOTA.bytes / MEGABYTE} MB in all`;
-  throw new Refusal(`There is no room for this file. An account holds at most ${limit}.`, { reason: 'too-large' });
+  const limits = { files: QUOTA.files, megabytes: QUOTA.bytes / MEGABYTE };
+  throw new Refusal(t('files.noRoom', limits), { reason: 'too-large' });
 }
 
 /** Repeatable with the same bytes, which also finishes an upload that was cut short. */
 export async function storeFile(key, bytes) {
   const place = placeOfFile(key);
   const file = { type: (await fileTypeFromBuffer(bytes))?.mime, size: bytes.length };
-  requireAcceptableFile(file, FILE_FOLDERS[place.folder].accepts);
+  const { accepts, hasPreviews } = FILE_FOLDERS[place.folder];
+  requireAcceptableFile(file, accepts);
+  const previews = hasPreviews ? await makePreviews(bytes) : {};
   const manifest = { key, ...place, ...file, digest: storage.digestOf(bytes), checkAt: new Date(Date.now() + DAY_MS) };
 
   const isStored = await db.runTransaction(async (transaction) => {
@@ -34,17 +38,17 @@ export async function storeFile(key, bytes) {
       await requireRoom(manifest, transaction);
       storage.createManifest(manifest, transaction);
     } else if (earlier.digest !== manifest.digest) {
-      throw new Refusal('A stored file cannot be changed. Upload a new one.', { reason: 'conflict' });
+      throw new Refusal(t('files.unchangeable'), { reason: 'conflict' });
     }
     return earlier?.status === 'ready';
   });
-  if (!isStored) await storage.writeChunks(manifest, bytes);
+  if (!isStored) await storage.writeChunks(manifest, bytes, previews);
 }
 
 export async function loadFile(key) {
   const manifest = await storage.readManifest(key);
   const bytes = manifest?.status === 'ready' && (await storage.readChunks(manifest));
-  if (!bytes) throw new Refusal('This file no longer exists.', { reason: 'gone' });
+  if (!bytes) throw new Refusal(t('files.gone'), { reason: 'gone' });
   return { type: manifest.type, bytes };
 }
 
@@ -53,7 +57,7 @@ export async function requireFile(key, { memberId, folder }, transaction) {
   const place = placeOfFile(key);
   const isInPlace = place?.memberId === memberId && place.folder === folder;
   if (isInPlace && (!keepsFiles() || (await storage.readManifest(key, transaction))?.status === 'ready')) return;
-  throw new Refusal('The file did not arrive. Choose it again.', { reason: 'no-file' });
+  throw new Refusal(t('files.didNotArrive'), { reason: 'no-file' });
 }
 
 /** Repeatable. `isKept(manifest, transaction)` may spare the file; resolves to whether it is gone. */

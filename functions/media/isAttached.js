@@ -1,13 +1,25 @@
 import { db } from '../core/admin.js';
+import { polaroidsOf } from '../shared/polaroids.js';
 
-const HOLDERS = {
-  photo: (key) => db.collection('members').where('photoKey', '==', key),
-  setcard: (key) => db.collection('members').where('setcardKey', '==', key),
-  contract: (key) => db.collection('contracts').where('documentKey', '==', key),
-  support: (key) => db.collectionGroup('messages').where('imageKey', '==', key),
+async function isOnProfile({ key, memberId }, transaction) {
+  const member = (await transaction.get(db.doc(`members/${memberId}`))).data() ?? {};
+  return [member.photoKey, member.setcardKey, ...polaroidsOf(member).map((polaroid) => polaroid.key)].includes(key);
+}
+
+const isIn =
+  (records, field) =>
+  async ({ key }, transaction) =>
+    !(await transaction.get(records.where(field, '==', key).select().limit(1))).empty;
+
+const IS_SHOWN = {
+  photo: isOnProfile,
+  polaroid: isOnProfile,
+  setcard: isOnProfile,
+  contract: isIn(db.collection('contracts'), 'documentKey'),
+  support: isIn(db.collectionGroup('messages'), 'imageKey'),
 };
 
 /** Whether some record shows this finished file. */
-export async function isAttached({ key, folder, status }, transaction) {
-  return status === 'ready' && !(await transaction.get(HOLDERS[folder](key).select().limit(1))).empty;
+export async function isAttached(manifest, transaction) {
+  return manifest.status === 'ready' && IS_SHOWN[manifest.folder](manifest, transaction);
 }

@@ -1,7 +1,10 @@
-// The only module that knows how bytes are kept: a manifest in `files`, over chunks that each fit a document.
+// The only module that knows how bytes are kept: a manifest in `files`, over its previews and its chunks, which
+// each fit a document.
 import { createHash } from 'node:crypto';
 import { AggregateField } from 'firebase-admin/firestore';
 import { db } from '../core/admin.js';
+import { PREVIEW_SIZES } from '../shared/files.js';
+import { t } from '../shared/language.js';
 import { Refusal } from '../shared/refusal.js';
 
 const CHUNK_BYTES = 900 * 1024;
@@ -9,6 +12,7 @@ const CHUNKS_A_COMMIT = 4;
 
 const manifests = db.collection('files');
 const manifestRef = (key) => manifests.doc(key.replaceAll('/', ':'));
+const previewRef = (key, size) => manifestRef(key).collection('previews').doc(size);
 const listManifests = async (query) => (await query.get()).docs.map((manifest) => manifest.data());
 
 function chunkRefs({ key, size }) {
@@ -43,21 +47,33 @@ export function updateManifest(key, changes, transaction) {
   transaction.update(manifestRef(key), changes);
 }
 
+/** `previews` maps a size to its bytes. */
+export function writePreviews({ key, memberId }, previews, transaction) {
+  for (const [size, bytes] of Object.entries(previews)) transaction.set(previewRef(key, size), { memberId, bytes });
+}
+
+/** The bytes for each of `keys`, or undefined where there are none. One round trip, with no manifest read. */
+export async function readPreviews(keys, size) {
+  return (await db.getAll(...keys.map((key) => previewRef(key, size)))).map((preview) => preview.get('bytes'));
+}
+
 /** Each commit reads the manifest, so no chunk lands after a removal has begun. The last one marks the file ready. */
-export async function writeChunks(manifest, bytes) {
+export async function writeChunks(manifest, bytes, previews) {
   const { key, memberId } = manifest;
   const refs = chunkRefs(manifest);
   for (let first = 0; first < refs.length; first += CHUNKS_A_COMMIT) {
     await db.runTransaction(async (transaction) => {
       const current = await readManifest(key, transaction);
       if (current?.digest !== manifest.digest || current.status === 'removing') {
-        throw new Refusal('This file was removed before it had arrived.', { reason: 'gone' });
+        throw new Refusal(t('files.removedOnTheWay'), { reason: 'gone' });
       }
       for (const ref of refs.slice(first, first + CHUNKS_A_COMMIT)) {
         const start = Number(ref.id) * CHUNK_BYTES;
         transaction.set(ref, { memberId, bytes: bytes.subarray(start, start + CHUNK_BYTES) });
       }
-      if (first + CHUNKS_A_COMMIT >= refs.length) updateManifest(key, { status: 'ready' }, transaction);
+      if (first + CHUNKS_A_COMMIT < refs.length) return;
+      writePreviews(manifest, previews, transaction);
+      updateManifest(key, { status: 'ready' }, transaction);
     });
   }
 }
@@ -70,6 +86,7 @@ export async function readChunks(manifest) {
 
 /** Not one batch, because deleted bytes count towards a commit's size. The manifest goes last, so this can be resumed. */
 export async function deleteStored(manifest) {
-  await Promise.all(chunkRefs(manifest).map((ref) => ref.delete()));
+  const previews = Object.keys(PREVIEW_SIZES).map((size) => previewRef(manifest.key, size));
+  await Promise.all([...previews, ...chunkRefs(manifest)].map((ref) => ref.delete()));
   await manifestRef(manifest.key).delete();
 }

@@ -1,16 +1,21 @@
 import { db, FieldValue } from '../core/admin.js';
 import { requireMember } from '../core/records.js';
-import { buildProfileUpdate, editMemberSchema } from '../shared/profile.js';
+import { requireFile } from '../media/files.js';
+import { polaroidsOf } from '../shared/polaroids.js';
+import { buildProfileUpdate, editMemberSchema, keepUnknownEntries } from '../shared/profile.js';
 
 export const editMember = {
   schema: editMemberSchema,
-  async run({ input: { memberId, changes, confirmsSizes } }) {
-    await requireMember(memberId);
-    const update = buildProfileUpdate(changes, {
-      by: 'staff',
-      serverTime: FieldValue.serverTimestamp(),
-      confirmsSizes,
-    });
-    await db.doc(`members/${memberId}`).update(update);
-  },
+  run: ({ input: { memberId, changes, confirmsSizes } }) =>
+    db.runTransaction(async (transaction) => {
+      const member = await requireMember(memberId, transaction);
+      if (changes.photoKey != null) await requireFile(changes.photoKey, { memberId, folder: 'photo' }, transaction);
+      for (const { key } of polaroidsOf(changes)) await requireFile(key, { memberId, folder: 'polaroid' }, transaction);
+      const update = buildProfileUpdate(keepUnknownEntries(changes, member), {
+        by: 'staff',
+        serverTime: FieldValue.serverTimestamp(),
+        confirmsSizes,
+      });
+      transaction.update(db.doc(`members/${memberId}`), update);
+    }),
 };

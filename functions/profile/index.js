@@ -1,6 +1,7 @@
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { editMember } from './editMember.js';
 import { logMeasurementChange } from './measurementLog.js';
+import { saveAgencyContact } from './saveAgencyContact.js';
 
 export const logMeasurements = onDocumentUpdated(
   { document: 'members/{memberId}', retry: true },
@@ -8,4 +9,4 @@ export const logMeasurements = onDocumentUpdated(
     logMeasurementChange({ id, at: after.updateTime, memberId, before: before.data(), after: after.data() }),
 );
 
-export default { staffActions: { editMember } };
+export default { staffActions: { editMember, saveAgencyContact } };

@@ -1,35 +1,37 @@
 import * as z from 'zod';
 import { DAY_MS, readDay } from './days.js';
 import { readEmail } from './email.js';
-import {
-  acceptReading,
-  optionalChoice,
-  optionalInput,
-  optionalLine,
-  recordId,
-  requiredInput,
-  requiredLine,
-} from './fields.js';
+import { acceptReading, optionalChoice, optionalInput, optionalLine, recordId, requiredInput } from './fields.js';
+import { guardianSchema } from './guardian.js';
+import { t } from './language.js';
 import { LIMITS } from './limits.js';
 import { MEASUREMENT_FIELDS, MEASUREMENTS, SIZE_CHARTS } from './measurements/catalogue.js';
 import { readMeasurement } from './measurements/read.js';
 import { GENDERS } from './member.js';
-import { sortKeyOf } from './names.js';
+import { nameField, sortKeyOf } from './names.js';
 import { readPhone } from './phone.js';
-import { PLATFORMS, readHandle } from './socials.js';
+import { POLAROID_SLOTS } from './polaroids.js';
+import { isKnownPlatform, PLATFORMS, readHandle } from './socials.js';
+import { WORK_LISTS, workSchema } from './talents.js';
 
 function readBirthDate(text) {
   const day = readDay(text);
-  return Date.parse(day.value) > Date.now() + DAY_MS ? { error: 'A birth date cannot be in the future.' } : day;
+  return Date.parse(day.value) > Date.now() + DAY_MS ? { error: t('profile.futureBirthDate') } : day;
 }
 
 export const personalSchema = z.object({
-  fullName: requiredLine(LIMITS.nameLength),
+  fullName: nameField,
   birthDate: optionalInput(readBirthDate),
   gender: optionalChoice(GENDERS),
 });
 
 export const contactSchema = z.object({ phone: optionalInput(readPhone), email: requiredInput(readEmail) });
+
+export const agencyContactSchema = z.object({
+  phone: optionalInput(readPhone),
+  whatsapp: optionalInput(readPhone),
+  email: optionalInput(readEmail),
+});
 
 export const addressSchema = z.object({
   line: optionalLine(),
@@ -55,7 +57,17 @@ const storedMeasurement = (field) =>
     .union([z.string(), z.number(), z.null()])
     .transform((value, context) => acceptReading(readMeasurement(field, value, 'metric'), context));
 
-const onlyWhenGiven = (shape) =>
+/** With no `takenAt`, the save dates it. */
+const polaroid = z.object({
+  key: z.string(),
+  takenAt: z
+    .int()
+    .positive()
+    .refine((time) => time <= Date.now())
+    .nullish(),
+});
+
+export const onlyWhenGiven = (shape) =>
   z.strictObject(
     Object.fromEntries(Object.entries(shape).map(([key, schema]) => [key, z.unknown().pipe(schema).optional()])),
   );
@@ -65,21 +77,45 @@ export const editMemberSchema = z.object({
   changes: onlyWhenGiven({
     ...personalSchema.shape,
     ...contactSchema.shape,
+    ...workSchema.shape,
     ...Object.fromEntries(MEASUREMENT_FIELDS.map((field) => [field, storedMeasurement(field)])),
     address: onlyWhenGiven(addressSchema.shape),
-    socials: z.array(social).max(LIMITS.socials, `List at most ${LIMITS.socials} social accounts.`),
+    socials: z.array(social).max(LIMITS.socials),
+    guardian: guardianSchema.nullable(),
+    photoKey: z.string().nullable(),
+    polaroids: z.partialRecord(z.enum(Object.keys(POLAROID_SLOTS)), polaroid.nullable()),
     sizeChart: optionalChoice(SIZE_CHARTS),
   }),
   confirmsSizes: z.boolean().default(false),
 });
 
+/** A list is saved whole, so what a later release put in it is carried over. */
+export function keepUnknownEntries(changes, member) {
+  const isKnown = (field, entry) =>
+    field === 'socials' ? isKnownPlatform(entry.platform) : Object.hasOwn(WORK_LISTS[field], entry);
+  const withUnknown = (field) => [
+    ...changes[field],
+    ...(member[field] ?? []).filter((entry) => !isKnown(field, entry)),
+  ];
+  const lists = ['socials', ...Object.keys(WORK_LISTS)].filter((field) => field in changes);
+  return { ...changes, ...Object.fromEntries(lists.map((field) => [field, withUnknown(field)])) };
+}
+
+/** Each part by its own path, so that two phones that change different parts both keep theirs. */
+const byPath = (field, parts, toStored = (value) => value) =>
+  Object.fromEntries(Object.entries(parts).map(([part, value]) => [`${field}.${part}`, toStored(value)]));
+
+const dateOnSave = (serverTime) => (picture) =>
+  picture && { key: picture.key, takenAt: picture.takenAt ? new Date(picture.takenAt) : serverTime };
+
 /** The one update that saves `changes`, whether the member's SDK or the server writes it. */
-export function buildProfileUpdate({ address = {}, ...changes }, { by, serverTime, confirmsSizes }) {
+export function buildProfileUpdate({ address = {}, polaroids = {}, ...changes }, { by, serverTime, confirmsSizes }) {
   const measured = MEASUREMENT_FIELDS.filter((field) => field in changes);
   const isFresh = confirmsSizes || measured.some((field) => MEASUREMENTS[field].refreshes);
   return {
     ...changes,
-    ...Object.fromEntries(Object.entries(address).map(([part, value]) => [`address.${part}`, value])),
+    ...byPath('address', address),
+    ...byPath('polaroids', polaroids, dateOnSave(serverTime)),
     ...('fullName' in changes && { sortKey: sortKeyOf(changes.fullName) }),
     ...((isFresh || measured.length > 0) && { measuredBy: by }),
     ...(isFresh && { measuredAt: serverTime }),

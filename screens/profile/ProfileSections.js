@@ -6,7 +6,7 @@ import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
 import { GENDERS } from '../../functions/shared/member.js';
 import { showPhone } from '../../functions/shared/phone.js';
-import { PLATFORMS, profileLinkOf } from '../../functions/shared/socials.js';
+import { PLATFORM_NAMES, profileLinkOf } from '../../functions/shared/socials.js';
 import { useOpenLink } from '../../src/hooks/useOpenLink';
 import { showDay } from '../../utils/dates';
 
@@ -46,7 +46,7 @@ export function ProfileSections({ member, memberId }) {
         <Row
           key={profileLinkOf(social)}
           role="link"
-          aria-label={`@${social.handle} on ${PLATFORMS[social.platform].label}`}
+          aria-label={`@${social.handle} on ${PLATFORM_NAMES[social.platform]}`}
           icon={`logo-${social.platform}`}
           title={`@${social.handle}`}
           trailing={<Icon name="open-outline" tone="hint" size={18} />}

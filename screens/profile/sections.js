@@ -3,7 +3,7 @@ import { SelectField } from '../../components/fields/SelectField';
 import { GENDERS } from '../../functions/shared/member.js';
 import { showPhone } from '../../functions/shared/phone.js';
 import { addressSchema, contactSchema, handlesSchema, personalSchema } from '../../functions/shared/profile.js';
-import { PLATFORMS } from '../../functions/shared/socials.js';
+import { PLATFORM_NAMES, PLATFORMS } from '../../functions/shared/socials.js';
 
 /** Each section's form: its fields (text, unless `Field` says otherwise), and the way from and to a member document. */
 export const SECTIONS = {
@@ -49,7 +49,7 @@ export const SECTIONS = {
     intro: 'Type a handle, or paste a link to the profile.',
     schema: handlesSchema,
     fields: Object.fromEntries(
-      Object.entries(PLATFORMS).map(([platform, { label }]) => [platform, { label, kind: 'link' }]),
+      Object.entries(PLATFORM_NAMES).map(([platform, label]) => [platform, { label, kind: 'link' }]),
     ),
     valuesOf: ({ socials }) =>
       Object.fromEntries(

@@ -1,54 +1,43 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
-import { DOCUMENT_FILES, IMAGE_FILES } from '../../functions/shared/files.js';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { DOCUMENT_FILES, FILE_TYPES, IMAGE_FILES, refuseUnreadablePicture } from '../../functions/shared/files.js';
+import { t } from '../../functions/shared/language.js';
+import { readPastTime } from '../../functions/shared/polaroids.js';
 import { Refusal } from '../../functions/shared/refusal.js';
-import { acceptFile } from './acceptFile';
-import { discardFile } from './files';
+import { acceptFile } from './fileSource';
+import { redraw } from './redraw';
 
-/** Sharp as an avatar and on the size card, yet light enough for a list. */
-const SQUARE_PIXELS = 640;
+/** Sharp as an avatar and on the size card. */
+const SQUARE = { side: 640, isSquare: true };
 /** Enough to read a photographed receipt. */
-const LONG_SIDE_PIXELS = 2048;
-const JPEG_QUALITY = 0.8;
+const AS_JPEG = { format: 'jpeg', side: 2048, quality: 0.8 };
+/** A JPEG would turn what is transparent black. At this size even a PNG of noise is within the limit for a file. */
+const AS_PNG = { format: 'png', side: 1600, quality: 1 };
+const MAY_BE_TRANSPARENT = ['image/png', 'image/webp', 'image/gif'];
 
-function frame(context, { width, height }, isSquare) {
-  if (isSquare) {
-    const side = Math.min(width, height);
-    const margin = (length) => Math.floor((length - side) / 2);
-    context.crop({ originX: margin(width), originY: margin(height), width: side, height: side });
-    if (side > SQUARE_PIXELS) context.resize({ width: SQUARE_PIXELS, height: SQUARE_PIXELS });
-  } else if (Math.max(width, height) > LONG_SIDE_PIXELS) {
-    context.resize(width > height ? { width: LONG_SIDE_PIXELS } : { height: LONG_SIDE_PIXELS });
-  }
+async function openCamera(options) {
+  const { granted } = await requestCameraPermissionsAsync();
+  if (!granted) throw new Refusal(t('files.cameraRefused'), { reason: 'no-permission' });
+  return launchCameraAsync(options).catch(() => {
+    throw new Refusal(t('files.cameraFailed'));
+  });
 }
 
-/** Drawing the pixels anew turns them upright and leaves every tag behind, GPS included. */
-async function redraw(uri, isSquare) {
-  const context = ImageManipulator.manipulate(uri);
-  // The picker's own width and height may be those from before the turn.
-  const upright = await context.renderAsync();
-  frame(context, upright, isSquare);
-  const framed = await context.renderAsync();
-  const saved = await framed.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  [context, upright, framed].forEach((held) => held.release());
-  return saved.uri;
-}
+const openLibrary = (options) => launchImageLibraryAsync(options).catch(refuseUnreadablePicture);
 
-function refuseUnreadable() {
-  throw new Refusal('This could not be read as a photo. Choose a JPEG or PNG.', { reason: 'wrong-type' });
-}
-
-/** Gives `{ uri, name, type, size }`, always a JPEG, or null when cancelled. */
-export async function pickPhoto({ square = false } = {}) {
-  const options = { mediaTypes: ['images'], allowsEditing: square, aspect: [1, 1], quality: 1 };
-  const { canceled, assets } = await launchImageLibraryAsync(options).catch(refuseUnreadable);
+/** Gives a JPEG or PNG as `{ uri, name, type, size, takenAt }`, or null when cancelled. Only an old one has `takenAt`. */
+export async function pickPhoto({ square = false, fromCamera = false } = {}) {
+  const options = { mediaTypes: ['images'], allowsEditing: square, aspect: [1, 1], quality: 1, exif: true };
+  const { canceled, assets } = await (fromCamera ? openCamera : openLibrary)(options);
   if (canceled) return null;
-  const [{ uri }] = assets;
-  const redrawn = await redraw(uri, square)
-    .catch(refuseUnreadable)
-    .finally(() => discardFile(uri));
-  return { ...(await acceptFile(redrawn, IMAGE_FILES)), name: 'Photo.jpg' };
+  const [{ uri, mimeType, exif }] = assets;
+  const drawing = { ...(MAY_BE_TRANSPARENT.includes(mimeType) ? AS_PNG : AS_JPEG), ...(square && SQUARE) };
+  const file = await acceptFile(await redraw(uri, drawing).catch(refuseUnreadablePicture), IMAGE_FILES);
+  return {
+    ...file,
+    name: `${t('files.photoName')}.${FILE_TYPES[file.type].extension}`,
+    takenAt: readPastTime(exif?.DateTimeOriginal, Date.now()),
+  };
 }
 
 /** Gives a JPEG, PNG or PDF untouched, as `{ uri, name, type, size }`, or null when cancelled. */

@@ -1,30 +1,33 @@
-import { Directory, File, Paths } from 'expo-file-system';
-import { FILE_FOLDERS, FILE_TYPES, placeOfFile } from '../../functions/shared/files.js';
-import { deleteIfThere, discardFile, wipeTemporaryFiles } from './files';
+import { discardFile } from './files';
+import { emptyFolder, findFile, findText, keepFile, keepText } from './savedFolder';
 
-// Not the cache, which the system may empty on the way to a casting.
-const savedFolder = () => new Directory(Paths.document, 'saved');
-const savedFile = (key, type) => new File(savedFolder(), `${key}.${FILE_TYPES[type].extension}`);
+const previewName = (key, size) => `${key}_${size}`;
 
 let wipes = 0;
 
 /** Gives the saved `{ uri, type }`. The first time, `download()` fetches it as a temporary file. */
 export async function openSavedFile(key, download) {
-  const savedType = Object.keys(FILE_TYPES).find((type) => savedFile(key, type).exists);
-  if (savedType) return { uri: savedFile(key, savedType).uri, type: savedType, isSaved: true };
-
   const wipesBefore = wipes;
-  const { uri, type } = await download();
+  const saved = await findFile(key);
+  if (saved) return saved;
+  const file = await download();
   if (wipes !== wipesBefore) {
-    discardFile(uri);
+    discardFile(file.uri);
     throw new Error('The session ended during the download.');
   }
-  const file = savedFile(key, type);
-  if (FILE_FOLDERS[placeOfFile(key).folder].holdsOne) deleteIfThere(file.parentDirectory);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  // Synchronous, so no wipe can come between the check and the move.
-  new File(uri).moveSync(file, { overwrite: true });
-  return { uri: file.uri, type, isSaved: true };
+  return keepFile(key, file);
+}
+
+export const findSavedPreview = (key, size) => findText(previewName(key, size));
+
+/** The same for a preview, which is a data URI. */
+export async function openSavedPreview(key, size, download) {
+  const wipesBefore = wipes;
+  const saved = await findSavedPreview(key, size);
+  if (saved) return saved;
+  const uri = await download();
+  if (wipes === wipesBefore) await keepText(previewName(key, size), uri);
+  return uri;
 }
 
 /** Call when a file, saved or temporary, is no longer shown. */
@@ -32,8 +35,7 @@ export function closeFile({ uri, isSaved }) {
   if (!isSaved) discardFile(uri);
 }
 
-export async function wipeSavedFiles() {
+export function wipeSavedFiles() {
   wipes += 1;
-  deleteIfThere(savedFolder());
-  wipeTemporaryFiles();
+  return emptyFolder();
 }

@@ -1,4 +1,5 @@
 import { useSession } from '../../contexts/SessionContext';
+import { keepUnknownEntries } from '../../functions/shared/profile.js';
 import { memberSource, saveMemberAsStaff, saveOwnProfile } from '../firebase/members';
 import { useLive } from './useLive';
 
@@ -13,7 +14,9 @@ export function useProfile(memberId) {
 
   async function save(changes, options) {
     if (Object.keys(changes).length === 0 && !options?.confirmsSizes) return;
-    await (isOwn ? saveOwnProfile(member.id, changes, options) : saveMemberAsStaff(memberId, changes, options));
+    await (isOwn
+      ? saveOwnProfile(member.id, keepUnknownEntries(changes, member), options)
+      : saveMemberAsStaff(memberId, changes, options));
   }
 
   return { ...(isOwn ? { data: member, savedAt } : other), isOwn, save };

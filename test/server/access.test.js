@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { before, describe, test } from 'node:test';
-import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
+import { collection, deleteDoc, doc, getDoc, getDocs, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 import { memberActions, staffActions } from '../../functions/areas.js';
 import { routeActions } from '../../functions/core/router.js';
 import { db } from '../support/database.js';
@@ -60,6 +60,8 @@ const TABLE = {
     { get: OWNER_AND_STAFF, list: ['staff'] },
   ),
   'threads/UID/messages/message': { get: OWNER_AND_STAFF, list: OWNER_AND_STAFF },
+  'staffNotes/UID': { get: ['staff'] },
+  'agency/contact': { get: ALL_ADMITTED },
   'notifications/UID': { get: ['owner'] },
   ...rowsOf(['events', 'perks', 'bankInfo'], { get: ALL_ADMITTED, list: ALL_ADMITTED }),
   ...rowsOf(['credentials', 'receipts', 'outbox', 'sweeps', 'files', 'files/UID/chunks', 'anythingElse'], {}),
@@ -119,7 +121,7 @@ describe('who may do what', () => {
       const found = {
         get: await who((ref) => getDoc(ref)),
         list: await who((ref, all) => getDocs(all)),
-        update: await who((ref) => updateDoc(ref, { fullName: 'Changed' })),
+        update: await who((ref) => updateDoc(ref, { fullName: 'Changed', updatedAt: serverTimestamp() })),
         create: await who((ref, all, memberId) => setDoc(doc(all), { memberId })),
         remove: await who((ref) => deleteDoc(ref)),
       };

@@ -4,13 +4,16 @@ import { beforeEach, describe, test } from 'node:test';
 import { dropUnusedFiles } from '../../functions/media/dropUnusedFiles.js';
 import { loadFile, QUOTA, removeFilesOf, storeFile } from '../../functions/media/files.js';
 import { DAY_MS } from '../../functions/shared/days.js';
-import { FILE_FOLDERS, MEGABYTE } from '../../functions/shared/files.js';
+import { FILE_FOLDERS, MEGABYTE, PREVIEW_SIZES } from '../../functions/shared/files.js';
 import { LIMITS } from '../../functions/shared/limits.js';
+import { wordNotice } from '../../functions/shared/notices/index.js';
+import migrationSteps from '../../scripts/migration/profile.js';
 import { db, readAll, readRecord } from '../support/database.js';
 import { idTokenOf } from '../support/http.js';
-import { askMedia, countChunks, listStoredKeys } from '../support/media.js';
+import { askMedia, askPreviews, countChunks, countPreviews, listStoredKeys } from '../support/media.js';
 import { actAs, addMembers, addPerson, addStaff } from '../support/people.js';
-import { addFile, newFileKey, padTo, sampleImage, samplePdf } from '../support/sampleFiles.js';
+import { describePicture, drawSvg, noisyJpeg, sidewaysJpeg, transparentPng } from '../support/pictures.js';
+import { addFile, addPictures, newFileKey, padTo, sampleImage, samplePdf } from '../support/sampleFiles.js';
 import { resetAgency } from '../support/stack.js';
 
 const IMAGE = sampleImage();
@@ -62,8 +65,8 @@ describe('who may use the media function', () => {
     ];
   }
 
-  test('the owner reads all their files, and writes only photos and support images', async () => {
-    for (const folder of ['photo', 'support'])
+  test('the owner reads all their files, and writes only their pictures', async () => {
+    for (const folder of ['photo', 'polaroid', 'support'])
       assert.deepEqual(await getPutDelete(memberToken, folder), [200, 204, 204]);
     for (const folder of ['setcard', 'contract'])
       assert.deepEqual(await getPutDelete(memberToken, folder), [200, 403, 403]);
@@ -117,7 +120,7 @@ describe('storing a file', () => {
       ['content-type', 'cache-control', 'x-content-type-options', 'content-disposition'].map((name) =>
         response.headers.get(name),
       ),
-      ['application/pdf', 'private, no-store', 'nosniff', 'attachment'],
+      ['application/pdf', 'no-store', 'nosniff', 'attachment'],
     );
   });
 
@@ -128,6 +131,14 @@ describe('storing a file', () => {
     await assertRefused(put('setcard', '<svg xmlns="http://www.w3.org/2000/svg"/>'), 415, /not a JPEG, PNG or PDF/);
     await assertRefused(put('photo', samplePdf()), 415, /not a JPEG or PNG/);
     assert.deepEqual(await listStoredKeys(), []);
+  });
+
+  test('two callers at once are each refused in their own language', async () => {
+    const put = (language) => askMedia(memberToken, 'PUT', newFileKey(member.id, 'photo'), samplePdf(), language);
+    await Promise.all([
+      assertRefused(put('tr'), 415, /JPEG ya da PNG değil/),
+      assertRefused(put('en'), 415, /not a JPEG/),
+    ]);
   });
 
   test('only a well-formed key names a file', async () => {
@@ -180,17 +191,122 @@ describe('storing a file', () => {
       await removeFilesOf(member.id);
     });
     await assertRefused(askMedia(staffToken, 'PUT', newFileKey(member.id, 'contract'), IMAGE), 404, /being erased/);
-    assert.deepEqual([await listStoredKeys(), await countChunks()], [[othersKey], 1]);
+    assert.deepEqual([await listStoredKeys(), await countChunks(), await countPreviews()], [[othersKey], 1, 2]);
+  });
+});
+
+describe('previews', () => {
+  async function readPreview(key, size) {
+    const [uri] = await (await askPreviews(memberToken, size, [key])).json();
+    return uri && Buffer.from(uri.split(',')[1], 'base64');
+  }
+  const previewOf = async (bytes, size) => readPreview(await addFile(member.id, 'polaroid', await bytes), size);
+
+  test('only the owner and staff get them, and one key of another member spoils the whole request', async () => {
+    const other = await addPerson();
+    const [{ face }, { photo }] = await Promise.all([
+      addPictures(member.id, ['face']),
+      addPictures(other.id, ['photo']),
+    ]);
+    const otherToken = await idTokenOf(other);
+    const status = async (token, keys) => (await askPreviews(token, 'thumbnail', keys)).status;
+    assert.deepEqual([await status(memberToken, [face]), await status(staffToken, [face, photo])], [200, 200]);
+    assert.deepEqual([await status(otherToken, [photo]), await status(otherToken, [photo, face])], [200, 403]);
+    assert.equal(await status(null, [face]), 401);
+    await changeMember({ status: 'inactive' });
+    assert.equal(await status(memberToken, [face]), 403);
+  });
+
+  test('they come in the order asked, with null for what has none, and nine at most', async () => {
+    const { face } = await addPictures(member.id, ['face']);
+    const keys = [newFileKey(member.id, 'polaroid'), face, await addFile(member.id, 'contract', IMAGE)];
+    const uris = await (await askPreviews(memberToken, 'print', keys)).json();
+    assert.deepEqual(
+      uris.map((uri) => uri?.split(',')[0] ?? null),
+      [null, 'data:image/jpeg;base64', null],
+    );
+    assert.equal((await askPreviews(memberToken, 'print', Array(10).fill(face))).status, 400);
+    assert.equal((await askPreviews(memberToken, 'poster', [face])).status, 400);
+  });
+
+  test('a sideways picture of 48 megapixels gives upright, uncropped ones with no tags', async () => {
+    assert.deepEqual(await describePicture(await previewOf(sidewaysJpeg(8000, 6000), 'print')), {
+      width: 600,
+      height: 800,
+      hasTags: false,
+      colours: ['green', 'red', 'blue', 'green'],
+    });
+  });
+
+  test('what is transparent becomes white', async () => {
+    const { colours } = await describePicture(await previewOf(transparentPng(), 'print'));
+    assert.deepEqual(colours, Array(4).fill('white'));
+  });
+
+  test('even noise stays within each length', async () => {
+    const key = await addFile(member.id, 'polaroid', await noisyJpeg(600, 800));
+    for (const [size, { bytes }] of Object.entries(PREVIEW_SIZES)) {
+      const { length } = await readPreview(key, size);
+      assert.ok(length <= bytes && length > bytes / 8, `A ${size} has ${length} bytes.`);
+    }
+  });
+
+  test('a picture that is cut short, or unpacks to too many pixels, is refused and leaves nothing', async () => {
+    const huge = await drawSvg(9000, 9000, '').png({ compressionLevel: 1 }).toBuffer();
+    for (const bytes of [(await noisyJpeg(600, 800)).subarray(0, 20_000), huge])
+      await assertRefused(
+        askMedia(memberToken, 'PUT', newFileKey(member.id, 'polaroid'), bytes),
+        415,
+        /could not be read/,
+      );
+    assert.deepEqual(await listStoredKeys(), []);
+  });
+
+  test('the migration makes them for stored photos, twice over, and passes over a damaged one', async () => {
+    const [whole, damaged] = [await addFile(member.id, 'photo'), await addFile(member.id, 'photo')];
+    await Promise.all((await db.collectionGroup('previews').get()).docs.map(({ ref }) => ref.delete()));
+    await db.doc(`files/${damaged.replaceAll('/', ':')}/chunks/0`).update({ bytes: IMAGE.subarray(0, 99) });
+    for (const step of [...migrationSteps, ...migrationSteps]) await step(new Date());
+    assert.equal((await describePicture(await readPreview(whole, 'thumbnail'))).height, 320);
+    assert.deepEqual([await readPreview(damaged, 'thumbnail'), await countChunks()], [null, 2]);
+  });
+});
+
+describe('pictures taken at the agency', () => {
+  const edit = (changes) => actAs(staff, 'editMember', { memberId: member.id, changes });
+
+  test('staff set the photo and one slot at a time, and an old picture keeps its date', async () => {
+    const { half } = await addPictures(member.id, ['half', 'side']);
+    const [photoKey, face, full] = await Promise.all(
+      ['photo', 'polaroid', 'polaroid'].map((folder) => addFile(member.id, folder)),
+    );
+    const [started, lastYear] = [Date.now(), Date.now() - 365 * DAY_MS];
+    await edit({ photoKey, polaroids: { face: { key: face }, full: { key: full, takenAt: lastYear }, side: null } });
+    const { polaroids, ...stored } = (await db.doc(`members/${member.id}`).get()).data();
+    assert.deepEqual(
+      [stored.photoKey, polaroids.face.key, polaroids.half.key, polaroids.side],
+      [photoKey, face, half, null],
+    );
+    assert.ok(polaroids.face.takenAt.toMillis() >= started);
+    assert.equal(polaroids.full.takenAt.toMillis(), lastYear);
+  });
+
+  test("another member's file, another folder's, an unknown slot and a future date are refused", async () => {
+    const [key, othersKey] = [await addFile(member.id, 'polaroid'), await addFile(staff.id, 'polaroid')];
+    await assert.rejects(edit({ polaroids: { face: { key: othersKey } } }), /did not arrive/);
+    await assert.rejects(edit({ photoKey: key }), /did not arrive/);
+    await assert.rejects(edit({ polaroids: { back: { key } } }), /not a valid value/);
+    await assert.rejects(edit({ polaroids: { face: { key, takenAt: Date.now() + DAY_MS } } }), /not a valid value/);
   });
 });
 
 describe('removing files', () => {
   async function addFilesInUse() {
     const keys = [];
-    for (const folder of ['contract', 'photo', 'setcard', 'support'])
+    for (const folder of ['contract', 'photo', 'polaroid', 'setcard', 'support'])
       keys.push(await addFile(member.id, folder, IMAGE));
-    const [documentKey, photoKey, setcardKey, imageKey] = keys;
-    await changeMember({ photoKey, setcardKey });
+    const [documentKey, photoKey, key, setcardKey, imageKey] = keys;
+    await changeMember({ photoKey, setcardKey, polaroids: { face: null, side: { key, takenAt: new Date() } } });
     await db.doc('contracts/one').set({ memberId: member.id, documentKey });
     await db.doc('threads/one/messages/one').set({ memberId: member.id, senderRole: 'staff', imageKey });
     return keys;
@@ -205,9 +321,9 @@ describe('removing files', () => {
     await addFile(member.id, 'support', IMAGE);
     await storeInterrupted(context, newFileKey(member.id, 'contract'), crash);
     await sweepIn(0.9);
-    assert.equal((await listStoredKeys()).length, 6);
+    assert.equal((await listStoredKeys()).length, 7);
     await sweepIn(1.1);
-    assert.deepEqual([await listStoredKeys(), await countChunks()], [inUse, 4]);
+    assert.deepEqual([await listStoredKeys(), await countChunks()], [inUse, 5]);
 
     await changeMember({ photoKey: null });
     await sweepIn(32);
@@ -226,7 +342,7 @@ describe('attaching a setcard', () => {
     await attach(key, { requestId });
     assert.equal((await readRecord(`members/${member.id}`)).setcardKey, key);
     assert.deepEqual(await listStoredKeys(), [key]);
-    const titles = (await readAll('notifications')).map(({ title }) => title);
+    const titles = (await readAll('notifications')).map((notice) => wordNotice(notice).title);
     assert.deepEqual(titles.sort(), ['You have a new setcard', 'Your setcard is ready']);
   });
 

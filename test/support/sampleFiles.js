@@ -1,5 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { crc32, deflateSync } from 'node:zlib';
+import { db } from '../../functions/core/admin.js';
+import { updateMember } from '../../functions/core/updateMember.js';
 import { storeFile } from '../../functions/media/files.js';
 import { buildFileKey } from '../../functions/shared/files.js';
 
@@ -71,4 +73,18 @@ export async function addFile(memberId, folder, bytes = sampleImage()) {
   const key = newFileKey(memberId, folder);
   await storeFile(key, Buffer.from(bytes));
   return key;
+}
+
+/** Gives a member a picture for each of `names`, which are 'photo' or polaroid slots. Resolves to the keys by name. */
+export async function addPictures(memberId, names, { takenAt = new Date(), draw = sampleImage } = {}) {
+  const store = async (name) => [
+    name,
+    await addFile(memberId, name === 'photo' ? 'photo' : 'polaroid', await draw(name)),
+  ];
+  const keys = await Promise.all(names.map(store));
+  const fields = keys.map(([name, key]) =>
+    name === 'photo' ? ['photoKey', key] : [`polaroids.${name}`, { key, takenAt }],
+  );
+  await updateMember(db.batch(), memberId, Object.fromEntries(fields)).commit();
+  return Object.fromEntries(keys);
 }

@@ -1,1 +1,100 @@
-export default {};
+export default {
+  empty: { en: 'This file is empty. Choose another.', tr: 'Bu dosya boş. Başka bir dosya seçin.' },
+  tooLarge: {
+    en: 'This file is {{megabytes}} MB. Choose one of at most {{max}} MB.',
+    tr: 'Bu dosya {{megabytes}} MB. En fazla {{max}} MB olan bir dosya seçin.',
+  },
+  documentTypes: { en: 'JPEG, PNG or PDF', tr: 'JPEG, PNG ya da PDF' },
+  notImage: {
+    en: 'This file is not a JPEG or PNG. Choose another.',
+    tr: 'Bu dosya JPEG ya da PNG değil. Başka bir dosya seçin.',
+  },
+  notDocument: {
+    en: 'This file is not a JPEG, PNG or PDF. Choose another.',
+    tr: 'Bu dosya JPEG, PNG ya da PDF değil. Başka bir dosya seçin.',
+  },
+  unreadablePicture: {
+    en: 'This could not be read as a photo. Choose a JPEG or PNG.',
+    tr: 'Bu dosya fotoğraf olarak açılamadı. JPEG ya da PNG bir fotoğraf seçin.',
+  },
+  noRoom: {
+    en: 'There is no room for this file. An account holds at most {{files}} files of this kind, {{megabytes}} MB in all.',
+    tr: 'Bu dosya için yer kalmadı. Bir hesapta bu türden en fazla {{files}} dosya, toplam {{megabytes}} MB saklanabilir.',
+  },
+  unchangeable: {
+    en: 'A stored file cannot be changed. Upload a new one.',
+    tr: 'Yüklenmiş bir dosya değiştirilemez. Yeni bir dosya yükleyin.',
+  },
+  gone: { en: 'This file no longer exists.', tr: 'Bu dosya artık yok.' },
+  removedOnTheWay: { en: 'This file was removed before it had arrived.', tr: 'Bu dosya, yükleme bitmeden silindi.' },
+  didNotArrive: { en: 'The file did not arrive. Choose it again.', tr: 'Dosya yüklenemedi. Yeniden seçin.' },
+  inUse: { en: 'This file is still in use.', tr: 'Bu dosya hâlâ kullanılıyor.' },
+  notAllowed: { en: 'Your account is not allowed to use this file.', tr: 'Bu dosyaya erişim yetkiniz yok.' },
+  unreachable: {
+    en: 'The file store could not be reached. Check your connection and try again.',
+    tr: 'Dosya sunucusuna ulaşılamadı. Bağlantınızı kontrol edip tekrar deneyin.',
+  },
+  retry: { en: 'Retry', tr: 'Tekrar dene' },
+  cameraRefused: {
+    en: 'Kulis may not use the camera. Allow it in Settings, or choose a photo from the library.',
+    tr: 'Kamera izni kapalı. Ayarlardan izin verin ya da galeriden bir fotoğraf seçin.',
+  },
+  cameraFailed: {
+    en: 'The camera could not be opened. Choose a photo from the library.',
+    tr: 'Kamera açılamadı. Galeriden bir fotoğraf seçin.',
+  },
+  photoName: { en: 'Photo', tr: 'Fotoğraf' },
+  imageLoading: { en: 'Loading the image', tr: 'Görsel yükleniyor' },
+  imageNotSaved: { en: 'Image not saved on this phone', tr: 'Görsel bu telefonda kayıtlı değil' },
+  imageFailed: { en: 'The image could not be loaded', tr: 'Görsel yüklenemedi' },
+  zoomHint: { en: 'Pinch or double-tap to zoom', tr: 'İki parmakla ya da çift dokunarak yakınlaştırın' },
+  page: { en: 'Page {{page}} of {{total}}', tr: 'Sayfa {{page}} / {{total}}' },
+  shareFailed: { en: 'The file could not be shared. Try again.', tr: 'Dosya paylaşılamadı. Tekrar deneyin.' },
+  cannotShow: { en: 'This file cannot be shown', tr: 'Bu dosya gösterilemiyor' },
+  cannotShowHint: {
+    en: 'It may be damaged or locked with a password. Share it to open it in another app.',
+    tr: 'Dosya bozuk ya da şifreli olabilir. Başka bir uygulamada açmak için paylaşın.',
+  },
+  setcard: {
+    title: { en: 'Setcard', tr: 'Set kartı' },
+    fileName: { en: '{{name}} setcard', tr: '{{name}} set kartı' },
+    none: { en: 'No setcard yet', tr: 'Henüz set kartı yok' },
+    noneForMember: {
+      en: 'Your setcard will appear once the agency uploads it.',
+      tr: 'Ajans set kartınızı yüklediğinde burada görünecek.',
+    },
+    noneForStaff: {
+      en: '{{name}} is told as soon as you upload one. JPEG, PNG or PDF, up to {{max}} MB.',
+      tr: 'Siz yükler yüklemez {{name}} bildirim alır. JPEG, PNG ya da PDF; en fazla {{max}} MB.',
+    },
+    upload: { en: 'Upload setcard', tr: 'Set kartı yükle' },
+    replace: { en: 'Replace', tr: 'Değiştir' },
+    replaceSpoken: { en: 'Replace setcard', tr: 'Set kartını değiştir' },
+    replaceQuestion: { en: 'Replace the setcard?', tr: 'Set kartı değiştirilsin mi?' },
+    replaceConsequence: {
+      en: '{{name}} gets {{file}}, and the current setcard is deleted.',
+      tr: '{{name}} için {{file}} yüklenir, mevcut set kartı silinir.',
+    },
+    removeSpoken: { en: 'Remove setcard', tr: 'Set kartını kaldır' },
+    removeQuestion: { en: 'Remove the setcard?', tr: 'Set kartı kaldırılsın mı?' },
+    removeConsequence: {
+      en: 'It is deleted, and the member has none until you upload another.',
+      tr: 'Dosya silinir. Yenisini yükleyene kadar üyenin set kartı olmaz.',
+    },
+    saved: { en: 'Setcard saved', tr: 'Set kartı kaydedildi' },
+    removed: { en: 'Setcard removed', tr: 'Set kartı kaldırıldı' },
+    notUploaded: { en: 'Not uploaded yet', tr: 'Henüz yüklenmedi' },
+    uploaded: { en: 'Uploaded {{day}}', tr: '{{day}} tarihinde yüklendi' },
+    uploadedBeforeChange: {
+      en: 'Uploaded before sizes changed on {{day}}',
+      tr: 'Yüklendikten sonra ölçüler değişti ({{day}})',
+    },
+    outdated: { en: 'Out of date', tr: 'Güncel değil' },
+    readyNotice: { en: 'Your setcard is ready', tr: 'Set kartınız hazır' },
+    replacedNotice: { en: 'You have a new setcard', tr: 'Set kartınız yenilendi' },
+    noticeBody: {
+      en: 'Open it once and it stays on your phone for castings.',
+      tr: 'Bir kez açın; seçmelerde internet olmasa da telefonunuzda kalır.',
+    },
+  },
+};

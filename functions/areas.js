@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import accounts from './accounts/index.js';
 import contracts from './contracts/index.js';
+import allowances from './core/allowance.js';
 import { attemptEach } from './core/attemptEach.js';
 import { dropOldReceipts } from './core/runOnce.js';
 import deletion from './deletion/index.js';
@@ -21,6 +22,7 @@ const TURN_WAIT_MS = 20 * 1000;
 
 /** Each area may offer `memberActions`, `staffActions`, `sweepSteps`, `letters` and `memberData`. */
 const AREAS = [
+  allowances,
   accounts,
   profile,
   payments,

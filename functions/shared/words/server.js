@@ -7,6 +7,32 @@ export default {
     en: 'Your first attempt was saved after all, without these last edits. Go back to check it.',
     tr: 'İlk denemeniz kaydedilmiş, ancak son değişiklikleriniz kaydedilmedi. Geri dönüp kontrol edin.',
   },
+  stale: {
+    en: 'Not saved yet: someone else has changed this. Check their changes, then save again.',
+    tr: 'Henüz kaydedilmedi: bu kaydı başkası değiştirmiş. Değişikliklere bakıp yeniden kaydedin.',
+  },
+  tooMany: {
+    threads: {
+      en: 'You can open {{most}} requests in an hour. Write in one of those, or try again later.',
+      tr: 'Bir saatte en fazla {{most}} talep açabilirsiniz. Açık taleplerinizden birine yazın ya da daha sonra deneyin.',
+    },
+    messages: {
+      en: 'You can send {{most}} messages in an hour. Try again later.',
+      tr: 'Bir saatte en fazla {{most}} mesaj gönderebilirsiniz. Daha sonra tekrar deneyin.',
+    },
+    cardStarts: {
+      en: 'You can start {{most}} card payments in an hour. Try again later, or pay by bank transfer.',
+      tr: 'Bir saatte en fazla {{most}} kez kartla ödeme başlatabilirsiniz. Daha sonra deneyin ya da havale/EFT ile ödeyin.',
+    },
+    uploads: {
+      en: 'You can upload {{most}} files in an hour. Try again later.',
+      tr: 'Bir saatte en fazla {{most}} dosya yükleyebilirsiniz. Daha sonra tekrar deneyin.',
+    },
+    reminders: {
+      en: 'You can send {{most}} reminders in an hour. Try again later.',
+      tr: 'Bir saatte en fazla {{most}} hatırlatma gönderebilirsiniz. Daha sonra tekrar deneyin.',
+    },
+  },
   beingErased: { en: 'This account is being erased.', tr: 'Bu hesap siliniyor.' },
   listedMemberGone: {
     en: 'Someone on this list no longer has an account.',

@@ -26,6 +26,9 @@ export const shareFile = (file) => shareCopy(file, (copy) => new File(file.uri).
 
 export const shareTextAsFile = (file) => shareCopy(file, (copy) => copy.write(file.text));
 
+/** For a file that an action wrote, as `{ base64, type, name }`. */
+export const shareServerFile = (file) => shareCopy(file, (copy) => copy.write(file.base64, { encoding: 'base64' }));
+
 export async function shareText(text) {
   await Share.share({ message: text });
 }

@@ -5,10 +5,17 @@ export async function shareFile({ uri, type, name }) {
   Object.assign(document.createElement('a'), { href: uri, download: safeFileName(name, type) }).click();
 }
 
-export async function shareTextAsFile({ text, type, name }) {
-  const uri = URL.createObjectURL(new Blob([text], { type }));
+async function shareContent(content, { type, name }) {
+  const uri = URL.createObjectURL(new Blob([content], { type }));
   await shareFile({ uri, type, name });
   URL.revokeObjectURL(uri);
+}
+
+export const shareTextAsFile = (file) => shareContent(file.text, file);
+
+export function shareServerFile(file) {
+  const bytes = Uint8Array.from(atob(file.base64), (byte) => byte.charCodeAt(0));
+  return shareContent(bytes, file);
 }
 
 export async function shareText(text) {

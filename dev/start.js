@@ -6,7 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { enterLocalEnvironment, LOOPBACK, ROOT } from '../test/emulators/environment.js';
 import { own, startBackend, stopAndExit, supervise } from './stack.js';
 
-const STATE = path.join(ROOT, 'dev/.state');
+const STATE = path.resolve(ROOT, process.env.KULIS_STATE_FOLDER ?? 'dev/.state');
 const LOGINS = path.join(STATE, 'logins.json');
 const SWEEP_EVERY_MS = 60 * 1000;
 
@@ -36,13 +36,16 @@ function sayStopping() {
 function startExpo() {
   const args = [
     '--dns-result-order=ipv4first',
+    '--import=./dev/stopWithParent.js',
     'node_modules/expo/bin/cli',
     'start',
     '--port',
     ports.app,
     ...(isForPhones ? [] : ['--localhost']),
   ];
-  const expo = spawn(process.execPath, args, { cwd: ROOT, stdio: 'inherit' });
+  // Headless, Expo does not download React Native DevTools.
+  const env = { ...process.env, EXPO_UNSTABLE_HEADLESS: '1' };
+  const expo = spawn(process.execPath, args, { cwd: ROOT, env, stdio: ['inherit', 'inherit', 'inherit', 'ipc'] });
   const exited = once(expo, 'exit');
   exited.then(([code]) => stopAndExit(code ?? 0));
   own({ stop: () => expo.kill() && exited });

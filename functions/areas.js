@@ -3,6 +3,7 @@ import accounts from './accounts/index.js';
 import contracts from './contracts/index.js';
 import allowances from './core/allowance.js';
 import { attemptEach } from './core/attemptEach.js';
+import { routeActions } from './core/router.js';
 import { dropOldReceipts } from './core/runOnce.js';
 import deletion from './deletion/index.js';
 import events from './events/index.js';
@@ -18,6 +19,8 @@ import profile from './profile/index.js';
 import shoots from './shoots/index.js';
 import support from './support/index.js';
 
+/** No step begins after this, which leaves the last one time to end before the next sweep. */
+const SWEEP_MS = 2 * 60 * 1000;
 const TURN_WAIT_MS = 20 * 1000;
 
 /** Each area may offer `memberActions`, `staffActions`, `sweepSteps`, `letters` and `memberData`. */
@@ -42,6 +45,11 @@ const AREAS = [
 export const memberActions = Object.assign({}, ...AREAS.map((area) => area.memberActions));
 export const staffActions = Object.assign({}, ...AREAS.map((area) => area.staffActions));
 
+export const memberData = AREAS.flatMap((area) => area.memberData ?? []);
+
+export const answerMember = routeActions(memberActions, { staffOnly: false, memberData });
+export const answerStaff = routeActions(staffActions, { staffOnly: true, memberData });
+
 const letters = Object.assign({}, ...AREAS.map((area) => area.letters));
 
 export const sendQueuedMail = (now) => runMail(letters, now);
@@ -55,5 +63,8 @@ export async function retryMail(now) {
 /** Mail is last, so a slow mail server delays nothing. */
 const SWEEP_STEPS = [dropOldReceipts, ...AREAS.flatMap((area) => area.sweepSteps ?? []), retryMail];
 
-/** All timed work, as of the Date `now`. */
-export const runSweep = (now) => attemptEach(SWEEP_STEPS, (step) => step(now));
+/** All timed work, as of the Date `now`. What there is no time for waits for the next sweep. */
+export function runSweep(now) {
+  const lastStartAt = Date.now() + SWEEP_MS;
+  return attemptEach(SWEEP_STEPS, (step) => Date.now() < lastStartAt && step(now, { memberData }));
+}

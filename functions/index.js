@@ -1,14 +1,17 @@
-import './core/startUp.js';
+// eslint-disable-next-line import/order -- Its options must be set before any area defines a function.
+import { secrets } from './core/startUp.js';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { memberActions, runSweep, sendQueuedMail, staffActions } from './areas.js';
-import { routeActions } from './core/router.js';
+import { answerMember, answerStaff, runSweep, sendQueuedMail } from './areas.js';
 
-export const memberAction = onCall(routeActions(memberActions, { staffOnly: false }));
-export const staffAction = onCall({ timeoutSeconds: 300 }, routeActions(staffActions, { staffOnly: true }));
-export const sweep = onSchedule({ schedule: 'every 5 minutes', timeoutSeconds: 290 }, () => runSweep(new Date()));
-export const sendOutbox = onDocumentCreated({ document: 'mailBells/{id}', timeoutSeconds: 290 }, ({ data }) =>
+export const memberAction = onCall(answerMember);
+export const staffAction = onCall({ timeoutSeconds: 300, secrets }, answerStaff);
+export const sweep = onSchedule(
+  { schedule: 'every 5 minutes', timeoutSeconds: 290, maxInstances: 1, concurrency: 1, secrets },
+  () => runSweep(new Date()),
+);
+export const sendOutbox = onDocumentCreated({ document: 'mailBells/{id}', timeoutSeconds: 290, secrets }, ({ data }) =>
   Promise.all([data.ref.delete(), sendQueuedMail(new Date())]),
 );
 

@@ -1,3 +1,4 @@
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { ChangePasswordScreen } from '../screens/auth/ChangePasswordScreen';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { OpeningAccountScreen } from '../screens/auth/OpeningAccountScreen';
@@ -33,12 +34,26 @@ const pathsOf = (routes) =>
     Object.entries(routes).map(([name, { path, tabs }]) => [name, tabs ? { screens: pathsOf(tabs) } : path]),
   );
 
+/** A link in a mail, open?to=Shoot&id=abc, names its screen as a notification does: the server knows no paths. */
+function stateOfLink(link, config) {
+  const mailed = getStateFromPath(link, { screens: { open: 'open' } });
+  if (!mailed) return getStateFromPath(link, config);
+  const { to: name, ...params } = mailed.routes[0].params ?? {};
+  const screens = { ...config.screens, ...config.screens.Tabs?.screens };
+  if (typeof screens[name] !== 'string') return undefined;
+  return getStateFromPath(
+    getPathFromState({ routes: [{ name, params }] }, { screens: { [name]: screens[name] } }),
+    config,
+  );
+}
+
 /** A deep link such as kulis://shoots/abc opens above the area's root, so Back always leads somewhere. */
 export function linkingOf({ routes }) {
   return {
     // On web this would replace the link that is waiting for the account to open.
     enabled: !routes.OpeningAccount,
     prefixes: ['kulis://'],
+    getStateFromPath: stateOfLink,
     config: { initialRouteName: Object.keys(routes)[0], screens: pathsOf(routes) },
     ...(routes.Tabs && { getInitialURL: takeLaunchLink, subscribe: watchLinks }),
   };

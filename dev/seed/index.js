@@ -4,6 +4,7 @@ import path from 'node:path';
 import { runSweep } from '../../functions/areas.js';
 import { db } from '../../functions/core/admin.js';
 import { dayAt } from '../../functions/core/time.js';
+import { migrate } from '../../scripts/migration/index.js';
 import { eventually, resetAgency } from '../../test/support/stack.js';
 import contracts from './contracts.js';
 import deletion from './deletion.js';
@@ -46,7 +47,7 @@ async function sendWaitingMail() {
   await eventually(async () => assert.ok(await isEmpty('outbox'), 'Some mail is still on its way.'));
 }
 
-/** Gives the sample logins, seeding the database if it is empty or its seeding was cut short. */
+/** Gives the sample logins, seeding the database if it is empty or its seeding was cut short, and migrating it. */
 export async function openSampleAgency(stateFolder) {
   const file = path.join(stateFolder, 'sample-accounts.json');
   if (!existsSync(file) || (await isEmpty('members'))) {
@@ -57,5 +58,6 @@ export async function openSampleAgency(stateFolder) {
     writeFileSync(file, JSON.stringify({ member: loginOf(member), staff: loginOf(staff) }), { mode: 0o600 });
     await sendWaitingMail().catch(({ message }) => console.warn(message));
   }
+  await migrate();
   return JSON.parse(readFileSync(file));
 }

@@ -13,9 +13,9 @@ function parseInput(schema, input) {
 
 /**
  * The handler of a callable that takes `{ action, input, language }`. An action is
- * `{ schema, run({ caller, input, now }), needsRecentSignIn?(input), openDuringForcedChange? }`.
+ * `{ schema, run({ caller, input, now, memberData }), needsRecentSignIn?(input), openDuringForcedChange? }`.
  */
-export function routeActions(actions, { staffOnly }) {
+export function routeActions(actions, { staffOnly, memberData }) {
   async function answer({ auth, data }) {
     const action =
       typeof data?.action === 'string' && Object.hasOwn(actions, data.action) ? actions[data.action] : null;
@@ -29,7 +29,7 @@ export function routeActions(actions, { staffOnly }) {
     const input = parseInput(action.schema, data.input);
     if (action.needsRecentSignIn?.(input)) requireRecentSignIn(auth.token, now);
     try {
-      return (await action.run({ caller, input, now })) ?? null;
+      return (await action.run({ caller, input, now, memberData })) ?? null;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       throw httpsRefusal('failed-precondition', {

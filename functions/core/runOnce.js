@@ -13,14 +13,24 @@ const digest = (value) => createHash('sha256').update(JSON.stringify(value)).dig
  * The result is stored and outlives an erasure, so it must not name a member.
  */
 export function runOnce({ caller, input, now }, work) {
-  const receiptRef = db.doc(`receipts/${digest([caller.id, input.requestId])}`);
-  const fingerprint = digest(input);
+  const receiptRef = db.doc(`receipts/${digest(input.requestId)}`);
+  const sender = digest([caller.id, input.requestId]);
+  const fingerprint = digest([caller.id, input]);
   return db.runTransaction(async (transaction) => {
     const receipt = (await transaction.get(receiptRef)).data();
     if (receipt?.fingerprint === fingerprint) return receipt.result;
-    if (receipt) throw new Refusal(t('server.alreadySaved'), { reason: 'already-saved', result: receipt.result });
+    if (receipt)
+      throw new Refusal(t('server.alreadySaved'), {
+        reason: 'already-saved',
+        result: receipt.sender === sender ? receipt.result : null,
+      });
     const result = (await work(transaction)) ?? null;
-    transaction.create(receiptRef, { fingerprint, result, expiresAt: new Date(now.getTime() + RECEIPT_DAYS * DAY_MS) });
+    transaction.create(receiptRef, {
+      sender,
+      fingerprint,
+      result,
+      expiresAt: new Date(now.getTime() + RECEIPT_DAYS * DAY_MS),
+    });
     return result;
   });
 }

@@ -2,29 +2,13 @@ import * as logger from 'firebase-functions/logger';
 import { auth, db } from '../core/admin.js';
 import { attemptEach } from '../core/attemptEach.js';
 import { recordsOf } from '../core/records.js';
-import { agencyName } from '../core/settings.js';
+import { signed } from '../mail/composeNotice.js';
 import { sendMail } from '../mail/sendMail.js';
-import { removeFilesOf } from '../media/files.js';
-import { removeFromCasts } from '../shoots/removeFromCasts.js';
-import { eraseRecords, eraseSubcollections, removeFromOutbox } from './eraseRecords.js';
+import { inLanguage, t } from '../shared/language.js';
 
 function unlessAlreadyGone(error) {
   if (error.code !== 'auth/user-not-found') throw error;
 }
-
-const disableSignIn = (memberId) => auth.updateUser(memberId, { disabled: true }).catch(unlessAlreadyGone);
-const eraseSignIn = (memberId) => auth.deleteUser(memberId).catch(unlessAlreadyGone);
-
-/** Each step can be repeated, so an erasure that was cut off simply starts again. */
-export const ERASURE_STEPS = [
-  disableSignIn,
-  removeFromCasts,
-  eraseSubcollections,
-  eraseRecords,
-  removeFromOutbox,
-  removeFilesOf,
-  eraseSignIn,
-];
 
 /** Gives the member document that it deleted, unless another run got there first. */
 function closeRequest({ id, memberId, requestedAt }, now) {
@@ -37,21 +21,26 @@ function closeRequest({ id, memberId, requestedAt }, now) {
 }
 
 // Tried once: a retry would mean keeping the address.
-async function confirmByMail(to) {
-  const subject = 'Your Kulis account has been deleted';
-  const text = `As you asked, your account and its records and files have been erased from Kulis.\n\n${agencyName()}\n`;
-  await sendMail({ to, subject, text }).catch(({ code }) =>
-    logger.warn('A deletion was not confirmed by mail', { code }),
-  );
+async function confirmByMail({ email: to, language }) {
+  const mail = inLanguage(language, () => ({
+    subject: t('deletion.mail.subject'),
+    text: signed(t('deletion.mail.text')),
+  }));
+  await sendMail({ to, ...mail }).catch(({ code }) => logger.warn('A deletion was not confirmed by mail', { code }));
 }
 
-export async function runErasure(request, now) {
-  for (const step of ERASURE_STEPS) await step(request.memberId);
+/** Each step can be repeated, so an erasure that was cut off simply starts again. */
+export async function runErasure(request, { memberData, now }) {
+  const { memberId } = request;
+  await auth.updateUser(memberId, { disabled: true }).catch(unlessAlreadyGone);
+  for (const entry of memberData) await entry.erase(memberId);
+  await auth.deleteUser(memberId).catch(unlessAlreadyGone);
   const erased = await closeRequest(request, now);
-  if (erased) await confirmByMail(erased.email);
+  // A mistaken account may carry a stranger's address.
+  if (erased && !request.isByStaff) await confirmByMail(erased);
 }
 
-export async function resumeErasures(now) {
+export async function resumeErasures(now, { memberData }) {
   const begun = await db.collection('deletionRequests').where('erasing', '==', true).limit(5).get();
-  await attemptEach(recordsOf(begun), (request) => runErasure(request, now));
+  await attemptEach(recordsOf(begun), (request) => runErasure(request, { memberData, now }));
 }

@@ -5,6 +5,7 @@ import { updateMember } from '../core/updateMember.js';
 import { notify } from '../notifications/notify.js';
 import { deletionRejectionSchema } from '../shared/deletion.js';
 import { recordId, requestId } from '../shared/fields.js';
+import { t } from '../shared/language.js';
 import { Refusal } from '../shared/refusal.js';
 
 export const rejectDeletion = {
@@ -13,7 +14,7 @@ export const rejectDeletion = {
     runOnce({ caller, input, now }, async (transaction) => {
       const { id, reason } = input;
       const { memberId, status } = await requireRecord(`deletionRequests/${id}`, 'request', transaction);
-      if (status !== 'pending') throw new Refusal('This request has already been decided.', { reason: 'decided' });
+      if (status !== 'pending') throw new Refusal(t('deletion.refused.decided'), { reason: 'decided' });
       const member = await requireMember(memberId, transaction);
 
       transaction.update(db.doc(`deletionRequests/${id}`), {
@@ -27,11 +28,8 @@ export const rejectDeletion = {
       notify(transaction, {
         id: `deletion-${id}-rejected`,
         memberIds: [memberId],
-        kind: 'other',
-        title: 'Your deletion request was rejected',
-        body: "Open it to read the agency's reason.",
-        target: { screen: 'DeleteAccount', id },
-        mail: true,
+        type: 'deletionRejected',
+        targetId: id,
         now,
       });
     }),

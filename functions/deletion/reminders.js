@@ -4,7 +4,6 @@ import { recordOf } from '../core/records.js';
 import { listStaffIds, notify } from '../notifications/notify.js';
 import { DAY_MS } from '../shared/days.js';
 import { DELETION_REMINDER_DAYS, deletionDaysLeft, deletionDueAt } from '../shared/deletion.js';
-import { countOf } from '../shared/text.js';
 
 /** Null after the last one. */
 export function nextReminderAt(requestedAt, now) {
@@ -12,16 +11,13 @@ export function nextReminderAt(requestedAt, now) {
   return DELETION_REMINDER_DAYS.map((days) => new Date(dueAt - days * DAY_MS)).find((time) => time > now) ?? null;
 }
 
-export function tellStaff(transaction, { id, memberId }, { staffIds, occasion, title, now }) {
+export function tellStaff(transaction, { id, memberId }, { staffIds, occasion, ...notice }) {
   notify(transaction, {
     id: `deletion-${id}-${occasion}`,
     memberIds: staffIds.filter((staffId) => staffId !== memberId),
     aboutMemberId: memberId,
-    kind: 'other',
-    title,
-    target: { screen: 'DeletionRequest', id },
-    mail: true,
-    now,
+    targetId: id,
+    ...notice,
   });
 }
 
@@ -31,9 +27,9 @@ async function remind(ref, now) {
     const request = recordOf(await transaction.get(ref));
     if (!request.remindAt || request.remindAt.toDate() > now) return;
     const days = deletionDaysLeft(request.requestedAt.toMillis(), now.getTime());
-    const title = `A deletion request is ${days > 0 ? `due within ${countOf(days, 'day')}` : 'overdue'}`;
+    const notice = { type: 'deletionDue', values: { count: days } };
     transaction.update(ref, { remindAt: nextReminderAt(request.requestedAt.toDate(), now) });
-    tellStaff(transaction, request, { staffIds, occasion: `${days}-left`, title, now });
+    tellStaff(transaction, request, { staffIds, occasion: `${days}-left`, ...notice, now });
   });
 }
 

@@ -27,7 +27,7 @@ export const requestDeletion = {
         remindAt: nextReminderAt(now, now),
       });
       updateMember(transaction, memberId, { status: 'deletion_pending' });
-      tellStaff(transaction, { id, memberId }, { staffIds, occasion: 'new', title: 'New deletion request', now });
+      tellStaff(transaction, { id, memberId }, { staffIds, occasion: 'new', type: 'deletionRequested', now });
     });
   },
 };

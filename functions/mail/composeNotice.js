@@ -2,6 +2,7 @@ import { agencyName } from '../core/settings.js';
 import { dayAt } from '../core/time.js';
 import { ageOn } from '../shared/days.js';
 import { t } from '../shared/language.js';
+import { isUninvited } from '../shared/member.js';
 import { wordNotice } from '../shared/notices/index.js';
 import { linkTo } from './links.js';
 
@@ -9,7 +10,7 @@ export const signed = (...paragraphs) => `${[...paragraphs, agencyName()].join('
 
 /** A notification's title as a mail, with a link to its screen. A minor's guardian gets a copy. */
 export function composeNotice(member, facts, now, ...paragraphs) {
-  if (member.status === 'inactive' || member.invitation === 'none') return null;
+  if (member.status === 'inactive' || isUninvited(member)) return null;
   const { title } = wordNotice(facts);
   const guardian = member.birthDate && ageOn(member.birthDate, dayAt(now)) < 18 && member.guardian?.email;
   const link = linkTo(facts.target, facts.aboutMemberId);

@@ -1,18 +1,27 @@
 import * as z from 'zod';
 import { DAY_MS } from './days.js';
 import { requiredInput, requiredNote } from './fields.js';
+import { inLanguage, LANGUAGE_CODES, t } from './language.js';
 import { LIMITS } from './limits.js';
-import { tidyLine } from './text.js';
+import { isUninvited } from './member.js';
+import { foldName } from './names.js';
 
 export const DELETION_DAYS = 30;
-export const DELETION_WORD = 'DELETE';
 
-const TYPE_THE_WORD = `Type the word ${DELETION_WORD}.`;
-const readWord = (text) =>
-  tidyLine(text).toUpperCase() === DELETION_WORD ? { value: true } : { error: TYPE_THE_WORD };
+export const deletionWord = () => t('deletion.word');
 
-export const deletionRequestSchema = z.object({ confirmation: requiredInput(readWord, () => TYPE_THE_WORD) });
+const askForWord = () => t('deletion.typeTheWord', { word: deletionWord() });
+
+function readWord(text) {
+  const isTheWord = LANGUAGE_CODES.some((code) => foldName(inLanguage(code, deletionWord)) === foldName(text));
+  return isTheWord ? { value: true } : { error: askForWord() };
+}
+
+export const deletionRequestSchema = z.object({ confirmation: requiredInput(readWord, askForWord) });
 export const deletionRejectionSchema = z.object({ reason: requiredNote(LIMITS.messageLength) });
+
+/** An account that is in use is deactivated first, so one slip cannot erase a working member. */
+export const mayBeErasedUnasked = (member) => member.status === 'inactive' || isUninvited(member);
 
 /** Times here are epoch milliseconds. */
 export const deletionDueAt = (requestedAt) => requestedAt + DELETION_DAYS * DAY_MS;

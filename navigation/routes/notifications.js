@@ -1,6 +1,7 @@
 import { ContractsScreen } from '../../screens/contracts/ContractsScreen';
-import { NoticeBoardScreen } from '../../screens/notifications/NoticeBoardScreen';
+import { NoticeBoardScreen } from '../../screens/notifications/NotificationList';
 import { PaymentsScreen } from '../../screens/payments/PaymentsScreen';
+import { MailStatusScreen } from '../../screens/staff/agency/MailStatusScreen';
 
 export default {
   member: {
@@ -9,4 +10,5 @@ export default {
     Contracts: { path: 'notifications/contracts', screen: () => ContractsScreen },
     Payments: { path: 'notifications/payments', screen: () => PaymentsScreen },
   },
+  staff: { MailStatus: { path: 'mail', screen: () => MailStatusScreen } },
 };

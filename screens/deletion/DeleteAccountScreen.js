@@ -11,15 +11,15 @@ import { Spread } from '../../components/Spread';
 import { Text } from '../../components/Text';
 import { useSession } from '../../contexts/SessionContext';
 import { enteredPassword } from '../../functions/shared/accounts.js';
-import { DELETION_DAYS, DELETION_WORD, deletionRequestSchema } from '../../functions/shared/deletion.js';
+import { DELETION_DAYS, deletionRequestSchema, deletionWord } from '../../functions/shared/deletion.js';
+import { t } from '../../functions/shared/language.js';
 import { confirmPassword } from '../../src/firebase/auth';
 import { lastDeletionRequestSource, requestDeletion } from '../../src/firebase/deletionRequests';
 import { useLive } from '../../src/hooks/useLive';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
-import { RequestDates } from './RequestDates';
-import { WhatIsErased } from './WhatIsErased';
+import { RequestDates, WhatIsErased } from './parts';
+import { DownloadDataRow } from './rows';
 
-const TITLE = 'Delete my account';
 const schema = deletionRequestSchema.extend({ password: enteredPassword });
 
 export function DeleteAccountScreen() {
@@ -32,20 +32,21 @@ function PendingPage({ request }) {
   const navigation = useNavigation();
   const { isStaff } = useSession();
   return (
-    <Page title={TITLE}>
+    <Page title={t('deletion.title')}>
       <Card outlined>
         <Spread>
-          <Text variant="heading">Your request</Text>
-          <Badge label="Pending" />
+          <Text variant="heading">{t('deletion.yourRequest')}</Text>
+          <Badge label={t('deletion.status.pending')} />
         </Spread>
         {request?.status === 'pending' && <RequestDates request={request} />}
-        <Text>
-          You can still sign in until the agency completes it, but you cannot make payments. If you change your mind,
-          tell the agency before then.
-        </Text>
+        <Text>{t('deletion.whilePending')}</Text>
       </Card>
       {!isStaff && (
-        <Row icon="chatbubbles-outline" title="Write to the agency" onPress={() => navigation.navigate('NewThread')} />
+        <Row
+          icon="chatbubbles-outline"
+          title={t('deletion.writeToAgency')}
+          onPress={() => navigation.navigate('NewThread')}
+        />
       )}
       <WhatIsErased />
     </Page>
@@ -60,22 +61,20 @@ function RequestForm({ last }) {
       await confirmPassword(password);
       await requestDeletion({ confirmation, requestId });
     },
-    success: 'Deletion requested',
+    success: t('deletion.requested'),
   });
   return (
-    <FormPage title={TITLE} editor={editor} submitLabel="Request deletion" submitVariant="danger">
+    <FormPage title={t('deletion.title')} editor={editor} submitLabel={t('deletion.request')} submitVariant="danger">
       {last?.status === 'rejected' && (
-        <Card outlined title="Your last request was rejected">
-          <Detail label="The agency's reason" value={last.reason} />
+        <Card outlined title={t('deletion.lastRejected')}>
+          <Detail label={t('deletion.agencyReason')} value={last.reason} />
         </Card>
       )}
-      <Text>
-        The agency deletes your account within {DELETION_DAYS} days, and you cannot make payments in the meantime. Save
-        any document that you want to keep.
-      </Text>
+      <Text>{t('deletion.intro', { days: DELETION_DAYS })}</Text>
+      <DownloadDataRow />
       <WhatIsErased />
       <ConfirmPasswordField />
-      <TextField name="confirmation" label={`Type ${DELETION_WORD} to confirm`} kind="code" />
+      <TextField name="confirmation" label={t('deletion.typeToConfirm', { word: deletionWord() })} kind="code" />
     </FormPage>
   );
 }

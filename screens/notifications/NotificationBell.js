@@ -4,6 +4,7 @@ import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { space } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
+import { t } from '../../functions/shared/language.js';
 import { useUnreadCount } from '../../src/hooks/useUnreadCount';
 
 export function NotificationBell() {
@@ -11,7 +12,7 @@ export function NotificationBell() {
   const unread = useUnreadCount();
   return (
     <Touchable
-      aria-label={unread ? `Notifications, ${unread} unread` : 'Notifications'}
+      aria-label={unread ? t('notifications.bellUnread', { unread }) : t('notifications.title')}
       onPress={() => navigation.navigate('Notifications')}
       style={styles.bell}
     >

@@ -1,9 +1,12 @@
 import { Button } from '../../components/Button';
 import { LiveList } from '../../components/LiveList';
+import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { Spread } from '../../components/Spread';
 import { Text } from '../../components/Text';
 import { useSession } from '../../contexts/SessionContext';
+import { t } from '../../functions/shared/language.js';
+import { wordNotice } from '../../functions/shared/notices/index.js';
 import { markAllNotificationsRead, notificationsSource } from '../../src/firebase/notifications';
 import { useMemberLookup } from '../../src/hooks/useMemberLookup';
 import { PAGE_SIZE, usePagedLive } from '../../src/hooks/usePagedLive';
@@ -12,27 +15,38 @@ import { useUnreadCount } from '../../src/hooks/useUnreadCount';
 import { showMoment } from '../../utils/dates';
 import { useOpenNotification } from './useOpenNotification';
 
-const KINDS = {
-  contract: { heading: 'Contracts', icon: 'document-text-outline' },
-  payment: { heading: 'Payments', icon: 'card-outline' },
-  event: { heading: 'Events and shoots', icon: 'calendar-outline' },
-  other: { heading: 'Other', icon: 'notifications-outline' },
+const ICONS = {
+  contract: 'document-text-outline',
+  payment: 'card-outline',
+  event: 'calendar-outline',
+  other: 'notifications-outline',
 };
 
+const kindOf = ({ kind }) => (Object.hasOwn(ICONS, kind) ? kind : 'other');
+
 /** The kind with the latest news leads. Each page is grouped by itself, so loading more moves nothing above it. */
-function groupByKind(newestFirst, prefix = '') {
+function groupByKind(newestFirst, head = (kind) => kind) {
   if (newestFirst.length === 0) return [];
-  const page = newestFirst.slice(0, PAGE_SIZE).map((item) => ({ ...item, group: prefix + KINDS[item.kind].heading }));
+  const page = newestFirst
+    .slice(0, PAGE_SIZE)
+    .map((item) => ({ ...item, group: head(t(`notifications.kind.${kindOf(item)}`)) }));
   const groups = [...new Set(page.map(({ group }) => group))];
   return [
     ...groups.flatMap((heading) => page.filter(({ group }) => group === heading)),
-    ...groupByKind(newestFirst.slice(PAGE_SIZE), 'Earlier · '),
+    ...groupByKind(newestFirst.slice(PAGE_SIZE), (kind) => t('notifications.earlier', { kind })),
   ];
+}
+
+export function NoticeBoardScreen() {
+  return (
+    <Page title={t('notifications.title')} scrolls={false}>
+      <NotificationList />
+    </Page>
+  );
 }
 
 export function NotificationList() {
   const { uid, isStaff } = useSession();
-  const topics = isStaff ? 'offers, payments, support and deletions' : 'contracts, payments, shoots and events';
   const live = usePagedLive((count) => notificationsSource(uid, count));
   const findMember = useMemberLookup(isStaff ? live.data?.map(({ aboutMemberId }) => aboutMemberId) : []);
   const unread = useUnreadCount();
@@ -41,8 +55,14 @@ export function NotificationList() {
 
   const header = unread && (
     <Spread>
-      <Text tone="hint">{unread} unread</Text>
-      <Button compact variant="link" label="Mark all as read" onPress={markAll.submit} isBusy={markAll.isBusy} />
+      <Text tone="hint">{t('notifications.unread', { unread })}</Text>
+      <Button
+        compact
+        variant="link"
+        label={t('notifications.markAll')}
+        onPress={markAll.submit}
+        isBusy={markAll.isBusy}
+      />
     </Spread>
   );
   return (
@@ -53,19 +73,30 @@ export function NotificationList() {
       groupOf={({ group }) => group}
       empty={{
         icon: 'notifications-outline',
-        title: 'No notifications yet',
-        message: `News about ${topics} will appear here.`,
+        title: t('notifications.empty'),
+        message: t(isStaff ? 'notifications.emptyForStaff' : 'notifications.emptyForMember'),
       }}
       renderRow={(item) => (
-        <NotificationRow {...item} name={findMember(item.aboutMemberId)?.fullName} onPress={() => open(item)} />
+        <NotificationRow
+          notification={item}
+          name={findMember(item.aboutMemberId)?.fullName}
+          onPress={() => open(item)}
+        />
       )}
     />
   );
 }
 
-function NotificationRow({ kind, title, body, read, createdAt, name, onPress }) {
+function NotificationRow({ notification, name, onPress }) {
+  const { read, createdAt } = notification;
+  const { title, body } = wordNotice(notification);
   return (
-    <Row icon={KINDS[kind].icon} title={title} badge={!read && { label: 'New' }} onPress={onPress}>
+    <Row
+      icon={ICONS[kindOf(notification)]}
+      title={title}
+      badge={!read && { label: t('notifications.new') }}
+      onPress={onPress}
+    >
       {Boolean(name) && <Text tone="accent">{name}</Text>}
       {Boolean(body) && (
         <Text variant="hint" tone="body" numberOfLines={3}>

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { wordNotice } from '../../functions/shared/notices/index.js';
 import { clearBanners, mayShowBanners, showBanner, watchBanners } from '../../src/device/banners';
 import { useOpenNotification } from './useOpenNotification';
 import { holdsPushToken, usePush } from './usePush';
@@ -18,7 +19,9 @@ export function PushListener() {
     const timer = setTimeout(() => {
       stops = [
         watchBanners((notification) => openTapped(notification)),
-        pushService.onMessage((notification) => showBanner(notification).catch(warn)),
+        pushService.onMessage((notification) =>
+          showBanner({ ...notification, ...wordNotice(notification) }).catch(warn),
+        ),
       ];
       // The permission may have been taken back in the phone's settings.
       mayShowBanners().then((isAllowed) => isAllowed || setOwnToken(undefined), warn);

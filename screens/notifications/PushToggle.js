@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { CheckRow } from '../../components/CheckRow';
 import { Notice } from '../../components/Notice';
+import { t } from '../../functions/shared/language.js';
 import { Refusal } from '../../functions/shared/refusal.js';
 import { askToShowBanners, openBannerSettings } from '../../src/device/banners';
 import { useSubmit } from '../../src/hooks/useSubmit';
@@ -8,13 +9,9 @@ import { usePush } from './usePush';
 
 const ANSWER_WITHIN_MS = 30 * 1000;
 
-const NOT_SET_UP = 'Push is not set up for this agency. Notices still come in the app and by email.';
-const REFUSED = 'Push stays off, because Kulis is not allowed to show notifications here.';
-const UNANSWERED = 'Push stays off, because the permission was not given in time. Try again.';
-
 function askInTime() {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Refusal(UNANSWERED)), ANSWER_WITHIN_MS);
+    const timer = setTimeout(() => reject(new Refusal(t('notifications.push.unanswered'))), ANSWER_WITHIN_MS);
     askToShowBanners()
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
@@ -39,14 +36,14 @@ export function PushToggle() {
   }
 
   const { submit, isBusy } = useSubmit(isOn ? turnOff : turnOn, { patienceMs: ANSWER_WITHIN_MS + 10 * 1000 });
-  const state = isOn ? 'On for this phone' : 'Off for this phone';
+  const state = t(isOn ? 'notifications.push.on' : 'notifications.push.off');
   return (
     <>
       <CheckRow
         role="switch"
         icon="notifications-outline"
-        title="Push notifications"
-        subtitle={(!pushService && NOT_SET_UP) || (isBusy ? 'One moment…' : state)}
+        title={t('notifications.push.title')}
+        subtitle={(!pushService && t('notifications.push.notSetUp')) || (isBusy ? t('notifications.push.busy') : state)}
         disabled={!pushService || isBusy}
         isChecked={isOn}
         onChange={submit}
@@ -54,8 +51,8 @@ export function PushToggle() {
       {isRefused && (
         <Notice
           icon="notifications-off-outline"
-          message={REFUSED}
-          action={openBannerSettings && { label: 'Open Settings', onPress: openBannerSettings }}
+          message={t('notifications.push.refused')}
+          action={openBannerSettings && { label: t('common.openSettings'), onPress: openBannerSettings }}
         />
       )}
     </>

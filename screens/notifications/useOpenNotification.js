@@ -2,6 +2,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use } from 'react';
 import { useIsOffline } from '../../contexts/ConnectionContext';
 import { useToast } from '../../contexts/ToastContext';
+import { t } from '../../functions/shared/language.js';
 import { markNotificationRead } from '../../src/firebase/notifications';
 
 /** Gives `open(notification)`. The screen that it opens says for itself when its record is gone. */
@@ -17,8 +18,8 @@ export function useOpenNotification() {
     const params = { id: targetId || undefined, memberId: aboutMemberId || undefined };
     const { routeNames, routes } = navigation.getRootState();
     const [tabs] = routes;
-    if (routeNames.includes(screen)) navigation.navigate(screen, params);
+    if (routeNames.includes(screen)) navigation.navigate(screen, params, { pop: true });
     else if (tabs.state.routeNames.includes(screen)) navigation.navigate(tabs.name, { screen, params }, { pop: true });
-    else showToast('This is no longer available', { tone: 'info' });
+    else showToast(t('notifications.unavailable'), { tone: 'info' });
   };
 }

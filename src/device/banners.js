@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { t } from '../../functions/shared/language.js';
 
 export { openSettings as openBannerSettings } from 'expo-linking';
 
@@ -10,7 +11,7 @@ export async function askToShowBanners() {
   // Android 13 asks the user only once the app has a channel.
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: 'From the agency',
+      name: t('notifications.channel'),
       importance: Notifications.AndroidImportance.HIGH,
     });
   }

@@ -19,4 +19,7 @@ export const deletionQueueSource = (count) =>
 
 export const requestDeletion = (request) => callAsMember('requestDeletion', request);
 export const completeDeletion = (id) => callAsStaff('completeDeletion', { id });
+export const eraseAccount = (memberId) => callAsStaff('eraseAccount', { memberId });
+export const exportData = (memberId) =>
+  memberId ? callAsStaff('exportMemberData', { memberId }) : callAsMember('exportOwnData');
 export const rejectDeletion = (rejection) => callAsStaff('rejectDeletion', rejection);

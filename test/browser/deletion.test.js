@@ -1,7 +1,10 @@
+import { readFileSync } from 'node:fs';
+import { strFromU8, unzipSync } from 'fflate';
+import { addContract } from '../support/contracts.js';
 import { readAll, readRecord } from '../support/database.js';
 import { askForDeletion } from '../support/deletion.js';
 import { addDebt } from '../support/payments.js';
-import { addPerson, addStaff } from '../support/people.js';
+import { actAs, addPerson, addStaff } from '../support/people.js';
 import { expect, test } from './support/test.js';
 
 async function addDebtor() {
@@ -73,4 +76,40 @@ test('staff reject a request with a reason, then complete the next, and sign-in 
   await phone.enterCredentials(member);
   await phone.sees('Check your details or contact the agency');
   expect(await phone.page.evaluate(() => JSON.stringify(localStorage))).not.toContain(member.id);
+});
+
+async function download(phone, { password }) {
+  await phone.fill({ 'Your password': password });
+  const [saved] = await Promise.all([phone.page.waitForEvent('download'), phone.tap('Download')]);
+  const files = unzipSync(readFileSync(await saved.path()));
+  return { files, records: JSON.parse(strFromU8(files['records.json'])) };
+}
+
+test('a member downloads their records and files, and staff export and then erase a former member', async ({
+  openPhone,
+}) => {
+  const { member, staff } = await addDebtor();
+  const { documentKey } = await addContract(staff, member);
+  const contractFile = `contract/${documentKey.split('/').at(-1)}.pdf`;
+  const phone = await openPhone(member);
+  await phone.visit('/settings');
+  await phone.tap('Download my data');
+  const own = await download(phone, member);
+  expect(Object.keys(own.files)).toEqual(['read me.txt', 'records.json', contractFile]);
+  expect(strFromU8(own.files[contractFile])).toMatch(/^%PDF/);
+  expect(own.records).toMatchObject({ profile: [{ fullName: 'İpek Işık' }], ledger: [{ amount: 1500 }] });
+
+  await actAs(staff, 'deactivateAccount', { memberId: member.id });
+  const desk = await openPhone(staff);
+  await desk.visit(`/members/${member.id}/account`);
+  await desk.tap('Export their data');
+  expect((await download(desk, staff)).files[contractFile]).toEqual(own.files[contractFile]);
+  await desk.tap('Back');
+  await desk.tap('Erase this account');
+  await desk.sees('Owes ₺1,500.00');
+  await desk.fill({ 'Your password': staff.password });
+  await desk.tap('Erase account');
+  await desk.sees('Account erased');
+  await desk.role('tab', 'Members').waitFor();
+  expect(await readRecord(`members/${member.id}`)).toBeNull();
 });

@@ -1,6 +1,8 @@
 import { readRecord } from '../support/database.js';
+import { askForDeletion } from '../support/deletion.js';
+import { mailTo, setMailOutage } from '../support/mailbox.js';
 import { addNotifications } from '../support/notifications.js';
-import { addPerson, addStaff } from '../support/people.js';
+import { actAs, addPerson, addStaff } from '../support/people.js';
 import { expect, test } from './support/test.js';
 
 const TO_SETTINGS = { screen: 'Settings', id: null };
@@ -108,4 +110,57 @@ test('a slow or refused permission leaves push off', async ({ openPhone }) => {
   await phone.page.evaluate(() => window.answer('granted'));
   await expect(toggle).not.toBeChecked();
   expect((await readRecord(`members/${member.id}`)).pushToken).toBeUndefined();
+});
+
+test('a notification of an unknown kind and type shows under Other in its stored words', async ({ openPhone }) => {
+  const member = await addPerson();
+  await addNotifications(member, [{ kind: 'travel', title: 'Your flight is booked' }]);
+  const phone = await openPhone(member);
+  await phone.tap('Notifications, 1 unread');
+  await phone.sees('Your flight is booked');
+  await expect(phone.page.getByRole('heading', { level: 2 })).toHaveText(['Other']);
+});
+
+test('a notice follows the language that its reader chooses, and its mail leads to its screen', async ({
+  openPhone,
+}) => {
+  const [staff, member] = await Promise.all([addStaff(), addPerson()]);
+  const reject = async () => actAs(staff, 'rejectDeletion', { id: await askForDeletion(member), reason: 'Kalın.' });
+  const phone = await openPhone(member, { locale: 'tr' });
+  await expect.poll(async () => (await readRecord(`members/${member.id}`)).language).toBe('tr');
+  await reject();
+  await expect.poll(() => mailTo(member.email)).toMatchObject([{ subject: 'Hesap silme talebiniz reddedildi' }]);
+  await phone.visit(/http\S+/.exec((await mailTo(member.email))[0].text)[0]);
+  await phone.sees('Son talebiniz reddedildi');
+
+  await phone.visit('/settings');
+  await phone.tapTab('English');
+  await phone.sees('Change password');
+  await expect.poll(async () => (await readRecord(`members/${member.id}`)).language).toBe('en');
+  await phone.visit('/notifications');
+  await phone.sees('Your deletion request was rejected');
+  await phone.visit('/open?to=Payments');
+  await expect(phone.role('tab', 'Payments')).toHaveAttribute('aria-selected', 'true');
+
+  await phone.visit('/settings');
+  await phone.tap('Sign out');
+  await phone.answer('Sign out');
+  await phone.sees('Forgot password');
+  await phone.visit('/');
+  await phone.sees('Forgot password');
+});
+
+test('staff see whose mail is waiting, and send a test', async ({ openPhone }) => {
+  const [staff, member] = await Promise.all([addStaff(), addPerson()]);
+  const desk = await openPhone(staff);
+  await setMailOutage(true);
+  await actAs(staff, 'rejectDeletion', { id: await askForDeletion(member), reason: 'Stay.' });
+  await desk.tapTab('Agency');
+  await desk.tap(/Email delivery/);
+  await desk.button(/İpek Işık.*rejected.*could not be reached/).waitFor();
+  await desk.tap('Send a test e-mail');
+  await desk.sees(/421 Try again later/);
+  await setMailOutage(false);
+  await desk.tap('Send a test e-mail');
+  await desk.sees(`Sent to ${staff.email}. Check that it arrives.`);
 });

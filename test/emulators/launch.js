@@ -7,6 +7,9 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { LOOPBACK, PROJECT_ID, ROOT } from './environment.js';
 
+const TETHER = path.join(ROOT, 'test/emulators/tether.js');
+const READY = 'All emulators ready';
+
 /** A problem with the machine, told in one sentence. */
 export class SetupProblem extends Error {}
 
@@ -87,7 +90,7 @@ export function launchEmulators({ ports, folder, dataFolder, host = LOOPBACK, on
     args.push('--export-on-exit', dataFolder, ...(existsSync(dataFolder) ? ['--import', dataFolder] : []));
 
   // Detached, so Ctrl-C reaches it once, through stop(): a second signal would skip saving the data.
-  const cli = spawn(findFirebase(), args, { cwd: folder, env, detached: true, stdio: ['ignore', 'pipe', 'pipe'] });
+  const cli = spawn(process.execPath, [TETHER, READY, findFirebase(), ...args], { cwd: folder, env, detached: true });
   const closed = once(cli, 'close').then(() =>
     [config, env.TMPDIR].forEach((file) => rmSync(file, { recursive: true, force: true })),
   );
@@ -99,17 +102,15 @@ export function launchEmulators({ ports, folder, dataFolder, host = LOOPBACK, on
         onLine?.(line);
         if (!isReady) startUpLines.push(line);
         if (line.includes('Failed to load function definition')) reject(new Error(startUpLines.join('\n')));
-        isReady ||= line.includes('All emulators ready');
+        isReady ||= line.includes(READY);
         if (isReady) resolve();
       });
     }
     closed.then(() => reject(new Error(`The emulators stopped:\n${startUpLines.join('\n')}`)));
   });
 
-  async function stop() {
-    // Interrupted while starting, the CLI saves half-imported data over the whole, and can leave Java running.
-    await ready.catch(() => {});
-    cli.kill('SIGINT');
+  function stop() {
+    cli.stdin.end();
     return closed;
   }
   return { ready, closed, stop };

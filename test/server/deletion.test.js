@@ -5,12 +5,14 @@ import { routeActions } from '../../functions/core/router.js';
 import deletion from '../../functions/deletion/index.js';
 import { remindOfDeletions } from '../../functions/deletion/reminders.js';
 import { DAY_MS } from '../../functions/shared/days.js';
+import { wordNotice } from '../../functions/shared/notices/index.js';
 import { db, readAll, readRecord } from '../support/database.js';
 import { askForDeletion } from '../support/deletion.js';
 import { findTraces, readEverything } from '../support/everything.js';
+import { mailTo } from '../support/mailbox.js';
 import { addDebt } from '../support/payments.js';
 import { actAs, addPerson, addStaff } from '../support/people.js';
-import { resetAgency } from '../support/stack.js';
+import { eventually, resetAgency } from '../support/stack.js';
 
 let member, staff;
 
@@ -21,7 +23,7 @@ const remindAfter = (days) => remindOfDeletions(new Date(Date.now() + days * DAY
 
 async function titlesTo({ id }) {
   const notices = await db.collection('notifications').where('memberId', '==', id).orderBy('createdAt').get();
-  return notices.docs.map((notice) => notice.get('title'));
+  return notices.docs.map((notice) => wordNotice(notice.data()).title);
 }
 
 describe('deletion requests', () => {
@@ -41,7 +43,7 @@ describe('deletion requests', () => {
     assert.deepEqual(await titlesTo(staff), ['New deletion request']);
   });
 
-  test('asking needs the typed word, and both asking and completing a recent sign-in', async () => {
+  test('asking needs the typed word, and asking, erasing and exporting a recent sign-in', async () => {
     const route = routeActions({ ...deletion.memberActions, ...deletion.staffActions }, { staffOnly: false });
     const afterSixMinutes = ({ id: uid, role }, action, input) =>
       route({ auth: { token: { uid, role, auth_time: Date.now() / 1000 - 360 } }, data: { action, input } });
@@ -51,6 +53,10 @@ describe('deletion requests', () => {
     await assert.rejects(asked, /password again/);
     const id = await askForDeletion(member);
     await assert.rejects(afterSixMinutes(staff, 'completeDeletion', { id }), /password again/);
+    await assert.rejects(afterSixMinutes(member, 'exportOwnData'), /password again/);
+    for (const action of ['eraseAccount', 'exportMemberData']) {
+      await assert.rejects(afterSixMinutes(staff, action, { memberId: member.id }), /password again/);
+    }
     await assert.rejects(complete(id, member), /Only agency staff/);
     assert.equal(await statusOf(member), 'deletion_pending');
   });
@@ -101,6 +107,22 @@ describe('deletion requests', () => {
     await db.doc(`members/${colleague.id}`).update({ status: 'active' });
     await complete(id, colleague);
     assert.deepEqual(findTraces(await readEverything(), staff), []);
+  });
+
+  test('staff erase a former member unasked, but not one who is active, and no mail claims that they asked', async () => {
+    const erase = (by = staff) => actAs(by, 'eraseAccount', { memberId: member.id });
+    await addDebt(staff, member);
+    await assert.rejects(erase(), /Deactivate it first/);
+    await assert.rejects(erase(member), /Only agency staff/);
+    await actAs(staff, 'deactivateAccount', { memberId: member.id });
+    await Promise.all([erase(), erase()]);
+    await erase();
+    await eventually(async () => assert.deepEqual(findTraces(await readEverything(), member), []));
+    assert.deepEqual(
+      (await readAll('deletionRequests')).map(({ status }) => status),
+      ['done'],
+    );
+    assert.ok((await mailTo(member.email)).every(({ subject }) => !subject.includes('deleted')));
   });
 
   test('staff are reminded once each at seven days left, at one, and when it is overdue', async () => {

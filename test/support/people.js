@@ -1,14 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { credentialsRef, randomText, validAfterOf } from '../../functions/accounts/credentials.js';
 import { buildMember } from '../../functions/accounts/openAccount.js';
-import { memberActions, staffActions } from '../../functions/areas.js';
+import { answerMember, answerStaff, memberActions, staffActions } from '../../functions/areas.js';
 import { auth, db } from '../../functions/core/admin.js';
-import { routeActions } from '../../functions/core/router.js';
-
-const ROUTERS = {
-  member: routeActions(memberActions, { staffOnly: false }),
-  staff: routeActions(staffActions, { staffOnly: true }),
-};
 
 /**
  * Runs an action through the real guard and schema in this process, as a fresh sign-in by `person`.
@@ -17,7 +11,7 @@ const ROUTERS = {
 export function actAs(person, action, input = {}) {
   const token = { uid: person.id, role: person.role, auth_time: Math.floor(Date.now() / 1000) };
   const isStaffAction = action in staffActions && (person.role === 'staff' || !(action in memberActions));
-  return ROUTERS[isStaffAction ? 'staff' : 'member']({
+  return (isStaffAction ? answerStaff : answerMember)({
     auth: { token },
     data: { action, input: { requestId: randomUUID(), ...input } },
   });

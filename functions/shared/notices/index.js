@@ -32,9 +32,13 @@ const TITLE_FACTS = ['day', 'oldDay', 'lastDay', 'time', 'oldTime', 'timeZone', 
 export const titleFactsOf = (values) =>
   Object.fromEntries(Object.entries(values).filter(([name]) => TITLE_FACTS.includes(name)));
 
-/** `{ title, body }` in the reader's language. A type that this release does not know keeps its stored words. */
+/** `{ title, body }` in the reader's language. */
 export function wordNotice({ type, values = {}, title, body }) {
-  if (!Object.hasOwn(NOTICE_TYPES, type)) return { title, body };
-  const words = NOTICE_TYPES[type];
-  return { title: words.title(titleFactsOf(values)), body: words.body?.(values) ?? '' };
+  try {
+    const words = NOTICE_TYPES[type];
+    return { title: words.title(titleFactsOf(values)), body: words.body?.(values) ?? '' };
+  } catch {
+    // Another release stored it, with a type or facts that this one does not know.
+    return { title, body };
+  }
 }

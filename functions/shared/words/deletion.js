@@ -1,1 +1,136 @@
-export default {};
+export default {
+  title: { en: 'Delete my account', tr: 'Hesabımı sil' },
+  word: { en: 'DELETE', tr: 'SİL' },
+  typeTheWord: { en: 'Type the word {{word}}.', tr: 'Bu alana {{word}} yazın.' },
+  typeToConfirm: { en: 'Type {{word}} to confirm', tr: 'Onaylamak için {{word}} yazın' },
+  intro: {
+    en: 'The agency deletes your account within {{days}} days, and you cannot make payments in the meantime. Save any document that you want to keep.',
+    tr: 'Ajans hesabınızı {{days}} gün içinde siler; bu sürede ödeme yapamazsınız. Saklamak istediğiniz belgeleri önceden kaydedin.',
+  },
+  request: { en: 'Request deletion', tr: 'Silme talebi gönder' },
+  requested: { en: 'Deletion requested', tr: 'Silme talebiniz alındı' },
+  yourRequest: { en: 'Your request', tr: 'Talebiniz' },
+  whilePending: {
+    en: 'You can still sign in until the agency completes it, but you cannot make payments. If you change your mind, tell the agency before then.',
+    tr: 'Ajans işlemi tamamlayana kadar giriş yapabilir, ancak ödeme yapamazsınız. Vazgeçerseniz o zamana kadar ajansa haber verin.',
+  },
+  writeToAgency: { en: 'Write to the agency', tr: 'Ajansa yaz' },
+  lastRejected: { en: 'Your last request was rejected', tr: 'Son talebiniz reddedildi' },
+  agencyReason: { en: "The agency's reason", tr: 'Ajansın gerekçesi' },
+  erased: {
+    title: { en: 'What is erased', tr: 'Neler silinir?' },
+    list: {
+      en: 'The sign-in, profile, measurements, photos and setcard, with all contracts, offers, payments, bookings, invitations, nutrition advice and messages.',
+      tr: 'Giriş bilgileri, profil, ölçüler, fotoğraflar ve set kartı; ayrıca tüm sözleşmeler, teklifler, ödemeler, iş kayıtları, davetler, beslenme önerileri ve mesajlar.',
+    },
+    final: { en: 'This cannot be undone.', tr: 'Bu işlem geri alınamaz.' },
+  },
+  requestedOn: { en: 'Requested on', tr: 'Talep tarihi' },
+  ending: {
+    pending: { en: 'To be completed by', tr: 'Son işlem tarihi' },
+    done: { en: 'Erased on', tr: 'Silinme tarihi' },
+    rejected: { en: 'Rejected on', tr: 'Ret tarihi' },
+  },
+  status: {
+    pending: { en: 'Pending', tr: 'Bekliyor' },
+    done: { en: 'Done', tr: 'Tamamlandı' },
+    rejected: { en: 'Rejected', tr: 'Reddedildi' },
+  },
+  erasing: { en: 'Erasing', tr: 'Siliniyor' },
+  daysLeft: { en: { one: '{{count}} day left', other: '{{count}} days left' }, tr: '{{count}} gün kaldı' },
+  overdue: { en: 'Overdue', tr: 'Süresi geçti' },
+  staff: {
+    emptyQueue: { en: 'No deletion requests', tr: 'Silme talebi yok' },
+    emptyQueueBody: {
+      en: 'When someone asks to delete their account, you have {{days}} days to complete it here.',
+      tr: 'Hesabının silinmesini isteyenler burada görünür. Talebi {{days}} gün içinde tamamlamanız gerekir.',
+    },
+    member: { en: 'Member', tr: 'Üye' },
+    erasedAccount: { en: 'Erased account', tr: 'Silinmiş hesap' },
+    signInEmail: { en: 'Sign-in email', tr: 'Giriş e-postası' },
+    balance: { en: 'Balance', tr: 'Bakiye' },
+    balanceUnknown: { en: 'Balance not loaded yet', tr: 'Bakiye henüz yüklenmedi' },
+    owesNothing: { en: 'Owes nothing', tr: 'Borcu yok' },
+    owes: { en: 'Owes {{amount}}', tr: '{{amount}} borcu var' },
+    inCredit: { en: 'Has {{amount}} in credit', tr: '{{amount}} alacağı var' },
+    cardPending: { en: 'card payment pending', tr: 'kart ödemesi bekliyor' },
+    request: { en: 'Deletion request', tr: 'Silme talebi' },
+    reason: { en: 'Reason', tr: 'Gerekçe' },
+    locked: {
+      en: 'The account is locked. The erasure finishes by itself.',
+      tr: 'Hesap kilitlendi. Silme işlemi kendiliğinden tamamlanacak.',
+    },
+    memberFile: { en: "Member's file", tr: 'Üye dosyası' },
+    payments: { en: 'Payments', tr: 'Ödemeler' },
+    reject: { en: 'Reject', tr: 'Reddet' },
+    complete: { en: 'Complete', tr: 'Tamamla' },
+    rejectTitle: { en: 'Reject deletion', tr: 'Silme talebini reddet' },
+    rejectRequest: { en: 'Reject request', tr: 'Talebi reddet' },
+    rejectHint: {
+      en: 'They will read this, and can ask again later.',
+      tr: 'Üye bu gerekçeyi görür ve daha sonra yeniden talep gönderebilir.',
+    },
+    rejected: { en: 'Request rejected', tr: 'Talep reddedildi' },
+    completeTitle: { en: 'Complete deletion', tr: 'Silmeyi tamamla' },
+    eraseTitle: { en: 'Erase this account', tr: 'Bu hesabı sil' },
+    erase: { en: 'Erase account', tr: 'Hesabı kalıcı olarak sil' },
+    keepByLaw: {
+      en: 'First copy any record that the agency must keep by law.',
+      tr: 'Ajansın yasa gereği saklaması gereken kayıtları önceden kopyalayın.',
+    },
+    erased: { en: 'Account erased', tr: 'Hesap silindi' },
+  },
+  refused: {
+    paymentPending: {
+      en: 'A card payment of theirs is still with the bank. Complete this once it has settled.',
+      tr: 'Üyenin bankada bekleyen bir kart ödemesi var. Ödeme sonuçlanınca tekrar deneyin.',
+    },
+    rejected: { en: 'This request was rejected.', tr: 'Bu talep reddedilmiş.' },
+    decided: { en: 'This request has already been decided.', tr: 'Bu talep zaten sonuçlandırılmış.' },
+    inUse: {
+      en: 'This account is in use. Deactivate it first.',
+      tr: 'Bu hesap hâlâ kullanımda. Silmeden önce pasife alın.',
+    },
+  },
+  notice: {
+    requested: { en: 'New deletion request', tr: 'Yeni hesap silme talebi' },
+    due: {
+      en: {
+        one: 'A deletion request is due within {{count}} day',
+        other: 'A deletion request is due within {{count}} days',
+      },
+      tr: 'Bir silme talebinin süresi {{count}} gün içinde doluyor',
+    },
+    overdue: { en: 'A deletion request is overdue', tr: 'Bir silme talebinin süresi geçti' },
+    rejected: { en: 'Your deletion request was rejected', tr: 'Hesap silme talebiniz reddedildi' },
+    rejectedBody: { en: "Open it to read the agency's reason.", tr: 'Ajansın gerekçesini görmek için dokunun.' },
+  },
+  mail: {
+    subject: { en: 'Your Kulis account has been deleted', tr: 'Kulis hesabınız silindi' },
+    text: {
+      en: 'As you asked, your account and its records and files have been erased from Kulis.',
+      tr: "Talebiniz üzerine hesabınız, kayıtlarınız ve dosyalarınız Kulis'ten silindi.",
+    },
+  },
+  data: {
+    own: { en: 'Download my data', tr: 'Verilerimi indir' },
+    member: { en: 'Export their data', tr: 'Üyenin verilerini indir' },
+    ownIntro: {
+      en: 'One zip file with your records and files: profile, measurements, photos, bookings, contracts, payments and messages. Keep it somewhere private.',
+      tr: 'Profiliniz, ölçüleriniz, fotoğraflarınız, işleriniz, sözleşmeleriniz, ödemeleriniz ve mesajlarınız tek bir zip dosyasında iner. Dosyayı güvenli bir yerde saklayın.',
+    },
+    memberIntro: {
+      en: 'For a formal request: one zip file with all their records and files, the staff note included.',
+      tr: 'Resmî başvurular için: ekip notu dahil, üyenin tüm kayıtları ve dosyaları tek bir zip dosyasında iner.',
+    },
+    download: { en: 'Download', tr: 'İndir' },
+    progress: { en: 'Fetching files: {{done}} of {{total}}', tr: 'Dosyalar indiriliyor: {{done}}/{{total}}' },
+    fileName: { en: 'Kulis data {{name}}', tr: 'Kulis verileri {{name}}' },
+    recordsName: { en: 'records', tr: 'kayıtlar' },
+    guideName: { en: 'read me', tr: 'beni oku' },
+    guide: {
+      en: 'What {{agency}} held in Kulis about {{name}} on {{day}}.\n\nThe .json file has every record, and opens in a browser or text editor. Lengths are in cm, weight in kg, amounts in lira and full times in UTC. Each record names its file by a key, whose last two parts are the folder and the name here.',
+      tr: "{{agency}} tarafından Kulis'te tutulan veriler\nKişi: {{name}}\nTarih: {{day}}\n\nTüm kayıtlar .json dosyasındadır; tarayıcıyla ya da metin düzenleyiciyle açabilirsiniz. Uzunluklar cm, kilo kg, tutarlar lira, zaman damgaları UTC cinsindendir. Kayıtlardaki dosya anahtarının son iki bölümü, buradaki klasörü ve dosya adını gösterir.",
+    },
+  },
+};

@@ -5,7 +5,6 @@ export default {
     en: 'Use at most {{max}} characters. This has {{length}}.',
     tr: 'En fazla {{max}} karakter yazabilirsiniz. Şu an {{length}} karakter var.',
   },
-  farTooLong: { en: 'This text is far too long.', tr: 'Bu metin çok uzun.' },
   brokenCharacter: {
     en: 'This has a broken character, perhaps half an emoji. Delete it and try again.',
     tr: 'Metinde bozuk bir karakter var; yarım kalmış bir emoji olabilir. Silip tekrar deneyin.',

@@ -5,6 +5,7 @@ export default {
     en: 'Nothing happened? Open this link on the phone that has Kulis.',
     tr: 'Açılmadıysa bu bağlantıyı Kulis yüklü olan telefonunuzda açın.',
   },
+  newsWaiting: { en: 'You have news from the agency', tr: 'Ajanstan yeni haberleriniz var' },
   bounced: { en: 'A member’s email address does not work', tr: 'Bir üyenin e-posta adresi çalışmıyor' },
   bouncedBody: {
     en: 'Their mail is coming back. Ask them for a working address.',
@@ -13,14 +14,18 @@ export default {
   stuck: { en: 'Email is not going out', tr: 'E-postalar gönderilemiyor' },
   stuckBody: {
     en: 'See whose mail is waiting, and call anyone who must hear today.',
-    tr: 'Kimlerin e-postası bekliyor, bakın; bugün haber alması gerekenleri arayın.',
+    tr: 'Bekleyen e-postalara bakın ve bugün haber alması gerekenleri arayın.',
   },
   title: { en: 'Email delivery', tr: 'E-posta gönderimi' },
   subtitle: { en: 'Whose mail is failing, and a test', tr: 'Ulaşmayan e-postalar ve deneme' },
-  waiting: { en: 'Will be tried again', tr: 'Yeniden denenecekler' },
-  undelivered: { en: 'Not delivered', tr: 'Ulaşmayanlar' },
-  allDelivered: { en: 'No mail is failing', tr: 'Ulaşmayan e-posta yok' },
-  allDeliveredBody: {
+  part: { waiting: { en: 'Waiting', tr: 'Bekleyenler' }, undelivered: { en: 'Not delivered', tr: 'Ulaşmayanlar' } },
+  noneWaiting: { en: 'No mail is waiting', tr: 'Bekleyen e-posta yok' },
+  noneWaitingBody: {
+    en: 'Mail that cannot go out shows here, and is tried again for two days.',
+    tr: 'Gönderilemeyen e-postalar burada görünür ve iki gün boyunca yeniden denenir.',
+  },
+  noneUndelivered: { en: 'No mail is failing', tr: 'Ulaşmayan e-posta yok' },
+  noneUndeliveredBody: {
     en: 'Anyone whose mail does not go out will be listed here.',
     tr: 'E-postası gönderilemeyen üyeler burada listelenir.',
   },

@@ -2,18 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { LiveList } from '../../../components/LiveList';
 import { Row } from '../../../components/Row';
 import { DELETION_DAYS } from '../../../functions/shared/deletion.js';
+import { t } from '../../../functions/shared/language.js';
 import { deletionQueueSource } from '../../../src/firebase/deletionRequests';
 import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
 import { useNow } from '../../../src/hooks/useNow';
 import { usePagedLive } from '../../../src/hooks/usePagedLive';
-import { deletionBadge } from './deletionBadge';
-import { useDuesSummary } from './useDuesSummary';
-
-const EMPTY = {
-  icon: 'trash-outline',
-  title: 'No deletion requests',
-  message: `When someone asks to delete their account, you have ${DELETION_DAYS} days to complete it here.`,
-};
+import { deletionBadge, useDuesSummary } from './RequestCard';
 
 export function DeletionQueue() {
   const queue = usePagedLive(deletionQueueSource);
@@ -22,7 +16,11 @@ export function DeletionQueue() {
   return (
     <LiveList
       live={queue}
-      empty={EMPTY}
+      empty={{
+        icon: 'trash-outline',
+        title: t('deletion.staff.emptyQueue'),
+        message: t('deletion.staff.emptyQueueBody', { days: DELETION_DAYS }),
+      }}
       renderRow={(request) => <RequestRow request={request} member={findMember(request.memberId)} now={now} />}
     />
   );
@@ -32,7 +30,7 @@ function RequestRow({ request, member, now }) {
   const navigation = useNavigation();
   return (
     <Row
-      title={member?.fullName ?? 'Member'}
+      title={member?.fullName ?? t('deletion.staff.member')}
       subtitle={useDuesSummary(request.memberId)}
       badge={deletionBadge(request, now)}
       onPress={() => navigation.navigate('DeletionRequest', { id: request.id })}

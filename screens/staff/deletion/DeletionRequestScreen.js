@@ -4,40 +4,44 @@ import { Loaded } from '../../../components/Loaded';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { Row } from '../../../components/Row';
+import { t } from '../../../functions/shared/language.js';
 import { deletionRequestSource } from '../../../src/firebase/deletionRequests';
 import { useLive } from '../../../src/hooks/useLive';
-import { RequestDates } from '../../deletion/RequestDates';
+import { RequestDates } from '../../deletion/parts';
 import { RequestCard } from './RequestCard';
 
 export function DeletionRequestScreen({ navigation, route }) {
   const { id } = route.params;
   return (
-    <Page title="Deletion request">
+    <Page title={t('deletion.staff.request')}>
       <Loaded live={useLive(deletionRequestSource(id))}>
         {(request) => (
           <>
             <RequestCard request={request}>
               <RequestDates request={request} />
-              <Detail label="Reason" value={request.reason} />
+              <Detail label={t('deletion.staff.reason')} value={request.reason} />
             </RequestCard>
-            {request.erasing && <Notice message="The account is locked. The erasure finishes by itself." />}
+            {request.erasing && <Notice message={t('deletion.staff.locked')} />}
             {request.status === 'pending' && !request.erasing && (
               <>
                 <Row
                   icon="person-outline"
-                  title="Member's file"
+                  title={t('deletion.staff.memberFile')}
                   onPress={() => navigation.navigate('MemberFile', { id: request.memberId })}
                 />
                 <Row
                   icon="card-outline"
-                  title="Payments"
+                  title={t('deletion.staff.payments')}
                   onPress={() => navigation.navigate('MemberPayments', { memberId: request.memberId })}
                 />
                 <ButtonRow>
-                  <Button label="Reject" onPress={() => navigation.navigate('RejectDeletion', { id })} />
+                  <Button
+                    label={t('deletion.staff.reject')}
+                    onPress={() => navigation.navigate('RejectDeletion', { id })}
+                  />
                   <Button
                     variant="primary"
-                    label="Complete"
+                    label={t('deletion.staff.complete')}
                     onPress={() => navigation.navigate('CompleteDeletion', { id })}
                   />
                 </ButtonRow>

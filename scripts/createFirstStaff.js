@@ -1,23 +1,16 @@
 // Mails a temporary password for a staff account, while the agency has none that works. See docs/deploying.md.
 import { randomUUID } from 'node:crypto';
-import { parseArgs } from 'node:util';
 import { newAccountSchema } from '../functions/shared/accounts.js';
+import { runForOperator } from './operator.js';
 
-const USAGE =
-  'Usage: node --env-file=functions/.env.PROJECT scripts/createFirstStaff.js --project PROJECT --name "Full Name" --email ADDRESS [--language tr|en]';
-
-function readArguments() {
-  const text = { type: 'string' };
-  const options = { project: text, name: text, email: text, language: text };
-  const { project, name, email, language } = parseArgs({ options }).values;
-  if (!project || !name || !email) throw new Error(USAGE);
-  const { data: account, error } = newAccountSchema.safeParse({ fullName: name, email, role: 'staff', language });
-  if (error) throw new Error(error.issues[0].message);
-  return { project, account };
-}
+const TEXT = { type: 'string' };
+const COMMAND = {
+  usage: 'node scripts/createFirstStaff.js --project PROJECT --name "Full Name" --email ADDRESS [--language tr|en]',
+  options: { name: TEXT, email: TEXT, language: TEXT },
+  required: ['name', 'email'],
+};
 
 async function inviteFirstStaff(account, now) {
-  // Loaded only now, because the Admin SDK reads its project as it loads.
   const { reactivateAccount } = await import('../functions/accounts/accountStatus.js');
   const { changeSignInEmail } = await import('../functions/accounts/addresses.js');
   const { workingStaff } = await import('../functions/accounts/guards.js');
@@ -42,14 +35,10 @@ async function inviteFirstStaff(account, now) {
   return openAccount({ ...account, id: randomUUID() }, now);
 }
 
-try {
-  const { project, account } = readArguments();
-  process.env.GOOGLE_CLOUD_PROJECT = project;
+await runForOperator(COMMAND, async ({ name, email, language }) => {
+  const { data: account, error } = newAccountSchema.safeParse({ fullName: name, email, role: 'staff', language });
+  if (error) throw new Error(error.issues[0].message);
   const { mailed } = await inviteFirstStaff(account, new Date());
-  if (!mailed)
-    throw new Error('The account exists, but its email could not be sent. Check the SMTP settings and run this again.');
-  console.log(`A temporary password is on its way to ${account.email}.`);
-} catch (error) {
-  console.error(error.message);
-  process.exitCode = 1;
-}
+  if (mailed) return `A temporary password is on its way to ${account.email}.`;
+  throw new Error('The account exists, but its email could not be sent. Check the SMTP settings and run this again.');
+});

@@ -1,6 +1,6 @@
 import { agencyName } from '../core/settings.js';
 import { dayAt } from '../core/time.js';
-import { ageOn } from '../shared/days.js';
+import { isMinor } from '../shared/guardian.js';
 import { t } from '../shared/language.js';
 import { isUninvited } from '../shared/member.js';
 import { wordNotice } from '../shared/notices/index.js';
@@ -12,7 +12,7 @@ export const signed = (...paragraphs) => `${[...paragraphs, agencyName()].join('
 export function composeNotice(member, facts, now, ...paragraphs) {
   if (member.status === 'inactive' || isUninvited(member)) return null;
   const { title } = wordNotice(facts);
-  const guardian = member.birthDate && ageOn(member.birthDate, dayAt(now)) < 18 && member.guardian?.email;
+  const guardian = isMinor(member, dayAt(now)) && member.guardian?.email;
   const link = linkTo(facts.target, facts.aboutMemberId);
   const text = signed(title, ...paragraphs, t('mail.openForDetails', { link }));
   return { to: [member.email, guardian].filter(Boolean), subject: title, text };

@@ -9,7 +9,7 @@ import { useSession } from '../../contexts/SessionContext';
 import { t } from '../../functions/shared/language.js';
 import { useOpenLink } from '../../src/hooks/useOpenLink';
 import { settings } from '../../utils/settings';
-import { DeleteAccountRow } from '../deletion/DeleteAccountRow';
+import { DeleteAccountRow, DownloadDataRow } from '../deletion/rows';
 import { UnitsSwitch } from '../measurements/UnitsSwitch';
 import { PushToggle } from '../notifications/PushToggle';
 
@@ -48,6 +48,7 @@ export function AppSettingsScreen({ navigation }) {
         onPress={() => openWebPage(settings.privacyUrl)}
       />
       <Row icon="log-out-outline" title={t('accounts.signOut')} onPress={askToSignOut} />
+      <DownloadDataRow />
       <DeleteAccountRow />
       <Text variant="hint" centered>
         Kulis {settings.version} · {settings.agencyName}

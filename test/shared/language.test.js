@@ -83,7 +83,7 @@ describe('the catalogues', () => {
 
   test('attach no Turkish suffix to a value, which vowel harmony would break', () => {
     assert.deepEqual(
-      [...tr].filter(([, forms]) => /}}['’]?\p{L}/u.test(forms.join(' '))),
+      [...tr].filter(([, forms]) => /\}\}['’]?\p{L}/u.test(forms.join(' '))),
       [],
     );
   });

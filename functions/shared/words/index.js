@@ -1,4 +1,5 @@
 export { default as accounts } from './accounts.js';
+export { default as agency } from './agency.js';
 export { default as booking } from './booking.js';
 export { default as calendar } from './calendar.js';
 export { default as callSheet } from './callSheet.js';

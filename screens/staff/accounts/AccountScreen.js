@@ -18,6 +18,8 @@ import {
 import { deactivateAccount, reactivateAccount, reissuePassword } from '../../../src/firebase/accounts';
 import { useProfile } from '../../../src/hooks/useProfile';
 import { useSubmit } from '../../../src/hooks/useSubmit';
+import { DownloadDataRow } from '../../deletion/rows';
+import { EraseAccountRow } from '../deletion/CompleteDeletionScreen';
 import { useInvite, useMailReport } from './inviting';
 
 export function AccountScreen({ navigation, route }) {
@@ -45,6 +47,8 @@ export function AccountScreen({ navigation, route }) {
               onPress={() => navigation.navigate('ChangeRole', { memberId })}
             />
             {member.status === 'inactive' ? <ReactivateButton member={member} /> : <AccessButtons member={member} />}
+            <DownloadDataRow memberId={memberId} />
+            <EraseAccountRow member={member} />
           </>
         )}
       </Loaded>

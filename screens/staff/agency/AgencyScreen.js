@@ -1,6 +1,7 @@
 import { Page } from '../../../components/Page';
 import { Row } from '../../../components/Row';
 import { useSession } from '../../../contexts/SessionContext';
+import { t } from '../../../functions/shared/language.js';
 import { settings } from '../../../utils/settings';
 
 export function AgencyScreen({ navigation }) {
@@ -9,20 +10,26 @@ export function AgencyScreen({ navigation }) {
     <Page title={settings.agencyName}>
       <Row
         icon="gift-outline"
-        title="Perks"
-        subtitle="Services and partner offers for members"
+        title={t('agency.perks')}
+        subtitle={t('agency.perksHint')}
         onPress={() => navigation.navigate('Perks')}
       />
       <Row
         icon="business-outline"
-        title="Bank details"
-        subtitle="Where members send transfers"
+        title={t('agency.bank')}
+        subtitle={t('agency.bankHint')}
         onPress={() => navigation.navigate('EditBankDetails')}
       />
       <Row
+        icon="mail-outline"
+        title={t('mail.title')}
+        subtitle={t('mail.subtitle')}
+        onPress={() => navigation.navigate('MailStatus')}
+      />
+      <Row
         icon="settings-outline"
-        title="Settings"
-        subtitle={`Signed in as ${member.fullName}`}
+        title={t('agency.settings')}
+        subtitle={t('agency.settingsHint', { name: member.fullName })}
         onPress={() => navigation.navigate('Settings')}
       />
     </Page>

@@ -232,11 +232,18 @@ service cloud.firestore {
       allow read: if isStaff() || (isAdmitted() && request.auth.uid in resource.data.memberIds);
     }
 
+    // A shoot holds everyone's status. A member's own copy of it is in their booking.
     match /shoots/{id} {
-      allow read: if isStaff() || (isAdmitted() && request.auth.uid in resource.data.memberIds);
+      allow read: if isStaff();
     }
 
-    match /shootAcks/{id} {
+    match /bookings/{id} {
+      allow read: if isStaff() || isOwner(resource.data.memberId);
+      // The id is shootId_uid. A member may wait for their own booking, and learns nothing of anyone else's.
+      allow get: if resource == null && isOwner(id.split('_')[1]);
+    }
+
+    match /daysOff/{id} {
       allow read: if isStaff() || isOwner(resource.data.memberId);
     }
 

@@ -28,12 +28,19 @@ export async function requireMember(memberId, transaction) {
   return member;
 }
 
-/** For casts and guest lists: one round trip, however many there are. */
-export async function requireMembers(memberIds, transaction) {
-  if (memberIds.length === 0) return;
+/** Those of `memberIds` who are not being erased: one round trip, however many there are. */
+export async function keepWritable(memberIds, transaction) {
+  if (memberIds.length === 0) return [];
   const refs = memberIds.map((id) => db.doc(`members/${id}`));
   const members = await transaction.getAll(...refs, { fieldMask: ['erasing'] });
-  if (!members.map(recordOf).every(isWritable)) {
+  return members
+    .map(recordOf)
+    .filter(isWritable)
+    .map(({ id }) => id);
+}
+
+export async function requireMembers(memberIds, transaction) {
+  if ((await keepWritable(memberIds, transaction)).length < memberIds.length) {
     throw new Refusal(t('server.listedMemberGone'), { field: 'memberIds', reason: 'gone' });
   }
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { db } from '../core/admin.js';
 import { recordId } from '../shared/fields.js';
+import { t } from '../shared/language.js';
 import { Refusal } from '../shared/refusal.js';
 import { shootsOfProject } from './records.js';
 
@@ -9,7 +10,7 @@ export const deleteProject = {
   run: ({ input: { id } }) =>
     db.runTransaction(async (transaction) => {
       const { empty } = await transaction.get(shootsOfProject(id).limit(1));
-      if (!empty) throw new Refusal('This project still has shoots. Delete them, or move them to another project.');
+      if (!empty) throw new Refusal(t('shoots.refusal.projectHasShoots'));
       transaction.delete(db.doc(`projects/${id}`));
     }),
 };

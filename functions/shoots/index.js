@@ -1,12 +1,28 @@
-import { acknowledgeRemoval } from './acknowledgeRemoval.js';
-import { acknowledgeShoot } from './acknowledgeShoot.js';
+import { addPhotoLink } from './addPhotoLink.js';
+import { answerBookings, markNewsSeen, reportLate } from './answers.js';
+import { anyonesDaysOff, ownDaysOff } from './daysOff.js';
 import { deleteProject } from './deleteProject.js';
 import { deleteShoot } from './deleteShoot.js';
-import { remindCast } from './remindCast.js';
+import { jobNews } from './jobNews.js';
+import { memberData } from './memberData.js';
+import { remindCast, remindOnTheEve } from './reminders.js';
 import { saveProject } from './saveProject.js';
 import { saveShoot } from './saveShoot.js';
+import { setCastStatus } from './setCastStatus.js';
 
 export default {
-  memberActions: { acknowledgeShoot, acknowledgeRemoval },
-  staffActions: { saveProject, deleteProject, saveShoot, deleteShoot, remindCast },
+  memberActions: { answerBookings, reportLate, markNewsSeen, ...ownDaysOff },
+  staffActions: {
+    saveProject,
+    deleteProject,
+    saveShoot,
+    deleteShoot,
+    setCastStatus,
+    addPhotoLink,
+    remindCast,
+    ...anyonesDaysOff,
+  },
+  sweepSteps: [remindOnTheEve],
+  letters: { jobNews },
+  memberData,
 };

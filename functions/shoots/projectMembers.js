@@ -1,29 +1,43 @@
 import { db } from '../core/admin.js';
 import { recordsOf, requireRecord } from '../core/records.js';
+import { t } from '../shared/language.js';
 import { LIMITS } from '../shared/limits.js';
 import { Refusal } from '../shared/refusal.js';
 import { shootsOfProject } from './records.js';
 
 export async function readCasts(projectId, transaction) {
-  return recordsOf(await transaction.get(shootsOfProject(projectId).select('memberIds')));
+  return recordsOf(await transaction.get(shootsOfProject(projectId).select('memberIds', 'jobId', 'date')));
 }
 
 /** A project is open to those whom staff listed on it, and to the cast of each of its shoots. */
 export function membersOfProject(listedIds, shoots) {
   const memberIds = [...new Set([...listedIds, ...shoots.flatMap((shoot) => shoot.memberIds)])];
   if (memberIds.length <= LIMITS.cast) return memberIds;
-  throw new Refusal(
-    `A project can have at most ${LIMITS.cast} people across its shoots. This would make ${memberIds.length}.`,
-    { field: 'memberIds' },
-  );
+  throw new Refusal(t('shoots.refusal.projectFull', { max: LIMITS.cast, total: memberIds.length }), {
+    field: 'memberIds',
+  });
 }
 
-/** Reads what a shoot's new cast means for a project, and gives the write, to run after the transaction's other reads. */
-export async function prepareRecast(transaction, { projectId, id, memberIds }) {
-  const [project, casts] = await Promise.all([
-    requireRecord(`projects/${projectId}`, 'project', transaction),
-    readCasts(projectId, transaction),
-  ]);
-  const members = membersOfProject(project.listedIds, [...casts.filter((cast) => cast.id !== id), { memberIds }]);
-  return () => transaction.update(db.doc(`projects/${projectId}`), { memberIds: members });
+/** A project that the shoot editor made takes its dates from its shoots, until staff edit it. */
+export const projectNamed = (id, title, client) => ({
+  id,
+  title,
+  client,
+  role: '',
+  listedIds: [],
+  revision: 1,
+  followsShoots: true,
+});
+
+/**
+ * Reads what it means for a project that the job `jobId` has just these `days` in it, and gives the write, to run
+ * after the transaction's other reads. `unsaved` is the project if it is new.
+ */
+export async function prepareRecast(transaction, { projectId, jobId, days, unsaved }) {
+  const { id, ...project } = unsaved ?? (await requireRecord(`projects/${projectId}`, 'project', transaction));
+  const shoots = [...(await readCasts(id, transaction)).filter((shoot) => shoot.jobId !== jobId), ...days];
+  const dates = shoots.map(({ date }) => date).sort();
+  const period = project.followsShoots && dates.length > 0 && { startDate: dates[0], endDate: dates.at(-1) };
+  const recast = { ...project, ...period, memberIds: membersOfProject(project.listedIds, shoots) };
+  return () => transaction.set(db.doc(`projects/${id}`), recast);
 }

@@ -1,34 +1,41 @@
-import { db } from '../core/admin.js';
-import { isWritable, recordOf, recordsOf, requireRecord } from '../core/records.js';
+import { db, Timestamp } from '../core/admin.js';
+import { recordOf, recordsOf, requireRecord } from '../core/records.js';
+import { t } from '../shared/language.js';
 import { Refusal } from '../shared/refusal.js';
+import { bookingIdOf } from '../shared/shoots/bookings.js';
 
-export const ackRef = (shootId, memberId) => db.doc(`shootAcks/${shootId}_${memberId}`);
+export const bookingRef = (shootId, memberId) => db.doc(`bookings/${bookingIdOf(shootId, memberId)}`);
 
 export const shootsOfProject = (projectId) => db.collection('shoots').where('projectId', '==', projectId);
 
-/** The stored shoot, with `closesAt` as a Date like that of one about to be saved. */
-export async function requireShoot(id, transaction) {
-  const shoot = await requireRecord(`shoots/${id}`, 'shoot', transaction);
-  return { ...shoot, closesAt: shoot.closesAt.toDate() };
+/** Stored instants become Dates, so that a stored record compares with one about to be saved. */
+export function withDates(value) {
+  if (value instanceof Timestamp) return value.toDate();
+  if (Array.isArray(value)) return value.map(withDates);
+  if (value?.constructor !== Object) return value;
+  return Object.fromEntries(Object.entries(value).map(([key, inner]) => [key, withDates(inner)]));
 }
 
-/** The revision that a save makes of `before` (null for a new record). Refuses an editor that began from an older one. */
-export function nextRevision(before, startedFrom, noun) {
-  if (!before) return 1;
-  if (before.revision === startedFrom) return startedFrom + 1;
-  throw new Refusal(`Not saved yet: someone else has changed this ${noun}. Check their changes, then save again.`, {
-    reason: 'stale',
-  });
+async function readWhere(collection, field, value, transaction) {
+  return withDates(recordsOf(await transaction.get(db.collection(collection).where(field, '==', value))));
 }
 
-export async function readAcks(shootId, transaction) {
-  return recordsOf(await transaction.get(db.collection('shootAcks').where('shootId', '==', shootId)));
+export const readJob = (jobId, transaction) => readWhere('shoots', 'jobId', jobId, transaction);
+export const readBookings = (shootId, transaction) => readWhere('bookings', 'shootId', shootId, transaction);
+
+/** The shoot `id`, and all the `days` of its job. */
+export async function requireJobOf(id, transaction) {
+  const { jobId } = await requireRecord(`shoots/${id}`, 'shoot', transaction);
+  const days = await readJob(jobId, transaction);
+  return { shoot: days.find((day) => day.id === id), days };
 }
 
-/** Those of `memberIds` who are not being erased, and so may still be notified. */
-export async function keepWritable(memberIds, transaction) {
-  if (memberIds.length === 0) return [];
-  const refs = memberIds.map((id) => db.doc(`members/${id}`));
-  const found = (await transaction.getAll(...refs, { fieldMask: ['erasing'] })).map(recordOf);
-  return found.filter(isWritable).map(({ id }) => id);
+export async function requireBooking(shootId, memberId, transaction) {
+  const booking = withDates(recordOf(await transaction.get(bookingRef(shootId, memberId))));
+  if (!booking) throw new Refusal(t('shoots.refusal.notBooked'), { reason: 'gone' });
+  return booking;
+}
+
+export function writeBooking(transaction, { id, ...booking }) {
+  transaction.set(db.doc(`bookings/${id}`), booking);
 }

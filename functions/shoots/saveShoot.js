@@ -1,68 +1,82 @@
-import * as z from 'zod';
-import { db } from '../core/admin.js';
 import { requireMembers, requireRecord } from '../core/records.js';
+import { nextRevision, SAVE_FIELDS } from '../core/revision.js';
 import { runOnce } from '../core/runOnce.js';
-import { recordId, requestId } from '../shared/fields.js';
+import { agencyTimeZone } from '../core/settings.js';
+import { recordId } from '../shared/fields.js';
+import { t } from '../shared/language.js';
+import { Refusal } from '../shared/refusal.js';
+import { idOfFurtherDay } from '../shared/shoots/draft.js';
 import { shootSchema } from '../shared/shoots/schemas.js';
+import { isCalledOff } from '../shared/shoots/terms.js';
+import { zoneChoices } from '../shared/timeZones.js';
+import { standingOf, withCast } from './cast.js';
 import { instantsOf } from './instants.js';
-import { isExpected, photosNotice, removalNotice, saveNotice, tellCast } from './notices.js';
-import { prepareRecast } from './projectMembers.js';
-import { keepWritable, nextRevision, readAcks, requireShoot } from './records.js';
-import { updateAcks } from './updateAcks.js';
+import { projectNamed } from './projectMembers.js';
+import { readJob, requireJobOf } from './records.js';
+import { storeJob } from './storeJob.js';
 
-function buildShoot(fields, project, revision) {
-  const ownCalls = fields.ownCalls.filter(({ memberId }) => fields.memberIds.includes(memberId));
-  return {
-    ...fields,
-    ...instantsOf({ ...fields, ownCalls }),
-    projectTitle: project.title,
-    photoUrl: fields.photoLinks[0]?.url ?? null,
-    revision,
+/** Who is in a job, and who of them is confirmed on none of its days. */
+function castOfJob(days) {
+  const memberIds = [...new Set(days.flatMap((day) => day.memberIds))];
+  const isConfirmed = (id) => days.some((day) => day.memberIds.includes(id) && !day.optionIds.includes(id));
+  return { memberIds, optionIds: memberIds.filter((id) => !isConfirmed(id)) };
+}
+
+/**
+ * A new status in the editor is everyone's. Otherwise each keeps the one that they have in `cast`, and a newcomer
+ * joins as `joinAs` says.
+ */
+function optionRuleOf(cast, { status, joinAs }) {
+  const standing = standingOf(cast);
+  const chosen = status === 'cancelled' ? standing : status;
+  return (memberId) => {
+    if (!cast.memberIds.includes(memberId)) return (joinAs ?? chosen) === 'option';
+    return chosen === standing ? cast.optionIds.includes(memberId) : chosen === 'option';
   };
 }
 
-/** The casts that projects must take in: this shoot's if it is new to them, and none for a project that it has left. */
-function recastsOf(before, shoot) {
-  if (!before) return [shoot];
-  if (before.projectId !== shoot.projectId) return [shoot, { ...before, memberIds: [] }];
-  return before.memberIds.join() === shoot.memberIds.join() ? [] : [shoot];
+async function findProject({ projectId, newTitle, newClient, requestId }, before, transaction) {
+  // An editor that stayed open after its first save still names the project that the save made.
+  const id = projectId ?? (before?.projectTitle === newTitle ? before.projectId : null);
+  if (id) return { project: await requireRecord(`projects/${id}`, 'project', transaction) };
+  const project = projectNamed(requestId, newTitle, newClient);
+  return { project, newProject: project };
 }
 
-function announce(transaction, { before, shoot, removedIds, now }) {
-  const tell = (topic, memberIds, noticeOf) =>
-    tellCast(transaction, { occasion: `${topic}${shoot.revision}`, shoot, memberIds, now }, noticeOf);
-  const isNewLink = ({ url }) => !before.photoLinks.some((link) => link.url === url);
-
-  tell('saved', shoot.memberIds, (terms, memberId) => saveNotice(terms, memberId, { before, shoot, now }));
-  if (before ? shoot.photoLinks.some(isNewLink) : shoot.photoUrl) tell('photos', shoot.memberIds, photosNotice);
-  if (before && isExpected(before, now)) {
-    const removal = { occasion: `removed${shoot.revision}`, shoot: before, memberIds: removedIds, now };
-    tellCast(transaction, removal, removalNotice);
-  }
+async function readStored({ id, jobId, projectId }, transaction) {
+  if (id) return requireJobOf(id, transaction);
+  const days = jobId ? await readJob(jobId, transaction) : [];
+  return { shoot: null, days: days.filter((day) => day.projectId === projectId) };
 }
 
-/** Creates a shoot, or with `id` replaces the `revision` of it that the editor started from. */
+/**
+ * Creates a shoot, as a further day of `jobId` if given, or with `id` replaces the `revision` that the editor started
+ * from. Each of `moreDays` gets a copy of it. A job is in one project, so its other days follow this one's.
+ */
 export const saveShoot = {
-  schema: shootSchema.extend({ id: recordId.nullish(), revision: z.int().nullish(), requestId }),
-  run(request) {
-    const { input, now } = request;
-    const { id, revision, requestId: newId, ...fields } = input;
-    return runOnce(request, async (transaction) => {
-      const before = id ? await requireShoot(id, transaction) : null;
-      const project = await requireRecord(`projects/${fields.projectId}`, 'project', transaction);
-      const stored = buildShoot(fields, project, nextRevision(before, revision, 'shoot'));
-      const shoot = { ...stored, id: id ?? newId };
-      const leaving = before?.memberIds.filter((memberId) => !shoot.memberIds.includes(memberId)) ?? [];
-      await requireMembers(shoot.memberIds, transaction);
-      const removedIds = await keepWritable(leaving, transaction);
-      const acks = before ? await readAcks(id, transaction) : [];
-      const recasts = await Promise.all(recastsOf(before, shoot).map((cast) => prepareRecast(transaction, cast)));
+  schema: shootSchema.safeExtend({ ...SAVE_FIELDS, jobId: recordId.nullish() }),
+  run: (request) =>
+    runOnce(request, async (transaction) => {
+      const { input } = request;
+      const { id, revision, requestId, jobId, newTitle, newClient, joinAs, moreDays, ...fields } = input;
+      const { shoot: before, days } = await readStored(input, transaction);
+      const next = nextRevision(before, revision);
+      const { project, newProject } = await findProject(input, before, transaction);
+      await requireMembers(fields.memberIds, transaction);
+      if (!Object.hasOwn(zoneChoices(agencyTimeZone()), fields.timeZone)) {
+        throw new Refusal(t('shoots.refusal.chooseZone'), { field: 'timeZone' });
+      }
 
-      transaction.set(db.doc(`shoots/${shoot.id}`), stored);
-      recasts.forEach((write) => write());
-      updateAcks(transaction, { before, shoot, acks, now });
-      announce(transaction, { before, shoot, removedIds, now });
+      const job = { jobId: days[0]?.jobId ?? requestId, projectId: project.id, projectTitle: project.title };
+      const sheet = withCast({ ...fields, ...job }, fields.memberIds, optionRuleOf(before ?? castOfJob(days), input));
+      const dayWith = (own) => ({ ...sheet, ...own, ...instantsOf({ ...sheet, ...own }) });
+      const shoot = dayWith({ id: id ?? requestId, revision: next });
+      const after = [shoot, ...days.filter((day) => day !== before).map((day) => ({ ...day, ...job }))];
+      for (const { date } of moreDays) {
+        const isThere = after.some((day) => day.date === date && day.kind === shoot.kind && !isCalledOff(day));
+        if (!isThere) after.push(dayWith({ id: idOfFurtherDay(requestId, date), revision: 1, date, photoLinks: [] }));
+      }
+      await storeJob(transaction, { before: days, after, newProject }, request);
       return { id: shoot.id, revision: shoot.revision };
-    });
-  },
+    }),
 };

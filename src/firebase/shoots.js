@@ -1,35 +1,47 @@
+// Only staff read shoots. A member reads their own bookings.
 import { limit, orderBy, where } from 'firebase/firestore';
-import { shiftDay } from '../../functions/shared/days.js';
+import { DAY_MS } from '../../functions/shared/days.js';
 import { callAsStaff } from './actions';
 import { documentSource, listSource } from './sources';
 
+/** A shoot closes at the end of its day, so this reaches today and the three days after it. */
+const OPTION_DUE_DAYS = 4;
+const PHOTOS_AWAITED_DAYS = 30;
+
+const inDays = (count) => new Date(Date.now() + count * DAY_MS);
+const upcoming = () => [where('closesAt', '>', new Date()), orderBy('closesAt')];
+const past = () => [where('closesAt', '<=', new Date()), orderBy('closesAt', 'desc')];
+
 export const shootSource = (id) => documentSource('shoots', id);
 
-/** Staff pass no `memberId`, and get the whole agency's. */
-function shootsSource(name, constraints, { memberId, count }) {
-  const cast = memberId ? [where('memberIds', 'array-contains', memberId)] : [];
-  const key = `${name}&of=${memberId ?? 'all'}&first=${count}`;
-  return listSource('shoots', key, [...cast, ...constraints, limit(count)]);
-}
+export const upcomingShootsSource = (count) => listSource('shoots', `upcoming=${count}`, [...upcoming(), limit(count)]);
 
-const upcoming = () => [where('closesAt', '>', new Date()), orderBy('closesAt')];
+export const pastShootsSource = (count) => listSource('shoots', `past=${count}`, [...past(), limit(count)]);
 
-/** Not paged, since every one of them must open with no signal. One person's diary does not grow with the agency. */
-export function ownUpcomingShootsSource(memberId) {
-  const constraints = [where('memberIds', 'array-contains', memberId), ...upcoming()];
-  return listSource('shoots', `upcoming&of=${memberId}`, constraints, { pinned: true });
-}
+export const projectShootsSource = (projectId, count) =>
+  listSource('shoots', `project=${projectId}&first=${count}`, [
+    where('projectId', '==', projectId),
+    orderBy('startsAt'),
+    limit(count),
+  ]);
 
-export const upcomingShootsSource = (count) => shootsSource('upcoming', upcoming(), { count });
+export const jobShootsSource = (jobId) => listSource('shoots', `job=${jobId}`, [where('jobId', '==', jobId)]);
 
-export const pastShootsSource = (count, memberId) =>
-  shootsSource('past', [where('closesAt', '<=', new Date()), orderBy('closesAt', 'desc')], { memberId, count });
+export const dueOptionsSource = () =>
+  listSource('shoots', 'dueOptions', [
+    where('hasOptions', '==', true),
+    where('closesAt', '<=', inDays(OPTION_DUE_DAYS)),
+    ...upcoming(),
+  ]);
 
-export const projectShootsSource = (projectId, count, memberId) =>
-  shootsSource(`project=${projectId}`, [where('projectId', '==', projectId), orderBy('startsAt')], { memberId, count });
-
-export const shootsAroundDaySource = (day) =>
-  listSource('shoots', `around=${day}`, [where('date', 'in', [shiftDay(day, -1), day, shiftDay(day, 1)])]);
+export const shootsWithoutPhotosSource = () =>
+  listSource('shoots', 'withoutPhotos', [
+    where('awaitsPhotos', '==', true),
+    where('closesAt', '>', inDays(-PHOTOS_AWAITED_DAYS)),
+    ...past(),
+  ]);
 
 export const saveShoot = (shoot) => callAsStaff('saveShoot', shoot);
 export const deleteShoot = (id, requestId) => callAsStaff('deleteShoot', { id, requestId });
+export const addPhotoLink = (link) => callAsStaff('addPhotoLink', link);
+export const ownUpcomingShootsSource = () => null;

@@ -45,8 +45,8 @@ const TABLE = {
     [
       'sizeRequests',
       'projects',
-      'shoots',
-      'shootAcks',
+      'bookings',
+      'daysOff',
       'contracts',
       'offers',
       'ledger',
@@ -60,6 +60,7 @@ const TABLE = {
     { get: OWNER_AND_STAFF, list: ['staff'] },
   ),
   'threads/UID/messages/message': { get: OWNER_AND_STAFF, list: OWNER_AND_STAFF },
+  'shoots/UID': { get: ['staff'], list: ['staff'] },
   'staffNotes/UID': { get: ['staff'] },
   'agency/contact': { get: ALL_ADMITTED },
   'notifications/UID': { get: ['owner'] },

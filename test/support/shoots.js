@@ -1,8 +1,9 @@
 import { dayAt } from '../../functions/core/time.js';
 import { shiftDay } from '../../functions/shared/days.js';
+import { bookingIdOf } from '../../functions/shared/shoots/bookings.js';
 import { draftOfShoot } from '../../functions/shared/shoots/draft.js';
 import { callTermsOf } from '../../functions/shared/shoots/terms.js';
-import { readRecord } from './database.js';
+import { readAll, readRecord } from './database.js';
 import { actAs } from './people.js';
 
 export const dayFromToday = (count) => shiftDay(dayAt(new Date()), count);
@@ -35,6 +36,28 @@ export async function changeShoot(staff, { id }, changes) {
   return readRecord(`shoots/${id}`);
 }
 
-/** Acknowledges `shoot` as that record has it, which may be out of date. */
-export const acknowledge = (member, shoot) =>
-  actAs(member, 'acknowledgeShoot', { id: shoot.id, seen: callTermsOf(shoot, member.id) });
+export async function setStatus(staff, { id }, members, status, options) {
+  await actAs(staff, 'setCastStatus', { id, memberIds: members.map((member) => member.id), status, ...options });
+  return readRecord(`shoots/${id}`);
+}
+
+/** Every day of `shoot`'s job, in order. */
+export async function daysOfJob({ jobId }) {
+  return (await readAll('shoots')).filter((day) => day.jobId === jobId).sort((a, b) => a.startsAt - b.startsAt);
+}
+
+export const bookingOf = (member, shoot) => readRecord(`bookings/${bookingIdOf(shoot.id, member.id)}`);
+
+/** Answers one or several shoots as those records have them, which may be out of date. */
+export async function answer(member, shoots, word = 'yes', reason = '') {
+  const days = [shoots].flat().map(async (shoot) => {
+    const shown = shoot.memberIds?.includes(member.id) === false ? (await bookingOf(member, shoot)).shoot : shoot;
+    return { id: shoot.id, seen: callTermsOf(shown, member.id) };
+  });
+  return actAs(member, 'answerBookings', { days: await Promise.all(days), answer: word, reason });
+}
+
+export async function addDaysOff(member, fields) {
+  const { id } = await actAs(member, 'saveDaysOff', { firstDay: dayFromToday(3), ...fields });
+  return readRecord(`daysOff/${id}`);
+}

@@ -1,36 +1,76 @@
-import { readClock } from '../clock.js';
-import { daysBetween } from '../days.js';
-import { workingHoursOf } from './schedule.js';
-import { isCalledOff } from './terms.js';
+// A diary is `{ shoots, invitations, daysOff }`: what the agency has on some days.
+import { daysBetween, MINUTE_MS } from '../days.js';
+import { t } from '../language.js';
+import { isWithin } from './daysOff.js';
+import { callOf, daysOf, workingHoursOf } from './schedule.js';
+import { isCalledOff, statusOf } from './terms.js';
 
 export const REST_HOURS = 8;
 
-const readTimes = (rows) => rows.map((row) => ({ ...row, time: readClock(row.time).value })).filter(({ time }) => time);
+const FIRMEST_FIRST = ['shoot', 'dayOff', 'event', 'option'];
 
-/** Compares clock times, as if both shoots were in one zone. */
-function leavesNoRest(shoot, other, memberId) {
-  const [mine, theirs] = [shoot, other].map((each) => workingHoursOf(each, memberId));
-  const later = 24 * daysBetween(shoot.date, other.date);
-  return Math.max(theirs.from + later - mine.to, mine.from - theirs.to - later) < REST_HOURS;
+function* commitmentsIn({ shoots, invitations, daysOff }) {
+  for (const shoot of shoots.filter((each) => !isCalledOff(each))) {
+    for (const memberId of shoot.memberIds) {
+      const days = daysOf(shoot, memberId);
+      const type = statusOf(shoot, memberId) === 'option' ? 'option' : 'shoot';
+      yield [{ firstDay: days[0], lastDay: days.at(-1) }, aboutShoot(type, shoot, memberId)];
+    }
+  }
+  for (const { eventId, memberId, rsvp, event } of invitations) {
+    if (rsvp !== 'confirmed' || event.status === 'cancelled') continue;
+    const dayAt = (instant) => new Date(instant + event.utcOffset * MINUTE_MS).toISOString().slice(0, 10);
+    const range = { firstDay: event.date, lastDay: dayAt(event.endsAt - 1) };
+    yield [range, { type: 'event', id: eventId, memberId, title: event.title, time: event.startTime }];
+  }
+  for (const range of daysOff) {
+    yield [range, { type: 'dayOff', id: range.id, memberId: range.memberId, title: range.reason, time: null }];
+  }
 }
 
-/**
- * `[{ other, memberId }]` for each of a draft's cast who is also on one of the shoots `others`: on the same day, or
- * with too little rest between the two. The draft may be half typed.
- */
-export function findClashes(draft, others) {
-  if (isCalledOff(draft)) return [];
-  const shoot = {
-    date: draft.date,
-    callTime: readClock(draft.callTime).value,
-    ownCalls: readTimes(draft.ownCalls),
-    schedule: readTimes(draft.schedule),
-  };
-  const clashes = ({ other, memberId }) =>
-    draft.memberIds.includes(memberId) &&
-    (other.date === shoot.date || (shoot.callTime && leavesNoRest(shoot, other, memberId)));
-  return others
-    .filter((other) => !isCalledOff(other))
-    .flatMap((other) => other.memberIds.map((memberId) => ({ other, memberId })))
-    .filter(clashes);
+function aboutShoot(type, shoot, memberId) {
+  return { type, id: shoot.id, memberId, title: shoot.projectTitle, time: callOf(shoot, memberId).time };
+}
+
+/** Member id → `[{ type, id, memberId, day, title, time }]`, firmest first. `day` is the first of `days` that it takes. */
+export function findCommitments(diary, days) {
+  const found = [...commitmentsIn(diary)]
+    .map(([range, commitment]) => ({ ...commitment, day: days.find(isWithin(range)) }))
+    .filter(({ day }) => day)
+    .sort((a, b) => FIRMEST_FIRST.indexOf(a.type) - FIRMEST_FIRST.indexOf(b.type));
+  const byMember = new Map(found.map(({ memberId }) => [memberId, []]));
+  found.forEach((commitment) => byMember.get(commitment.memberId).push(commitment));
+  return byMember;
+}
+
+/** Someone who is only on option can still be offered. */
+export const isBusy = (commitments = []) => commitments.some(({ type }) => type !== 'option');
+
+/** "Booked: Night film, 21:00". */
+export function describeCommitment({ type, title, time }) {
+  const details = [title, time].filter(Boolean).join(', ');
+  return [t(`shoots.commitment.${type}`, { hours: REST_HOURS }), details].filter(Boolean).join(': ');
+}
+
+/** Only between an end and a start that staff have given. It compares clock times, as if both were in one zone. */
+function leavesNoRest(shoot, other, memberId) {
+  const [earlier, later] = shoot.date < other.date ? [shoot, other] : [other, shoot];
+  const [{ to }, { from }] = [workingHoursOf(earlier, memberId), workingHoursOf(later, memberId)];
+  return to !== null && from !== null && from + 24 * daysBetween(earlier.date, later.date) - to < REST_HOURS;
+}
+
+/** The commitments that `shoot` would run into for its cast, and, as the type `rest`, shoots too close before or after. */
+export function findClashes(shoot, diary) {
+  if (isCalledOff(shoot)) return [];
+  const commitments = [...commitmentsIn(diary)];
+  return shoot.memberIds.flatMap((memberId) => {
+    const days = daysOf(shoot, memberId);
+    return commitments.flatMap(([range, commitment]) => {
+      if (commitment.memberId !== memberId) return [];
+      const day = days.find(isWithin(range));
+      if (day) return { ...commitment, day };
+      const other = diary.shoots.find(({ id }) => id === commitment.id);
+      return other && leavesNoRest(shoot, other, memberId) ? { ...commitment, type: 'rest', day: other.date } : [];
+    });
+  });
 }

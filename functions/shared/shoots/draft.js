@@ -1,12 +1,20 @@
-import { shiftDay } from '../days.js';
-import { isCalledOff } from './terms.js';
+import { readClock } from '../clock.js';
+import { readDay, shiftDay } from '../days.js';
+import { shiftClock, timelineOf } from './schedule.js';
+import { isCalledOff, statusOf } from './terms.js';
 
 /** A draft is a shoot as its editor holds it: text, and lists of text. */
 export const EMPTY_SHOOT_DRAFT = {
   projectId: '',
+  newTitle: '',
+  newClient: '',
+  kind: 'shoot',
   status: 'confirmed',
+  joinAs: '',
   date: '',
+  moreDays: [],
   callTime: '',
+  endTime: '',
   timeZone: '',
   location: '',
   directions: '',
@@ -23,16 +31,27 @@ export const EMPTY_SHOOT_DRAFT = {
 };
 
 export function draftOfShoot(shoot) {
-  return {
-    ...Object.fromEntries(Object.keys(EMPTY_SHOOT_DRAFT).map((field) => [field, shoot[field] ?? ''])),
-    ownCalls: shoot.ownCalls.map(({ memberId, time }) => ({ memberId, time })),
-  };
+  const draft = Object.fromEntries(
+    Object.entries(EMPTY_SHOOT_DRAFT).map(([field, empty]) => [field, shoot[field] ?? empty]),
+  );
+  return { ...draft, ownCalls: draft.ownCalls.map(({ memberId, time }) => ({ memberId, time })) };
 }
 
 export function draftOfNextDay(shoot) {
   const status = isCalledOff(shoot) ? 'option' : shoot.status;
   return { ...draftOfShoot(shoot), status, date: shiftDay(shoot.date, 1), photoLinks: [] };
 }
+
+/** On the eve, for those who are confirmed, or for everyone while nobody is. */
+export function draftOfFitting(shoot) {
+  const { projectId, status, timeZone, memberIds } = draftOfNextDay(shoot);
+  const cast = status === 'confirmed' ? memberIds.filter((id) => statusOf(shoot, id) === status) : memberIds;
+  const fitting = { kind: 'fitting', date: shiftDay(shoot.date, -1), memberIds: cast };
+  return { ...EMPTY_SHOOT_DRAFT, projectId, status, timeZone, ...fitting };
+}
+
+/** The first day that a save makes has the request's own id. */
+export const idOfFurtherDay = (requestId, date) => `${requestId}-${date}`;
 
 export function draftOfProject({ title, client, role, startDate, endDate, listedIds }) {
   return { title, client, role, startDate, endDate: endDate ?? '', memberIds: listedIds };
@@ -44,3 +63,34 @@ export const ROW_SUBJECTS = {
   ownCalls: ({ memberId }) => memberId,
   photoLinks: ({ url }) => url,
 };
+
+const timeIn = (text) => readClock(text).value ?? null;
+const readRows = (rows) =>
+  rows.map((row, place) => ({ ...row, place, time: timeIn(row.time) })).filter(({ time }) => time);
+
+/** A half-typed draft with its times read. A row with no time yet is left out, and the others know their `place`. */
+export function readDraftTimes(draft) {
+  const callTime = timeIn(draft.callTime);
+  const [ownCalls, schedule] = [draft.ownCalls, draft.schedule].map(readRows);
+  return { ...draft, callTime, endTime: callTime && timeIn(draft.endTime), ownCalls, schedule };
+}
+
+export const datesOfDraft = ({ date, moreDays }) =>
+  [...new Set([date, ...moreDays.map((day) => day.date)])].filter((day) => readDay(day).value);
+
+/** The draft's schedule and end time, moved as far as its call has moved from `formerCall`. */
+export function shiftTimes({ callTime, endTime, schedule }, formerCall) {
+  const shift = (text) => (timeIn(text) ? shiftClock(timeIn(text), formerCall, timeIn(callTime)) : text);
+  return { endTime: shift(endTime), schedule: schedule.map((line) => ({ ...line, time: shift(line.time) })) };
+}
+
+/** The lines that a moved call has left on its other side, such as a shuttle that would leave after the call. */
+export function findStrandedLines(before, shoot) {
+  if (!before.callTime || !shoot.callTime) return [];
+  function sideOf(line, of) {
+    const timeline = timelineOf(of);
+    const place = timeline.findIndex(({ time, label }) => time === line.time && label === line.label);
+    return place < 0 ? 0 : Math.sign(place - timeline.findIndex(({ isCall }) => isCall));
+  }
+  return shoot.schedule.filter((line) => sideOf(line, before) * sideOf(line, shoot) < 0);
+}

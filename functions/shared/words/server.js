@@ -12,6 +12,10 @@ export default {
     tr: 'Henüz kaydedilmedi: bu kaydı başkası değiştirmiş. Değişikliklere bakıp yeniden kaydedin.',
   },
   tooMany: {
+    answers: {
+      en: 'You have changed your answers {{most}} times in an hour. Ring the agency instead.',
+      tr: 'Bir saat içinde yanıtlarınızı {{most}} kez değiştirdiniz. Lütfen ajansı arayın.',
+    },
     threads: {
       en: 'You can open {{most}} requests in an hour. Write in one of those, or try again later.',
       tr: 'Bir saatte en fazla {{most}} talep açabilirsiniz. Açık taleplerinizden birine yazın ya da daha sonra deneyin.',

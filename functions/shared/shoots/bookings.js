@@ -1,0 +1,72 @@
+// A booking is one member's place on one day, with their answer and, as `shoot`, their own copy of the call sheet.
+import * as z from 'zod';
+import { HOUR_MS } from '../days.js';
+import { optionalLine } from '../fields.js';
+import { callInstantOf, callOf, SHORTEST_SHOOT_HOURS, spanOf } from './schedule.js';
+import { isCalledOff, isExpected, isOn, statusOf } from './terms.js';
+
+export const LATE_MINUTES = [10, 20, 30];
+const LATE_FROM_MS = 12 * HOUR_MS;
+const LATE_UNTIL_MS = 2 * HOUR_MS;
+
+/** A change to one of these is told and marked, but asks for no new answer. */
+export const NOTE_FIELDS = ['directions', 'prepNotes', 'costumeNotes', 'embargoDate'];
+
+export const bookingIdOf = (shootId, memberId) => `${shootId}_${memberId}`;
+
+export const declineSchema = z.object({ reason: optionalLine() });
+
+const callAt = ({ shoot, memberId }) => Number(callInstantOf(shoot, memberId));
+
+export const byCall = (a, b) => callAt(a) - callAt(b);
+
+const settledAs = (status) => ({ option: 'holding', confirmed: 'coming' })[status] ?? 'seen';
+
+/** Where a booking stands. A no holds through later changes to the same day, until the member takes it back. */
+export function answerStateOf({ shoot, answer, isWaiting, lateMinutes }) {
+  if (isOn(shoot) && answer === 'no') return 'declined';
+  if (isOn(shoot) && lateMinutes) return 'late';
+  if (isWaiting) return 'waiting';
+  return isCalledOff(shoot) || (isOn(shoot) && answer === 'yes') ? settledAs(shoot.status) : null;
+}
+
+/** How many of a shoot's people stand where. Of its bookings, only those that need attention have to be given. */
+export function tallyAnswers(shoot, bookings) {
+  const states = new Map(shoot.memberIds.map((id) => [id, settledAs(statusOf(shoot, id))]));
+  for (const booking of bookings) {
+    if (booking.shootId === shoot.id && booking.needsAttention) states.set(booking.memberId, answerStateOf(booking));
+  }
+  const tally = { coming: 0, late: 0, declined: 0, waiting: 0, holding: 0, seen: 0 };
+  states.forEach((state) => state && (tally[state] += 1));
+  return tally;
+}
+
+/** The booking that Home leads with. One that has wrapped gives way to the next. */
+export function leadingBookingOf(bookings, now) {
+  const expected = bookings.filter(({ shoot }) => isExpected(shoot, now)).sort(byCall);
+  const accepted = expected.filter(({ answer }) => answer !== 'no');
+  return (accepted.length > 0 ? accepted : expected).find((booking, place, all) => {
+    const { endsAt, endTime, closesAt } = booking.shoot;
+    const next = all[place + 1];
+    const mayBeOver = (endsAt ?? callAt(booking) + SHORTEST_SHOOT_HOURS * HOUR_MS) <= now;
+    // With no end time it may still be running, so only another call on the same day takes its place.
+    return !(next && mayBeOver && (endTime || callAt(next) < closesAt));
+  });
+}
+
+/** The days that an answer to `booking` covers: those of its job that wait with the same status. */
+export function answeredTogether(booking, upcoming) {
+  const waitsWithIt = (other) =>
+    other.id !== booking.id &&
+    other.jobId === booking.jobId &&
+    other.isWaiting &&
+    other.answer !== 'no' &&
+    other.shoot.status === booking.shoot.status;
+  return [booking, ...(booking.isWaiting ? upcoming.filter(waitsWithIt) : [])].sort(byCall);
+}
+
+export function canRunLate(booking, now) {
+  const { shoot, memberId, answer } = booking;
+  if (shoot.status !== 'confirmed' || answer === 'no' || !callOf(shoot, memberId).time) return false;
+  return now > spanOf(shoot, memberId).startsAt - LATE_FROM_MS && now < callAt(booking) + LATE_UNTIL_MS;
+}

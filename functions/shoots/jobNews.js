@@ -1,0 +1,29 @@
+import { db } from '../core/admin.js';
+import { recordsOf } from '../core/records.js';
+import { composeNotice } from '../mail/composeNotice.js';
+import { showDay } from '../shared/days.js';
+import { labelOf, t } from '../shared/language.js';
+import { showCall } from '../shared/notices/shoots.js';
+import { byCall } from '../shared/shoots/bookings.js';
+import { BOOKING_STATUSES, nameShootDay } from '../shared/shoots/terms.js';
+import { agreedDayOf, factsOf } from './announce.js';
+import { withDates } from './records.js';
+
+function describeDay(booking) {
+  const { kind, status } = booking.shoot;
+  const { oldDay } = agreedDayOf(booking);
+  const moved = oldDay ? [t('shoots.mail.insteadOf', { day: showDay(oldDay) })] : [];
+  return [showCall(factsOf(booking)), ...moved, nameShootDay({ kind }), labelOf(BOOKING_STATUSES, status)].join(' · ');
+}
+
+/** Later news of a job replaces this mail while it is queued, so it lists every day as it stands when it is sent. */
+export const jobNews = {
+  async compose(member, facts, now) {
+    const own = db.collection('bookings').where('memberId', '==', member.id).where('jobId', '==', facts.mailAbout);
+    const days = withDates(recordsOf(await own.get()))
+      .filter(({ closesAt, isCast, isWaiting }) => closesAt > now && (isCast || isWaiting))
+      .sort(byCall);
+    const standing = days.length > 0 ? [[t('shoots.mail.standing'), ...days.map(describeDay)].join('\n')] : [];
+    return composeNotice(member, facts, now, ...standing);
+  },
+};

@@ -1,0 +1,67 @@
+import * as z from 'zod';
+import { db } from '../core/admin.js';
+import { spendAllowance } from '../core/allowance.js';
+import { attemptEach } from '../core/attemptEach.js';
+import { keepWritable, recordOf, requireRecord } from '../core/records.js';
+import { runOnce } from '../core/runOnce.js';
+import { MINUTE_MS, shiftDay } from '../shared/days.js';
+import { recordId, requestId } from '../shared/fields.js';
+import { t } from '../shared/language.js';
+import { Refusal } from '../shared/refusal.js';
+import { firstTimeOf, spanOf } from '../shared/shoots/schedule.js';
+import { agreedDayOf, OFF_NOTICES, tellMembers } from './announce.js';
+import { bookingRef, readBookings, withDates } from './records.js';
+
+const MINUTES_BETWEEN_REMINDERS = 10;
+const EVE_REMINDERS_A_SWEEP = 300;
+
+/** Nudges everyone who has not answered the shoot as it stands, or that it is off for them. */
+export const remindCast = {
+  schema: z.object({ id: recordId, requestId }),
+  run: ({ caller, input, now }) =>
+    runOnce({ caller, input, now }, async (transaction) => {
+      const { closesAt } = await requireRecord(`shoots/${input.id}`, 'shoot', transaction);
+      const waiting = (await readBookings(input.id, transaction)).filter(
+        (each) => each.isWaiting && each.closesAt > now,
+      );
+      if (waiting.length === 0) {
+        throw new Refusal(closesAt.toDate() > now ? t('shoots.refusal.everyoneAnswered') : t('shoots.refusal.over'));
+      }
+      const rested = waiting.filter(({ remindedAt }) => now - remindedAt >= MINUTES_BETWEEN_REMINDERS * MINUTE_MS);
+      if (rested.length === 0) {
+        const message = t('shoots.refusal.justReminded', { minutes: MINUTES_BETWEEN_REMINDERS });
+        throw new Refusal(message, { reason: 'too-many' });
+      }
+      const memberIds = await keepWritable(
+        rested.map(({ memberId }) => memberId),
+        transaction,
+      );
+      await spendAllowance(transaction, caller.id, 'reminders');
+
+      memberIds.forEach((memberId) => transaction.update(bookingRef(input.id, memberId), { remindedAt: now }));
+      const notices = rested
+        .filter(({ memberId }) => memberIds.includes(memberId))
+        .map((about) => ({ type: OFF_NOTICES[about.shoot.status] ?? 'answerWanted', about, ...agreedDayOf(about) }));
+      tellMembers(transaction, notices, { occasion: input.requestId, now });
+      return { count: memberIds.length };
+    }),
+};
+
+async function remindOfDay(transaction, ref, now) {
+  const booking = withDates(recordOf(await transaction.get(ref)));
+  // It may have moved or been called off since the query.
+  if (!booking?.remindAt || booking.remindAt > now) return;
+  const { shoot, memberId } = booking;
+  const [isWritable] = await keepWritable([memberId], transaction);
+  transaction.update(ref, { remindAt: null });
+  if (!isWritable || booking.answer === 'no' || spanOf(shoot, memberId).startsAt <= now) return;
+  const { time, dayShift } = firstTimeOf(shoot, memberId);
+  const notice = { type: 'eveOfShoot', about: booking, day: shiftDay(shoot.date, dayShift), time };
+  tellMembers(transaction, [notice], { occasion: shoot.id, now });
+}
+
+/** The evening before a confirmed day, with the member's first time on it. */
+export async function remindOnTheEve(now) {
+  const due = await db.collection('bookings').where('remindAt', '<=', now).limit(EVE_REMINDERS_A_SWEEP).select().get();
+  await attemptEach(due.docs, ({ ref }) => db.runTransaction((transaction) => remindOfDay(transaction, ref, now)));
+}

@@ -46,8 +46,12 @@ service cloud.firestore {
       return value == null || (value is number && value >= min && value <= max);
     }
 
-    function isEmptyOrInSteps(value, min, max, parts) {
-      return value == null || (isEmptyOrWithin(value, min, max) && value * parts == math.floor(value * parts));
+    function isEmptyOrWhole(value, min, max) {
+      return value == null || (value is int && value >= min && value <= max);
+    }
+
+    function isEmptyOrInHalves(value, min, max) {
+      return value == null || (value >= min && value <= max && value * 2 == math.floor(value * 2));
     }
 
     function isEmptyOrLike(value, pattern) {
@@ -140,8 +144,8 @@ service cloud.firestore {
       }
 
       function hasValidMeasurements(data, changed) {
-        return (!('heightCm' in changed) || isEmptyOrInSteps(data.heightCm, 100, 230, 1))
-          && (!('shoeSize' in changed) || isEmptyOrInSteps(data.shoeSize, 20, 55, 2))
+        return (!('heightCm' in changed) || isEmptyOrWhole(data.heightCm, 100, 230))
+          && (!('shoeSize' in changed) || isEmptyOrInHalves(data.shoeSize, 20, 55))
           && (!('weightKg' in changed) || isEmptyOrWithin(data.weightKg, 30, 200))
           && (!('chestCm' in changed) || isEmptyOrWithin(data.chestCm, 40, 200))
           && (!('waistCm' in changed) || isEmptyOrWithin(data.waistCm, 35, 200))
@@ -152,6 +156,8 @@ service cloud.firestore {
           && (!('shoulderCm' in changed) || isEmptyOrWithin(data.shoulderCm, 20, 70))
           && (!('sleeveCm' in changed) || isEmptyOrWithin(data.sleeveCm, 35, 120))
           && (!('headCm' in changed) || isEmptyOrWithin(data.headCm, 40, 70))
+          && (!('jeansWaist' in changed) || isEmptyOrWhole(data.jeansWaist, 20, 60))
+          && (!('jeansLength' in changed) || isEmptyOrWhole(data.jeansLength, 24, 42))
           && (!('size' in changed) || isEmptyOrText(data.size, 12))
           && (!('suitSize' in changed) || isEmptyOrText(data.suitSize, 12))
           && (!('braSize' in changed) || isEmptyOrText(data.braSize, 12))
@@ -173,20 +179,34 @@ service cloud.firestore {
           && (!('polaroids' in changed) || arePolaroids(data.polaroids))
           && (!('address' in changed) || isAddress(data.address))
           && (!('socials' in changed) || areSocials(data.socials))
-          && (!('sizeChart' in changed) || data.sizeChart in [null, 'women', 'men'])
+          && (!('sizeChart' in changed) || data.sizeChart in [null, 'women', 'men', 'children'])
           && (!('language' in changed) || data.language in ['tr', 'en'])
           && (!('photoKey' in changed) || isOwnFile(data.photoKey, 'photo'))
           && (!('pushToken' in changed) || isEmptyOrText(data.pushToken, 4096));
       }
 
+      function isYoungerThan(years, birthDate) {
+        let now = request.time;
+        return birthDate != null
+          && int(birthDate.replace('-', '')) > (now.year() - years) * 10000 + now.month() * 100 + now.day();
+      }
+
+      // A small child may be under the least height and shoe size.
+      function confirmsSizes(data) {
+        return data.measuredAt == request.time && data.confirmedBy == 'member'
+          && ![data.chestCm, data.waistCm, data.hipsCm, data.size].hasAny([null, ''])
+          && (!(null in [data.get('heightCm', null), data.get('shoeSize', null)]) || isYoungerThan(6, data.birthDate));
+      }
+
       // A request may evaluate 1,000 expressions, so only what changed is checked.
       function isValidEdit(data, changed) {
-        let refreshing = ['measuredAt', 'heightCm', 'chestCm', 'waistCm', 'hipsCm', 'neckCm', 'headCm',
-          'size', 'suitSize', 'braSize', 'shoeSize'];
-        let details = changed.difference(refreshing.concat(['measuredBy', 'weightKg', 'inseamCm', 'outseamCm',
-          'shoulderCm', 'sleeveCm', 'hairColor', 'eyeColor', 'marks']).toSet());
-        return (details == changed || (data.measuredBy == 'member' && hasValidMeasurements(data, changed)))
-          && (!changed.hasAny(refreshing) || data.measuredAt == request.time)
+        let edited = changed.difference(['measuredAt', 'confirmedBy'].toSet());
+        let details = edited.difference(['measuredBy', 'heightCm', 'weightKg', 'chestCm', 'waistCm', 'hipsCm', 'size',
+          'shoeSize', 'inseamCm', 'outseamCm', 'neckCm', 'shoulderCm', 'sleeveCm', 'headCm', 'jeansWaist',
+          'jeansLength', 'suitSize', 'braSize', 'hairColor', 'eyeColor', 'marks'].toSet());
+        return (edited == changed || confirmsSizes(data))
+          && (details == edited || (data.measuredBy == 'member' && hasValidMeasurements(data, changed)))
+          && (data.get('braSize', null) == null || !isYoungerThan(18, data.get('birthDate', null)))
           && data.updatedAt == request.time
           && (details.hasOnly(['updatedAt']) || hasValidDetails(data, details));
       }
@@ -203,7 +223,7 @@ service cloud.firestore {
       }
     }
 
-    match /sizeRequests/{uid} {
+    match /freshnessRequests/{uid} {
       allow read: if isOwner(uid) || isStaff();
     }
 

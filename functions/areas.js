@@ -10,6 +10,7 @@ import events from './events/index.js';
 import freshness from './freshness/index.js';
 import mail from './mail/index.js';
 import { runMail } from './mail/mailRun.js';
+import measurements from './measurements/index.js';
 import mediaArea from './media/index.js';
 import notifications from './notifications/index.js';
 import nutrition from './nutrition/index.js';
@@ -28,6 +29,7 @@ const AREAS = [
   allowances,
   accounts,
   profile,
+  measurements,
   payments,
   deletion,
   freshness,

@@ -17,7 +17,7 @@ export const sendOutbox = onDocumentCreated({ document: 'mailBells/{id}', timeou
 
 // An area's named exports are its triggers and HTTP endpoints.
 export * from './mail/index.js';
+export * from './measurements/index.js';
 export * from './media/index.js';
 export * from './payments/index.js';
-export * from './profile/index.js';
 export * from './support/index.js';

@@ -1,4 +1,4 @@
-import { logMeasurementChange } from '../../functions/profile/measurementLog.js';
+import { logMeasurementChange } from '../../functions/measurements/measurementLog.js';
 import { DAY_MS } from '../../functions/shared/days.js';
 import { actAs } from '../../test/support/people.js';
 

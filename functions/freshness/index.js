@@ -1,5 +1,13 @@
-import { askStaleToMeasure } from './askStaleToMeasure.js';
-import { askToMeasure } from './askToMeasure.js';
+import { bookkeeping, keyedRecord, ownedRecords } from '../core/memberData.js';
+import { askForFresh } from './askForFresh.js';
 import { remindStale } from './remindStale.js';
 
-export default { staffActions: { askToMeasure, askStaleToMeasure }, sweepSteps: [remindStale] };
+export default {
+  staffActions: { askForFresh },
+  sweepSteps: [remindStale],
+  memberData: [
+    keyedRecord('freshnessRequests'),
+    // A round that paused at this member starts again.
+    bookkeeping(ownedRecords('sweeps', { field: 'resumeAfter' })),
+  ],
+};

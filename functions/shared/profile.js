@@ -5,8 +5,9 @@ import { acceptReading, optionalChoice, optionalInput, optionalLine, recordId, r
 import { guardianSchema } from './guardian.js';
 import { t } from './language.js';
 import { LIMITS } from './limits.js';
-import { MEASUREMENT_FIELDS, MEASUREMENTS, SIZE_CHARTS } from './measurements/catalogue.js';
+import { perMeasurement, SIZE_CHARTS } from './measurements/catalogue.js';
 import { readMeasurement } from './measurements/read.js';
+import { buildSizesUpdate } from './measurements/update.js';
 import { GENDERS } from './member.js';
 import { nameField, sortKeyOf } from './names.js';
 import { readPhone } from './phone.js';
@@ -78,7 +79,7 @@ export const editMemberSchema = z.object({
     ...personalSchema.shape,
     ...contactSchema.shape,
     ...workSchema.shape,
-    ...Object.fromEntries(MEASUREMENT_FIELDS.map((field) => [field, storedMeasurement(field)])),
+    ...perMeasurement(storedMeasurement),
     address: onlyWhenGiven(addressSchema.shape),
     socials: z.array(social).max(LIMITS.socials),
     guardian: guardianSchema.nullable(),
@@ -110,15 +111,12 @@ const dateOnSave = (serverTime) => (picture) =>
 
 /** The one update that saves `changes`, whether the member's SDK or the server writes it. */
 export function buildProfileUpdate({ address = {}, polaroids = {}, ...changes }, { by, serverTime, confirmsSizes }) {
-  const measured = MEASUREMENT_FIELDS.filter((field) => field in changes);
-  const isFresh = confirmsSizes || measured.some((field) => MEASUREMENTS[field].refreshes);
   return {
     ...changes,
     ...byPath('address', address),
     ...byPath('polaroids', polaroids, dateOnSave(serverTime)),
     ...('fullName' in changes && { sortKey: sortKeyOf(changes.fullName) }),
-    ...((isFresh || measured.length > 0) && { measuredBy: by }),
-    ...(isFresh && { measuredAt: serverTime }),
+    ...buildSizesUpdate(changes, { by, serverTime, confirmsSizes }),
     updatedAt: serverTime,
   };
 }

@@ -1,8 +1,8 @@
 import { AllSizesScreen } from '../../screens/measurements/AllSizesScreen';
-import { SizeCardScreen } from '../../screens/measurements/card/SizeCardScreen';
 import { EditMeasurementsScreen } from '../../screens/measurements/EditMeasurementsScreen';
 import { MeasurementHistoryScreen } from '../../screens/measurements/history/MeasurementHistoryScreen';
-import { MeasureMeScreen } from '../../screens/measurements/MeasureMeScreen';
+import { SizeCardScreen } from '../../screens/measurements/SizeCardScreen';
+import { MeasureMeScreen } from '../../screens/measurements/steps/MeasureMeScreen';
 
 export default {
   both: {

@@ -1,30 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import { Tag, TagRow } from '../../components/Tag';
 import { useSession } from '../../contexts/SessionContext';
-import { isBookable } from '../../functions/shared/freshness.js';
-import { KEY_MEASUREMENTS, measurementLabel } from '../../functions/shared/measurements/catalogue.js';
+import { datedAt, isBookable } from '../../functions/shared/freshness.js';
+import { isMinor } from '../../functions/shared/guardian.js';
+import { t } from '../../functions/shared/language.js';
+import { findMissingKeySizes, hasAnyKeySize, measurementLabel } from '../../functions/shared/measurements/wearer.js';
+import { avatarKeyOf } from '../../functions/shared/polaroids.js';
+import { localDay } from '../../utils/dates';
 import { PromptCard } from './PromptCard';
 
+const gap = (key, route, params) => ({ name: t(`freshness.gaps.name.${key}`), route, params });
+const inSection = (key, section) => gap(key, 'EditSection', { section });
+
 function findSizeGaps(member) {
-  const missing = KEY_MEASUREMENTS.filter((field) => !member[field]);
-  if (missing.length === KEY_MEASUREMENTS.length) return [{ name: 'Sizes', route: 'MeasureMe' }];
-  return missing.map((field) => ({
+  if (!hasAnyKeySize(member)) return [gap('sizes', 'MeasureMe')];
+  return findMissingKeySizes(member).map((field) => ({
     name: measurementLabel(field, member),
     route: 'EditMeasurements',
     params: { field },
   }));
 }
 
-/** What a booker searches by, or needs to put someone forward. */
+/** What a booker needs to put someone forward. Gender and age lead, because they decide which sizes are asked. */
 function findGaps(member) {
-  const inSection = (name, section) => ({ name, route: 'EditSection', params: { section } });
   return [
+    !member.gender && inSection('gender', 'personal'),
+    !member.birthDate && inSection('birthDate', 'personal'),
+    isMinor(member, localDay()) && !member.guardian && inSection('guardian', 'guardian'),
     ...findSizeGaps(member),
-    !member.photoKey && { name: 'Photo', route: 'Profile' },
-    !member.birthDate && inSection('Birth date', 'personal'),
-    !member.gender && inSection('Gender', 'personal'),
-    !member.phone && inSection('Phone', 'contact'),
-    !member.address.city && inSection('City', 'address'),
+    !datedAt(member, 'polaroids') && gap('polaroids', 'Polaroids'),
+    !avatarKeyOf(member) && gap('photo', 'Profile'),
+    !member.phone && !member.guardian?.phone && inSection('phone', 'contact'),
+    !member.address.city && inSection('city', 'address'),
   ].filter(Boolean);
 }
 
@@ -34,14 +41,14 @@ export function ProfileGapsCard() {
   const gaps = findGaps(member);
   if (gaps.length === 0 || !isBookable(member)) return null;
   return (
-    <PromptCard icon="person-outline" title="Complete your profile" lines={['Bookers need these to put you forward.']}>
+    <PromptCard icon="person-outline" title={t('freshness.gaps.title')} lines={[t('freshness.gaps.reason')]}>
       <TagRow>
         {gaps.map(({ name, route, params }) => (
           <Tag
             key={name}
             icon="add"
             label={name}
-            aria-label={`Add your ${name.toLowerCase()}`}
+            aria-label={t('freshness.gaps.add', { name })}
             onPress={() => navigation.navigate(route, params)}
           />
         ))}

@@ -9,8 +9,8 @@ import { localDay, showDay } from '../../utils/dates';
 import { firstNameOf } from '../../utils/words';
 import { PendingOfferCards } from '../contracts/PendingOfferCards';
 import { EventCards } from '../events/EventCards';
+import { FreshnessCards } from '../freshness/FreshnessCards';
 import { ProfileGapsCard } from '../freshness/ProfileGapsCard';
-import { SizeCheckCard } from '../freshness/SizeCheckCard';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { BalanceCard } from '../payments/BalanceCard';
 import { NextShootCard } from '../shoots/NextShootCard';
@@ -30,7 +30,7 @@ export function MemberHomeScreen() {
         <NotificationBell />
       </View>
       <NextShootCard />
-      <SizeCheckCard />
+      <FreshnessCards />
       <ProfileGapsCard />
       <PendingOfferCards />
       <EventCards />

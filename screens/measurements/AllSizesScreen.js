@@ -5,19 +5,16 @@ import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
-import {
-  isAskedOf,
-  MEASUREMENT_GROUPS,
-  MEASUREMENTS,
-  sizeChartOf,
-} from '../../functions/shared/measurements/catalogue.js';
-import { describeMeasurement } from '../../functions/shared/measurements/describe.js';
+import { t } from '../../functions/shared/language.js';
+import { MEASUREMENT_GROUPS, MEASUREMENTS } from '../../functions/shared/measurements/catalogue.js';
+import { describeMeasurement } from '../../functions/shared/measurements/show.js';
+import { isAskedOf, sizeChartOf } from '../../functions/shared/measurements/wearer.js';
 import { useProfile } from '../../src/hooks/useProfile';
 import { useUnits } from '../../src/hooks/useUnits';
+import { describeConfirmation } from './confirmation';
+import { WeightToggle } from './privacy';
 import { SizeLines } from './SizeLines';
 import { UnitsSwitch } from './UnitsSwitch';
-import { WeightToggle } from './WeightToggle';
-import { describeConfirmation } from './wording';
 
 export function AllSizesScreen({ navigation, route }) {
   const memberId = route.params?.memberId;
@@ -32,7 +29,10 @@ export function AllSizesScreen({ navigation, route }) {
       .map((field) => describeMeasurement(field, member, units));
 
   return (
-    <Page title="All sizes" action={{ icon: 'create-outline', label: 'Edit sizes', onPress: open('EditMeasurements') }}>
+    <Page
+      title={t('measurements.all.title')}
+      action={{ icon: 'create-outline', label: t('measurements.all.edit'), onPress: open('EditMeasurements') }}
+    >
       <Loaded live={profile}>
         {(member) => (
           <>
@@ -40,13 +40,13 @@ export function AllSizesScreen({ navigation, route }) {
             <UnitsSwitch />
             <Row
               icon="time-outline"
-              title="History"
+              title={t('measurements.history.title')}
               subtitle={describeConfirmation(member, profile.isOwn)}
               onPress={open('MeasurementHistory')}
             />
-            {MEASUREMENT_GROUPS.map(({ title, fields }) => (
-              <Fragment key={title}>
-                <SectionTitle title={title} />
+            {Object.entries(MEASUREMENT_GROUPS).map(([group, fields]) => (
+              <Fragment key={group}>
+                <SectionTitle title={t(`measurements.group.${group}`)} />
                 <Card>
                   <SizeLines lines={linesOf(member, fields)} />
                 </Card>
@@ -54,9 +54,7 @@ export function AllSizesScreen({ navigation, route }) {
               </Fragment>
             ))}
             <Text variant="hint">
-              {sizeChartOf(member)
-                ? 'Sizes are Turkish/EU. Equivalents marked ≈ vary by brand.'
-                : 'Sizes are Turkish/EU. Choose a size chart when editing to see their equivalents abroad.'}
+              {sizeChartOf(member) ? t('measurements.all.withChart') : t('measurements.all.withoutChart')}
             </Text>
           </>
         )}

@@ -4,22 +4,20 @@ import { FormPage } from '../../components/FormPage';
 import { LoadedPage } from '../../components/Loaded';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
-import {
-  isAskedOf,
-  MEASUREMENT_GROUPS,
-  SIZE_CHARTS,
-  sizeChartOf,
-} from '../../functions/shared/measurements/catalogue.js';
+import { t } from '../../functions/shared/language.js';
+import { KEY_MEASUREMENTS, MEASUREMENT_GROUPS, SIZE_CHARTS } from '../../functions/shared/measurements/catalogue.js';
+import { sizeChartOf } from '../../functions/shared/measurements/wearer.js';
 import { useProfile } from '../../src/hooks/useProfile';
+import { ConfirmSizesRow } from './confirmation';
 import { MeasurementField } from './MeasurementField';
-import { PrivacyNote } from './PrivacyNote';
+import { PrivacyNote } from './privacy';
 import { UnitsSwitch } from './UnitsSwitch';
 import { useMeasurementEditor } from './useMeasurementEditor';
 
 export function EditMeasurementsScreen({ route }) {
   const profile = useProfile(route.params?.memberId);
   return (
-    <LoadedPage title="Measurements" live={profile}>
+    <LoadedPage title={t('measurements.title')} live={profile}>
       {() => <MeasurementsForm profile={profile} startAt={route.params?.field} />}
     </LoadedPage>
   );
@@ -27,26 +25,30 @@ export function EditMeasurementsScreen({ route }) {
 
 function MeasurementsForm({ profile, startAt }) {
   const editor = useMeasurementEditor(profile, { startAt });
-  const { member, draft, problems, scrollRef } = editor;
-  const isListed = (field) => isAskedOf(draft, field) || member[field] != null || field in problems;
-  const usualChart = SIZE_CHARTS[sizeChartOf({ gender: member.gender })];
+  const { draft, isAsked, scrollRef } = editor;
+  const usualChart = SIZE_CHARTS[sizeChartOf({ ...draft, sizeChart: null })];
   return (
-    <FormPage title="Measurements" editor={editor} scrollRef={scrollRef}>
-      {!profile.isOwn && <Text variant="heading">{member.fullName}</Text>}
+    <FormPage title={t('measurements.title')} editor={editor} scrollRef={scrollRef}>
+      {!profile.isOwn && <Text variant="heading">{draft.fullName}</Text>}
       <UnitsSwitch />
-      {MEASUREMENT_GROUPS.map(({ title, fields }) => (
-        <Fragment key={title}>
-          <SectionTitle title={title} />
-          {fields.filter(isListed).map((field) => (
-            <MeasurementField key={field} editor={editor} field={field} />
+      {Object.entries(MEASUREMENT_GROUPS).map(([group, fields]) => (
+        <Fragment key={group}>
+          <SectionTitle title={t(`measurements.group.${group}`)} />
+          {fields.filter(isAsked).map((field) => (
+            <Fragment key={field}>
+              <MeasurementField editor={editor} field={field} />
+              {field === KEY_MEASUREMENTS.at(-1) && <ConfirmSizesRow editor={editor} />}
+            </Fragment>
           ))}
           {fields.includes('size') && (
             <SelectField
               name="sizeChart"
-              label="Size chart"
+              label={t('measurements.form.chart')}
               options={SIZE_CHARTS}
-              emptyLabel={usualChart ? `By gender (${usualChart.toLowerCase()})` : 'Not set'}
-              hint="Gives the UK, US, French and Italian equivalents."
+              emptyLabel={
+                usualChart ? t('measurements.form.usualChart', { chart: usualChart }) : t('measurements.notSet')
+              }
+              hint={t('measurements.form.chartHint')}
             />
           )}
         </Fragment>

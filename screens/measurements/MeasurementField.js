@@ -6,28 +6,30 @@ import { useBringIntoView } from '../../components/pageScroll';
 import { Spread } from '../../components/Spread';
 import { Text } from '../../components/Text';
 import { fontSize, space } from '../../components/theme';
+import { t } from '../../functions/shared/language.js';
 import { MEASUREMENTS } from '../../functions/shared/measurements/catalogue.js';
-import { describeMeasurement } from '../../functions/shared/measurements/describe.js';
-import { showMeasurement } from '../../functions/shared/measurements/show.js';
+import { bindSizes, describeMeasurement, showMeasurement } from '../../functions/shared/measurements/show.js';
+import { showUnit } from '../../functions/shared/measurements/units.js';
+import { sizeChartOf } from '../../functions/shared/measurements/wearer.js';
 import { joinFacts } from '../../utils/words';
+import { WeightToggle } from './privacy';
 import { SlipNotice } from './SlipNotice';
 import { useEntry } from './useEntry';
-import { WeightToggle } from './WeightToggle';
-import { bindSizes } from './wording';
 
 /** The unit in each box. Feet and inches have a box each, so that a number pad is enough. */
 const BOXES = {
-  height: { metric: ['cm'], imperial: ['feet', 'inches'] },
+  height: { metric: ['cm'], imperial: ['ft', 'in'] },
   length: { metric: ['cm'], imperial: ['in'] },
   weight: { metric: ['kg'], imperial: ['lb'] },
   shoe: { metric: ['EU'], imperial: ['EU'] },
 };
-const SYMBOLS = { feet: 'ft', inches: 'in' };
-const KEYBOARDS = { size: 'code', text: 'text' };
+const JEANS_LETTERS = { jeansWaist: 'W', jeansLength: 'L' };
+
+export const isChildSize = (field, member) => field === 'size' && sizeChartOf(member) === 'children';
 
 /** One measurement of a `useMeasurementEditor`. When `isAlone` on its page it is larger. */
 export function MeasurementField({ editor, field, isAlone = false, onSubmitEditing }) {
-  const { kind, options, example, isDiscreet } = MEASUREMENTS[field];
+  const { kind, max, options, isDiscreet } = MEASUREMENTS[field];
   const { member, draft, attention } = editor;
   const bringIntoView = useBringIntoView();
   const entry = useEntry(editor, field);
@@ -45,14 +47,24 @@ export function MeasurementField({ editor, field, isAlone = false, onSubmitEditi
   const { label, beside } = describeMeasurement(field, draft, entry.units);
   if (isVeiled) return <WeightToggle isShown={false} onChange={() => setIsAskedFor(true)} />;
   if (options) {
-    return <Select label={label} options={options} emptyLabel="Not set" value={entry.texts[0]} onChange={entry.type} />;
+    return (
+      <Select
+        label={label}
+        options={options}
+        emptyLabel={t('measurements.notSet')}
+        value={entry.texts[0]}
+        onChange={entry.type}
+      />
+    );
   }
 
-  const boxes = BOXES[kind]?.[entry.units] ?? [''];
+  const boxes = BOXES[kind]?.[entry.units] ?? [JEANS_LETTERS[field]];
+  const example = isChildSize(field, draft) ? t('measurements.childSize.example') : MEASUREMENTS[field].example;
+  const textKeyboard = kind === 'size' ? 'code' : 'text';
   const isPair = boxes.length > 1;
   const problem = entry.isTyping ? null : editor.problems[field];
   const last = (isAlone || entry.isEdited) && kind !== 'text' && showMeasurement(field, member[field], entry.units);
-  const lastTime = last && `last time ${last.replace(/ (cm|kg|lb)$/, '')}`;
+  const lastTime = last && t('measurements.form.lastTime', { value: last.replace(/ (cm|kg|lb)$/, '') });
 
   return (
     <View ref={frame} collapsable={false} style={styles.field}>
@@ -67,12 +79,12 @@ export function MeasurementField({ editor, field, isAlone = false, onSubmitEditi
           <View key={box} style={styles.box}>
             <Input
               ref={box === 0 ? firstBox : null}
-              label={isPair ? `${label}, ${unit}` : label}
+              label={isPair ? t(`measurements.boxLabel.${unit}`, { label }) : label}
               hidesLabel
-              kind={KEYBOARDS[kind] ?? 'number'}
-              placeholder={example && `e.g. ${example}`}
+              kind={max ? 'number' : textKeyboard}
+              placeholder={example && t('measurements.form.example', { example })}
               value={entry.texts[box] ?? ''}
-              suffix={joinFacts(SYMBOLS[unit] ?? unit, !isPair && lastTime)}
+              suffix={joinFacts(showUnit(unit), !isPair && lastTime)}
               error={isPair ? null : problem?.error}
               aria-invalid={Boolean(problem?.error)}
               onChangeText={(text) => entry.type(text, box)}

@@ -2,11 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { Button, ButtonRow } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
-import { describeMeasurement } from '../../functions/shared/measurements/describe.js';
-import { HEADLINE_SIZES } from '../../functions/shared/measurements/sizeCard.js';
+import { t } from '../../functions/shared/language.js';
+import { HEADLINE_SIZES } from '../../functions/shared/measurements/catalogue.js';
+import { describeMeasurement } from '../../functions/shared/measurements/show.js';
+import { hasAnyKeySize } from '../../functions/shared/measurements/wearer.js';
 import { useUnits } from '../../src/hooks/useUnits';
+import { describeConfirmation } from './confirmation';
 import { SizeTiles } from './SizeTiles';
-import { describeConfirmation } from './wording';
+
+const LinkRow = (row) => <Row aria-label={row.title} {...row} />;
 
 /** The key sizes as their member sees them, or as staff do when `memberId` is given. */
 export function MeasurementsSection({ member, memberId }) {
@@ -14,34 +18,40 @@ export function MeasurementsSection({ member, memberId }) {
   const [units] = useUnits();
   const open = (screen) => (field) => navigation.navigate(screen, { memberId, field });
   const tiles = HEADLINE_SIZES.map((field) => describeMeasurement(field, member, units, { short: true }));
-  const hasSizes = tiles.some(({ shown }) => shown);
-  const measure = memberId ? 'Take measurements' : 'Measure me';
+  const hasSizes = hasAnyKeySize(member);
+  const measure = memberId ? t('measurements.section.measure') : t('measurements.section.measureOwn');
+  const share = memberId ? t('measurements.section.share') : t('measurements.section.shareOwn');
 
   return (
     <>
       <SectionTitle
-        title="Measurements"
+        title={t('measurements.title')}
         note={describeConfirmation(member, !memberId)}
-        action={{ icon: 'create-outline', label: 'Edit measurements', onPress: open('EditMeasurements') }}
+        action={{ icon: 'create-outline', label: t('measurements.section.edit'), onPress: open('EditMeasurements') }}
       />
       <SizeTiles tiles={tiles} onPress={open('EditMeasurements')} />
-      <ButtonRow minWidth={140}>
-        <Button label="All sizes" onPress={open('AllSizes')} />
+      <ButtonRow minWidth={130}>
+        <Button label={t('measurements.section.setcard')} onPress={open('Setcard')} />
         <Button
           variant="primary"
-          label={hasSizes ? 'Share size card' : measure}
+          label={hasSizes ? share : measure}
           onPress={open(hasSizes ? 'SizeCard' : 'MeasureMe')}
         />
       </ButtonRow>
       {hasSizes && (
-        <Row
+        <LinkRow
           icon="body-outline"
           title={measure}
-          aria-label={measure}
-          subtitle="Step by step, showing where the tape goes"
+          subtitle={t('measurements.section.measureHint')}
           onPress={open('MeasureMe')}
         />
       )}
+      <LinkRow
+        icon="list-outline"
+        title={t('measurements.all.title')}
+        subtitle={t('measurements.section.allHint')}
+        onPress={open('AllSizes')}
+      />
     </>
   );
 }

@@ -1,9 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
-import { bindSizes } from './wording';
+import { t } from '../../functions/shared/language.js';
+import { bindSizes } from '../../functions/shared/measurements/show.js';
 
-const NAME_WIDTH = 80;
+const NAME_WIDTH = 88;
 
 /** Described measurements as a table: the name, then the value with the other system beside it. */
 export function SizeLines({ lines }) {
@@ -15,7 +16,7 @@ export function SizeLines({ lines }) {
       </Text>
       <View style={styles.values}>
         <Text variant={shown ? 'heading' : 'body'} tone={shown ? 'strong' : 'hint'} selectable>
-          {shown || 'Not set'}
+          {shown || t('measurements.notSet')}
         </Text>
         {Boolean(beside) && <Text variant="hint">{bindSizes(beside)}</Text>}
       </View>

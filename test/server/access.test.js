@@ -43,7 +43,7 @@ const TABLE = {
   'members/UID/measurementLog/entry': { get: OWNER_AND_STAFF, list: OWNER_AND_STAFF },
   ...rowsOf(
     [
-      'sizeRequests',
+      'freshnessRequests',
       'projects',
       'bookings',
       'daysOff',

@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 import { seedAgency } from '../../dev/seed/index.js';
 import { runSweep } from '../../functions/areas.js';
 import { ERASURE_STEPS } from '../../functions/deletion/erasure.js';
-import { logMeasurementChange } from '../../functions/profile/measurementLog.js';
+import { logMeasurementChange } from '../../functions/measurements/measurementLog.js';
 import { DAY_MS } from '../../functions/shared/days.js';
 import { receiveMessage } from '../../functions/support/receiveMessage.js';
 import { db, readRecord } from '../support/database.js';
@@ -16,7 +16,7 @@ import { addFile } from '../support/sampleFiles.js';
 import { eventually, resetAgency } from '../support/stack.js';
 
 const EVERY_KIND = `auth balances contracts credentials deletionRequests files files/chunks installmentPlans invitations
-  ledger members members/measurementLog notifications nutrition offers outbox projects shootAcks shoots sizeRequests
+  ledger members members/measurementLog notifications nutrition offers outbox projects shootAcks shoots freshnessRequests
   sweeps threads threads/messages`.split(/\s+/);
 
 const kindOf = (path) => path.replace(/\/[^/]+(\/|$)/g, '$1');
@@ -31,7 +31,7 @@ async function addRareRecords({ staff, member, members }) {
   const unsent = { subject: 'A new shoot', attempts: 1, dueAt: new Date(Date.now() + DAY_MS) };
   batch.set(db.doc('outbox/own'), { ...unsent, memberIds: [member.id] });
   batch.set(db.doc('outbox/shared'), { ...unsent, memberIds: [member.id, members[1].id] });
-  batch.set(db.doc('sweeps/paused'), { resumeAfter: [member.measuredAt, member.id] });
+  batch.set(db.doc('sweeps/paused'), { resumeAfter: member.id });
   // More than one commit erases.
   for (let count = 0; count < 120; count += 1) batch.set(db.collection('notifications').doc(), { memberId: member.id });
   await batch.commit();

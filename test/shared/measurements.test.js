@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
+import { inLanguage } from '../../functions/shared/language.js';
 import { MEASUREMENT_FIELDS, MEASUREMENT_GROUPS, MEASUREMENTS } from '../../functions/shared/measurements/catalogue.js';
 import {
   measurementEntry,
@@ -59,7 +60,9 @@ const READABLE = [
   ['size', 'metric', '36/38', ['36 - 38', 'EU 36/38', 'beden 36‑38', '36, 38', '36 veya 38', '３６／３８']],
   ['size', 'metric', 'XL', ['xl', 'X-Large', 'size extra large']],
   ['size', 'metric', '36/S', ['36 (S)']],
-  ['size', 'metric', '8/9Y', ['8-9 yaş', '8/9Y']],
+  ['size', 'metric', '8/9Y', ['8-9 yaş', '8/9Y', '8–9 years']],
+  ['jeansWaist', 'metric', 27, ['27', 'W27', 'w 27', '27 beden', '27"', 'W27 L32', '27W/32L']],
+  ['jeansLength', 'imperial', 32, ['32', 'L32', '32 boy', 'W27/L32']],
   ['braSize', 'metric', '75B', ['75 b', '75-B']],
 ];
 
@@ -69,6 +72,7 @@ const UNREADABLE = [
   ['weightKg', 'metric', ['29,9', '201']],
   ['hipsCm', 'metric', ['0']],
   ['shoeSize', 'metric', ['38.3', '6', '38⅔', '38-39', 'UK 6']],
+  ['jeansWaist', 'metric', ['27/28', '27,5', 'L32', '68 cm', '19']],
   ['size', 'metric', ['UK 8', '40 IT', '36,5']],
 ];
 
@@ -110,6 +114,32 @@ test('values are shown in either system', () => {
   for (const [field, value, units, shown] of SHOWN) assert.equal(showMeasurement(field, value, units), shown);
 });
 
+test('Turkish shows decimal commas, in the form too, and reads them back', () => {
+  inLanguage('tr', () => {
+    for (const [field, value, units, shown] of [
+      ['waistCm', 60.5, 'metric', '60,5 cm'],
+      ['weightKg', 57.4, 'imperial', '126,5 lb'],
+      ['shoeSize', 38.5, 'metric', '38,5'],
+      ['size', '8/9Y', 'metric', '8–9 yaş'],
+    ]) {
+      assert.equal(showMeasurement(field, value, units), shown);
+      assert.deepEqual(readMeasurement(field, shown, units), { value });
+      assert.deepEqual(readMeasurementEntry(field, measurementEntry(field, value, units)), { value });
+    }
+    assert.deepEqual(measurementEntry('waistCm', 60.5, 'metric').texts, ['60,5']);
+    assert.equal(readMeasurement('waistCm', '24', 'metric').error, 'Bel 35–200 cm arasında olmalı.');
+  });
+});
+
+test('a height or weight under the limits says that the field may be left empty', () => {
+  assert.equal(readMeasurement('heightCm', '92', 'metric').error, 'Height must be 100–230 cm. It may be left empty.');
+  assert.equal(readMeasurement('weightKg', '24', 'metric').error, 'Weight must be 30–200 kg. It may be left empty.');
+});
+
+test('a colour from a later release shows as unknown', () => {
+  assert.equal(showMeasurement('hairColor', 'violet'), 'Unknown');
+});
+
 test('feet and inches are read from two boxes, without symbols', () => {
   const read = (...texts) => readMeasurementEntry('heightCm', { texts, units: 'imperial' });
   assert.deepEqual(
@@ -142,7 +172,20 @@ test('every half inch of height, quarter inch of length and half pound comes bac
 });
 
 test('no text makes a parser throw, or gives a number outside the limits', () => {
-  const piece = fc.constantFrom(...`0123456789.,'"½/- `, 'cm', 'ft', 'lb', 'st', 'm', 'eu', 'constructor');
+  const piece = fc.constantFrom(
+    ...`0123456789.,'"½/- `,
+    'cm',
+    'ft',
+    'lb',
+    'st',
+    'm',
+    'eu',
+    'us',
+    'uk',
+    'b',
+    'y',
+    'constructor',
+  );
   const text = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: piece, maxLength: 5 }));
   const units = fc.constantFrom('metric', 'imperial');
   const holds = fc.property(
@@ -159,5 +202,5 @@ test('no text makes a parser throw, or gives a number outside the limits', () =>
 });
 
 test('the form has a place for every measurement', () => {
-  assert.deepEqual(MEASUREMENT_GROUPS.flatMap(({ fields }) => fields).sort(), [...MEASUREMENT_FIELDS].sort());
+  assert.deepEqual(Object.values(MEASUREMENT_GROUPS).flat().sort(), [...MEASUREMENT_FIELDS].sort());
 });

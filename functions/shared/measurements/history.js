@@ -1,11 +1,14 @@
+import { t } from '../language.js';
 import { MEASUREMENT_FIELDS, MEASUREMENTS } from './catalogue.js';
 import { showMeasurement } from './show.js';
 
 const TREND_LENGTH = 12;
 
-export function withoutWeight(entries) {
+/** The log entries that concern any of `fields`, with no other change in them. */
+export function narrowLog(entries, fields) {
+  const pick = (changes) => Object.fromEntries(Object.entries(changes).filter(([field]) => fields.includes(field)));
   return entries
-    .map(({ changes: { weightKg, ...changes }, ...entry }) => ({ ...entry, changes }))
+    .map((entry) => ({ ...entry, changes: pick(entry.changes) }))
     .filter(({ changes }) => Object.keys(changes).length > 0);
 }
 
@@ -23,5 +26,5 @@ export function showMeasurementChange(field, { from, to }, units) {
   const [before, after] = [from, to].map((value) => showMeasurement(field, value, units));
   // A move of a few millimetres can vanish in inches.
   if (before === after && units === 'imperial') return showMeasurementChange(field, { from, to }, 'metric');
-  return before ? `${before} → ${after || 'removed'}` : after;
+  return before ? `${before} → ${after || t('measurements.history.removed')}` : after;
 }

@@ -1,6 +1,6 @@
 // These bands catch typing, not bodies: each is wide enough for children, runway models and plus sizes alike.
 
-/** The least that is usual at any height, in cm, and the usual share of the height. */
+/** The least that is usual at any height, in stored units, and the usual share of the height. */
 const LENGTHS = {
   chestCm: { least: 49, share: [0.38, 1] },
   waistCm: { least: 45, share: [0.28, 1.05] },
@@ -11,6 +11,8 @@ const LENGTHS = {
   shoulderCm: { least: 22, share: [0.17, 0.36] },
   sleeveCm: { least: 42, share: [0.37, 0.62] },
   headCm: { least: 45, share: [0.25, 0.56] },
+  jeansWaist: { least: 22, share: [0.11, 0.38] },
+  jeansLength: { least: 24, share: [0.14, 0.23] },
 };
 
 /** The usual size of one measurement over another. */
@@ -19,6 +21,7 @@ const RATIOS = [
   ['waistCm', 'chestCm', [0.53, 1.35]],
   ['chestCm', 'hipsCm', [0.62, 1.5]],
   ['inseamCm', 'outseamCm', [0.6, 0.92]],
+  ['jeansWaist', 'waistCm', [0.29, 0.52]],
 ];
 
 /** Girth times height goes with a body's surface, which grows as weight to the power ⅔. These are the usual factors. */

@@ -1,27 +1,15 @@
-import { lowerAscii, tidyLine } from '../text.js';
+import { t } from '../language.js';
+import { hasBrokenCharacter, lowerAscii, tidyLine } from '../text.js';
 import { MEASUREMENTS } from './catalogue.js';
+import { CHARTED_FIELDS } from './charts.js';
 import { splitQuantity } from './quantity.js';
-import { showMeasurement } from './show.js';
-import { tidySizeLabel } from './sizeLabel.js';
-import { CM_PER_INCH, KG_PER_POUND, otherSystemOf, roundToParts } from './units.js';
+import { hasUnits, showMeasurement } from './show.js';
+import { offerEuSize } from './sizeDoubts.js';
+import { pickJeansNumber, splitForeignSize, tidySizeLabel } from './sizeLabel.js';
+import { IMPERIAL_UNITS, otherSystemOf, roundToParts, SCALES, SUBUNITS } from './units.js';
 
-const LENGTHS = { cm: 1, mm: 0.1, m: 100, in: CM_PER_INCH, ft: 12 * CM_PER_INCH };
-const WEIGHTS = { kg: 1, lb: KG_PER_POUND, st: 14 * KG_PER_POUND };
-const UNIT_NAMES = { cm: 'centimetres', m: 'metres', in: 'inches', kg: 'kilograms', lb: 'pounds' };
-const IMPERIAL_UNITS = ['in', 'ft', 'lb', 'st'];
+const NAMED_UNITS = ['cm', 'm', 'in', 'kg', 'lb'];
 const LONGEST_TEXT = 40;
-const FOREIGN_SIZE = /^(uk|usa?|fr|it) ?\d|\d ?(uk|usa?|fr|it)$/;
-
-/** Per kind: its units, the one each system assumes, the stored precision (1/`parts`) and an example. */
-const SCALES = {
-  height: { factors: LENGTHS, metric: 'cm', imperial: 'in', parts: 1, example: `178 cm or 5'10"` },
-  length: { factors: LENGTHS, metric: 'cm', imperial: 'in', parts: 10, example: '60.5 cm or 24 in' },
-  weight: { factors: WEIGHTS, metric: 'kg', imperial: 'lb', parts: 10, example: '68.5 kg or 151 lb' },
-  shoe: { factors: { eu: 1 }, metric: 'eu', imperial: 'eu', parts: 2, example: 'EU 39 or 38.5' },
-};
-
-/** The smaller unit that may follow a larger one, and how many of it make the larger. */
-const SUBUNITS = { ft: ['in', 12], m: ['cm', 100], st: ['lb', 14] };
 
 function unitOf(kind, [{ amount, unit }, second], units) {
   // "1,78 cm" is a common way to write a height, and can mean only one thing.
@@ -44,11 +32,13 @@ function addUp([first, second], unit, factors) {
 }
 
 function describeLimits(field, unit) {
-  const { label, womensLabel, kind, min, max } = MEASUREMENTS[field];
+  const { label, kind, min, max } = MEASUREMENTS[field];
   const [least, most] = [min, max].map((limit) => showMeasurement(field, limit, 'imperial'));
-  const range = `${kind === 'shoe' ? 'EU ' : ''}${min}–${showMeasurement(field, max, 'metric')}`;
-  const subject = womensLabel ? `${womensLabel} or ${label.toLowerCase()}` : label;
-  return `${subject} must be ${range}${IMPERIAL_UNITS.includes(unit) ? ` (about ${least} to ${most})` : ''}.`;
+  const metric = `${kind === 'shoe' ? 'EU ' : ''}${min}–${showMeasurement(field, max, 'metric')}`;
+  const range = IMPERIAL_UNITS.includes(unit) ? t('measurements.error.bothRanges', { metric, least, most }) : metric;
+  // A small child is under the least height and weight.
+  const mayNotApply = ['height', 'weight'].includes(kind);
+  return t(mayNotApply ? 'measurements.error.limitsOrEmpty' : 'measurements.error.limits', { label, range });
 }
 
 const isWithinLimits = (field, value) => value >= MEASUREMENTS[field].min && value <= MEASUREMENTS[field].max;
@@ -56,66 +46,74 @@ const isWithinLimits = (field, value) => value >= MEASUREMENTS[field].min && val
 /** `{ question, suggestion }` if an `amount` typed in `units` could have been meant in the other system, else null. */
 export function suggestOtherSystem(field, amount, units) {
   const { kind } = MEASUREMENTS[field];
+  if (!hasUnits(field)) return null;
   const { factors, parts } = SCALES[kind];
   const unit = unitOf(kind, [{ amount }], otherSystemOf(units));
   const suggestion = roundToParts(amount * factors[unit], parts);
-  if (!UNIT_NAMES[unit] || !isWithinLimits(field, suggestion)) return null;
-  return { question: `Did you mean ${amount} ${UNIT_NAMES[unit]}?`, suggestion };
+  if (!NAMED_UNITS.includes(unit) || !isWithinLimits(field, suggestion)) return null;
+  const meant = t(`measurements.amountIn.${unit}`, { amount });
+  return { question: t('measurements.doubt.didYouMean', { meant }), suggestion };
 }
 
 function readQuantity(field, text, units) {
   const { kind } = MEASUREMENTS[field];
-  const { factors, parts, example } = SCALES[kind];
-  const unreadable = { error: `Enter one number, such as ${example}.` };
+  const { factors, parts } = SCALES[kind];
+  const unreadable = () => ({
+    error: t('measurements.error.oneNumber', { example: t(`measurements.example.${kind}`) }),
+  });
   const terms = text.length <= LONGEST_TEXT && splitQuantity(text);
-  if (!terms) return unreadable;
+  if (!terms) return unreadable();
 
   const [{ amount }] = terms;
   const unit = unitOf(kind, terms, units);
   const mixUp =
     terms.length === 1 && suggestOtherSystem(field, amount, IMPERIAL_UNITS.includes(unit) ? 'imperial' : 'metric');
   if (kind === 'height' && unit === 'ft' && !Number.isInteger(amount)) {
-    return { error: `Feet with a decimal can be read two ways. Give feet and inches, such as 5'10".`, ...mixUp };
+    return { error: t('measurements.error.decimalFeet'), ...mixUp };
   }
-  if (unit === 'ft' && terms[1]?.amount >= 12) return { error: 'After feet, the inches must be under 12.' };
+  if (unit === 'ft' && terms[1]?.amount >= 12) return { error: t('measurements.error.inchesOver12') };
   const exact = addUp(terms, unit, factors);
-  if (exact === null) return unreadable;
+  if (exact === null) return unreadable();
   const value = roundToParts(exact, parts);
   if (!isWithinLimits(field, value)) return { error: describeLimits(field, unit), ...mixUp };
-  return kind === 'shoe' && value !== exact ? { error: 'Shoe sizes go in halves, such as 38 or 38.5.' } : { value };
+  return kind === 'shoe' && value !== exact ? { error: t('measurements.error.shoeHalves') } : { value };
 }
 
-function readSize({ maxLength, example }, text) {
+function readSize(field, text) {
+  const { maxLength, example } = MEASUREMENTS[field];
   const value = text.length <= LONGEST_TEXT && tidySizeLabel(text);
-  const isSize = value && value.length <= maxLength;
-  return isSize ? { value } : { error: `Enter the size as it is on the label, such as ${example}.` };
+  return value && value.length <= maxLength ? { value } : { error: t('measurements.error.label', { example }) };
 }
 
-function readOption({ options }, text) {
+function readJeans(field, text) {
+  const value = text.length <= LONGEST_TEXT && pickJeansNumber(text, field === 'jeansWaist' ? 'w' : 'l');
+  if (!value) return { error: t('measurements.error.oneNumber', { example: MEASUREMENTS[field].example }) };
+  return isWithinLimits(field, value) ? { value } : { error: describeLimits(field) };
+}
+
+function readOption(field, text) {
   const value = lowerAscii(text);
-  return Object.hasOwn(options, value) ? { value } : { error: 'Choose one from the list.' };
+  return Object.hasOwn(MEASUREMENTS[field].options, value) ? { value } : { error: t('input.choose') };
 }
 
-function readFreeText({ maxLength }, value) {
-  return value.length <= maxLength
-    ? { value }
-    : { error: `Use at most ${maxLength} characters. This has ${value.length}.` };
+function readFreeText(field, value) {
+  const max = MEASUREMENTS[field].maxLength;
+  if (hasBrokenCharacter(value)) return { error: t('input.brokenCharacter') };
+  return value.length <= max ? { value } : { error: t('input.tooLong', { max, length: value.length }) };
 }
 
-const TEXT_READERS = { size: readSize, choice: readOption, text: readFreeText };
+const TEXT_READERS = { size: readSize, jeans: readJeans, choice: readOption, text: readFreeText };
 
 /**
- * Gives the stored value, or null for empty. `units` applies when the text names none.
- * An error may come with a `question` and the `suggestion` that it asks about.
+ * Gives the stored value, or null for empty. `units` applies when the text names none, and `member` picks the chart
+ * for another country's size. An error may come with a `question`, and the `suggestion` or `choices` that it asks about.
  */
-export function readMeasurement(field, text, units) {
+export function readMeasurement(field, text, units, member = {}) {
   const typed = tidyLine(text);
   if (!typed) return { value: null };
-  const { kind } = MEASUREMENTS[field];
-  if (['size', 'shoe'].includes(kind) && FOREIGN_SIZE.test(lowerAscii(typed))) {
-    return { error: 'Give the Turkish/EU size. Sizes from other countries vary by brand.' };
-  }
-  const readText = TEXT_READERS[kind];
-  if (readText) return readText(MEASUREMENTS[field], typed);
-  return readQuantity(field, typed, units === 'imperial' ? 'imperial' : 'metric');
+  const read = TEXT_READERS[MEASUREMENTS[field].kind] ?? readQuantity;
+  const reading = read(field, typed, units === 'imperial' ? 'imperial' : 'metric');
+  if (!CHARTED_FIELDS.includes(field) || typed.length > LONGEST_TEXT) return reading;
+  const error = splitForeignSize(typed) ? t('measurements.error.foreign') : reading.error;
+  return error ? { error, ...offerEuSize(field, typed, member) } : reading;
 }

@@ -18,3 +18,32 @@ export function tidySizeLabel(text) {
   const label = RESPELLINGS.reduce((typed, [other, usual]) => typed.replace(other, usual), plainSymbols(text));
   return /^[a-z\d]+([/ ][a-z\d]+)*$/.test(label) ? label.toUpperCase() : null;
 }
+
+const COUNTRY_SPELLINGS = {
+  UK: 'uk|ingiliz|british',
+  US: 'usa?|abd|ameri[ck]an',
+  FR: 'fransiz|french|fr',
+  IT: 'ital[iy]an|it',
+};
+
+/** "US 9" and "9 (us)" give `{ country: 'US', size: '9' }`. Null if no other country is named. */
+export function splitForeignSize(text) {
+  const plain = plainSymbols(text);
+  for (const [country, name] of Object.entries(COUNTRY_SPELLINGS)) {
+    const match = new RegExp(`^(?:${name})(?![a-z])[ .:-]*(.+)$|^(.*[^a-z])(?:${name})\\)?$`).exec(plain);
+    if (match) return { country, size: (match[1] ?? match[2]).replace(/[ (]+$/, '') };
+  }
+  return null;
+}
+
+export const isAgeSize = (label) => /^\d\d?(\/\d\d?)?Y$/.test(label);
+export const isLetterSize = (size) => /^(M|(X{0,4}|[2-6]X)[SL])$/.test(size);
+
+/** The number that a jeans label gives after `letter` (W or L), from "26", "W26" or "W26 L32". Null if unclear. */
+export function pickJeansNumber(text, letter) {
+  const plain = plainSymbols(text).replace(/ ?(beden|boy|inc|inch(es)?|in|")$/, '');
+  const pair = /^w ?(\d\d)[ /x-]*l ?(\d\d)$/.exec(plain) ?? /^(\d\d) ?w[ /x-]*(\d\d) ?l$/.exec(plain);
+  if (pair) return Number(pair[letter === 'w' ? 1 : 2]);
+  const single = new RegExp(`^${letter}? ?(\\d{1,3}) ?${letter}?$`).exec(plain);
+  return single && Number(single[1]);
+}

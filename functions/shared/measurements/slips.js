@@ -1,6 +1,9 @@
+import { t } from '../language.js';
+import { MEASUREMENT_FIELDS, MEASUREMENTS } from './catalogue.js';
 import { findUnlikelySets } from './proportions.js';
 import { readMeasurement, suggestOtherSystem } from './read.js';
 import { amountsOf, showMeasurement } from './show.js';
+import { doubtSizeLabel } from './sizeDoubts.js';
 import { KG_PER_POUND, UNIT_SYSTEMS } from './units.js';
 
 /** How far each value may move between two measurings without a question. Weight is last: it is judged by the rest. */
@@ -16,6 +19,8 @@ const DRIFTS = {
   sleeveCm: 6,
   headCm: 3,
   shoeSize: 2,
+  jeansWaist: 3,
+  jeansLength: 2,
   weightKg: 8,
 };
 const STILL_GROWING_BELOW_CM = 160;
@@ -40,7 +45,7 @@ function undoSwap({ field, value, last, units }) {
     .map((digit, place) => `${typed.slice(0, place)}${digit}${typed[place]}${typed.slice(place + 2)}`)
     .map((swapped) => readMeasurement(field, swapped, units).value)
     .find((swapped) => isNear(field, swapped, last, 0.5));
-  return suggestion && { question: 'Are two digits swapped?', suggestion };
+  return suggestion && { question: t('measurements.doubt.swapped'), suggestion };
 }
 
 function findFix(change, body) {
@@ -57,14 +62,10 @@ function findFix(change, body) {
 
 function describeDoubt({ field, value, last, units }) {
   const [now, before] = [value, last].map((amount) => showMeasurement(field, amount, units));
-  return last ? `Last time this was ${before}. Is ${now} right?` : `This could be a typing slip. Is ${now} right?`;
+  return last ? t('measurements.doubt.jump', { before, now }) : t('measurements.doubt.unusual', { now });
 }
 
-/**
- * Values in `next` that are within limits but look mistyped, as `[{ field, message, suggestion? }]`.
- * One at or near its `previous` value is never questioned. `typedIn` names the units that a field was typed in.
- */
-export function findSlips(next, previous = {}, typedIn = {}) {
+function findNumberSlips(next, previous, typedIn) {
   const body = { ...previous, ...next };
   const changes = Object.keys(DRIFTS)
     .filter((field) => next[field] && !isNear(field, next[field], previous[field]))
@@ -87,4 +88,20 @@ export function findSlips(next, previous = {}, typedIn = {}) {
     if (fixes[field]) return { field, message: fixes[field].question, suggestion: fixes[field].suggestion };
     return last || culprits.includes(field) ? { field, message: describeDoubt(change) } : [];
   });
+}
+
+function findLabelSlips(next, previous) {
+  const isNewLabel = (field) => MEASUREMENTS[field].kind === 'size' && next[field] && next[field] !== previous[field];
+  return MEASUREMENT_FIELDS.filter(isNewLabel).flatMap((field) => {
+    const { question, ...fix } = doubtSizeLabel(field, next[field], { ...previous, ...next }) ?? {};
+    return question ? { field, message: question, ...fix } : [];
+  });
+}
+
+/**
+ * Values in `next` that are within limits but look mistyped, as `[{ field, message, suggestion?, choices? }]`.
+ * One at or near its `previous` value is never questioned. `typedIn` names the units that a field was typed in.
+ */
+export function findSlips(next, previous = {}, typedIn = {}) {
+  return [...findNumberSlips(next, previous, typedIn), ...findLabelSlips(next, previous)];
 }

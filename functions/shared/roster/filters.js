@@ -49,7 +49,7 @@ const choiceFilter = (label, options, valueOf, prefix) => ({
 });
 
 function measurementFilter(field) {
-  const { label, womensLabel, shortLabel: prefix = label, kind, options } = MEASUREMENTS[field];
+  const { label, shortLabel: prefix = label, kind, options } = MEASUREMENTS[field];
   if (options) return choiceFilter(label, options, (member) => member[field], prefix);
   if (kind === 'size') {
     return {
@@ -65,7 +65,7 @@ function measurementFilter(field) {
     };
   }
   return {
-    label: womensLabel ? `${womensLabel} or ${label.toLowerCase()}` : label,
+    label,
     prefix,
     read: (text, units) => readMeasurementRange(field, text, units),
     write: (range) => showRange(range, (end) => showMeasurement(field, end, range.units)),

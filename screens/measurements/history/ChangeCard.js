@@ -3,17 +3,20 @@ import { Card } from '../../../components/Card';
 import { Spread } from '../../../components/Spread';
 import { Text } from '../../../components/Text';
 import { space } from '../../../components/theme';
-import { MEASUREMENT_FIELDS, measurementLabel } from '../../../functions/shared/measurements/catalogue.js';
+import { showDay } from '../../../functions/shared/days.js';
+import { t } from '../../../functions/shared/language.js';
+import { MEASUREMENT_FIELDS } from '../../../functions/shared/measurements/catalogue.js';
 import { showMeasurementChange } from '../../../functions/shared/measurements/history.js';
+import { measurementLabel } from '../../../functions/shared/measurements/wearer.js';
 import { useUnits } from '../../../src/hooks/useUnits';
-import { localDay, showDay } from '../../../utils/dates';
-import { byWhom } from '../wording';
+import { localDay } from '../../../utils/dates';
+import { actorOf } from '../confirmation';
 
 export function ChangeCard({ entry: { at, by, changes }, member, isOwn }) {
   const [units] = useUnits();
   return (
     <Card>
-      <Text variant="label">{`${showDay(localDay(at))}, ${byWhom(by, isOwn)}`}</Text>
+      <Text variant="label">{t(`measurements.history.by.${actorOf(by, isOwn)}`, { day: showDay(localDay(at)) })}</Text>
       <View style={styles.changes}>
         {MEASUREMENT_FIELDS.filter((field) => changes[field]).map((field) => (
           <Spread key={field}>

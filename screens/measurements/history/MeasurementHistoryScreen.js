@@ -3,24 +3,21 @@ import { LiveList } from '../../../components/LiveList';
 import { Loaded } from '../../../components/Loaded';
 import { Page } from '../../../components/Page';
 import { Text } from '../../../components/Text';
-import { trendsOf, withoutWeight } from '../../../functions/shared/measurements/history.js';
-import { measurementLogSource } from '../../../src/firebase/measurementLog';
+import { t } from '../../../functions/shared/language.js';
+import { MEASUREMENT_FIELDS, MEASUREMENTS } from '../../../functions/shared/measurements/catalogue.js';
+import { narrowLog, trendsOf } from '../../../functions/shared/measurements/history.js';
+import { mayHold } from '../../../functions/shared/measurements/wearer.js';
+import { measurementLogSource } from '../../../src/firebase/measurements';
 import { usePagedLive } from '../../../src/hooks/usePagedLive';
 import { useProfile } from '../../../src/hooks/useProfile';
-import { WeightToggle } from '../WeightToggle';
+import { WeightToggle } from '../privacy';
 import { ChangeCard } from './ChangeCard';
 import { TrendCharts } from './TrendCharts';
-
-const EMPTY = {
-  icon: 'time-outline',
-  title: 'No changes to show',
-  message: 'Each change to a measurement appears here, with its date and who made it.',
-};
 
 export function MeasurementHistoryScreen({ route }) {
   const profile = useProfile(route.params?.memberId);
   return (
-    <Page title="History" scrolls={false}>
+    <Page title={t('measurements.history.title')} scrolls={false}>
       {profile.data ? <Log member={profile.data} isOwn={profile.isOwn} /> : <Loaded live={profile} />}
     </Page>
   );
@@ -30,7 +27,8 @@ function Log({ member, isOwn }) {
   const log = usePagedLive((count) => measurementLogSource(member.id, count));
   const [showsWeight, setShowsWeight] = useState(false);
   const loaded = log.data ?? [];
-  const entries = showsWeight ? loaded : withoutWeight(loaded);
+  const isShown = (field) => mayHold(member, field) && (showsWeight || !MEASUREMENTS[field].isDiscreet);
+  const entries = narrowLog(loaded, MEASUREMENT_FIELDS.filter(isShown));
 
   return (
     <LiveList
@@ -45,9 +43,13 @@ function Log({ member, isOwn }) {
           )}
         </>
       }
-      groupOf={() => 'Changes'}
+      groupOf={() => t('measurements.history.changes')}
       renderRow={(entry) => <ChangeCard entry={entry} member={member} isOwn={isOwn} />}
-      empty={EMPTY}
+      empty={{
+        icon: 'time-outline',
+        title: t('measurements.history.empty'),
+        message: t('measurements.history.emptyHint'),
+      }}
     />
   );
 }

@@ -3,8 +3,9 @@ import Svg, { Circle, Polyline } from 'react-native-svg';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { colors, space } from '../../../components/theme';
-import { measurementLabel } from '../../../functions/shared/measurements/catalogue.js';
+import { t } from '../../../functions/shared/language.js';
 import { showMeasurement } from '../../../functions/shared/measurements/show.js';
+import { measurementLabel } from '../../../functions/shared/measurements/wearer.js';
 import { useUnits } from '../../../src/hooks/useUnits';
 
 const [WIDTH, HEIGHT, MARGIN] = [180, 44, 5];
@@ -25,11 +26,16 @@ function Trend({ field, values, label }) {
   const shown = values.map((value) => showMeasurement(field, value, units));
   const points = plot(values);
   return (
-    <View accessible role="img" aria-label={`${label} over time: ${shown.join(', ')}`} style={styles.trend}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('measurements.history.trend', { label, values: shown.join(', ') })}
+      style={styles.trend}
+    >
       <View style={styles.words}>
         <Text variant="label">{label}</Text>
         <Text variant="heading">{shown.at(-1)}</Text>
-        <Text variant="hint">{`from ${shown[0]}`}</Text>
+        <Text variant="hint">{t('measurements.history.from', { value: shown[0] })}</Text>
       </View>
       <View style={styles.chart}>
         <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>

@@ -9,7 +9,7 @@ import { MeasurementsSection } from '../../measurements/MeasurementsSection';
 import { ProfileHeading } from '../../profile/ProfileHeading';
 import { ProfileSections } from '../../profile/ProfileSections';
 import { accountBadge } from '../accounts/accountBadge';
-import { AskToMeasureButton } from '../freshness/AskToMeasureButton';
+import { AskForFresh } from '../freshness/AskForFresh';
 import { SetcardRow } from '../setcard/SetcardRow';
 
 const LINKS = [
@@ -32,8 +32,9 @@ export function MemberFileScreen({ navigation, route }) {
             </ProfileHeading>
             {member.role === 'member' && (
               <>
+                <AskForFresh member={member} topic="polaroids" />
                 <MeasurementsSection member={member} memberId={memberId} />
-                <AskToMeasureButton member={member} />
+                <AskForFresh member={member} topic="sizes" />
                 <SectionTitle title="With the agency" />
                 <SetcardRow member={member} />
                 {LINKS.map(({ route: name, ...row }) => (

@@ -5,10 +5,10 @@ import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { ageOn } from '../../../functions/shared/days.js';
 import { FRESHNESS_STATES, freshnessOf, isBookable } from '../../../functions/shared/freshness.js';
+import { showKeySizes } from '../../../functions/shared/measurements/show.js';
 import { useUnits } from '../../../src/hooks/useUnits';
 import { localDay, showAgo } from '../../../utils/dates';
 import { joinFacts } from '../../../utils/words';
-import { showKeySizes } from '../../freshness/keySizes';
 import { accountBadge } from '../accounts/accountBadge';
 
 // A change to one member redraws one row: the other records keep their identity.

@@ -1,4 +1,4 @@
-import { lastSizeChangeSource } from '../../../src/firebase/measurementLog';
+import { lastSizeChangeSource } from '../../../src/firebase/measurements';
 import { useLive } from '../../../src/hooks/useLive';
 import { localDay, showDay } from '../../../utils/dates';
 

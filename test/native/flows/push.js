@@ -27,7 +27,7 @@ test('push asks for permission, shows a banner that opens its target, and can be
   expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 2 : 0);
 
   await waitFor(() => expect(Notifications.addNotificationResponseReceivedListener).toHaveBeenCalled());
-  await backend.actAs(staff, 'askToMeasure', { memberId: member.id });
+  await backend.actAs(staff, 'askForFresh', { topic: 'sizes', memberIds: [member.id] });
   await waitFor(() => expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1));
   const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
   expect(request.content.title).toBe('The agency asks you to check your sizes');

@@ -1,19 +1,23 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Spread } from '../../components/Spread';
-import { Text } from '../../components/Text';
-import { colors, radius, space } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { UnitsSwitch } from './UnitsSwitch';
+import { Icon } from '../../../components/Icon';
+import { Spread } from '../../../components/Spread';
+import { Text } from '../../../components/Text';
+import { colors, radius, space } from '../../../components/theme';
+import { Touchable } from '../../../components/Touchable';
+import { t } from '../../../functions/shared/language.js';
+import { UnitsSwitch } from '../UnitsSwitch';
 
 /** How far "Measure me" has come, the way to the step before, and the units. */
 export function StepBar({ place, steps, onBack }) {
-  const position = place < steps.length ? `Step ${place + 1} of ${steps.length}` : 'Check and save';
+  const position =
+    place < steps.length
+      ? t('measurements.steps.position', { step: place + 1, total: steps.length })
+      : t('measurements.steps.review');
   return (
     <>
       <Spread>
         {place > 0 ? (
-          <Touchable aria-label={`${position}. Previous step`} onPress={onBack} style={styles.back}>
+          <Touchable aria-label={t('measurements.steps.previous', { position })} onPress={onBack} style={styles.back}>
             <Icon name="chevron-back" size={18} />
             <Text variant="hint">{position}</Text>
           </Touchable>

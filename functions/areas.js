@@ -5,6 +5,7 @@ import allowances from './core/allowance.js';
 import { attemptEach } from './core/attemptEach.js';
 import { routeActions } from './core/router.js';
 import { dropOldReceipts } from './core/runOnce.js';
+import { resumeErasures } from './deletion/erasure.js';
 import deletion from './deletion/index.js';
 import events from './events/index.js';
 import freshness from './freshness/index.js';
@@ -63,10 +64,15 @@ export async function retryMail(now) {
 }
 
 /** Mail is last, so a slow mail server delays nothing. */
-const SWEEP_STEPS = [dropOldReceipts, ...AREAS.flatMap((area) => area.sweepSteps ?? []), retryMail];
+const SWEEP_STEPS = [
+  dropOldReceipts,
+  (now) => resumeErasures({ memberData, now }),
+  ...AREAS.flatMap((area) => area.sweepSteps ?? []),
+  retryMail,
+];
 
 /** All timed work, as of the Date `now`. What there is no time for waits for the next sweep. */
 export function runSweep(now) {
   const lastStartAt = Date.now() + SWEEP_MS;
-  return attemptEach(SWEEP_STEPS, (step) => Date.now() < lastStartAt && step(now, { memberData }));
+  return attemptEach(SWEEP_STEPS, (step) => Date.now() < lastStartAt && step(now));
 }

@@ -40,7 +40,7 @@ export async function runErasure(request, { memberData, now }) {
   if (erased && !request.isByStaff) await confirmByMail(erased);
 }
 
-export async function resumeErasures(now, { memberData }) {
+export async function resumeErasures({ memberData, now }) {
   const begun = await db.collection('deletionRequests').where('erasing', '==', true).limit(5).get();
   await attemptEach(recordsOf(begun), (request) => runErasure(request, { memberData, now }));
 }

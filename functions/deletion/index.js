@@ -2,7 +2,6 @@ import { db } from '../core/admin.js';
 import { drain } from '../core/drain.js';
 import { ownedRecords } from '../core/memberData.js';
 import { completeDeletion, eraseAccount } from './completeDeletion.js';
-import { resumeErasures } from './erasure.js';
 import { exportMemberData, exportOwnData } from './exportData.js';
 import { rejectDeletion } from './rejectDeletion.js';
 import { remindOfDeletions } from './reminders.js';
@@ -15,6 +14,6 @@ const eraseRejected = (memberId) =>
 export default {
   memberActions: { requestDeletion, exportOwnData },
   staffActions: { completeDeletion, rejectDeletion, eraseAccount, exportMemberData },
-  sweepSteps: [resumeErasures, remindOfDeletions],
+  sweepSteps: [remindOfDeletions],
   memberData: [ownedRecords('deletionRequests', { erase: eraseRejected })],
 };

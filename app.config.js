@@ -1,4 +1,4 @@
-const { AndroidConfig, withAndroidStyles } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidStyles, withMainActivity } = require('expo/config-plugins');
 
 const SETTING_NAMES = {
   projectId: 'KULIS_FIREBASE_PROJECT_ID',
@@ -34,6 +34,20 @@ const withGoldDialogs = (config) =>
     const { assignStylesValue, getAppThemeGroup } = AndroidConfig.Styles;
     const accent = { add: true, parent: getAppThemeGroup(), name: 'colorAccent', value: GOLD };
     return { ...mod, modResults: assignStylesValue(mod.modResults, accent) };
+  });
+
+const DROP_REPLAYED_LINK = `
+    val isFromRecents = (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
+    if (savedInstanceState != null || isFromRecents) intent.data = null
+`;
+
+/** Android hands a remade activity the link that first opened it. Only native code can tell that from a new tap. */
+const withoutReplayedLink = (config) =>
+  withMainActivity(config, (mod) => {
+    const contents = mod.modResults.contents
+      .replace(DROP_REPLAYED_LINK, '')
+      .replace(/fun onCreate\(savedInstanceState: Bundle\?\) \{/, `$&${DROP_REPLAYED_LINK}`);
+    return { ...mod, modResults: { ...mod.modResults, contents } };
   });
 
 module.exports = () => {
@@ -88,6 +102,7 @@ module.exports = () => {
       '@config-plugins/react-native-blob-util',
       '@config-plugins/react-native-pdf',
       withGoldDialogs,
+      withoutReplayedLink,
     ],
     extra: { settings },
   };

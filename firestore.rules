@@ -236,6 +236,14 @@ service cloud.firestore {
       allow get: if id == 'contact' && isAdmitted();
     }
 
+    match /rosterIndex/{id} {
+      allow get: if isStaff();
+    }
+
+    match /rosterParts/{id} {
+      allow read: if isStaff();
+    }
+
     match /balances/{uid} {
       allow read: if isOwner(uid) || isStaff();
     }

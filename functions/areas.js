@@ -18,6 +18,7 @@ import nutrition from './nutrition/index.js';
 import payments from './payments/index.js';
 import perks from './perks/index.js';
 import profile from './profile/index.js';
+import roster from './roster/index.js';
 import shoots from './shoots/index.js';
 import support from './support/index.js';
 
@@ -42,6 +43,7 @@ const AREAS = [
   perks,
   nutrition,
   support,
+  roster,
   mail,
 ];
 

@@ -1,1 +1,3 @@
-export default [];
+import { rebuildRosterIndex } from '../../functions/roster/rosterIndex.js';
+
+export default [rebuildRosterIndex];

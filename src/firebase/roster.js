@@ -1,89 +1,79 @@
-import { limit, orderBy, where } from 'firebase/firestore';
-import { MINUTE_MS } from '../../functions/shared/days.js';
-import { listSource } from './sources';
+import { applyChanges, STAMP_LEAD_MS, unpackEntries } from '../../functions/shared/roster/entries.js';
+import { documentSource, listSource, where } from './sources';
 
-const FIRST_PAGE = 25;
+/** Until the server has made an index, everyone counts as changed. */
+const NO_INDEX = { edition: 'none', since: 0 };
 
-export const firstMembersSource = () => listSource('members', 'first', [orderBy('sortKey'), limit(FIRST_PAGE)]);
-export const allMembersSource = () => listSource('members', 'all', [orderBy('sortKey')]);
 export const changedMembersSource = (since) =>
   listSource('members', 'changed', [where('updatedAt', '>', new Date(since))]);
-export const lastClosedDeletionSource = () =>
-  listSource('deletionRequests', 'closed', [orderBy('closedAt', 'desc'), limit(1)]);
 
-const byName = (a, b) => (a.sortKey > b.sortKey) - (a.sortKey < b.sortKey);
+const entriesOf = ({ bytes }) => unpackEntries(bytes.toUint8Array());
 
 /** The screens that are showing the roster now, and what to call when that changes. */
 const audience = { count: 0, onChange: null };
 
 /** Keeps the roster following changes until the function that this gives is called. */
 export function showRoster() {
-  function add(count) {
-    audience.count += count;
-    audience.onChange?.();
-  }
-  add(1);
-  return () => add(-1);
+  audience.count += 1;
+  if (audience.count === 1) audience.onChange?.();
+  return () => {
+    audience.count -= 1;
+    if (audience.count === 0) audience.onChange?.();
+  };
 }
 
 function followRoster(onData, onError) {
-  const publish = (members, isWhole) => onData(Object.assign(members, { isWhole }));
-  let byId = null;
-  let needsEveryone = false;
-  let stopStep = null;
+  const publish = (entries, isWhole) => onData(Object.assign(entries, { isWhole }));
+  const stops = {};
+  let head = null;
+  /** The edition in memory: its `entries` once they are here, and the time `since` which they may have changed. */
+  let held = null;
+  let changed = null;
+  let hasBeenWhole = false;
 
-  function step(source, onRecords) {
-    stopStep?.();
-    stopStep = source?.listen(onRecords, fail);
+  function listen(job, source, onRecords) {
+    stops[job]?.();
+    stops[job] = source?.listen(onRecords, fail);
   }
 
-  function followChanges() {
-    if (audience.count === 0) return step(null);
-    const latest = [...byId.values()].reduce((time, { updatedAt = 0 }) => Math.max(time, updatedAt), 0);
-    // A write is stamped a moment before it commits, so the window starts a little early.
-    step(changedMembersSource(latest - MINUTE_MS), (changed) => {
-      changed.forEach((member) => byId.set(member.id, member));
-      publish([...byId.values()].sort(byName), true);
+  function publishIfWhole() {
+    if (!held.entries || !changed) return;
+    held.entries = applyChanges(held.entries, changed);
+    held.since = changed.reduce((since, { updatedAt }) => Math.max(since, updatedAt - STAMP_LEAD_MS), held.since);
+    hasBeenWhole = true;
+    publish(held.entries, true);
+  }
+
+  function readIndex() {
+    held = { edition: head.edition, since: head.since, entries: null };
+    listen('parts', listSource('rosterParts', 'all', []), (parts) => {
+      listen('parts', null);
+      held.entries = parts.flatMap(entriesOf);
+      publishIfWhole();
     });
   }
 
-  function acceptEveryone(members) {
-    byId = new Map(members.map((member) => [member.id, member]));
-    publish(members, true);
-    followChanges();
-  }
-
   function catchUp() {
-    if (needsEveryone && audience.count > 0) {
-      [needsEveryone, byId] = [false, null];
-      step(allMembersSource(), acceptEveryone);
-    } else if (byId) followChanges();
+    changed = null;
+    if (!head || audience.count === 0) return listen('changes', null);
+    if (held?.edition !== head.edition) readIndex();
+    listen('changes', changedMembersSource(held.since), (members) => {
+      changed = members;
+      publishIfWhole();
+    });
   }
 
-  function readEveryone() {
-    needsEveryone = true;
-    step(null);
-    catchUp();
-  }
-
-  step(firstMembersSource(), (members) => {
-    if (members.length < FIRST_PAGE) return acceptEveryone(members);
-    publish(members, false);
-    readEveryone();
-  });
   audience.onChange = catchUp;
-
-  // An erased member leaves no change to follow.
-  let lastClosedAt;
-  const stopErasures = lastClosedDeletionSource().listen(([{ closedAt = 0 } = {}]) => {
-    if (closedAt > lastClosedAt) readEveryone();
-    lastClosedAt = closedAt;
-  }, fail);
+  listen('head', documentSource('rosterIndex', 'head'), (stored) => {
+    const earlier = head;
+    head = stored ?? NO_INDEX;
+    if (head.edition !== earlier?.edition) catchUp();
+    if (stored && !hasBeenWhole) publish(entriesOf(stored), false);
+  });
 
   function stop() {
     audience.onChange = null;
-    step(null);
-    stopErasures();
+    Object.keys(stops).forEach((job) => listen(job, null));
   }
 
   function fail(error) {
@@ -95,8 +85,8 @@ function followRoster(onData, onError) {
 }
 
 /**
- * Every account in Turkish alphabetical order: the first page, then all, with `isWhole` on the array.
- * A listener on everyone would read them again at each reconnection, so they are read once and only changes are
- * followed. Both wait for `showRoster`, or they would hold up the screen on top.
+ * An entry for every account, in Turkish alphabetical order: the first rows, then all, with `isWhole` on the array.
+ * That takes both the packed index and the changes since it was made. They wait for `showRoster`, or they would hold
+ * up the screen on top.
  */
-export const ROSTER = { key: 'members?roster', listen: followRoster };
+export const ROSTER = { key: 'roster', listen: followRoster };

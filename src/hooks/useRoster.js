@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { ROSTER, showRoster } from '../firebase/roster';
 import { useLive } from './useLive';
 
-/** Every account, for staff. Until `isWhole`, a search, count or export must not pass `data` off as everyone. */
+/** Every account's roster entry. Until `isWhole`, a search, count or export must not pass `data` off as everyone. */
 export function useRoster(isWanted = true) {
   const roster = useLive(isWanted && ROSTER);
   useFocusEffect(useCallback(() => (isWanted ? showRoster() : undefined), [isWanted]));

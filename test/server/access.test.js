@@ -61,6 +61,8 @@ const TABLE = {
   ),
   'threads/UID/messages/message': { get: OWNER_AND_STAFF, list: OWNER_AND_STAFF },
   'shoots/UID': { get: ['staff'], list: ['staff'] },
+  'rosterIndex/head': { get: ['staff'] },
+  'rosterParts/0': { get: ['staff'], list: ['staff'] },
   'staffNotes/UID': { get: ['staff'] },
   'agency/contact': { get: ALL_ADMITTED },
   'notifications/UID': { get: ['owner'] },

@@ -1,3 +1,4 @@
+import { unpackEntries } from '../../functions/shared/roster/entries.js';
 import { auth, db } from './database.js';
 
 /** `listDocuments` also gives a missing document that still has subcollections. */
@@ -18,7 +19,11 @@ export async function readEverything() {
 export function findTraces(everything, { id, fullName, email, phone, referenceCode }) {
   const marks = [id, fullName, email, phone, referenceCode].filter(Boolean);
   return Object.keys(everything).filter((path) => {
-    const stored = JSON.stringify([path, everything[path]]);
+    const stored = JSON.stringify([
+      path,
+      everything[path],
+      path.startsWith('roster') && unpackEntries(everything[path].bytes),
+    ]);
     return marks.some((mark) => stored.includes(mark));
   });
 }

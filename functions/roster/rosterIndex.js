@@ -1,0 +1,68 @@
+// Staff's list of everyone, packed. Nothing waits for it: the app adds whoever has changed `since` it was made.
+import { randomUUID } from 'node:crypto';
+import { db } from '../core/admin.js';
+import { recordsOf } from '../core/records.js';
+import { DAY_MS } from '../shared/days.js';
+import { applyChanges, ENTRY_FIELDS, packEntries, STAMP_LEAD_MS, unpackEntries } from '../shared/roster/entries.js';
+
+const FIRST_ROWS = 25;
+const ENTRIES_PER_PART = 1000;
+/** Past this, a phone is better off reading the index again than reading the changes. */
+const MOST_CHANGES = 200;
+const LAYOUT = ENTRY_FIELDS.join();
+
+const members = db.collection('members');
+const parts = db.collection('rosterParts');
+const headRef = db.doc('rosterIndex/head');
+
+// Outside the transaction, which would otherwise hold up every member's saves.
+async function readMembers(query) {
+  const snapshot = await query.get();
+  return {
+    changed: recordsOf(snapshot).map((member) => ({ ...member, measuredAt: member.measuredAt?.toMillis() })),
+    since: new Date(snapshot.readTime.toMillis() - STAMP_LEAD_MS),
+  };
+}
+
+/** A new `edition` makes open lists start again, which is how they learn that someone is gone. */
+async function readEveryone() {
+  const { changed, since } = await readMembers(members);
+  const edition = { edition: randomUUID(), layout: LAYOUT, renewAt: new Date(Date.now() + DAY_MS) };
+  return { ...edition, since, size: changed.length, entries: applyChanges([], changed) };
+}
+
+/** The index with its changes, or null if it has none. */
+async function readUpdate(transaction, head) {
+  if (head?.layout !== LAYOUT || head.renewAt.toMillis() < Date.now()) return readEveryone();
+  const { changed, since } = await readMembers(members.where('updatedAt', '>', head.since).limit(MOST_CHANGES));
+  if (changed.length === MOST_CHANGES || changed.some(({ erasing }) => erasing)) return readEveryone();
+
+  const size = (await members.count().get()).data().count;
+  if (changed.length === 0 && size === head.size) return null;
+  const stored = (await transaction.get(parts)).docs.flatMap((part) => unpackEntries(part.get('bytes')));
+  const entries = applyChanges(stored, changed);
+  return entries.length === size ? { ...head, since, size, entries } : readEveryone();
+}
+
+function writeIndex(read) {
+  return db.runTransaction(async (transaction) => {
+    // Reading the head makes runs take turns, so an older one cannot put back someone who was erased meanwhile.
+    const head = (await transaction.get(headRef)).data();
+    const update = await read(transaction, head);
+    if (!update) return;
+    const { entries, ...facts } = update;
+    const pack = (start, count) => Buffer.from(packEntries(entries.slice(start, start + count)));
+    const partCount = Math.ceil(entries.length / ENTRIES_PER_PART);
+    transaction.set(headRef, { ...facts, partCount, bytes: pack(0, FIRST_ROWS) });
+    for (let place = 0; place < Math.max(partCount, head?.partCount ?? 0); place += 1) {
+      const partRef = parts.doc(String(place));
+      if (place < partCount) transaction.set(partRef, { bytes: pack(place * ENTRIES_PER_PART, ENTRIES_PER_PART) });
+      else transaction.delete(partRef);
+    }
+  });
+}
+
+export const refreshRosterIndex = () => writeIndex(readUpdate);
+
+/** For after changes that did not set `updatedAt`. */
+export const rebuildRosterIndex = () => writeIndex(readEveryone);

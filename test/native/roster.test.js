@@ -1,0 +1,114 @@
+import { HOUR_MS } from '../../functions/shared/days.js';
+import { applyChanges, packEntries, STAMP_LEAD_MS } from '../../functions/shared/roster/entries.js';
+import { ROSTER, showRoster } from '../../src/firebase/roster';
+import { answer, fail, listenersOn } from './support/firestoreStandIn';
+
+jest.mock('firebase/firestore', () => require('./support/firestoreStandIn').sdk);
+jest.mock('../../src/firebase/client', () => ({ firebase: {} }));
+
+const [HEAD, PARTS, CHANGES] = ['rosterIndex/head', 'rosterParts', 'members'];
+const named = (id, fullName = id, fields) => ({ id, fullName, sortKey: fullName, updatedAt: HOUR_MS, ...fields });
+const [ADA, CAN, NIL] = ['Ada', 'Can', 'Nil'].map((id) => named(id));
+
+const packed = (members) => ({ bytes: { toUint8Array: () => packEntries(applyChanges([], members)) } });
+const sendHead = (edition) => answer(HEAD, { edition, since: HOUR_MS, ...packed([ADA]) });
+const sendParts = (...members) =>
+  answer(
+    PARTS,
+    members.map((member) => packed([member])),
+  );
+const changesSince = () => listenersOn(CHANGES).map(({ constraints: [{ value }] }) => value.getTime());
+
+const [onData, onError] = [jest.fn(), jest.fn()];
+const shown = ([entries] = onData.mock.lastCall) =>
+  `${entries.map(({ fullName }) => fullName)}${entries.isWhole ? '' : '…'}`;
+let stop;
+let hide;
+
+beforeEach(() => {
+  stop = ROSTER.listen(onData, onError);
+  hide = showRoster();
+});
+afterEach(() => {
+  stop();
+  hide();
+});
+
+function loadWhole() {
+  sendHead('first');
+  sendParts(ADA, CAN, NIL);
+  answer(CHANGES, []);
+}
+
+test.each(['index', 'changes'])('it is whole only with both the index and the changes, %s first', (first) => {
+  const arrivals = [() => sendParts(ADA, CAN), () => answer(CHANGES, [named('Ada', 'Zehra'), NIL])];
+  if (first === 'changes') arrivals.reverse();
+  sendHead('first');
+  arrivals[0]();
+  expect(shown()).toBe('Ada…');
+  arrivals[1]();
+  expect(shown()).toBe('Can,Nil,Zehra');
+});
+
+test('with no index, everyone is read as changed', () => {
+  answer(HEAD, null);
+  sendParts();
+  expect(changesSince()).toEqual([0]);
+  answer(CHANGES, [CAN, ADA]);
+  expect(shown()).toBe('Ada,Can');
+});
+
+test('a refreshed index is not read again, and does not shorten the list', () => {
+  loadWhole();
+  sendHead('first');
+  expect([shown(), listenersOn(PARTS)]).toEqual(['Ada,Can,Nil', []]);
+});
+
+test('out of sight it follows nothing, and then goes on from the last change that it saw', () => {
+  loadWhole();
+  answer(CHANGES, [named('Can', 'Cem', { updatedAt: 3 * HOUR_MS })]);
+  hide();
+  expect(changesSince()).toEqual([]);
+  hide = showRoster();
+  expect(changesSince()).toEqual([3 * HOUR_MS - STAMP_LEAD_MS]);
+  answer(CHANGES, []);
+  expect(shown()).toBe('Ada,Cem,Nil');
+});
+
+test('leaving the screen does not waste an index that is on its way', () => {
+  sendHead('first');
+  hide();
+  sendParts(ADA, CAN);
+  hide = showRoster();
+  expect([shown(), listenersOn(PARTS)]).toEqual(['Ada…', []]);
+  answer(CHANGES, []);
+  expect(shown()).toBe('Ada,Can');
+});
+
+test('someone being erased leaves at once, and someone erased out of sight leaves with the next edition', () => {
+  loadWhole();
+  answer(CHANGES, [{ ...NIL, erasing: true }]);
+  expect(shown()).toBe('Ada,Can');
+  hide();
+  sendHead('second');
+  hide = showRoster();
+  answer(CHANGES, []);
+  sendParts(ADA);
+  expect(shown()).toBe('Ada');
+});
+
+test('a new edition replaces a reading that is under way', () => {
+  sendHead('first');
+  const [outdated] = listenersOn(PARTS);
+  sendHead('second');
+  expect(listenersOn(PARTS)).toHaveLength(1);
+  expect(listenersOn(PARTS)).not.toContain(outdated);
+});
+
+test('a failure ends every listener and leaves the list marked as a part', () => {
+  sendHead('first');
+  answer(CHANGES, [NIL]);
+  fail(PARTS, 'internal');
+  expect([shown(), [HEAD, PARTS, CHANGES].flatMap(listenersOn)]).toEqual(['Ada…', []]);
+  expect(onError).toHaveBeenCalledTimes(1);
+});

@@ -1,19 +1,21 @@
 import { shiftDay } from '../../functions/shared/days.js';
 import { actAs } from '../../test/support/people.js';
 
-// title, type, city, venue, days from today, start, end, how many are invited
+const CASTING_NOTES = 'Makyajsız gelin.\n- Dar kesim jean\n- Düz beyaz tişört';
+
+// title, type, city, venue, days from today, start, end, how many are invited, notes
 const EVENTS = [
-  ['Denim campaign casting', 'casting', 'İstanbul', 'Atölye Bomonti, Şişli', 4, '14:00', '17:00', 6],
-  ['Runway walk workshop', 'workshop', 'İstanbul', 'Agency studio, Nişantaşı', 9, '10:30', '13:00', 3],
-  ['Bridal week opening show', 'fashion_show', 'İzmir', 'Fuar İzmir, Hall B', 23, '19:00', '21:30', 0],
-  ['Fragrance launch', 'launch', 'Ankara', 'CerModern', -12, '19:30', '23:00', 0],
+  ['Denim kampanyası seçmesi', 'casting', 'İstanbul', 'Atölye Bomonti, Şişli', 4, '14:00', '17:00', 6, CASTING_NOTES],
+  ['Podyum yürüyüşü atölyesi', 'workshop', 'İstanbul', 'Ajans stüdyosu, Nişantaşı', 6, '10:30', '13:00', 3],
+  ['Gelinlik haftası açılış defilesi', 'fashion_show', 'İzmir', 'Fuar İzmir, B Holü', 23, '19:00', '21:30', 0],
+  ['Parfüm lansmanı', 'launch', 'Ankara', 'CerModern', -12, '19:30', '23:00', 0],
 ];
 
 export default async function seed({ staff, members, today }) {
   const [casting, workshop] = await Promise.all(
-    EVENTS.map(([title, type, city, venue, days, startTime, endTime, guests]) =>
+    EVENTS.map(([title, type, city, venue, days, startTime, endTime, guests, notes]) =>
       actAs(staff, 'saveEvent', {
-        ...{ title, type, city, venue, startTime, endTime },
+        ...{ title, type, city, venue, startTime, endTime, notes },
         date: shiftDay(today, days),
         timeZone: 'Europe/Istanbul',
         invite: members.slice(0, guests).map(({ id }) => id),

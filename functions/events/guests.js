@@ -1,49 +1,52 @@
 import { db } from '../core/admin.js';
-import { isWritable, recordOf } from '../core/records.js';
+import { isWritable, recordOf, recordsOf } from '../core/records.js';
+import { agencyTimeZone } from '../core/settings.js';
 import { notify } from '../notifications/notify.js';
-import { invitationIdOf } from '../shared/events.js';
-
-const NEWS = {
-  invited: 'You are invited to an event',
-  moved: 'An event has a new time or place',
-  withdrawn: 'An invitation was withdrawn',
-  cancelled: 'An event was cancelled',
-};
+import { eventTermsOf, invitationIdOf } from '../shared/events.js';
 
 export const invitationRef = (eventId, memberId) => db.doc(`invitations/${invitationIdOf(eventId, memberId)}`);
 
-/** Everyone invited, less those who are being erased. */
-export async function listGuestIds(eventId, transaction) {
-  const invitations = await transaction.get(
-    db.collection('invitations').where('eventId', '==', eventId).select('memberId'),
+/** `{ memberId, rsvp, seen }` for each invitation, withdrawn ones too, less those of members who are being erased. */
+export async function listInvitations(eventId, transaction) {
+  const invitations = recordsOf(
+    await transaction.get(
+      db.collection('invitations').where('eventId', '==', eventId).select('memberId', 'rsvp', 'seen'),
+    ),
   );
-  if (invitations.empty) return [];
-  const refs = invitations.docs.map((invitation) => db.doc(`members/${invitation.get('memberId')}`));
+  if (invitations.length === 0) return [];
+  const refs = invitations.map(({ memberId }) => db.doc(`members/${memberId}`));
   const members = await transaction.getAll(...refs, { fieldMask: ['erasing'] });
-  return members
-    .map(recordOf)
-    .filter(isWritable)
-    .map(({ id }) => id);
+  return invitations.filter((_, place) => isWritable(recordOf(members[place])));
 }
 
 /** Each invitation carries a copy of its event, so a member's list is one query and an answer locks nothing shared. */
-export function storeEvent(transaction, { id, ...event }, guestIds) {
+export function storeEvent(transaction, { id, ...event }, invitations) {
   transaction.set(db.doc(`events/${id}`), event);
-  for (const memberId of guestIds) transaction.update(invitationRef(id, memberId), { event });
+  for (const { memberId } of invitations) transaction.update(invitationRef(id, memberId), { event });
 }
 
-/** `recipients` maps a key of NEWS to those who get it. */
-export function tellGuests(transaction, { input, now }, event, recipients) {
-  for (const [news, memberIds] of Object.entries(recipients)) {
-    notify(transaction, {
-      id: `event-${news}-${input.requestId}`,
-      memberIds,
-      kind: 'event',
-      title: NEWS[news],
-      body: `${event.title} · ${event.city}`,
-      target: { screen: 'Event', id: event.id },
-      mail: true,
-      now,
-    });
+/** Each of `guests` is `{ memberId, seen }`, and is told the event's time and place beside the terms `seen`. */
+export function tellGuests(transaction, { input, now }, event, type, guests) {
+  const terms = eventTermsOf(event);
+  const audiences = new Map();
+  for (const { memberId, seen } of guests) {
+    const oldTerms = eventTermsOf(seen);
+    const key = JSON.stringify(oldTerms);
+    if (!audiences.has(key)) audiences.set(key, { oldTerms, memberIds: [] });
+    audiences.get(key).memberIds.push(memberId);
+  }
+  for (const { oldTerms, memberIds } of audiences.values()) {
+    const isAtHome = [terms, oldTerms].every(({ timeZone }) => timeZone === agencyTimeZone());
+    const values = {
+      title: event.title,
+      day: terms.date,
+      time: terms.startTime,
+      oldDay: oldTerms.date,
+      oldTime: oldTerms.startTime,
+      timeZone: isAtHome ? null : terms.timeZone,
+      terms,
+      oldTerms,
+    };
+    notify(transaction, { id: `${type}-${input.requestId}`, memberIds, type, values, targetId: event.id, now });
   }
 }

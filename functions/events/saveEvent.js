@@ -1,79 +1,99 @@
 import { tzOffset } from '@date-fns/tz';
 import { requireMembers, requireRecord } from '../core/records.js';
+import { nextRevision, SAVE_FIELDS } from '../core/revision.js';
 import { runOnce } from '../core/runOnce.js';
 import { agencyTimeZone } from '../core/settings.js';
 import { instantOf } from '../core/time.js';
-import { eventSchema, guestIdsSchema, TOO_MANY_INVITATIONS } from '../shared/events.js';
-import { recordId, requestId } from '../shared/fields.js';
+import {
+  eventSchema,
+  eventTermsOf,
+  guestIdsSchema,
+  hasMoved,
+  isWithdrawn,
+  sayTooManyInvitations,
+} from '../shared/events.js';
+import { t } from '../shared/language.js';
 import { LIMITS } from '../shared/limits.js';
 import { Refusal } from '../shared/refusal.js';
 import { zoneChoices } from '../shared/timeZones.js';
-import { invitationRef, listGuestIds, storeEvent, tellGuests } from './guests.js';
+import { invitationRef, listInvitations, storeEvent, tellGuests } from './guests.js';
 
-const TIME_AND_PLACE = ['date', 'startTime', 'endDate', 'endTime', 'timeZone', 'city', 'venue'];
-
-function buildEvent({ id, requestId: newId, invite, uninvite, ...details }) {
+function buildEvent({ id, requestId, revision, invite, uninvite, ...details }) {
   const { date, startTime, endTime, timeZone } = details;
   if (!Object.hasOwn(zoneChoices(agencyTimeZone()), timeZone)) {
-    throw new Refusal('Choose a time zone from the list.', { field: 'timeZone' });
+    throw new Refusal(t('events.refusal.zone'), { field: 'timeZone' });
   }
   const endDate = details.endDate ?? date;
   const startsAt = instantOf(date, startTime, timeZone);
   const endsAt = instantOf(endDate, endTime, timeZone);
-  if (endsAt <= startsAt) throw new Refusal('The clocks skip this time on that night.', { field: 'startTime' });
+  if (endsAt <= startsAt) throw new Refusal(t('events.refusal.skippedTime'), { field: 'startTime' });
   const utcOffset = tzOffset(timeZone, startsAt);
-  return { ...details, id: id ?? newId, endDate, startsAt, endsAt, utcOffset, status: 'scheduled' };
+  return { ...details, id: id ?? requestId, endDate, startsAt, endsAt, utcOffset, status: 'scheduled' };
 }
 
-function sortGuests(guestIds, { invite, uninvite }) {
-  const [present, leaving] = [new Set(guestIds), new Set(uninvite)];
+function sortGuests(invitations, { invite, uninvite }) {
+  const guests = invitations.filter((invitation) => !isWithdrawn(invitation));
+  const [present, leaving] = [new Set(guests.map(({ memberId }) => memberId)), new Set(uninvite)];
   return {
-    invited: [...new Set(invite)].filter((id) => !present.has(id)),
-    kept: guestIds.filter((id) => !leaving.has(id)),
-    withdrawn: guestIds.filter((id) => leaving.has(id)),
+    invitedIds: [...new Set(invite)].filter((id) => !present.has(id)),
+    kept: guests.filter(({ memberId }) => !leaving.has(memberId)),
+    withdrawn: guests.filter(({ memberId }) => leaving.has(memberId)),
   };
+}
+
+function tellOfSave(transaction, request, { event, before, invited, kept, withdrawn }) {
+  const tell = (type, guests) => tellGuests(transaction, request, event, type, guests);
+  const keptWith = (oldTermsOf) => kept.map(({ memberId, seen }) => ({ memberId, seen: oldTermsOf(seen) }));
+  tell('eventInvited', invited);
+  tell('eventWithdrawn', withdrawn);
+  if (hasMoved(event, before)) {
+    // Back at what a guest agreed to, the news is the way back.
+    const guests = keptWith((seen) => (hasMoved(event, seen) ? seen : before));
+    tell('eventMoved', guests);
+  }
+  if (event.notes && event.notes !== before?.notes) {
+    const guests = keptWith(() => event);
+    tell('eventNotes', guests);
+  }
 }
 
 async function save(request, transaction) {
   const { input, now } = request;
-  const event = buildEvent(input);
-  const before = input.id && (await requireRecord(`events/${input.id}`, 'event', transaction));
-  if (before?.status === 'cancelled') throw new Refusal('This event has been cancelled, so it cannot be changed.');
+  const before = input.id ? await requireRecord(`events/${input.id}`, 'event', transaction) : null;
+  if (before?.status === 'cancelled') throw new Refusal(t('events.refusal.cancelledForGood'));
+  const event = { ...buildEvent(input), revision: nextRevision(before, input.revision) };
 
-  const { invited, kept, withdrawn } = sortGuests(before ? await listGuestIds(event.id, transaction) : [], input);
-  if (invited.length + kept.length > LIMITS.invitations)
-    throw new Refusal(TOO_MANY_INVITATIONS, { field: 'memberIds' });
-  if (invited.length > 0 && event.startsAt <= now) {
-    throw new Refusal('The start is in the past, so nobody could answer a new invitation.', { field: 'memberIds' });
+  const invitations = before ? await listInvitations(event.id, transaction) : [];
+  const { invitedIds, kept, withdrawn } = sortGuests(invitations, input);
+  if (invitedIds.length + kept.length > LIMITS.invitations) {
+    throw new Refusal(sayTooManyInvitations(), { field: 'memberIds' });
   }
-  await requireMembers(invited, transaction);
+  if (invitedIds.length > 0 && event.startsAt <= now) {
+    throw new Refusal(t('events.refusal.pastStart'), { field: 'memberIds' });
+  }
+  await requireMembers(invitedIds, transaction);
 
-  storeEvent(transaction, event, kept);
   const { id: eventId, ...copy } = event;
-  for (const memberId of invited) {
-    transaction.create(invitationRef(eventId, memberId), {
-      eventId,
-      memberId,
-      rsvp: 'pending',
-      answeredAt: null,
-      event: copy,
-    });
-  }
-  for (const memberId of withdrawn) transaction.delete(invitationRef(eventId, memberId));
+  const invited = invitedIds.map((memberId) => ({ memberId, seen: eventTermsOf(event) }));
+  const restart = ({ memberId, seen }, rsvp) =>
+    transaction.set(invitationRef(eventId, memberId), { eventId, memberId, rsvp, answeredAt: null, seen, event: copy });
+  const restartedIds = new Set([...invited, ...withdrawn].map(({ memberId }) => memberId));
+  const untouched = invitations.filter(({ memberId }) => !restartedIds.has(memberId));
+  storeEvent(transaction, event, untouched);
+  invited.forEach((guest) => restart(guest, 'pending'));
+  withdrawn.forEach((guest) => restart(guest, 'withdrawn'));
 
   // Tidying the record of a finished event is no news.
   if (event.endsAt > now || before?.endsAt.toDate() > now) {
-    const hasMoved = TIME_AND_PLACE.some((field) => before?.[field] !== event[field]);
-    tellGuests(transaction, request, event, { invited, withdrawn, moved: hasMoved ? kept : [] });
+    tellOfSave(transaction, request, { event, before, invited, kept, withdrawn });
   }
-  return { id: eventId };
+  return { id: eventId, revision: event.revision };
 }
 
 /** Takes changes to the guest list, never the list itself, so that two editors do not undo each other's invitations. */
 export const saveEvent = {
   schema: eventSchema.safeExtend({
-    id: recordId.nullish(),
-    requestId,
+    ...SAVE_FIELDS,
     invite: guestIdsSchema.default([]),
     uninvite: guestIdsSchema.default([]),
   }),

@@ -1,9 +1,16 @@
-import { CALENDAR_REMINDER_MINUTES, calendarTitleOf } from './calendarEntry.js';
+import { CALENDAR_REMINDER_MINUTES, calendarTitleOf, hasReminder } from './calendarEntry.js';
+import { shiftDay } from './days.js';
 
 const LINE_OCTETS = 75;
 const SEQUENCE_EPOCH = Date.UTC(2025, 0, 1);
 
 const utcStamp = (instant) => new Date(instant).toISOString().replace(/[-:]|\.\d+/g, '');
+
+function timesOf({ startsAt, endsAt, wholeDay }) {
+  if (!wholeDay) return [`DTSTART:${utcStamp(startsAt)}`, `DTEND:${utcStamp(endsAt)}`];
+  const [first, next] = [wholeDay, shiftDay(wholeDay, 1)].map((day) => day.replaceAll('-', ''));
+  return [`DTSTART;VALUE=DATE:${first}`, `DTEND;VALUE=DATE:${next}`];
+}
 
 const escapeText = (text) =>
   (text ?? '')
@@ -46,12 +53,12 @@ export function writeCalendarFile(entry, now) {
     `UID:${entry.key.replace('/', '-')}@kulis`,
     `SEQUENCE:${Math.floor((now - SEQUENCE_EPOCH) / 1000)}`,
     `DTSTAMP:${utcStamp(now)}`,
-    `DTSTART:${utcStamp(entry.startsAt)}`,
-    `DTEND:${utcStamp(entry.endsAt)}`,
+    ...timesOf(entry),
     `SUMMARY:${title}`,
     `LOCATION:${escapeText(entry.location)}`,
     `DESCRIPTION:${escapeText(entry.notes)}`,
-    ...(entry.isCancelled ? ['STATUS:CANCELLED'] : reminder),
+    ...(entry.isCancelled ? ['STATUS:CANCELLED'] : []),
+    ...(hasReminder(entry) ? reminder : []),
     'END:VEVENT',
     'END:VCALENDAR',
   ];

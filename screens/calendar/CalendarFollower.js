@@ -2,14 +2,15 @@ import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { useSession } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
+import { t } from '../../functions/shared/language.js';
+import { shootCalendarEntry } from '../../functions/shared/shoots/calendarEntry.js';
 import { listInCalendar } from '../../src/device/calendar';
-import { eventSource } from '../../src/firebase/events';
-import { shootSource } from '../../src/firebase/shoots';
+import { bookingSource } from '../../src/firebase/bookings';
 import { useLive } from '../../src/hooks/useLive';
 import { usePreference } from '../../src/hooks/usePreference';
 import { CALENDAR_ENTRIES, rememberFoundEntries } from '../../src/storage/calendarEntries';
-import { eventCalendarEntry } from '../events/calendarEntry';
-import { shootCalendarEntry } from '../shoots/calendarEntry';
+import { useOwnEvent } from '../events/useOwnEvent';
+import { eventCalendarEntry } from '../events/wording';
 import { followChange, followRemoval } from './followEntry';
 
 // What fails here is tried again when the app next starts or comes to the front.
@@ -26,22 +27,33 @@ export function CalendarFollower() {
     if (isNewSignIn) listInCalendar(uid, Date.now()).then(rememberFoundEntries, leaveForLater);
   }, [isNewSignIn, uid]);
 
-  return Object.values(entries ?? {}).map(({ entry }) => (
-    <FollowedEntry key={entry.key} written={entry} memberId={uid} />
-  ));
+  return Object.values(entries ?? {}).map(({ entry }) => {
+    const [collection, id] = entry.key.split('/');
+    const Followed = collection === 'shoots' ? FollowedShoot : FollowedEvent;
+    return <Followed key={entry.key} id={id} written={entry} memberId={uid} />;
+  });
 }
 
-function FollowedEntry({ written, memberId }) {
-  const showToast = useToast();
-  const [collection, id] = written.key.split('/');
-  const [sourceOf, entryOf] =
-    collection === 'shoots' ? [shootSource, shootCalendarEntry] : [eventSource, eventCalendarEntry];
-  const { data: record, isLive } = useLive(sourceOf(id));
+function FollowedShoot({ id, written, memberId }) {
+  const source = bookingSource(id, memberId);
+  const entryOf = ({ shoot, isCast }) => isCast && shootCalendarEntry(shoot, memberId);
+  useFollowing(useLive(source), { path: source.key, entryOf, written, memberId });
+  return null;
+}
 
+function FollowedEvent({ id, written, memberId }) {
+  useFollowing(useOwnEvent(id, memberId), { path: written.key, entryOf: eventCalendarEntry, written, memberId });
+  return null;
+}
+
+/** Follows the live record at `path`. `entryOf(record)` gives nothing for one that is off the member's schedule. */
+function useFollowing({ data: record, isLive }, { path, entryOf, written, memberId }) {
+  const showToast = useToast();
   const follow = useEffectEvent(async () => {
-    if (record) await followChange(written, entryOf(record, memberId), memberId);
-    else if (await followRemoval(written, memberId)) {
-      showToast(`${written.title} is off your schedule. Delete it from your calendar.`, { tone: 'info' });
+    const entry = record && entryOf(record);
+    if (entry) await followChange(written, entry, memberId);
+    else if (await followRemoval(written, memberId, !record && path)) {
+      showToast(t('calendar.entry.deleteByHand', { title: written.title }), { tone: 'info' });
     }
   });
 
@@ -56,6 +68,4 @@ function FollowedEntry({ written, memberId }) {
     );
     return () => foreground.remove();
   }, [isLive, record, writtenJson]);
-
-  return null;
 }

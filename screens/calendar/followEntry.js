@@ -13,9 +13,12 @@ export async function followChange(written, entry, memberId) {
   if (entry.endsAt < Date.now() - DAY_MS) forgetEntry(entry.key);
 }
 
-/** For a record that the member can no longer read. Resolves to true if they must delete its item themselves. */
-export async function followRemoval(written, memberId) {
-  if (!(await confirmGone(written.key))) return false;
+/**
+ * For what is off the member's schedule. `missingPath` is given when all that says so is a record that cannot be read.
+ * Resolves to true if they must delete its item themselves.
+ */
+export async function followRemoval(written, memberId, missingPath) {
+  if (missingPath && !(await confirmGone(missingPath))) return false;
   const outcome = await removeFromCalendar(written, memberId).catch(() => 'no-access');
   forgetEntry(written.key);
   return outcome === 'no-access';

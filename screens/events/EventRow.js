@@ -3,8 +3,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { EVENT_TYPES } from '../../functions/shared/events.js';
 import { joinFacts } from '../../utils/words';
-import { eventBadge } from './eventBadge';
-import { showEventStart } from './eventTimes';
+import { eventBadge, showEventStart } from './wording';
 
 const ICONS = {
   fashion_show: 'sparkles-outline',
@@ -14,14 +13,14 @@ const ICONS = {
   other: 'ticket-outline',
 };
 
-export function EventRow({ event, rsvp }) {
+export function EventRow({ event }) {
   const navigation = useNavigation();
   return (
     <Row
-      icon={ICONS[event.type]}
+      icon={ICONS[event.type] ?? ICONS.other}
       title={event.title}
       subtitle={joinFacts(EVENT_TYPES[event.type], event.city)}
-      badge={eventBadge(event, rsvp)}
+      badge={eventBadge(event)}
       onPress={() => navigation.navigate('Event', { id: event.id })}
     >
       <Text variant="hint">{showEventStart(event)}</Text>

@@ -1,40 +1,46 @@
 import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { findWhyAnswersClosed } from '../../functions/shared/events.js';
+import { findWhyAnswersClosed, hasMoved } from '../../functions/shared/events.js';
+import { labelsOf, t } from '../../functions/shared/language.js';
 import { answerInvitation } from '../../src/firebase/invitations';
 import { useSubmit } from '../../src/hooks/useSubmit';
 
-const TITLES = { pending: 'You are invited', confirmed: 'You have confirmed', declined: 'You have declined' };
+const STATES = labelsOf('events.answer.state', ['pending', 'confirmed', 'declined']);
 
-export function InvitationCard({ event, rsvp, now }) {
-  const confirm = useSubmit(() => answerInvitation(event.id, 'confirmed'), { success: 'Attendance confirmed' });
-  const decline = useSubmit(() => answerInvitation(event.id, 'declined'), { success: 'Invitation declined' });
+export function InvitationCard({ event, now }) {
+  const confirm = useSubmit(() => answerInvitation(event, 'confirmed'), { success: t('events.answer.confirmed') });
+  const decline = useSubmit(() => answerInvitation(event, 'declined'), { success: t('events.answer.declined') });
   const whyClosed = findWhyAnswersClosed(event, now);
+  const isPending = event.rsvp === 'pending';
+  const state = STATES[event.rsvp] ?? STATES.pending;
 
   if (whyClosed) {
     return (
-      <Card title={rsvp === 'pending' ? 'You were invited' : TITLES[rsvp]}>
+      <Card title={isPending ? t('events.answer.missed') : state}>
         <Text>{whyClosed}</Text>
       </Card>
     );
   }
+  // After a move, giving the same answer again agrees to the new terms.
+  const isOutdated = !isPending && hasMoved(event, event.seen);
+  const isGiven = (rsvp) => event.rsvp === rsvp && !isOutdated;
   return (
-    <Card title={TITLES[rsvp]}>
-      <Text>You can change your answer until the event starts.</Text>
-      <ButtonRow>
+    <Card title={state}>
+      <Text>{isOutdated ? t('events.answer.movedSince') : t('events.answer.changeable')}</Text>
+      <ButtonRow minWidth={130}>
         <Button
-          label="Decline"
+          label={t('events.answer.decline')}
           onPress={decline.submit}
           isBusy={decline.isBusy}
-          disabled={rsvp === 'declined' || confirm.isBusy}
+          disabled={isGiven('declined') || confirm.isBusy}
         />
         <Button
           variant="primary"
-          label="Confirm"
+          label={t('events.answer.confirm')}
           onPress={confirm.submit}
           isBusy={confirm.isBusy}
-          disabled={rsvp === 'confirmed' || decline.isBusy}
+          disabled={isGiven('confirmed') || decline.isBusy}
         />
       </ButtonRow>
     </Card>

@@ -2,53 +2,70 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { NoteLines } from '../../components/NoteLines';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
+import { t } from '../../functions/shared/language.js';
+import { showPhone } from '../../functions/shared/phone.js';
+import { showOnSetContact } from '../../functions/shared/shoots/timeline.js';
 import { mapsLinkOf } from '../../src/device/maps';
 import { useNow } from '../../src/hooks/useNow';
 import { useOpenLink } from '../../src/hooks/useOpenLink';
-import { showContact } from './callSheetText';
-import { NoteLines } from './NoteLines';
+import { CardTop } from './CallHeadline';
 import { PhotosCard } from './PhotosCard';
+import { RingButton, useAgencyPhone } from './ringing';
 import { ScheduleCard } from './ScheduleCard';
 import { useTicks } from './useTicks';
 
-/** The cards under the call time. Staff see them with no `memberId`, and without the member's calendar parts. */
-export function CallSheet({ shoot, memberId, calendarButton, calendarNotice }) {
+/**
+ * The cards under the call time, with the fields in `news` marked. Staff see them with no `memberId`, and with their
+ * `photoAction`. A member's `calendarButton` joins the other buttons, and `children` follow those.
+ */
+export function CallSheet({ shoot, memberId, news = [], calendarButton, photoAction, children }) {
   const navigation = useNavigation();
   const { openInApp } = useOpenLink();
   const isOver = shoot.closesAt <= useNow();
+  const agencyPhone = useAgencyPhone(Boolean(memberId));
   const { location, directions, contactPhone } = shoot;
-  const contact = showContact(shoot);
+  const contacts = [showOnSetContact(shoot), agencyPhone && t('callSheet.agency', { phone: showPhone(agencyPhone) })];
+  const markOf = (field) => news.includes(field) && { label: t('callSheet.badge.updated') };
+  const photos = <PhotosCard shoot={shoot} news={news} action={photoAction} />;
   return (
     <>
-      {isOver && <PhotosCard shoot={shoot} />}
-      <Row icon="location-outline" title={location}>
+      {isOver && photos}
+      <Row icon="location-outline" title={location || t('callSheet.noPlace')} badge={markOf('directions')}>
         <NoteLines note={directions} variant="hint" />
-        {Boolean(contact) && (
-          <Text variant="hint" selectable>
-            On set: {contact}
+        {contacts.filter(Boolean).map((contact) => (
+          <Text key={contact} variant="hint" selectable>
+            {contact}
           </Text>
-        )}
+        ))}
       </Row>
       {!isOver && (
-        <ButtonRow minWidth={108}>
-          <Button compact icon="navigate-outline" label="Directions" onPress={() => openInApp(mapsLinkOf(location))} />
-          {contactPhone && (
-            <Button compact icon="call-outline" label="Call set" onPress={() => openInApp(`tel:${contactPhone}`)} />
+        <ButtonRow minWidth={130}>
+          {Boolean(location) && (
+            <Button
+              compact
+              icon="navigate-outline"
+              label={t('callSheet.directions')}
+              onPress={() => openInApp(mapsLinkOf(location))}
+            />
           )}
           {calendarButton}
+          {contactPhone && <RingButton label={t('callSheet.ringSet')} phone={contactPhone} />}
+          {agencyPhone && <RingButton label={t('callSheet.ringAgency')} phone={agencyPhone} />}
         </ButtonRow>
       )}
-      {calendarNotice}
+      {children}
       <ScheduleCard shoot={shoot} memberId={memberId} />
-      <NotesCard title="Preparation" shoot={shoot} field="prepNotes" hasTicks={Boolean(memberId)} />
-      <NotesCard title="Costume" shoot={shoot} field="costumeNotes" hasTicks={Boolean(memberId)} />
-      {!isOver && <PhotosCard shoot={shoot} />}
+      {['prepNotes', 'costumeNotes'].map((field) => (
+        <NotesCard key={field} shoot={shoot} field={field} mark={markOf(field)} hasTicks={Boolean(memberId)} />
+      ))}
+      {!isOver && photos}
       <Row
         icon="briefcase-outline"
-        title="Project"
+        title={t('projects.title')}
         subtitle={shoot.projectTitle}
         onPress={() => navigation.navigate('Project', { id: shoot.projectId }, { pop: true })}
       />
@@ -56,11 +73,12 @@ export function CallSheet({ shoot, memberId, calendarButton, calendarNotice }) {
   );
 }
 
-function NotesCard({ title, shoot, field, hasTicks }) {
+function NotesCard({ shoot, field, mark, hasTicks }) {
   const ticks = useTicks(shoot, field);
   if (!shoot[field]) return null;
   return (
-    <Card title={title} style={styles.notes}>
+    <Card style={styles.notes}>
+      <CardTop heading={t(`shoots.field.${field}`)} badge={mark} />
       <NoteLines note={shoot[field]} ticks={hasTicks ? ticks : null} />
     </Card>
   );

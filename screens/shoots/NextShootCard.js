@@ -10,78 +10,91 @@ import { pressedLook } from '../../components/theme';
 import { useIsOffline } from '../../contexts/ConnectionContext';
 import { useSession } from '../../contexts/SessionContext';
 import { DAY_MS } from '../../functions/shared/days.js';
-import { callInstantOf, callOf, timelineOf } from '../../functions/shared/shoots/schedule.js';
+import { t } from '../../functions/shared/language.js';
+import { answeredTogether, canRunLate, leadingBookingOf } from '../../functions/shared/shoots/bookings.js';
+import { callInstantOf } from '../../functions/shared/shoots/schedule.js';
 import { isCalledOff } from '../../functions/shared/shoots/terms.js';
-import { countOf } from '../../functions/shared/text.js';
-import { ownUpcomingShootsSource } from '../../src/firebase/shoots';
+import { newPhotosSource } from '../../src/firebase/bookings';
 import { useLive } from '../../src/hooks/useLive';
 import { useNow } from '../../src/hooks/useNow';
 import { joinFacts } from '../../utils/words';
+import { KnownAnswer } from './CallAnswer';
 import { CallHeadline } from './CallHeadline';
 import { RemovalCard } from './RemovalCard';
+import { useAgencyPhone } from './ringing';
+import { RunningLateButton } from './RunningLate';
 import { ShootRow } from './ShootRow';
-import { useRemovals, useUpcomingShoots, useWaitingAcks } from './useUpcomingShoots';
-import { shootBadge, showCallDay } from './wording';
+import { useUpcomingBookings } from './useBookings';
+import { iconOf, nameUnusualDay, shootBadge, showCallDay, showEmbargo, showPickup, showWeekday } from './wording';
 
 const MOST_OTHERS = 4;
 
-/** Leads Home with the next shoot, followed by lost bookings and any other that has news or starts within a day. */
+const hasNewNotes = ({ news }) => news?.some((field) => field !== 'photoLinks');
+
+/** The lost days, in the groups that one answer covers. */
+function groupLosses(bookings) {
+  const lost = bookings.filter(({ isCast }) => !isCast);
+  const groups = [];
+  for (const booking of lost) if (!groups.flat().includes(booking)) groups.push(answeredTogether(booking, lost));
+  return groups;
+}
+
+/** Leads Home with the next shoot. Lost bookings follow, then any day that has news or is near, then new photos. */
 export function NextShootCard() {
   const navigation = useNavigation();
   const { uid } = useSession();
   const now = useNow();
-  const upcoming = useUpcomingShoots(useLive(ownUpcomingShootsSource(uid)), uid);
-  const waitingAckOf = useWaitingAcks(uid);
-  const removals = useRemovals(uid);
+  const upcoming = useUpcomingBookings(uid);
+  const bookings = upcoming.data ?? [];
+  const next = leadingBookingOf(bookings, now);
+  // Read here, so that a call sheet which is first opened with no signal has the number.
+  useAgencyPhone(Boolean(next));
 
-  const shoots = upcoming.data ?? [];
-  const next = shoots.find((shoot) => !isCalledOff(shoot));
-  const isNear = (shoot) => !isCalledOff(shoot) && callInstantOf(shoot, uid) - now < DAY_MS;
-  const others = shoots.filter((shoot) => shoot !== next && (waitingAckOf(shoot) || isNear(shoot)));
+  const isNear = ({ shoot }) => !isCalledOff(shoot) && callInstantOf(shoot, uid) - now < DAY_MS;
+  const others = bookings.filter(
+    (booking) =>
+      booking !== next && booking.isCast && (booking.needsAttention || hasNewNotes(booking) || isNear(booking)),
+  );
   return (
     <>
       <CopyAge live={upcoming} />
       {upcoming.error && (
         <Notice
           icon="alert-circle-outline"
-          message="Your shoots could not be refreshed."
-          action={{ label: 'Try again', onPress: upcoming.retry }}
+          message={t('callSheet.home.notRefreshed')}
+          action={{ label: t('common.tryAgain'), onPress: upcoming.retry }}
         />
       )}
-      {next && <LeadingShoot shoot={next} memberId={uid} ack={waitingAckOf(next)} now={now} />}
-      {removals.map((removal) => (
-        <RemovalCard key={removal.shootId} {...removal} />
+      {next && <LeadingShoot key={next.id} booking={next} now={now} />}
+      {groupLosses(bookings).map((days) => (
+        <RemovalCard key={days[0].id} bookings={days} />
       ))}
-      {others.slice(0, MOST_OTHERS).map((shoot) => (
-        <ShootRow
-          key={shoot.id}
-          icon="camera-outline"
-          shoot={shoot}
-          memberId={uid}
-          ack={waitingAckOf(shoot)}
-          showsDay
-        />
+      {others.slice(0, MOST_OTHERS).map((booking) => (
+        <ShootRow key={booking.id} icon={iconOf(booking.shoot)} booking={booking} showsDay />
       ))}
       {others.length > MOST_OTHERS && (
         <Row
           icon="camera-outline"
-          title={`${countOf(others.length - MOST_OTHERS, 'more shoot')} to check`}
+          title={t('callSheet.home.more', { count: others.length - MOST_OTHERS })}
           onPress={() => navigation.navigate('Work', { part: 'shoots', shoots: 'upcoming' })}
         />
       )}
       {!next && others.length === 0 && !upcoming.error && <NoShoot isKnown={Boolean(upcoming.data)} />}
+      <NewPhotos memberId={uid} now={now} />
     </>
   );
 }
 
-function LeadingShoot({ shoot, memberId, ack, now }) {
+function nameNextStep({ isWaiting, changedAt }) {
+  if (!isWaiting) return t('callSheet.home.open');
+  return changedAt ? t('callSheet.home.seeChange') : t('callSheet.home.seeBooking');
+}
+
+function LeadingShoot({ booking, now }) {
   const navigation = useNavigation();
+  const { shoot, memberId } = booking;
   const open = () => navigation.navigate('Shoot', { id: shoot.id });
-  const [first] = timelineOf(shoot, memberId);
-  // An early line such as a pickup is for those on the general call.
-  const startsEarlier = !first.isCall && callOf(shoot, memberId).time === shoot.callTime;
-  const lead = callInstantOf(shoot, memberId) > now ? 'Next shoot' : 'Your shoot';
-  const news = ack && (ack.changedAt ? 'See what changed' : 'See the booking');
+  const lead = callInstantOf(shoot, memberId) > now ? t('callSheet.home.next') : t('callSheet.home.current');
   return (
     <Card outlined>
       {/* A larger target for the button below, which is the one that screen readers meet. */}
@@ -89,20 +102,38 @@ function LeadingShoot({ shoot, memberId, ack, now }) {
         <CallHeadline
           shoot={shoot}
           memberId={memberId}
-          caption={joinFacts(lead, showCallDay(shoot, memberId, now))}
-          badge={shootBadge(shoot, ack)}
+          caption={joinFacts(nameUnusualDay(shoot) ?? lead, showCallDay(shoot, memberId, now))}
+          badge={shootBadge(shoot, booking)}
         >
-          <Text variant="hint">{joinFacts(shoot.location, startsEarlier && `${first.label} ${first.time}`)}</Text>
+          <Text variant="hint">{joinFacts(shoot.location || t('callSheet.noPlace'), showPickup(shoot, memberId))}</Text>
         </CallHeadline>
       </Pressable>
-      <Button variant="primary" label={news || 'Open call sheet'} onPress={open} />
+      {Boolean(booking.lateMinutes) && <KnownAnswer booking={booking} />}
+      <Button variant="primary" label={nameNextStep(booking)} onPress={open} />
+      {!booking.isWaiting && canRunLate(booking, now) && <RunningLateButton booking={booking} />}
     </Card>
   );
 }
 
 function NoShoot({ isKnown }) {
   const isOffline = useIsOffline();
-  if (isKnown) return <Row icon="camera-outline" title="No shoot coming up" subtitle="Your next call will show here" />;
-  const state = isOffline ? "It will load once you're connected" : 'Loading…';
-  return <Row icon="camera-outline" title="Next shoot" subtitle={state} />;
+  if (isKnown) {
+    return <Row icon="camera-outline" title={t('callSheet.home.none')} subtitle={t('callSheet.home.noneHint')} />;
+  }
+  const state = isOffline ? t('kit.reading.notSavedHint') : t('callSheet.home.loading');
+  return <Row icon="camera-outline" title={t('callSheet.home.next')} subtitle={state} />;
+}
+
+function NewPhotos({ memberId, now }) {
+  const bookings = useLive(newPhotosSource(memberId)).data ?? [];
+  return bookings.map((booking) => (
+    <ShootRow
+      key={booking.id}
+      booking={booking}
+      icon="images-outline"
+      title={t('callSheet.photos.arrived', { title: booking.shoot.projectTitle })}
+      subtitle={showEmbargo(booking.shoot, now) ?? showWeekday(booking.shoot.date)}
+      badge={null}
+    />
+  ));
 }

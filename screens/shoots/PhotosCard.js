@@ -6,56 +6,62 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Spread } from '../../components/Spread';
+import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
+import { t } from '../../functions/shared/language.js';
 import { isCalledOff } from '../../functions/shared/shoots/terms.js';
 import { useCopy } from '../../src/hooks/useCopy';
 import { useNow } from '../../src/hooks/useNow';
 import { useOpenLink } from '../../src/hooks/useOpenLink';
-import { localDay } from '../../utils/dates';
-import { showWeekday } from './wording';
+import { CardTop } from './CallHeadline';
+import { showEmbargo } from './wording';
+
+const KINDS_WITH_PHOTOS = ['shoot', 'show'];
 
 const hostOf = (url) => url.split(/[/?#]/)[2];
 
-export function PhotosCard({ shoot }) {
-  const { photoLinks, photoCredit, embargoDate } = shoot;
+function markOf(news) {
+  if (news.includes('photoLinks')) return { label: t('callSheet.badge.newPhotos') };
+  return news.includes('embargoDate') && { label: t('callSheet.badge.updated') };
+}
+
+export function PhotosCard({ shoot, news, action }) {
+  const { photoLinks = [], photoCredit } = shoot;
   const { openWebPage } = useOpenLink();
   const copy = useCopy();
-  const today = localDay(useNow());
-  // It holds for pictures taken on set too, so it shows before there is a link.
-  const embargo = embargoDate > today && (
-    <Notice icon="lock-closed-outline" message={`Do not post before ${showWeekday(embargoDate)}`} />
-  );
+  const embargo = showEmbargo(shoot, useNow());
+  const hasLinks = photoLinks.length > 0;
+  const isAwaited = !isCalledOff(shoot) && (KINDS_WITH_PHOTOS.includes(shoot.kind) || Boolean(embargo));
+  if (!hasLinks && !isAwaited && !action) return null;
 
-  if (photoLinks.length === 0) {
-    if (isCalledOff(shoot)) return null;
-    return (
-      <>
-        <Row icon="images-outline" title="Photos" subtitle="The link appears here once the agency has it" />
-        {embargo}
-      </>
-    );
-  }
   return (
-    <Card title="Photos">
-      {embargo}
+    <Card>
+      <CardTop heading={t('callSheet.photos.title')} badge={markOf(news)} />
+      {!hasLinks && !action && <Text variant="hint">{t('callSheet.photos.awaited')}</Text>}
+      {embargo && <Notice icon="lock-closed-outline" message={embargo} />}
       {photoLinks.map(({ url, label }, place) => (
         <Row
           key={place}
           role="link"
           icon="images-outline"
-          title={label || 'Open photos'}
+          title={label || t('callSheet.photos.open')}
           subtitle={hostOf(url)}
           trailing={<Icon name="open-outline" tone="hint" size={18} />}
           onPress={() => openWebPage(url)}
           style={styles.link}
         />
       ))}
-      {Boolean(photoCredit) && (
+      {hasLinks && Boolean(photoCredit) && (
         <Spread>
-          <Detail label="Credit" value={photoCredit} />
-          <IconButton icon="copy-outline" label="Copy credit" onPress={() => copy(photoCredit, 'Credit')} />
+          <Detail label={t('callSheet.photos.credit')} value={photoCredit} />
+          <IconButton
+            icon="copy-outline"
+            label={t('callSheet.photos.copyCredit')}
+            onPress={() => copy(photoCredit, t('callSheet.photos.credit'))}
+          />
         </Spread>
       )}
+      {action}
     </Card>
   );
 }

@@ -1,21 +1,38 @@
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { acknowledgeRemoval } from '../../src/firebase/shootAcks';
-import { useSubmit } from '../../src/hooks/useSubmit';
-import { CallCaption } from './CallHeadline';
-import { REMOVAL_BADGE, showWeekday } from './wording';
+import { showList, t } from '../../functions/shared/language.js';
+import { callTermsOf } from '../../functions/shared/shoots/terms.js';
+import { showDay } from '../../utils/dates';
+import { KnownAnswer, useAnswer } from './CallAnswer';
+import { CardTop } from './CallHeadline';
+import { showWeekday, statusBadge } from './wording';
 
-/** Stands in for a shoot that the member was taken off, or that was deleted, until they say they have seen it. */
-export function RemovalCard({ shootId, projectTitle, date, callTime }) {
-  const answer = useSubmit(() => acknowledgeRemoval(shootId), { success: 'Acknowledged' });
+/** The day that the member agreed to, which may not be the one that the shoot had last. */
+function showAgreedDay({ shoot, memberId, seen }) {
+  const { date } = callTermsOf(shoot, memberId);
+  if (date === seen.date) return showWeekday(date);
+  return t('shoots.when.movedDay', { oldDay: showWeekday(seen.date), day: showDay(date) });
+}
+
+function describeLoss([{ shoot, seen }, ...others]) {
+  const title = shoot.projectTitle;
+  if (shoot.status === 'released') return t('callSheet.off.option', { title, count: others.length + 1 });
+  if (others.length > 0 || !seen.callTime) return t('callSheet.off.day', { title });
+  return t('callSheet.off.call', { title, time: seen.callTime });
+}
+
+/** Stands in for days of one job that the member was released from or taken off. `isOpen` while they can answer. */
+export function RemovalCard({ bookings, isOpen = true }) {
+  const [first] = bookings;
+  const answer = useAnswer(bookings, 'seen');
+  const label = first.shoot.status === 'released' ? t('callSheet.answer.released') : t('callSheet.answer.removed');
   return (
     <Card>
-      <CallCaption caption={showWeekday(date)} badge={REMOVAL_BADGE} />
-      <Text variant="strong">
-        Your {callTime} call for {projectTitle} is off.
-      </Text>
-      <Button label="Got it, I won't go" onPress={answer.submit} isBusy={answer.isBusy} />
+      <CardTop caption={showList(bookings.map(showAgreedDay))} badge={statusBadge(first.shoot)} />
+      <Text variant="strong">{describeLoss(bookings)}</Text>
+      {isOpen && first.isWaiting && <Button label={label} onPress={answer.submit} isBusy={answer.isBusy} />}
+      <KnownAnswer booking={first} />
     </Card>
   );
 }

@@ -2,18 +2,18 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { colors, radius, space } from '../../components/theme';
-import { callOf, timelineOf } from '../../functions/shared/shoots/schedule.js';
+import { t } from '../../functions/shared/language.js';
+import { describeTimeline, nameOwnCall } from '../../functions/shared/shoots/timeline.js';
 import { zoneNote } from '../../utils/zones';
-import { nameDayShift } from './wording';
 
 export function ScheduleCard({ shoot, memberId }) {
-  if (shoot.schedule.length === 0) return null;
-  const call = callOf(shoot, memberId);
+  // A member's call and end are in the card that leads their screen.
+  if (!shoot.schedule?.length && (memberId || !shoot.endTime)) return null;
   const zone = zoneNote(shoot);
-  const callLabel = memberId ? 'Your call' : 'General call';
+  const lines = describeTimeline(shoot, memberId, memberId ? nameOwnCall(shoot) : t('callSheet.generalCall'));
   return (
     <Card>
-      {timelineOf(shoot, memberId).map(({ time, label = callLabel, dayShift, isCall }, place) => (
+      {lines.map(({ time, label, otherDay, isCall }, place) => (
         <View key={place} accessible style={styles.line}>
           <Text bold tone={isCall ? 'accent' : 'body'} style={styles.time}>
             {time}
@@ -21,11 +21,11 @@ export function ScheduleCard({ shoot, memberId }) {
           <View style={[styles.dot, isCall && styles.callDot]} />
           <Text tone={isCall ? 'accent' : 'body'}>
             {label}
-            {dayShift !== call.dayShift && <Text variant="hint"> · {nameDayShift(dayShift - call.dayShift)}</Text>}
+            {otherDay && <Text variant="hint"> · {otherDay}</Text>}
           </Text>
         </View>
       ))}
-      {zone && <Text variant="hint">All times are {zone}.</Text>}
+      {zone && <Text variant="hint">{t('callSheet.allTimes', { zone })}</Text>}
     </Card>
   );
 }

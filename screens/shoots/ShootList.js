@@ -1,19 +1,16 @@
 import { useSession } from '../../contexts/SessionContext';
-import { ownUpcomingShootsSource } from '../../src/firebase/shoots';
-import { useLive } from '../../src/hooks/useLive';
-import { ShootRow } from './ShootRow';
+import { t } from '../../functions/shared/language.js';
+import { pastBookingsSource } from '../../src/firebase/bookings';
 import { ShootsByDay } from './ShootsByDay';
-import { useWaitingAcks } from './useUpcomingShoots';
+import { useUpcomingBookings } from './useBookings';
 
 export function ShootList() {
   const { uid } = useSession();
-  const waitingAckOf = useWaitingAcks(uid);
   return (
     <ShootsByDay
-      memberId={uid}
-      upcoming={useLive(ownUpcomingShootsSource(uid))}
-      renderRow={(shoot) => <ShootRow shoot={shoot} memberId={uid} ack={waitingAckOf(shoot)} />}
-      empty={{ message: "When the agency books you, you'll hear here and by email." }}
+      upcoming={useUpcomingBookings(uid)}
+      pastSourceOf={(count) => pastBookingsSource(uid, count)}
+      empty={{ message: t('callSheet.list.noneHint') }}
     />
   );
 }

@@ -1,74 +1,109 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { Button } from '../../components/Button';
+import { CalendarNotice } from '../../components/CalendarNotice';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useIsOffline } from '../../contexts/ConnectionContext';
 import { useSession } from '../../contexts/SessionContext';
-import { isCalledOff } from '../../functions/shared/shoots/terms.js';
-import { shootSource } from '../../src/firebase/shoots';
+import { t } from '../../functions/shared/language.js';
+import { showPhone } from '../../functions/shared/phone.js';
+import { answeredTogether } from '../../functions/shared/shoots/bookings.js';
+import { shootCalendarEntry } from '../../functions/shared/shoots/calendarEntry.js';
+import { nameShootDay } from '../../functions/shared/shoots/terms.js';
+import { bookingSource, markNewsSeen } from '../../src/firebase/bookings';
 import { useCalendarEntry } from '../../src/hooks/useCalendarEntry';
 import { useLive } from '../../src/hooks/useLive';
+import { useNow } from '../../src/hooks/useNow';
 import { useShareText } from '../../src/hooks/useShareText';
-import { CalendarNotice } from '../calendar/CalendarNotice';
-import { shootCalendarEntry } from './calendarEntry';
 import { CallCard } from './CallCard';
 import { CallSheet } from './CallSheet';
 import { callSheetText } from './callSheetText';
 import { RemovalCard } from './RemovalCard';
-import { useRemovals } from './useUpcomingShoots';
+import { useAgencyPhone } from './ringing';
+import { DayRow } from './ShootRow';
+import { useUpcomingBookings } from './useBookings';
 
 export function ShootScreen({ navigation, route }) {
   const { uid } = useSession();
-  const { id } = route.params;
-  const removal = useRemovals(uid).find(({ shootId }) => shootId === id);
-  const live = useLive(!removal && shootSource(id));
+  const now = useNow();
+  const live = useLive(bookingSource(route.params.id, uid));
+  const upcoming = useUpcomingBookings(uid).data ?? [];
+  const agencyPhone = useAgencyPhone();
   const shareText = useShareText();
+  const shoot = live.data?.shoot;
 
-  const share = live.data && {
+  const agency = agencyPhone && t('callSheet.agency', { phone: showPhone(agencyPhone) });
+  const share = {
     icon: 'share-outline',
-    label: 'Share details',
-    onPress: () => shareText(callSheetText(live.data, uid)),
+    label: t('callSheet.share'),
+    onPress: () => shareText(callSheetText(shoot, uid, agency)),
   };
-  const missing = {
-    title: "You're not booked for this shoot",
-    message: 'The agency may have changed the cast or removed it.',
-    action: {
-      label: 'See your shoots',
-      onPress: () => navigation.popTo('Tabs', { screen: 'Work', params: { part: 'shoots' } }),
-    },
+  const seeShoots = {
+    label: t('callSheet.off.seeShoots'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'Work', params: { part: 'shoots' } }),
   };
+  const missing = { title: t('callSheet.off.notBooked'), message: t('callSheet.off.notBookedHint'), action: seeShoots };
   return (
-    <Page title="Shoot" action={share}>
-      {removal ? (
-        <RemovalCard {...removal} />
-      ) : (
-        <Loaded live={live} missing={missing}>
-          {(shoot) => <OwnCallSheet shoot={shoot} memberId={uid} />}
-        </Loaded>
-      )}
+    // Another day of the job opens in this same screen, and must start at its top.
+    <Page key={route.params.id} title={nameShootDay(shoot ?? { kind: 'shoot' })} action={live.data?.isCast && share}>
+      <Loaded live={live} missing={missing}>
+        {(booking) =>
+          booking.isCast ? (
+            <OwnCallSheet booking={booking} upcoming={upcoming} />
+          ) : (
+            <>
+              <RemovalCard bookings={answeredTogether(booking, upcoming)} isOpen={booking.closesAt > now} />
+              <Button variant="link" {...seeShoots} />
+            </>
+          )
+        }
+      </Loaded>
     </Page>
   );
 }
 
-function OwnCallSheet({ shoot, memberId }) {
+/** The fields to mark for as long as this page is open. The server is told that they have been shown. */
+function useNews({ shootId, news = [], newsAt }) {
+  const [shown, setShown] = useState(news);
+  const fresh = news.filter((field) => !shown.includes(field));
+  if (fresh.length > 0) setShown([...shown, ...fresh]);
+
+  const [isFocused, isOffline] = [useIsFocused(), useIsOffline()];
+  const isDue = news.length > 0 && isFocused && !isOffline;
+  useEffect(() => {
+    // If this fails, the marks show once more.
+    if (isDue) markNewsSeen({ shootId, newsAt }).catch(() => {});
+  }, [isDue, shootId, newsAt]);
+  return shown;
+}
+
+function OwnCallSheet({ booking, upcoming }) {
+  const { shoot, memberId } = booking;
+  const news = useNews(booking);
   const calendar = useCalendarEntry(shootCalendarEntry(shoot, memberId));
-  const calendarButton = !isCalledOff(shoot) && (
+  const otherDays = upcoming.filter(({ id, jobId }) => jobId === booking.jobId && id !== booking.id);
+  const calendarButton = shoot.status !== 'cancelled' && (
     <Button
       compact
       icon={calendar.isAdded ? 'checkmark-circle' : 'calendar-outline'}
-      label="Calendar"
-      spokenLabel="Add to calendar"
+      label={t('callSheet.calendar')}
+      spokenLabel={t('calendar.entry.add')}
       onPress={calendar.add}
       isBusy={calendar.isBusy}
     />
   );
   return (
     <>
-      <CallCard shoot={shoot} memberId={memberId} />
-      <CallSheet
-        shoot={shoot}
-        memberId={memberId}
-        calendarButton={calendarButton}
-        calendarNotice={<CalendarNotice calendar={calendar} />}
-      />
+      <CallCard booking={booking} upcoming={upcoming} news={news} />
+      <CallSheet shoot={shoot} memberId={memberId} news={news} calendarButton={calendarButton}>
+        <CalendarNotice calendar={calendar} />
+        {otherDays.length > 0 && <SectionTitle title={t('callSheet.jobDays')} />}
+        {otherDays.map((day) => (
+          <DayRow key={day.id} booking={day} />
+        ))}
+      </CallSheet>
     </>
   );
 }

@@ -1,44 +1,60 @@
 import { Chips } from '../../components/Chips';
 import { LiveList } from '../../components/LiveList';
+import { labelsOf, t } from '../../functions/shared/language.js';
+import { byCall } from '../../functions/shared/shoots/bookings.js';
 import { callTermsOf } from '../../functions/shared/shoots/terms.js';
-import { pastShootsSource } from '../../src/firebase/shoots';
 import { usePagedLive } from '../../src/hooks/usePagedLive';
 import { useRouteChoice } from '../../src/hooks/useRouteChoice';
 import { ShootRow } from './ShootRow';
-import { byCallOf, useUpcomingShoots } from './useUpcomingShoots';
+import { useStillOpen } from './useBookings';
 import { showWeekday } from './wording';
 
-const PERIODS = { upcoming: 'Upcoming', past: 'Past' };
+const PERIODS = labelsOf('callSheet.list.period', ['upcoming', 'past']);
 
-/** A member's shoots, or the agency's without `memberId`. `renderRow` and `empty` are for the live read `upcoming`. */
-export function ShootsByDay({ memberId, upcoming, renderRow, empty }) {
+const asBooking = (record) => (record.shoot ? record : { shoot: record });
+const inOrder = (records) => [...records].sort((a, b) => byCall(asBooking(a), asBooking(b)));
+
+const renderPlainRow = (record) => (record.shoot ? <ShootRow booking={record} /> : <ShootRow shoot={record} />);
+
+function groupOf(record) {
+  const { shoot, memberId } = asBooking(record);
+  return showWeekday(callTermsOf(shoot, memberId).date);
+}
+
+/**
+ * A member's bookings or the agency's shoots, under their days. `renderRow`, `header` and `empty` are for the live
+ * read `upcoming`, and `pastSourceOf(count)` gives the others.
+ */
+export function ShootsByDay({ upcoming, pastSourceOf, renderRow = renderPlainRow, header, empty }) {
   const [period, choose] = useRouteChoice('shoots', PERIODS);
-  const groupOf = (shoot) => showWeekday(callTermsOf(shoot, memberId).date);
+  const stillOpen = useStillOpen(upcoming.data);
   return (
     <>
-      <Chips label="Shoots" options={PERIODS} value={period} onChange={choose} />
+      <Chips label={t('callSheet.list.title')} options={PERIODS} value={period} onChange={choose} />
       {period === 'past' ? (
-        <PastShoots memberId={memberId} groupOf={groupOf} />
+        <PastShoots sourceOf={pastSourceOf} />
       ) : (
-        <UpcomingShoots live={upcoming} memberId={memberId} groupOf={groupOf} renderRow={renderRow} empty={empty} />
+        <LiveList
+          live={{ ...upcoming, data: stillOpen }}
+          arrange={inOrder}
+          groupOf={groupOf}
+          renderRow={renderRow}
+          header={header}
+          empty={{ icon: 'camera-outline', title: t('callSheet.list.none'), ...empty }}
+        />
       )}
     </>
   );
 }
 
-function UpcomingShoots({ live, memberId, empty, ...list }) {
-  const nothing = { icon: 'camera-outline', title: 'No shoots coming up', ...empty };
-  return <LiveList live={useUpcomingShoots(live, memberId)} empty={nothing} {...list} />;
-}
-
-function PastShoots({ memberId, groupOf }) {
+function PastShoots({ sourceOf }) {
   return (
     <LiveList
-      live={usePagedLive((count) => pastShootsSource(count, memberId))}
-      arrange={(shoots) => [...shoots].sort(byCallOf(memberId)).reverse()}
+      live={usePagedLive(sourceOf)}
+      arrange={(records) => inOrder(records).reverse()}
       groupOf={groupOf}
-      renderRow={(shoot) => <ShootRow shoot={shoot} memberId={memberId} />}
-      empty={{ icon: 'images-outline', title: 'No past shoots', message: 'A shoot moves here once its day is over.' }}
+      renderRow={renderPlainRow}
+      empty={{ icon: 'images-outline', title: t('callSheet.list.noPast'), message: t('callSheet.list.noPastHint') }}
     />
   );
 }

@@ -1,31 +1,31 @@
-import { showPhone } from '../../functions/shared/phone.js';
-import { callOf, timelineOf } from '../../functions/shared/shoots/schedule.js';
-import { callTermsOf, SHOOT_STATUSES } from '../../functions/shared/shoots/terms.js';
-import { nameZone } from '../../functions/shared/timeZones.js';
+import { t } from '../../functions/shared/language.js';
+import { callTermsOf } from '../../functions/shared/shoots/terms.js';
+import { describeTimeline, showOnSetContact } from '../../functions/shared/shoots/timeline.js';
+import { showZone } from '../../functions/shared/timeZones.js';
 import { joinFacts } from '../../utils/words';
-import { nameDayShift, showWeekday } from './wording';
+import { nameUnusualDay, showWeekday, statusBadge } from './wording';
 
 const joinLines = (lines) => lines.filter(Boolean).join('\n');
 
-export const showContact = ({ contactName, contactPhone }) =>
-  joinFacts(contactName, contactPhone && showPhone(contactPhone));
-
-/** For a driver or a parent, who may be in any zone. Photo links stay out: they may be under embargo. */
-export function callSheetText(shoot, memberId) {
+/**
+ * For a driver, a parent or a crew, who may be in any zone: with `memberId`'s call, or else the general one.
+ * `closing` is a last paragraph. Photo links stay out: they may be under embargo.
+ */
+export function callSheetText(shoot, memberId, closing) {
   const { date, callTime } = callTermsOf(shoot, memberId);
-  const contact = showContact(shoot);
-  const times = timelineOf(shoot, memberId).map(({ time, label = 'Call', dayShift }) =>
-    joinFacts(`${time} ${label}`, nameDayShift(dayShift - callOf(shoot, memberId).dayShift)),
-  );
+  const day = showWeekday(date);
+  const times = describeTimeline(shoot, memberId, t('callSheet.call'));
   const paragraphs = [
     joinLines([
-      joinFacts(shoot.projectTitle, SHOOT_STATUSES[shoot.status]),
-      `${showWeekday(date)}, call ${callTime} ${nameZone(shoot.timeZone)} time`,
+      joinFacts(shoot.projectTitle, nameUnusualDay(shoot), statusBadge(shoot).label),
+      callTime
+        ? t('callSheet.sharedCall', { day, time: callTime, zone: showZone(shoot.timeZone) })
+        : joinFacts(day, t('callSheet.noTime')),
     ]),
-    joinLines([shoot.location, shoot.directions, contact && `On set: ${contact}`]),
-    shoot.schedule.length > 0 && joinLines(times),
-    shoot.prepNotes && `Preparation\n${shoot.prepNotes}`,
-    shoot.costumeNotes && `Costume\n${shoot.costumeNotes}`,
+    joinLines([shoot.location || t('callSheet.noPlace'), shoot.directions, showOnSetContact(shoot)]),
+    times.some(({ isCall }) => !isCall) && joinLines(times.map(({ text }) => text)),
+    ...['prepNotes', 'costumeNotes'].map((field) => shoot[field] && `${t(`shoots.field.${field}`)}\n${shoot[field]}`),
+    closing,
   ];
   return paragraphs.filter(Boolean).join('\n\n');
 }

@@ -1,16 +1,11 @@
 import { useState } from 'react';
 import { useSession } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
+import { t } from '../../functions/shared/language.js';
 import { addToCalendar } from '../device/calendar';
 import { describeFailure } from '../firebase/failures';
 import { CALENDAR_ENTRIES, isSameEntry, rememberEntry } from '../storage/calendarEntries';
 import { usePreference } from './usePreference';
-
-const TOASTS = {
-  added: 'Added to your calendar, with a reminder 2 hours before',
-  updated: 'Your calendar entry is up to date',
-  downloaded: 'Open the downloaded file to add it to your calendar',
-};
 
 /**
  * "Add to calendar" for a shoot's or an event's entry; pass the result to `CalendarNotice` as well.
@@ -30,7 +25,8 @@ export function useCalendarEntry(entry) {
       const outcome = await addToCalendar(entry, uid);
       if (outcome === 'no-access') return setIsRefused(true);
       rememberEntry(entry);
-      showToast(TOASTS[outcome]);
+      const isWholeDay = outcome === 'added' && entry.wholeDay;
+      showToast(isWholeDay ? t('calendar.entry.addedWholeDay') : t(`calendar.entry.outcome.${outcome}`));
     } catch (error) {
       showToast(describeFailure(error), { tone: 'danger' });
     } finally {

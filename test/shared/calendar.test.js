@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { calendarKeyIn, calendarNotesOf } from '../../functions/shared/calendarEntry.js';
+import { calendarNotesOf, readCalendarNotes } from '../../functions/shared/calendarEntry.js';
 import { writeCalendarFile } from '../../functions/shared/calendarFile.js';
+import { inLanguage } from '../../functions/shared/language.js';
 
 const NOW = Date.parse('2027-03-14T19:04:00Z');
 const ENTRY = {
@@ -58,8 +59,26 @@ test('a later file replaces the first, and a cancelled one has no reminder', () 
 
 test('a calendar item is recognised by its own link, for its own member only', () => {
   const notes = calendarNotesOf({ ...ENTRY, notes: 'As last time: kulis://shoots/other?for=ipek' }, 'ipek');
-  assert.equal(calendarKeyIn(notes, 'ipek'), 'shoots/abc');
-  assert.equal(calendarKeyIn(`<p>${notes}</p><p>Take an umbrella</p>`, 'ipek'), 'shoots/abc');
-  assert.equal(calendarKeyIn(notes, 'can'), undefined);
-  assert.equal(calendarKeyIn(null, 'ipek'), undefined);
+  assert.equal(readCalendarNotes(notes, 'ipek')?.key, 'shoots/abc');
+  assert.equal(readCalendarNotes(`<p>${notes}</p><p>Take an umbrella</p>`, 'ipek')?.key, 'shoots/abc');
+  assert.equal(readCalendarNotes(notes, 'can')?.key, undefined);
+  assert.equal(readCalendarNotes(null, 'ipek')?.key, undefined);
+});
+
+test('a day with no time yet is a whole day, with no reminder', () => {
+  const lines = linesOf({ wholeDay: '2027-03-31' });
+  assert.deepEqual(
+    ['DTSTART;VALUE=DATE', 'DTEND;VALUE=DATE', 'TRIGGER'].flatMap((name) => valuesOf(name, lines)),
+    ['20270331', '20270401'],
+  );
+});
+
+test('whether an item was given a reminder is known in either language', () => {
+  for (const language of ['en', 'tr']) {
+    const hadReminder = (changes) =>
+      inLanguage(language, () => readCalendarNotes(calendarNotesOf({ ...ENTRY, ...changes }, 'ipek'), 'ipek'))
+        .hadReminder;
+    const entries = [{}, { title: 'Cancelled: the film' }, { isCancelled: true }, { wholeDay: '2027-03-15' }];
+    assert.deepEqual(entries.map(hadReminder), [true, true, false, false]);
+  }
 });

@@ -1,50 +1,48 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DayField } from '../../../components/fields/DayField';
 import { MemberPickerField } from '../../../components/fields/MemberPickerField';
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
-import { FormPage } from '../../../components/FormPage';
-import { LoadedPage } from '../../../components/Loaded';
-import { EVENT_TYPES, eventSchema, guestIdsSchema } from '../../../functions/shared/events.js';
-import { countOf } from '../../../functions/shared/text.js';
-import { zoneChoices } from '../../../functions/shared/timeZones.js';
+import { FirstRead } from '../../../components/FirstRead';
+import { MergingFormPage } from '../../../components/MergingFormPage';
+import { EVENT_TYPES, eventSchema, guestIdsSchema, isWithdrawn } from '../../../functions/shared/events.js';
+import { labelOf, labelsOf, t } from '../../../functions/shared/language.js';
+import { nameZone, zoneChoices } from '../../../functions/shared/timeZones.js';
 import { eventSource, saveEvent } from '../../../src/firebase/events';
 import { guestListSource } from '../../../src/firebase/invitations';
-import { useEditor } from '../../../src/hooks/useEditor';
-import { useLive } from '../../../src/hooks/useLive';
+import { useMergingEditor } from '../../../src/hooks/useMergingEditor';
+import { showDay } from '../../../utils/dates';
 import { settings } from '../../../utils/settings';
 
 const schema = eventSchema.safeExtend({ memberIds: guestIdsSchema });
+const LABELS = labelsOf('events.field', Object.keys(schema.shape));
+const SHOWN_AS = { type: (type) => labelOf(EVENT_TYPES, type), date: showDay, endDate: showDay, timeZone: nameZone };
 
-const BLANK = {
-  title: '',
-  type: '',
-  city: '',
-  venue: '',
-  date: '',
-  startTime: '',
-  endTime: '',
-  timeZone: settings.timeZone,
-};
+const field = (name) => ({ name, label: LABELS[name] });
+const showField = (event, name) => event[name] && (SHOWN_AS[name] ?? String)(event[name]);
+const without = (ids, others) => ids.filter((id) => !others.includes(id));
 
-const valuesOf = (event) => ({
-  ...Object.fromEntries(Object.keys(BLANK).map((field) => [field, event[field]])),
+const draftOf = (event) => ({
+  ...Object.fromEntries(Object.keys(eventSchema.shape).map((name) => [name, event[name] ?? ''])),
   // Left empty for a one-day event, so that moving its date moves all of it.
   endDate: event.endDate > event.date ? event.endDate : '',
 });
 
-const without = (ids, others) => ids.filter((id) => !others.includes(id));
-
 export function EditEventScreen({ navigation, route }) {
   const id = route.params?.id;
-  const event = useLive(id && eventSource(id));
-  const guestList = useLive(id && guestListSource(id));
-  if (!id) return <EventForm event={BLANK} guests={[]} leave={(saved) => navigation.replace('Event', saved)} />;
+  if (!id) {
+    const leave = (saved) => navigation.replace('Event', { id: saved.id });
+    return <EventForm event={{ timeZone: settings.timeZone }} invitations={[]} leave={leave} />;
+  }
   return (
-    <LoadedPage title="Edit event" live={event.data ? guestList : event}>
-      {(guests) => <EventForm event={event.data} guests={guests} />}
-    </LoadedPage>
+    <FirstRead title={t('events.staff.edit')} source={eventSource(id)}>
+      {(event) => (
+        <FirstRead title={t('events.staff.edit')} source={guestListSource(id)}>
+          {(invitations) => <EventForm event={event} invitations={invitations} />}
+        </FirstRead>
+      )}
+    </FirstRead>
   );
 }
 
@@ -56,55 +54,63 @@ function useEndRecheck({ control, getFieldState, trigger }) {
   }, [date, startTime, endDate, getFieldState, trigger]);
 }
 
-function EventForm({ event, guests, leave }) {
-  // Only the difference from this list is sent, so whoever a colleague invites meanwhile stays invited.
-  const [openedWith] = useState(() => guests.map(({ memberId }) => memberId));
-  const editor = useEditor({
+/**
+ * Gives `changesTo(memberIds)`. Only the difference is sent, so whoever a colleague invites meanwhile stays invited.
+ * It also covers what this form sent before, which may have been saved.
+ */
+function useGuestChanges(openedWith) {
+  const invited = useRef({ surely: openedWith, perhaps: openedWith });
+  return (memberIds) => {
+    const { surely, perhaps } = invited.current;
+    const changes = { invite: without(memberIds, surely), uninvite: without(perhaps, memberIds) };
+    invited.current = { surely: without(surely, changes.uninvite), perhaps: [...new Set([...perhaps, ...memberIds])] };
+    return changes;
+  };
+}
+
+function EventForm({ event, invitations, leave }) {
+  const openedWith = invitations.filter((invitation) => !isWithdrawn(invitation)).map(({ memberId }) => memberId);
+  const changesTo = useGuestChanges(openedWith);
+  const start = { id: event.id, revision: event.revision, draft: { ...draftOf(event), memberIds: openedWith } };
+  const editing = useMergingEditor(start, {
     schema,
-    values: { ...valuesOf(event), memberIds: openedWith },
+    sourceOf: eventSource,
+    draftOf,
     confirm({ typed }) {
-      const { length } = without(openedWith, typed.memberIds);
+      const count = without(openedWith, typed.memberIds).length;
       return (
-        length > 0 && {
-          title: `Withdraw ${countOf(length, 'invitation')}?`,
-          message: 'Those you took off the list are told, and their answers are deleted.',
-          confirmLabel: 'Withdraw',
+        count > 0 && {
+          title: t('events.staff.withdrawQuestion', { count }),
+          message: t('events.staff.withdrawConsequence'),
+          confirmLabel: t('events.staff.withdraw'),
           isDestructive: true,
         }
       );
     },
-    save: ({ typed: { memberIds, ...details }, requestId }) =>
-      saveEvent({
-        ...details,
-        id: event.id,
-        requestId,
-        invite: without(memberIds, openedWith),
-        uninvite: without(openedWith, memberIds),
-      }),
+    save: ({ memberIds, ...details }) => saveEvent({ ...details, ...changesTo(memberIds) }),
     leave,
   });
-  useEndRecheck(editor.form);
+  useEndRecheck(editing.editor.form);
 
   return (
-    <FormPage
-      title={event.id ? 'Edit event' : 'New event'}
-      editor={editor}
-      submitLabel={event.id ? 'Save' : 'Publish event'}
+    <MergingFormPage
+      title={event.id ? t('events.staff.edit') : t('events.staff.add')}
+      submitLabel={event.id ? t('common.save') : t('events.staff.publish')}
+      labels={LABELS}
+      showField={showField}
+      {...editing}
     >
-      <TextField name="title" label="Title" />
-      <SelectField name="type" label="Type" options={EVENT_TYPES} />
-      <TextField name="city" label="City" kind="name" />
-      <TextField name="venue" label="Venue" kind="name" />
-      <DayField name="date" label="Date" />
-      <TextField name="startTime" label="Start time" placeholder="14:00" />
-      <TextField name="endTime" label="End time" placeholder="17:30" />
-      <DayField name="endDate" label="Last day" hint="Only if it ends on a later day." isOptional />
-      <SelectField name="timeZone" label="Time zone" options={zoneChoices(settings.timeZone)} />
-      <MemberPickerField
-        name="memberIds"
-        label="Invited"
-        hint="Every member sees the event. Those invited can answer, and are told of a new time or place."
-      />
-    </FormPage>
+      <TextField {...field('title')} />
+      <SelectField {...field('type')} options={EVENT_TYPES} />
+      <TextField {...field('city')} kind="name" />
+      <TextField {...field('venue')} kind="name" />
+      <DayField {...field('date')} />
+      <TextField {...field('startTime')} placeholder="14:00" />
+      <TextField {...field('endTime')} placeholder="17:30" />
+      <DayField {...field('endDate')} hint={t('events.staff.lastDayHint')} isOptional />
+      <SelectField {...field('timeZone')} options={zoneChoices(settings.timeZone)} />
+      <TextField {...field('notes')} kind="note" hint={t('events.staff.notesHint')} />
+      <MemberPickerField {...field('memberIds')} hint={t('events.staff.guestsHint')} />
+    </MergingFormPage>
   );
 }

@@ -1,14 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { LiveList } from '../../../components/LiveList';
+import { t } from '../../../functions/shared/language.js';
 import { upcomingEventsSource } from '../../../src/firebase/events';
-import { useNow } from '../../../src/hooks/useNow';
 import { usePagedLive } from '../../../src/hooks/usePagedLive';
-import { EventFilters } from '../../events/EventFilters';
-import { keepUpcoming } from '../../events/eventLists';
-import { EventRow } from '../../events/EventRow';
-import { PastEvents } from '../../events/PastEvents';
+import { ComingEvents, EventFilters } from '../../events/EventFilters';
 
-const LISTS = { upcoming: PlannedEvents, past: PastEvents };
+const LISTS = { upcoming: PlannedEvents };
 
 export function StaffEventList() {
   return <EventFilters lists={LISTS} />;
@@ -16,18 +12,8 @@ export function StaffEventList() {
 
 function PlannedEvents() {
   const navigation = useNavigation();
-  const now = useNow();
+  const action = { label: t('events.staff.plan'), onPress: () => navigation.navigate('EditEvent') };
   return (
-    <LiveList
-      live={usePagedLive(upcomingEventsSource)}
-      arrange={(events) => keepUpcoming(events, now)}
-      renderRow={(event) => <EventRow event={event} />}
-      empty={{
-        icon: 'ticket-outline',
-        title: 'No upcoming events',
-        message: 'Every member sees an event. Those you invite can confirm or decline.',
-        action: { label: 'Plan an event', onPress: () => navigation.navigate('EditEvent') },
-      }}
-    />
+    <ComingEvents live={usePagedLive(upcomingEventsSource)} empty={{ message: t('events.staff.planHint'), action }} />
   );
 }

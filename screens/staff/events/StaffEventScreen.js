@@ -3,6 +3,9 @@ import { LiveList } from '../../../components/LiveList';
 import { LoadedPage } from '../../../components/Loaded';
 import { Page } from '../../../components/Page';
 import { Row } from '../../../components/Row';
+import { SectionTitle } from '../../../components/SectionTitle';
+import { isWithdrawn } from '../../../functions/shared/events.js';
+import { labelOf, labelsOf, t } from '../../../functions/shared/language.js';
 import { cancelEvent, eventSource } from '../../../src/firebase/events';
 import { guestListSource } from '../../../src/firebase/invitations';
 import { useLive } from '../../../src/hooks/useLive';
@@ -10,54 +13,58 @@ import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
 import { useNow } from '../../../src/hooks/useNow';
 import { useSubmit } from '../../../src/hooks/useSubmit';
 import { showMoment } from '../../../utils/dates';
+import { joinFacts } from '../../../utils/words';
 import { EventSummary } from '../../events/EventSummary';
-import { AnswerTotals, ANSWERS } from './AnswerTotals';
+import { RSVP_TONES } from '../../events/wording';
 
-const ANSWER_ORDER = Object.keys(ANSWERS);
+const ANSWER_ORDER = ['confirmed', 'pending', 'declined'];
+const ANSWERS = labelsOf('events.staff.rsvp', ANSWER_ORDER);
 
 export function StaffEventScreen({ navigation, route }) {
   const { id } = route.params;
-  const guestList = useLive(guestListSource(id));
-  const findMember = useMemberLookup(guestList.data?.map(({ memberId }) => memberId));
+  const invitations = useLive(guestListSource(id));
+  const guests = invitations.data?.filter((invitation) => !isWithdrawn(invitation));
+  const findMember = useMemberLookup(guests?.map(({ memberId }) => memberId));
   const now = useNow();
   const placeOf = ({ rsvp, memberId }) => `${ANSWER_ORDER.indexOf(rsvp)}${findMember(memberId)?.sortKey ?? ''}`;
 
   const renderGuest = ({ memberId, rsvp, answeredAt }) => (
     <Row
-      title={findMember(memberId)?.fullName ?? 'Member'}
-      subtitle={answeredAt && `Answered ${showMoment(answeredAt)}`}
-      badge={ANSWERS[rsvp]}
+      title={findMember(memberId)?.fullName ?? t('events.staff.guest')}
+      subtitle={answeredAt && t('events.staff.answeredAt', { moment: showMoment(answeredAt) })}
+      badge={{ label: labelOf(ANSWERS, rsvp), tone: RSVP_TONES[rsvp] ?? 'raised' }}
       onPress={() => navigation.navigate('MemberFile', { id: memberId })}
     />
   );
 
   return (
-    <LoadedPage title="Event" live={useLive(eventSource(id))}>
+    <LoadedPage title={t('events.title')} live={useLive(eventSource(id))}>
       {(event) => (
-        <Page title="Event" scrolls={false}>
+        <Page title={t('events.title')} scrolls={false}>
           <LiveList
-            live={guestList}
-            arrange={(guests) => [...guests].sort((a, b) => (placeOf(a) < placeOf(b) ? -1 : 1))}
+            live={invitations}
+            arrange={() => guests.sort((a, b) => (placeOf(a) < placeOf(b) ? -1 : 1))}
             renderRow={renderGuest}
             empty={{
               icon: 'people-outline',
-              title: 'Nobody is invited',
-              message: 'Every member can still see this event.',
+              title: t('events.staff.noGuests'),
+              message: t('events.staff.noGuestsHint'),
             }}
             header={
               <>
-                <EventSummary event={event} />
-                {event.status === 'scheduled' && (
-                  <ButtonRow minWidth={130}>
-                    {event.endsAt > now && <CancelEventButton id={id} />}
-                    <Button
-                      variant="primary"
-                      label="Edit or invite"
-                      onPress={() => navigation.navigate('EditEvent', { id })}
-                    />
-                  </ButtonRow>
-                )}
-                {guestList.data?.length > 0 && <AnswerTotals guests={guestList.data} />}
+                <EventSummary event={event}>
+                  {event.status === 'scheduled' && (
+                    <ButtonRow minWidth={130}>
+                      {event.endsAt > now && <CancelEventButton id={id} />}
+                      <Button
+                        variant="primary"
+                        label={t('events.staff.editOrInvite')}
+                        onPress={() => navigation.navigate('EditEvent', { id })}
+                      />
+                    </ButtonRow>
+                  )}
+                </EventSummary>
+                {guests?.length > 0 && <AnswerTotals guests={guests} />}
               </>
             }
           />
@@ -67,16 +74,23 @@ export function StaffEventScreen({ navigation, route }) {
   );
 }
 
+function AnswerTotals({ guests }) {
+  const totals = ANSWER_ORDER.map((answer) =>
+    t(`events.staff.total.${answer}`, { count: guests.filter(({ rsvp }) => rsvp === answer).length }),
+  );
+  return <SectionTitle title={t('events.staff.answers')} note={joinFacts(...totals)} />;
+}
+
 function CancelEventButton({ id }) {
   const { submit, isBusy } = useSubmit((_, requestId) => cancelEvent(id, requestId), {
     confirm: {
-      title: 'Cancel this event?',
-      message: 'Everyone invited is told, in the app and by email. This cannot be undone.',
-      confirmLabel: 'Cancel event',
-      cancelLabel: 'Keep it',
+      title: t('events.staff.cancelQuestion'),
+      message: t('events.staff.cancelConsequence'),
+      confirmLabel: t('events.staff.cancel'),
+      cancelLabel: t('events.staff.keep'),
       isDestructive: true,
     },
-    success: 'Event cancelled',
+    success: t('events.staff.cancelled'),
   });
-  return <Button variant="danger" label="Cancel event" onPress={submit} isBusy={isBusy} />;
+  return <Button variant="danger" label={t('events.staff.cancel')} onPress={submit} isBusy={isBusy} />;
 }

@@ -1,62 +1,58 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { DayField } from '../../../components/fields/DayField';
 import { MemberPickerField } from '../../../components/fields/MemberPickerField';
 import { TextField } from '../../../components/fields/TextField';
 import { FirstRead } from '../../../components/FirstRead';
 import { MergingFormPage } from '../../../components/MergingFormPage';
-import { draftOfProject, ROW_SUBJECTS } from '../../../functions/shared/shoots/draft.js';
+import { labelsOf, t } from '../../../functions/shared/language.js';
+import { draftOfProject } from '../../../functions/shared/shoots/draft.js';
 import { projectSchema } from '../../../functions/shared/shoots/schemas.js';
 import { projectSource, saveProject } from '../../../src/firebase/projects';
+import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
 import { useMergingEditor } from '../../../src/hooks/useMergingEditor';
-import { useShownField } from '../shoots/useShownField';
+import { showDay } from '../../../utils/dates';
 
 const NEW_PROJECT = { title: '', client: '', role: '', startDate: '', listedIds: [] };
-const LABELS = {
-  title: 'Title',
-  client: 'Client',
-  role: 'Role',
-  startDate: 'First day',
-  endDate: 'Last day',
-  memberIds: 'People',
-};
+const LABELS = labelsOf('projects.field', Object.keys(projectSchema.shape));
 
 const field = (name) => ({ name, label: LABELS[name] });
 
-/** `openedBy` is the route key of a shoot editor that waits for the new project. */
 export function EditProjectScreen({ route }) {
-  const { id, openedBy } = route.params ?? {};
-  if (!id) return <ProjectForm title="New project" project={NEW_PROJECT} openedBy={openedBy} />;
+  const id = route.params?.id;
+  if (!id) return <ProjectForm title={t('projects.staff.create')} project={NEW_PROJECT} />;
   return (
-    <FirstRead title="Edit project" source={projectSource(id)}>
-      {(project) => <ProjectForm title="Edit project" project={project} />}
+    <FirstRead title={t('projects.staff.edit')} source={projectSource(id)}>
+      {(project) => <ProjectForm title={t('projects.staff.edit')} project={project} />}
     </FirstRead>
   );
 }
 
-function ProjectForm({ title, project, openedBy }) {
+function ProjectForm({ title, project }) {
   const navigation = useNavigation();
   const start = { id: project.id, revision: project.revision, draft: draftOfProject(project) };
   const editing = useMergingEditor(start, {
     schema: projectSchema,
     sourceOf: projectSource,
     draftOf: draftOfProject,
-    rowSubjects: ROW_SUBJECTS,
+    rowSubjects: { memberIds: String },
     save: saveProject,
-    leave({ id }) {
-      if (openedBy) navigation.dispatch({ ...CommonActions.setParams({ projectId: id }), source: openedBy });
-      if (openedBy || id === project.id) navigation.goBack();
-      else navigation.replace('Project', { id });
-    },
+    leave: ({ id }) => (id === project.id ? navigation.goBack() : navigation.replace('Project', { id })),
   });
-  const showField = useShownField(editing.merge);
+  const findMember = useMemberLookup(editing.merge?.theirs.memberIds);
+
+  function showField(record, name) {
+    if (name === 'memberIds') return record.memberIds.map((id) => findMember(id)?.fullName ?? '…').join(', ');
+    return name.endsWith('Date') && record[name] ? showDay(record[name]) : record[name];
+  }
+
   return (
-    <MergingFormPage title={title} noun="project" labels={LABELS} showField={showField} {...editing}>
+    <MergingFormPage title={title} labels={LABELS} showField={showField} {...editing}>
       <TextField {...field('title')} />
       <TextField {...field('client')} kind="name" />
-      <TextField {...field('role')} hint="What the talent is booked as, such as Lead model." />
+      <TextField {...field('role')} hint={t('projects.staff.roleHint')} />
       <DayField {...field('startDate')} />
       <DayField {...field('endDate')} isOptional />
-      <MemberPickerField {...field('memberIds')} hint="Anyone cast in one of its shoots sees the project too." />
+      <MemberPickerField {...field('memberIds')} hint={t('projects.staff.peopleHint')} />
     </MergingFormPage>
   );
 }

@@ -1,44 +1,54 @@
 import { Button } from '../../../components/Button';
 import { LoadedPage } from '../../../components/Loaded';
 import { Page } from '../../../components/Page';
+import { t } from '../../../functions/shared/language.js';
 import { deleteProject, projectSource } from '../../../src/firebase/projects';
+import { projectShootsSource } from '../../../src/firebase/shoots';
 import { useLive } from '../../../src/hooks/useLive';
+import { usePagedLive } from '../../../src/hooks/usePagedLive';
 import { useSubmit } from '../../../src/hooks/useSubmit';
 import { ProjectDetail } from '../../projects/ProjectDetail';
+import { DayRow } from '../../shoots/ShootRow';
 
 export function StaffProjectScreen({ navigation, route }) {
   const { id } = route.params;
+  const shoots = usePagedLive((count) => projectShootsSource(id, count));
   const removal = useSubmit(() => deleteProject(id), {
     confirm: {
-      title: 'Delete this project?',
-      message: 'This cannot be undone.',
-      confirmLabel: 'Delete',
+      title: t('projects.staff.deleteQuestion'),
+      message: t('projects.staff.deleteConsequence'),
+      confirmLabel: t('common.delete'),
       isDestructive: true,
     },
-    success: 'Project deleted',
+    success: t('projects.staff.deleted'),
     onDone: () => navigation.isFocused() && navigation.goBack(),
   });
 
   const edit = {
     icon: 'create-outline',
-    label: 'Edit project',
+    label: t('projects.staff.edit'),
     onPress: () => navigation.navigate('EditProject', { id }),
   };
   const addShoot = () => navigation.navigate('EditShoot', { projectId: id });
   const empty = {
-    message: 'Add the first one, or delete the project if it was made by mistake.',
-    action: { variant: 'danger', label: 'Delete project', onPress: removal.submit, isBusy: removal.isBusy },
+    message: t('projects.staff.noShootsHint'),
+    action: { variant: 'danger', label: t('projects.staff.delete'), onPress: removal.submit, isBusy: removal.isBusy },
   };
   return (
-    <LoadedPage title="Project" live={useLive(projectSource(id))}>
+    <LoadedPage title={t('projects.title')} live={useLive(projectSource(id))}>
       {(project) => (
         <Page
-          title="Project"
+          title={t('projects.title')}
           action={edit}
           scrolls={false}
-          footer={<Button variant="primary" label="Add a shoot" onPress={addShoot} />}
+          footer={<Button variant="primary" label={t('projects.staff.addShoot')} onPress={addShoot} />}
         >
-          <ProjectDetail project={project} empty={empty} />
+          <ProjectDetail
+            project={project}
+            live={shoots}
+            renderRow={(shoot) => <DayRow shoot={shoot} />}
+            empty={empty}
+          />
         </Page>
       )}
     </LoadedPage>

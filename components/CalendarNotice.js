@@ -1,5 +1,6 @@
 import { openSettings } from 'expo-linking';
-import { Notice } from '../../components/Notice';
+import { t } from '../functions/shared/language.js';
+import { Notice } from './Notice';
 
 /** What stands between a `useCalendarEntry` and the phone's calendar, if anything. */
 export function CalendarNotice({ calendar }) {
@@ -8,15 +9,15 @@ export function CalendarNotice({ calendar }) {
       {calendar.isOutOfDate && (
         <Notice
           icon="alert-circle-outline"
-          message="The entry in your calendar is out of date."
-          action={{ label: 'Update entry', onPress: calendar.add }}
+          message={t('calendar.entry.outOfDate')}
+          action={{ label: t('calendar.entry.update'), onPress: calendar.add }}
         />
       )}
       {calendar.isRefused && (
         <Notice
           icon="calendar-outline"
-          message="Kulis needs full calendar access to add the reminder and to move it when plans change. Allow it in Settings, then try again."
-          action={{ label: 'Open Settings', onPress: openSettings }}
+          message={t('calendar.entry.refused')}
+          action={{ label: t('common.openSettings'), onPress: openSettings }}
         />
       )}
     </>

@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { space } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { splitNote } from '../../functions/shared/shoots/notes.js';
-import { useOpenLink } from '../../src/hooks/useOpenLink';
+import { splitNote } from '../functions/shared/shoots/notes.js';
+import { useOpenLink } from '../src/hooks/useOpenLink';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { space } from './theme';
+import { Touchable } from './Touchable';
 
 /** A note with its links as controls. With `ticks`, from `useTicks`, its dashed lines are a checklist. */
 export function NoteLines({ note, ticks, variant = 'body' }) {
   const { openWebPage } = useOpenLink();
   return (
     <View>
-      {splitNote(note).map(({ key, text, isItem, links }) => (
+      {splitNote(note ?? '').map(({ key, text, isItem, links }) => (
         <View key={key}>
           {isItem && ticks ? (
             <Item text={text} isTicked={ticks.has(key)} onPress={() => ticks.toggle(key)} />

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Button, ButtonRow } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
+import { showList, t } from '../../functions/shared/language.js';
+import { answeredTogether, answerStateOf, canRunLate } from '../../functions/shared/shoots/bookings.js';
+import { callTermsOf, isCalledOff, isOn } from '../../functions/shared/shoots/terms.js';
+import { answerBookings } from '../../src/firebase/bookings';
+import { useSubmit } from '../../src/hooks/useSubmit';
+import { showDay } from '../../utils/dates';
+import { RunningLateButton } from './RunningLate';
+import { showCallTime } from './wording';
+
+export const useAnswer = (bookings, answer) =>
+  useSubmit(() => answerBookings(bookings, answer), { success: t('callSheet.answer.sent') });
+
+/** What the member can say about a booking that is not over, or what they have said. */
+export function CallAnswer({ booking, upcoming, now }) {
+  const navigation = useNavigation();
+  const { shoot, isWaiting } = booking;
+  const state = answerStateOf(booking);
+  const days = state === 'declined' ? [booking] : answeredTogether(booking, upcoming);
+  const answer = useAnswer(days, isCalledOff(shoot) ? 'seen' : 'yes');
+  const agreeing = { onPress: answer.submit, isBusy: answer.isBusy };
+  const declining = {
+    label: t('callSheet.answer.decline'),
+    onPress: () => navigation.navigate('DeclineShoot', { id: shoot.id }),
+  };
+
+  if (!isOn(shoot) && !isCalledOff(shoot)) return <Notice message={t('callSheet.unknownStatus')} />;
+  if (state === 'declined') {
+    return (
+      <>
+        <Notice message={`${t('callSheet.answer.declined')} ${t('callSheet.answer.stands')}`} />
+        {Boolean(booking.reason) && <Text variant="hint">“{booking.reason}”</Text>}
+        <Button label={t('callSheet.answer.afterAll')} {...agreeing} />
+      </>
+    );
+  }
+  const late = canRunLate(booking, now) && <RunningLateButton booking={booking} />;
+  if (!isWaiting) {
+    return (
+      <>
+        <KnownAnswer booking={booking} />
+        {isOn(shoot) && (
+          <ButtonRow>
+            <Button compact {...declining} />
+            {late}
+          </ButtonRow>
+        )}
+      </>
+    );
+  }
+  const yes =
+    shoot.status === 'option' ? t('callSheet.answer.holding', { count: days.length }) : t('callSheet.answer.coming');
+  return (
+    <>
+      {days.length > 1 && <Text>{t('callSheet.answer.covers', { days: showList(days.map(showDayAndCall)) })}</Text>}
+      <ButtonRow>
+        {isOn(shoot) && <Button {...declining} disabled={answer.isBusy} />}
+        <Button variant="primary" label={isOn(shoot) ? yes : t('callSheet.answer.cancelled')} {...agreeing} />
+      </ButtonRow>
+      <KnownAnswer booking={booking} />
+      {late}
+    </>
+  );
+}
+
+function showDayAndCall({ shoot, memberId }) {
+  const { date, callTime } = callTermsOf(shoot, memberId);
+  return callTime && isOn(shoot) ? `${showDay(date)} (${showCallTime(shoot, memberId)})` : showDay(date);
+}
+
+/** Tells the member what the agency has heard from them, if that settles anything. */
+export function KnownAnswer({ booking }) {
+  const state = answerStateOf(booking);
+  if (!state || state === 'waiting' || state === 'declined') return null;
+  const [icon, tone] = state === 'late' ? ['time', 'accent'] : ['checkmark-circle', 'success'];
+  return (
+    <View style={styles.known}>
+      <Icon name={icon} tone={tone} size={18} />
+      <Text variant="hint">{t(`callSheet.known.${state}`, { minutes: booking.lateMinutes })}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  known: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

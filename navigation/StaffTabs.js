@@ -3,12 +3,13 @@ import { AgencyScreen } from '../screens/staff/agency/AgencyScreen';
 import { StaffInboxScreen } from '../screens/staff/inbox/StaffInboxScreen';
 import { RosterScreen } from '../screens/staff/roster/RosterScreen';
 import { StaffWorkScreen } from '../screens/staff/work/StaffWorkScreen';
+import { useFollowUpBadge } from '../screens/staff/work/useFollowUps';
 import { useUnreadCount } from '../src/hooks/useUnreadCount';
 import { TabBar } from './TabBar';
 
 export const STAFF_TABS = {
   Members: { path: '', icon: 'people', screen: () => RosterScreen },
-  Work: { path: 'work', icon: 'calendar', screen: () => StaffWorkScreen },
+  Work: { path: 'work', icon: 'calendar', screen: () => StaffWorkScreen, badgeWords: 'today.tab' },
   Inbox: { path: 'inbox', icon: 'file-tray', screen: () => StaffInboxScreen },
   Agency: { path: 'agency', icon: 'business', screen: () => AgencyScreen },
 };
@@ -16,7 +17,7 @@ export const STAFF_TABS = {
 export function StaffTabs() {
   return (
     <>
-      <TabBar tabs={STAFF_TABS} unread={{ Inbox: useUnreadCount() }} />
+      <TabBar tabs={STAFF_TABS} badges={{ Work: useFollowUpBadge(), Inbox: useUnreadCount() }} />
       <PushListener />
     </>
   );

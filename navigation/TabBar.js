@@ -11,8 +11,8 @@ const BAR_HEIGHT = 60;
 
 const nameTab = (name) => t(`kit.tabs.${name}`);
 
-/** `unread` maps a tab's name to the count on its badge. */
-export function TabBar({ tabs, unread = {} }) {
+/** `badges` maps a tab's name to the count on it. A tab's `badgeWords` say what is counted, if not unread news. */
+export function TabBar({ tabs, badges = {} }) {
   const { bottom } = useSafeAreaInsets();
   const look = {
     headerShown: false,
@@ -26,17 +26,17 @@ export function TabBar({ tabs, unread = {} }) {
   };
   return (
     <Tabs.Navigator screenOptions={look} screenLayout={layOutTab}>
-      {Object.entries(tabs).map(([name, { icon, screen }]) => (
+      {Object.entries(tabs).map(([name, { icon, screen, badgeWords = 'kit.unreadTab' }]) => (
         <Tabs.Screen
           key={name}
           name={name}
           getComponent={screen}
           options={{
             title: nameTab(name),
-            tabBarAccessibilityLabel: unread[name]
-              ? t('kit.unreadTab', { tab: nameTab(name), badge: unread[name] })
+            tabBarAccessibilityLabel: badges[name]
+              ? t(badgeWords, { tab: nameTab(name), badge: badges[name] })
               : nameTab(name),
-            tabBarBadge: unread[name],
+            tabBarBadge: badges[name],
             tabBarIcon: ({ focused }) => (
               <Icon name={focused ? icon : `${icon}-outline`} tone={focused ? 'accent' : 'idle'} size={24} />
             ),

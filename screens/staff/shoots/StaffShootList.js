@@ -5,7 +5,7 @@ import { useLive } from '../../../src/hooks/useLive';
 import { usePagedLive } from '../../../src/hooks/usePagedLive';
 import { ShootRow } from '../../shoots/ShootRow';
 import { ShootsByDay } from '../../shoots/ShootsByDay';
-import { useStillOpen } from '../../shoots/useUpcomingShoots';
+import { useStillOpen } from '../../shoots/useBookings';
 import { AckProgress } from './AckProgress';
 
 export function StaffShootList() {

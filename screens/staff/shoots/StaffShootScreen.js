@@ -13,7 +13,7 @@ import { useSubmit } from '../../../src/hooks/useSubmit';
 import { joinFacts } from '../../../utils/words';
 import { CallHeadline } from '../../shoots/CallHeadline';
 import { CallSheet } from '../../shoots/CallSheet';
-import { useStillOpen } from '../../shoots/useUpcomingShoots';
+import { useStillOpen } from '../../shoots/useBookings';
 import { showWeekday, statusBadge } from '../../shoots/wording';
 import { AckProgress } from './AckProgress';
 import { CastSection } from './CastSection';

@@ -39,7 +39,7 @@ export class Phone {
   tap = (name) => this.button(name).click();
   tapTab = (name) =>
     this.role('tab', name)
-      .or(this.role('tab', new RegExp(`^${name}, .+ unread$`)))
+      .or(this.role('tab', new RegExp(`^${name}, .*\\d`)))
       .click();
   /** Answers the dialog that is open. */
   answer = (name) => this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();

@@ -33,5 +33,5 @@ export async function signIn({ signInEmail, password }) {
 export async function openApp(person) {
   render(<App />);
   await signIn(person);
-  await screen.findByLabelText('Work');
+  await screen.findByLabelText(/^Work(,|$)/);
 }

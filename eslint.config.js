@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const i18next = require('eslint-plugin-i18next');
@@ -19,6 +20,10 @@ const LAYERS = [
 ];
 const START_UP = ['App.js', 'index.js'];
 const APP = [...START_UP, ...LAYERS.slice(0, -1)];
+
+const MEMBER_SCREENS = readdirSync(`${__dirname}/screens`)
+  .filter((area) => area !== 'staff')
+  .map((area) => `screens/${area}`);
 
 const zones = [
   ...LAYERS.map((layer, place) => ({
@@ -42,6 +47,13 @@ const zones = [
     from: 'functions',
     except: ['./shared', './node_modules'],
     message: 'Shared rules know no server.',
+  },
+  { target: MEMBER_SCREENS, from: 'screens/staff', message: "A member's screen never imports a staff one." },
+  {
+    target: 'screens/calendar',
+    from: 'screens',
+    except: ['./calendar'],
+    message: 'Shoots and events use the calendar, which knows neither.',
   },
   { target: 'functions', from: APP, message: 'functions/ is deployed alone.' },
   {

@@ -1,15 +1,35 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { seedAgency } from '../../dev/seed/index.js';
+import { LANGUAGE_CODES, listWords } from '../../functions/shared/language.js';
+import * as catalogues from '../../functions/shared/words/index.js';
 import { tourOf } from '../tour/index.js';
 import { expect, test } from './support/test.js';
 
 const SMALL_PHONE = { viewport: { width: 320, height: 640 } };
 
-/** Runs in the page: controls under 44 points, and text that runs off the side outside a sideways scroller. */
-function findLayoutFaults() {
+const textsIn = (language) =>
+  Object.entries(catalogues).flatMap(([area, all]) => listWords(all, language, area).map(([, text]) => text));
+/** Without placeholders, addresses and handles, which belong to no language. */
+const wordsOf = (text) =>
+  text
+    .replace(/{{\w+}}|\S*(@|\w\.\w)\S*/g, '')
+    .toLowerCase()
+    .match(/\p{L}{3,}/gu) ?? [];
+
+const turkishWords = new Set(textsIn('tr').flatMap(wordsOf));
+/** Turkish in the sample agency that happens to spell an English word. */
+const LOOKALIKES = ['can'];
+const ENGLISH_WORDS = new Set(
+  textsIn('en')
+    .flatMap(wordsOf)
+    .filter((word) => !turkishWords.has(word) && !LOOKALIKES.includes(word)),
+);
+
+/** Runs in the page: controls under 44 points, text that runs off the side or is shortened, and all that can be read. */
+function inspectPage() {
   const onTop = (selector) =>
     [...document.querySelectorAll(selector)].filter(
-      (node) => node.checkVisibility() && !node.closest('[aria-hidden=true]'),
+      (node) => node.checkVisibility({ visibilityProperty: true }) && !node.closest('[aria-hidden=true]'),
     );
   const nameOf = (node) => node.getAttribute('aria-label') ?? node.textContent;
   const scrollsSideways = (node) =>
@@ -21,44 +41,65 @@ function findLayoutFaults() {
     const { width, height } = node.getBoundingClientRect();
     return Math.round(Math.min(width, height)) < 44;
   });
-  const cutOff = onTop('[dir=auto]').filter(
-    (node) => node.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(node),
+  const texts = onTop('[dir=auto]');
+  const cutOff = texts.filter((node) => node.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(node));
+  const shortened = texts.filter(
+    (node) => node.scrollWidth > node.clientWidth + 1 || node.scrollHeight > node.clientHeight + 4,
   );
-  return [...small.map((node) => `too small: ${nameOf(node)}`), ...cutOff.map((node) => `cut off: ${nameOf(node)}`)];
+  return {
+    small: small.map(nameOf),
+    cutOff: cutOff.map(nameOf),
+    shortened: shortened.map(nameOf),
+    readable: [
+      ...onTop('[dir=auto], [aria-label]').map(nameOf),
+      ...onTop('select').flatMap(({ options }) => [...options].map(nameOf)),
+      ...onTop('[placeholder]').map(({ placeholder }) => placeholder),
+    ],
+  };
 }
 
-async function audit({ page }, screen) {
+async function findAxeFaults(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
   const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+  return serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+}
+
+async function audit({ page, language }, screen) {
+  const { small, cutOff, shortened, readable } = await page.evaluate(inspectPage);
+  // What someone typed may be shortened in a list. Kulis's own words may not.
   const faults = [
-    ...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
-    ...(await page.evaluate(findLayoutFaults)),
+    ...small.map((name) => `too small: ${name}`),
+    ...[...cutOff, ...shortened.filter((text) => textsIn(language).includes(text))].map((text) => `cut off: ${text}`),
   ];
+  if (language === 'tr') {
+    const english = new Set(readable.flatMap(wordsOf).filter((word) => ENGLISH_WORDS.has(word)));
+    faults.push(...[...english].map((word) => `English: ${word}`), ...(await findAxeFaults(page)));
+  }
   return faults.map((fault) => `${screen}: ${fault}`);
 }
 
-test('the signed-out screens pass axe and fit a small phone', async ({ openPhone }) => {
-  const phone = await openPhone(null, SMALL_PHONE);
-  await phone.tap('Sign in');
-  await phone.sees('Enter your password.');
-  const faults = await audit(phone, 'sign-in');
-  await phone.tap('Forgot password');
-  await phone.sees('Send reset link');
-  expect([...faults, ...(await audit(phone, 'forgot-password'))]).toEqual([]);
-});
+for (const locale of LANGUAGE_CODES) {
+  test(`the signed-out screens are accessible and fit a small phone (${locale})`, async ({ openPhone }) => {
+    const phone = await openPhone(null, { ...SMALL_PHONE, locale });
+    await phone.enterCredentials({ signInEmail: '', password: '' });
+    await phone.page.getByRole('alert').first().waitFor();
+    const faults = await audit(phone, 'sign-in');
+    await phone.visit('/forgot-password');
+    await phone.page.getByRole('textbox').waitFor();
+    expect([...faults, ...(await audit(phone, 'forgot-password'))]).toEqual([]);
+  });
 
-for (const role of ['member', 'staff']) {
-  test(`every ${role} screen passes axe, has 44-point controls and fits a small phone`, async ({ openPhone }) => {
-    test.slow();
+  test(`every screen is accessible, in one language and fits a small phone (${locale})`, async ({ openPhone }) => {
+    test.setTimeout(15 * 60 * 1000);
     const sample = await seedAgency();
-    const phone = await openPhone(sample[role], SMALL_PHONE);
-    const faults = [];
-    for (const { name, path, sees } of tourOf(sample).filter((stop) => stop.role === role)) {
+    const [faults, phones] = [[], {}];
+    for (const { name, role, path, sees } of tourOf(sample, locale)) {
+      const phone = (phones[role] ??= await openPhone(sample[role], { ...SMALL_PHONE, locale }));
       await phone.visit(`/${path}`);
-      await phone.sees(sees);
+      await phone.sees(sees).catch(() => faults.push(`${name}: never showed ${sees}`));
       faults.push(...(await audit(phone, name)));
     }
     expect(faults).toEqual([]);

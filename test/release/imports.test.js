@@ -7,7 +7,9 @@ import { ESLint } from 'eslint';
 const FORBIDDEN = {
   navigation: ['./App', './adapters/noPush'],
   screens: ['./navigation/covering', './functions/core/settings.js', './dev/install.js', 'firebase/auth'],
-  components: ['./screens/perks/validity', '@adapter/media'],
+  'screens/shoots': ['./screens/staff/agency/AgencyScreen'],
+  'screens/calendar': ['./screens/shoots/ShootScreen', './screens/events/EventScreen'],
+  components: ['./screens/perks/PerkScreen', '@adapter/media'],
   'src/hooks': ['./components/theme'],
   contexts: ['./src/hooks/useNow'],
   adapters: ['./contexts/AdaptersContext', 'firebase/auth'],
@@ -36,4 +38,34 @@ describe('lint holds the import direction', () => {
       for (const target of targets) assert.ok(await isRefused(folder, target), target);
     });
   }
+});
+
+describe('lint holds the words to the catalogues, and the app to what Hermes has', () => {
+  const linter = new ESLint({ ruleFilter: ({ ruleId }) => /no-restricted-syntax|i18next/.test(ruleId) });
+  const passes = async (code, filePath = 'screens/perks/index.js') =>
+    (await linter.lintText(code, { filePath }))[0].errorCount === 0;
+  const REFUSED = [
+    '<Text>Hello</Text>',
+    '<Button label="Save" />',
+    '<Row title={isOn ? "On" : name} />',
+    '({ female: "Female" })',
+    'showToast(`Sent to ${name}`)',
+    'const TITLE = t("perks.title")',
+    'rows.toSorted()',
+    'Object.groupBy(rows, pick)',
+    'byId.values().map(pick)',
+    'new Intl.PluralRules("tr")',
+  ];
+
+  test('in the app', async () => {
+    assert.ok(
+      await passes('() => <Row icon="gift-outline" title={t("perks.title")} onPress={() => navigate("Perks")} />'),
+    );
+    for (const code of REFUSED) assert.equal(await passes(code), false, code);
+  });
+
+  test('on the server', async () => {
+    assert.ok(await passes('new Error("For an engineer")', 'functions/perks/index.js'));
+    assert.equal(await passes('new Refusal("Not this way")', 'functions/perks/index.js'), false);
+  });
 });

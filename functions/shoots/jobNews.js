@@ -23,7 +23,7 @@ export const jobNews = {
     const days = withDates(recordsOf(await own.get()))
       .filter(({ closesAt, isCast, isWaiting }) => closesAt > now && (isCast || isWaiting))
       .sort(byCall);
-    const standing = days.length > 0 ? [[t('shoots.mail.standing'), ...days.map(describeDay)].join('\n')] : [];
-    return composeNotice(member, facts, now, ...standing);
+    const lines = days.length > 0 ? days.map(describeDay) : [t('shoots.mail.noDays')];
+    return composeNotice(member, facts, now, [t('shoots.mail.standing'), ...lines].join('\n'));
   },
 };

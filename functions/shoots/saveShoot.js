@@ -7,7 +7,6 @@ import { t } from '../shared/language.js';
 import { Refusal } from '../shared/refusal.js';
 import { idOfFurtherDay } from '../shared/shoots/draft.js';
 import { shootSchema } from '../shared/shoots/schemas.js';
-import { isCalledOff } from '../shared/shoots/terms.js';
 import { zoneChoices } from '../shared/timeZones.js';
 import { standingOf, withCast } from './cast.js';
 import { instantsOf } from './instants.js';
@@ -33,6 +32,17 @@ function optionRuleOf(cast, { status, joinAs }) {
     if (!cast.memberIds.includes(memberId)) return (joinAs ?? chosen) === 'option';
     return chosen === standing ? cast.optionIds.includes(memberId) : chosen === 'option';
   };
+}
+
+/** What sets each further day apart from the first. */
+function furtherDaysOf({ id, requestId, date: firstDate, moreDays }, days) {
+  const dates = [...new Set(moreDays.map(({ date }) => date))].filter((date) => date !== firstDate);
+  return dates.map((date) => {
+    // A save that is corrected and sent again meets the copies that its first attempt made.
+    const made = days.find((day) => day.id === idOfFurtherDay(id, date) && day.date === date);
+    const { id: dayId = idOfFurtherDay(requestId, date), revision = 0, photoLinks = [] } = made ?? {};
+    return { id: dayId, revision: revision + 1, date, photoLinks };
+  });
 }
 
 async function findProject({ projectId, newTitle, newClient, requestId }, before, transaction) {
@@ -71,11 +81,9 @@ export const saveShoot = {
       const sheet = withCast({ ...fields, ...job }, fields.memberIds, optionRuleOf(before ?? castOfJob(days), input));
       const dayWith = (own) => ({ ...sheet, ...own, ...instantsOf({ ...sheet, ...own }) });
       const shoot = dayWith({ id: id ?? requestId, revision: next });
-      const after = [shoot, ...days.filter((day) => day !== before).map((day) => ({ ...day, ...job }))];
-      for (const { date } of moreDays) {
-        const isThere = after.some((day) => day.date === date && day.kind === shoot.kind && !isCalledOff(day));
-        if (!isThere) after.push(dayWith({ id: idOfFurtherDay(requestId, date), revision: 1, date, photoLinks: [] }));
-      }
+      const further = furtherDaysOf(input, days).map(dayWith);
+      const isRewritten = (day) => [shoot, ...further].some((other) => other.id === day.id);
+      const after = [shoot, ...further, ...days.filter((day) => !isRewritten(day)).map((day) => ({ ...day, ...job }))];
       await storeJob(transaction, { before: days, after, newProject }, request);
       return { id: shoot.id, revision: shoot.revision };
     }),

@@ -1,9 +1,9 @@
-import { limit, orderBy, where } from 'firebase/firestore';
+import { limit, orderBy } from 'firebase/firestore';
 import { DAY_MS } from '../../functions/shared/days.js';
 import { bookingIdOf } from '../../functions/shared/shoots/bookings.js';
 import { callTermsOf } from '../../functions/shared/shoots/terms.js';
 import { callAsMember, callAsStaff } from './actions';
-import { documentSource, listSource } from './sources';
+import { documentSource, listSource, where } from './sources';
 
 const MOST_WITH_NEW_PHOTOS = 2;
 

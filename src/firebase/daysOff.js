@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { orderBy, where } from 'firebase/firestore';
+import { orderBy } from 'firebase/firestore';
 import { callAsMember, callAsStaff } from './actions';
-import { documentSource, listSource } from './sources';
+import { documentSource, listSource, where } from './sources';
 
 export const dayOffSource = (id) => documentSource('daysOff', id);
 

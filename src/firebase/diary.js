@@ -1,7 +1,7 @@
 // For staff: what anyone has on from `firstDay` to `lastDay`. The lists reach further, for nights and other zones.
-import { orderBy, where } from 'firebase/firestore';
+import { orderBy } from 'firebase/firestore';
 import { shiftDay } from '../../functions/shared/days.js';
-import { listSource } from './sources';
+import { listSource, where } from './sources';
 
 export const shootsDuringSource = (firstDay, lastDay) =>
   listSource('shoots', `during=${firstDay}..${lastDay}`, [

@@ -1,8 +1,8 @@
 // Only staff read shoots. A member reads their own bookings.
-import { limit, orderBy, where } from 'firebase/firestore';
+import { limit, orderBy } from 'firebase/firestore';
 import { DAY_MS } from '../../functions/shared/days.js';
 import { callAsStaff } from './actions';
-import { documentSource, listSource } from './sources';
+import { documentSource, listSource, where } from './sources';
 
 /** A shoot closes at the end of its day, so this reaches today and the three days after it. */
 const OPTION_DUE_DAYS = 4;

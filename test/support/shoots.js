@@ -1,5 +1,6 @@
 import { dayAt } from '../../functions/core/time.js';
-import { shiftDay } from '../../functions/shared/days.js';
+import { MINUTE_MS, shiftDay } from '../../functions/shared/days.js';
+import { wordNotice } from '../../functions/shared/notices/index.js';
 import { bookingIdOf } from '../../functions/shared/shoots/bookings.js';
 import { draftOfShoot } from '../../functions/shared/shoots/draft.js';
 import { callTermsOf } from '../../functions/shared/shoots/terms.js';
@@ -7,6 +8,12 @@ import { readAll, readRecord } from './database.js';
 import { actAs } from './people.js';
 
 export const dayFromToday = (count) => shiftDay(dayAt(new Date()), count);
+
+/** The day and call time that are `minutes` from now in Istanbul. */
+export function callIn(minutes) {
+  const [date, time] = new Date(Date.now() + (180 + minutes) * MINUTE_MS).toISOString().split('T');
+  return { date, callTime: time.slice(0, 5) };
+}
 
 /** These go through the real actions, and give the stored record. */
 export async function addProject(staff, fields) {
@@ -60,4 +67,12 @@ export async function answer(member, shoots, word = 'yes', reason = '') {
 export async function addDaysOff(member, fields) {
   const { id } = await actAs(member, 'saveDaysOff', { firstDay: dayFromToday(3), ...fields });
   return readRecord(`daysOff/${id}`);
+}
+
+/** What `person` has been told, oldest first, in English. */
+export async function noticesOf(person) {
+  return (await readAll('notifications'))
+    .filter(({ memberId }) => memberId === person.id)
+    .sort((a, b) => a.createdAt - b.createdAt)
+    .map((notice) => ({ ...notice, ...wordNotice(notice) }));
 }

@@ -20,34 +20,37 @@ const callAt = ({ shoot, memberId }) => Number(callInstantOf(shoot, memberId));
 
 export const byCall = (a, b) => callAt(a) - callAt(b);
 
-const settledAs = (status) => ({ option: 'holding', confirmed: 'coming' })[status] ?? 'seen';
+const settledAs = (status) =>
+  isCalledOff({ status }) ? 'seen' : ({ option: 'holding', confirmed: 'coming' }[status] ?? null);
 
 /** Where a booking stands. A no holds through later changes to the same day, until the member takes it back. */
 export function answerStateOf({ shoot, answer, isWaiting, lateMinutes }) {
   if (isOn(shoot) && answer === 'no') return 'declined';
   if (isOn(shoot) && lateMinutes) return 'late';
   if (isWaiting) return 'waiting';
-  return isCalledOff(shoot) || (isOn(shoot) && answer === 'yes') ? settledAs(shoot.status) : null;
+  return isCalledOff(shoot) || answer === 'yes' ? settledAs(shoot.status) : null;
 }
 
-/** How many of a shoot's people stand where. Of its bookings, only those that need attention have to be given. */
+/**
+ * How many of a shoot's cast stand where, and how many who have left it are still `unaware` of that.
+ * Of its bookings, only those that need attention have to be given.
+ */
 export function tallyAnswers(shoot, bookings) {
   const states = new Map(shoot.memberIds.map((id) => [id, settledAs(statusOf(shoot, id))]));
-  for (const booking of bookings) {
-    if (booking.shootId === shoot.id && booking.needsAttention) states.set(booking.memberId, answerStateOf(booking));
+  for (const booking of bookings.filter(({ shootId, needsAttention }) => shootId === shoot.id && needsAttention)) {
+    states.set(booking.memberId, booking.isCast ? answerStateOf(booking) : 'unaware');
   }
-  const tally = { coming: 0, late: 0, declined: 0, waiting: 0, holding: 0, seen: 0 };
+  const tally = { coming: 0, late: 0, declined: 0, waiting: 0, holding: 0, seen: 0, unaware: 0 };
   states.forEach((state) => state && (tally[state] += 1));
   return tally;
 }
 
-/** The booking that Home leads with. One that has wrapped gives way to the next. */
+/** The booking that Home leads with. One that has wrapped gives way to the next, but one that was declined still stands. */
 export function leadingBookingOf(bookings, now) {
   const expected = bookings.filter(({ shoot }) => isExpected(shoot, now)).sort(byCall);
-  const accepted = expected.filter(({ answer }) => answer !== 'no');
-  return (accepted.length > 0 ? accepted : expected).find((booking, place, all) => {
+  return expected.find((booking, place) => {
     const { endsAt, endTime, closesAt } = booking.shoot;
-    const next = all[place + 1];
+    const next = expected[place + 1];
     const mayBeOver = (endsAt ?? callAt(booking) + SHORTEST_SHOOT_HOURS * HOUR_MS) <= now;
     // With no end time it may still be running, so only another call on the same day takes its place.
     return !(next && mayBeOver && (endTime || callAt(next) < closesAt));

@@ -46,7 +46,7 @@ function findOpening(call, endTime, times) {
 }
 
 /** The schedule's lines, in the order given, each with its `dayShift`. With no call yet, the first line opens the day. */
-export function placeSchedule({ callTime, endTime, schedule }) {
+export function placeSchedule({ callTime, endTime, schedule = [] }) {
   const times = schedule.map(({ time }) => minutesOf(time));
   const opening = findOpening(callTime ? minutesOf(callTime) : times[0], endTime, times);
   return schedule.map((line, place) => ({

@@ -30,7 +30,7 @@ export function nameShootDay({ kind, dayNumber, dayCount }) {
 /** What one member is asked to answer: their own day, times and status, and the place. */
 export function callTermsOf(shoot, memberId) {
   const { time, dayShift } = callOf(shoot, memberId);
-  const { endTime = null, timeZone, location, schedule } = shoot;
+  const { endTime = null, timeZone, location, schedule = [] } = shoot;
   const date = shiftDay(shoot.date, dayShift);
   return { status: statusOf(shoot, memberId), date, callTime: time, endTime, timeZone, location, schedule };
 }

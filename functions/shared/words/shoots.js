@@ -121,6 +121,7 @@ export default {
   },
   mail: {
     standing: { en: 'As things stand:', tr: 'Güncel durum:' },
+    noDays: { en: 'You have no coming days on this job.', tr: 'Bu işte yaklaşan bir gününüz yok.' },
     insteadOf: { en: 'instead of {{day}}', tr: '{{day}} yerine' },
   },
   tooMany: {

@@ -10,7 +10,7 @@ import { colors, space } from './theme';
  * A stored image that fills the box `style` gives it, or fits inside it when `isUncropped`. `size` asks for a preview.
  * It holds no control, so it can sit in one that opens the viewer.
  */
-export function MediaImage({ fileKey, size, label, isUncropped, style }) {
+export function MediaImage({ fileKey, size, label, isUncropped, isSmall, style }) {
   const { data, error } = useMediaFile(fileKey, size);
   const isOffline = useIsOffline();
   const hasFailed = Boolean(error) || data === null;
@@ -28,7 +28,7 @@ export function MediaImage({ fileKey, size, label, isUncropped, style }) {
       )}
       {!data && !hasFailed && <ActivityIndicator aria-label={t('files.imageLoading')} color={colors.accent} />}
       {hasFailed && <Icon name={isOffline ? 'cloud-offline-outline' : 'image-outline'} tone="hint" />}
-      {hasFailed && size !== 'thumbnail' && (
+      {hasFailed && !isSmall && (
         <Text variant="hint" centered>
           {isOffline ? t('files.imageNotSaved') : t('files.imageFailed')}
         </Text>

@@ -1,4 +1,5 @@
 import { createContext, use, useEffect, useMemo, useRef, useState } from 'react';
+import { keepSavedFilesTidy } from '../src/device/savedFiles';
 import { signInWithPassword } from '../src/firebase/auth';
 import { followSession } from './followSession';
 
@@ -22,6 +23,8 @@ export function SessionProvider({ children }) {
     follower.current = followSession((changes) => setState((current) => applyChanges(current, changes)));
     return follower.current.stop;
   }, []);
+
+  useEffect(() => keepSavedFilesTidy(), []);
 
   const session = useMemo(
     () => ({

@@ -1,4 +1,4 @@
-// Renders the sample agency's setcard and portrait from dev/seed/setcard.svg: node dev/drawSetcard.js
+// Renders the sample agency's setcard from dev/seed/setcard.svg: node dev/drawSetcard.js
 import { readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import { launchOptions } from '../test/support/chromium.js';
@@ -9,5 +9,4 @@ await page.setContent(
   `<style>body { margin: 0 } svg { display: block }</style>${readFileSync('dev/seed/setcard.svg', 'utf8')}`,
 );
 await page.screenshot({ path: 'dev/seed/setcard.jpg', quality: 80 });
-await page.screenshot({ path: 'dev/seed/portrait.jpg', quality: 80, clip: { x: 190, y: 90, width: 820, height: 820 } });
 await browser.close();

@@ -15,7 +15,7 @@ import nutrition from './nutrition.js';
 import payments from './payments.js';
 import { seedPeople } from './people.js';
 import perks from './perks.js';
-import setcard from './setcard.js';
+import profile from './profile.js';
 import shoots from './shoots.js';
 import support from './support.js';
 
@@ -23,7 +23,7 @@ import support from './support.js';
 const AREAS = [
   measurements,
   freshness,
-  setcard,
+  profile,
   shoots,
   contracts,
   payments,

@@ -30,12 +30,38 @@ const TALENT = [
   ['Zeynep Koç', 'female', '2005-08-11', 'İstanbul', 'Üsküdar', 177, 83, 60, 88, '34/36', 38.5, 'red', 'hazel', 95],
   ['Ömer Faruk Çelik', 'male', '2001-02-16', 'İzmir', 'Bornova', 190, 101, 81, 98, '50', 45, 'blonde', 'green', 30],
   ['Nil Ünal', 'female', '2003-10-01', 'Eskişehir', 'Tepebaşı', 174, 85, 62, 91, '36', 38, 'brown', 'amber', 8],
+  ['Ege Tunç', 'male', '2017-06-09', 'İstanbul', 'Ataşehir', 134, 66, 59, 70, '9/10Y', 33, 'brown', 'brown', 15],
+  ['Emily Carter', 'female', '2003-12-18', 'İstanbul', 'Beyoğlu', 179, 82, 61, 89, '36', 40, 'blonde', 'grey', 3],
+  ['Kerem Aslan', 'male', '1989-03-25', 'İstanbul', 'Beyoğlu', 181, 100, 84, 98, '50', 43, 'black', 'hazel', 50],
 ];
+
+const work = (talents, foreign = [], skills = []) => ({ talents, spokenLanguages: ['turkish', ...foreign], skills });
+
+/** Where someone is more than an adult model who speaks Turkish. */
+const PARTICULARS = {
+  'İpek Işık': work(['model', 'actor'], ['english'], ['dance']),
+  'Çağla Öztürk': work(['model', 'dancer'], ['english', 'french'], ['dance', 'yoga']),
+  'Can Demir': work(['model'], ['english', 'german'], ['swimming', 'driving']),
+  'Defne Yıldırım': { guardian: { name: 'Ayşe Yıldırım', phone: '+905012345601', email: 'ayse.yildirim@example.com' } },
+  'Nil Ünal': work(['model', 'host'], ['english'], ['voiceOver']),
+  'Ege Tunç': {
+    ...work(['model', 'actor'], [], ['football']),
+    phone: null,
+    socials: [],
+    guardian: { name: 'Burcu Tunç', phone: '+905012345602', email: 'burcu.tunc@example.com' },
+  },
+  'Emily Carter': { language: 'en', spokenLanguages: ['english'], skills: ['riding'], phone: '+447400123456' },
+  'Kerem Aslan': {
+    ...work(['actor'], ['english', 'kurdish'], ['voiceOver', 'riding', 'martialArts']),
+    showreelUrl: 'https://example.com/showreel',
+  },
+};
 
 const handleOf = (fullName) => foldName(fullName).replaceAll(' ', '.');
 
 function addTalent([fullName, gender, birthDate, city, district, ...body], place) {
   const [heightCm, chestCm, waistCm, hipsCm, size, shoeSize, hairColor, eyeColor, daysOld] = body;
+  const measuredBy = place % 3 === 1 ? 'staff' : 'member';
   return addPerson({
     ...{ fullName, gender, birthDate, heightCm, chestCm, waistCm, hipsCm, size, shoeSize, hairColor, eyeColor },
     email: `${handleOf(fullName)}@example.com`,
@@ -43,7 +69,11 @@ function addTalent([fullName, gender, birthDate, city, district, ...body], place
     address: { line: `Lale Sokak ${place + 3}/2`, district, city, postcode: '' },
     socials: [{ platform: 'instagram', handle: `sample.${handleOf(fullName).split('.')[0]}` }],
     measuredAt: new Date(Date.now() - daysOld * DAY_MS),
-    measuredBy: place % 3 === 1 ? 'staff' : 'member',
+    measuredBy,
+    confirmedBy: measuredBy,
+    language: 'tr',
+    ...work(['model']),
+    ...PARTICULARS[fullName],
   });
 }
 
@@ -52,5 +82,6 @@ export async function seedPeople() {
     addStaff({ email: 'selin.aksoy@example.com' }),
     ...TALENT.map(addTalent),
   ]);
-  return { staff, members, member: members[0] };
+  const [child, visitor, actor] = members.slice(-3);
+  return { staff, members, member: members[0], child, visitor, actor };
 }

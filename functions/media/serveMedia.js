@@ -1,7 +1,8 @@
 import { gzipSync } from 'node:zlib';
 import { HttpsError } from 'firebase-functions/https';
 import * as z from 'zod';
-import { auth } from '../core/admin.js';
+import { auth, db } from '../core/admin.js';
+import { spendAllowance } from '../core/allowance.js';
 import { identifyCaller } from '../core/caller.js';
 import { speaking } from '../core/speaking.js';
 import { FILE_FOLDERS, placeOfFile, PREVIEW_SIZES, PREVIEWS_A_REQUEST } from '../shared/files.js';
@@ -19,7 +20,15 @@ const SAFE_HEADERS = {
   'X-Content-Type-Options': 'nosniff',
 };
 
-const STATUSES = { invalid: 400, 'not-allowed': 403, gone: 404, conflict: 409, 'too-large': 413, 'wrong-type': 415 };
+const STATUSES = {
+  invalid: 400,
+  'not-allowed': 403,
+  gone: 404,
+  conflict: 409,
+  'too-large': 413,
+  'wrong-type': 415,
+  'too-many': 429,
+};
 
 const previewsSchema = z.object({
   idToken: z.string().optional(),
@@ -54,7 +63,8 @@ const METHODS = {
     const { type, bytes } = await loadFile(key);
     response.set({ 'Content-Type': type, 'Content-Length': bytes.length }).end(bytes);
   }),
-  PUT: aboutOneFile(async ({ key, bytes }, response) => {
+  PUT: aboutOneFile(async ({ key, caller, bytes }, response) => {
+    await db.runTransaction((transaction) => spendAllowance(transaction, caller.id, 'uploads'));
     await storeFile(key, bytes);
     response.status(204).end();
   }),

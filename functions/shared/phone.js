@@ -16,6 +16,8 @@ export function readPhone(text) {
   return { error: cause ?? t('profile.phoneFault.unreadable') };
 }
 
+/** No number gives empty text. */
 export function showPhone(number) {
+  if (!number) return '';
   return parsePhoneNumberFromString(number)?.formatInternational() ?? number;
 }

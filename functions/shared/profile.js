@@ -1,7 +1,15 @@
 import * as z from 'zod';
 import { DAY_MS, readDay } from './days.js';
 import { readEmail } from './email.js';
-import { acceptReading, optionalChoice, optionalInput, optionalLine, recordId, requiredInput } from './fields.js';
+import {
+  acceptReading,
+  optionalChoice,
+  optionalInput,
+  optionalLine,
+  optionalNote,
+  recordId,
+  requiredInput,
+} from './fields.js';
 import { guardianSchema } from './guardian.js';
 import { t } from './language.js';
 import { LIMITS } from './limits.js';
@@ -33,6 +41,8 @@ export const agencyContactSchema = z.object({
   whatsapp: optionalInput(readPhone),
   email: optionalInput(readEmail),
 });
+
+export const staffNoteSchema = z.object({ text: optionalNote() });
 
 export const addressSchema = z.object({
   line: optionalLine(),

@@ -9,7 +9,6 @@ import payments from './payments';
 import perks from './perks';
 import profile from './profile';
 import roster from './roster';
-import setcard from './setcard';
 import shoots from './shoots';
 import staffShoots from './staffShoots';
 import support from './support';
@@ -27,7 +26,6 @@ const GROUPS = [
   perks,
   profile,
   roster,
-  setcard,
   shoots,
   staffShoots,
   support,

@@ -1,34 +1,32 @@
-import { TextField } from '../../components/fields/TextField';
 import { FormPage } from '../../components/FormPage';
 import { LoadedPage } from '../../components/Loaded';
 import { Text } from '../../components/Text';
+import { t } from '../../functions/shared/language.js';
 import { useEditor } from '../../src/hooks/useEditor';
 import { useProfile } from '../../src/hooks/useProfile';
 import { SECTIONS } from './sections';
 
 export function EditSectionScreen({ route }) {
-  const section = SECTIONS[route.params.section];
-  const profile = useProfile(route.params.memberId);
+  const { section, memberId } = route.params;
+  const profile = useProfile(memberId);
+  const title = t(`profile.section.${section}`);
   return (
-    <LoadedPage title={section.title} live={profile}>
-      {() => <SectionForm section={section} profile={profile} />}
+    <LoadedPage title={title} live={profile}>
+      {() => <SectionForm key={section} title={title} profile={profile} {...SECTIONS[section]} />}
     </LoadedPage>
   );
 }
 
-function SectionForm({ section, profile }) {
+function SectionForm({ title, profile, schema, Fields, valuesOf, changesOf }) {
   const editor = useEditor({
-    schema: section.schema,
-    values: section.valuesOf(profile.data),
-    save: (input) => Object.keys(input.changed).length > 0 && profile.save(section.changesOf(input)),
+    schema,
+    values: valuesOf(profile.data),
+    save: (input) => Object.keys(input.changed).length > 0 && profile.save(changesOf(input)),
   });
   return (
-    <FormPage title={section.title} editor={editor}>
+    <FormPage title={title} editor={editor}>
       {!profile.isOwn && <Text variant="heading">{profile.data.fullName}</Text>}
-      {section.intro && <Text>{section.intro}</Text>}
-      {Object.entries(section.fields).map(([name, { Field = TextField, ...props }]) => (
-        <Field key={name} name={name} {...props} />
-      ))}
+      <Fields />
     </FormPage>
   );
 }

@@ -1,28 +1,51 @@
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { ageOn } from '../../functions/shared/days.js';
+import { t } from '../../functions/shared/language.js';
+import { labelsFor, SKILLS, SPOKEN_LANGUAGES, TALENTS } from '../../functions/shared/talents.js';
 import { localDay } from '../../utils/dates';
 import { joinFacts } from '../../utils/words';
+import { ProfilePhoto } from './ProfilePhoto';
 
-export function ProfileHeading({ member, photo, children }) {
-  const facts = joinFacts(member.birthDate && ageOn(member.birthDate, localDay()), member.address.city);
+const MOST_OF_A_LIST = 2;
+
+/** One line, so Turkish goes without saying and the rest is left to the section below. */
+function summariseWork({ talents, spokenLanguages, skills }) {
+  const foreign = spokenLanguages?.filter((language) => language !== 'turkish');
+  const few = (labels) => labels.slice(0, MOST_OF_A_LIST).join(', ');
+  return joinFacts(
+    labelsFor(TALENTS, talents).join(', '),
+    few(labelsFor(SPOKEN_LANGUAGES, foreign)),
+    few(labelsFor(SKILLS, skills)),
+  );
+}
+
+/** Who a `useProfile` is about. `action` is an icon button's `{ icon, label, onPress }`. */
+export function ProfileHeading({ profile, action, children }) {
+  const { fullName, birthDate, address } = profile.data;
+  const facts = joinFacts(birthDate && t('profile.age', { count: ageOn(birthDate, localDay()) }), address.city);
+  const work = summariseWork(profile.data);
   return (
-    <View style={styles.heading}>
-      {photo}
-      <Text variant="figure" role="heading" centered>
-        {member.fullName}
-      </Text>
-      {Boolean(facts) && (
-        <Text tone="accent" centered>
-          {facts}
+    <View style={[styles.heading, profile.isOwn && styles.atTop]}>
+      <ProfilePhoto profile={profile} />
+      <View style={styles.words}>
+        <Text variant="figure" role="heading">
+          {fullName}
         </Text>
-      )}
-      {children}
+        {Boolean(facts) && <Text tone="accent">{facts}</Text>}
+        {Boolean(work) && <Text variant="hint">{work}</Text>}
+        <View style={styles.badges}>{children}</View>
+      </View>
+      {action && <IconButton {...action} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: space.xs, paddingTop: space.lg },
+  heading: { flexDirection: 'row', alignItems: 'center' },
+  atTop: { paddingTop: space.lg },
+  words: { flex: 1, gap: 2, marginLeft: space.md },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });

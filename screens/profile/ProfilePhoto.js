@@ -1,65 +1,77 @@
+import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { colors, radius, space } from '../../components/theme';
+import { Sheet } from '../../components/Sheet';
+import { colors, radius } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
+import { t } from '../../functions/shared/language.js';
 import { pickPhoto } from '../../src/device/picker';
-import { saveOwnProfile } from '../../src/firebase/members';
 import { useFileReplacement } from '../../src/hooks/useFileReplacement';
 
-const REMOVAL = {
-  title: 'Remove your photo?',
-  message: 'The agency will see your initials until you add another.',
-  confirmLabel: 'Remove',
-  isDestructive: true,
-};
-
-export function ProfilePhoto({ member }) {
+/** The avatar of a `useProfile`, which opens the ways to change it. */
+export function ProfilePhoto({ profile }) {
+  const { data: member, save } = profile;
+  const [isOpen, setIsOpen] = useState(false);
   const { choose, clear, isBusy } = useFileReplacement({
     currentKey: member.photoKey,
     place: { memberId: member.id, folder: 'photo' },
-    pick: () => pickPhoto({ square: true }),
-    attach: (photoKey) => saveOwnProfile(member.id, { photoKey }),
-    confirm: (picked) => !picked && REMOVAL,
-    success: (photoKey) => (photoKey ? 'Photo saved' : 'Photo removed'),
+    // The sheet closes afterwards: iOS cannot show a picker over one that is closing.
+    pick: (options) => pickPhoto({ ...options, square: true }).finally(() => setIsOpen(false)),
+    attach: ({ key }) => save({ photoKey: key }),
+    success: (key) => (key ? t('profile.photo.saved') : t('profile.photo.removed')),
   });
 
+  function remove() {
+    setIsOpen(false);
+    clear();
+  }
+
   return (
-    <View style={styles.frame}>
-      <Avatar member={member} />
+    <>
       <Touchable
-        aria-label="Change photo"
+        aria-label={t('profile.photo.change')}
         aria-busy={isBusy}
         disabled={isBusy}
-        onPress={choose}
-        style={[styles.corner, styles.right]}
+        onPress={() => setIsOpen(true)}
       >
+        <Avatar member={member} size={76} />
         <View style={styles.disc}>
           {isBusy ? (
             <ActivityIndicator aria-hidden color={colors.onBright} />
           ) : (
-            <Icon name="camera" tone="onBright" size={16} />
+            <Icon name="camera" tone="onBright" size={14} />
           )}
         </View>
       </Touchable>
-      {Boolean(member.photoKey) && !isBusy && (
-        <Touchable aria-label="Remove photo" onPress={clear} style={[styles.corner, styles.left]}>
-          <View style={[styles.disc, styles.quiet]}>
-            <Icon name="trash-outline" tone="strong" size={16} />
-          </View>
-        </Touchable>
+      {isOpen && (
+        <Sheet
+          title={t('profile.photo.title')}
+          onClose={() => setIsOpen(false)}
+          doneLabel={t('polaroids.library')}
+          onDone={() => isBusy || choose()}
+        >
+          {Boolean(member.photoKey) && (
+            <Button variant="danger" label={t('profile.photo.remove')} onPress={remove} disabled={isBusy} />
+          )}
+          <Button label={t('polaroids.camera')} onPress={() => choose({ fromCamera: true })} disabled={isBusy} />
+        </Sheet>
       )}
-    </View>
+    </>
   );
 }
 
-const centred = { alignItems: 'center', justifyContent: 'center' };
-
 const styles = StyleSheet.create({
-  frame: { paddingHorizontal: space.sm },
-  corner: { ...centred, position: 'absolute', bottom: 0 },
-  left: { left: 0 },
-  right: { right: 0 },
-  disc: { ...centred, width: 32, height: 32, borderRadius: radius.pill, backgroundColor: colors.accent },
-  quiet: { backgroundColor: colors.raised },
+  disc: {
+    position: 'absolute',
+    right: -2,
+    bottom: -2,
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
 });

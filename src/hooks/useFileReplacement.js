@@ -1,47 +1,75 @@
-import { useRef, useState } from 'react';
+import { openSettings } from 'expo-linking';
+import { startTransition, useRef, useState } from 'react';
+import { useConfirm } from '../../contexts/DialogContext';
 import { useToast } from '../../contexts/ToastContext';
+import { t } from '../../functions/shared/language.js';
+import { discardFile } from '../device/files';
 import { describeFailure } from '../firebase/failures';
 import { useFileRemoval } from './useFileRemoval';
 import { useSubmit } from './useSubmit';
 import { UPLOAD_PATIENCE_MS, useUpload } from './useUpload';
 
 /**
- * For a file that a member has one of. `choose()` picks the next, uploads it to `place` and calls `attach(key)`;
- * `clear()` attaches null. Only then is `currentKey` removed. `confirm(picked)` and `success` are `useSubmit`'s.
+ * For a file that a member has one of. `choose(options)` picks the next, uploads it to `place` and calls
+ * `attach({ key, picked, requestId })`; `clear()` attaches a null key. Only then is `currentKey` removed.
+ * A picked file is `unsaved` until then, and `retry()` sends it again.
+ * `confirm(picked)` may give a question to ask first, and `success(key)` gives the toast.
  */
-export function useFileReplacement({ currentKey, place, pick, attach, confirm, success }) {
+export function useFileReplacement({ currentKey, place, pick, attach, confirm: questionFor, success }) {
   const showToast = useToast();
+  const confirm = useConfirm();
   const upload = useUpload();
   const removeFile = useFileRemoval();
   const [isPicking, setIsPicking] = useState(false);
-  const lastPicked = useRef(null);
-  const isRetry = (picked) => picked !== null && picked === lastPicked.current;
+  const [unsaved, setUnsaved] = useState(null);
+  const wanted = useRef(null);
+  const retry = () => wanted.current && submit(wanted.current);
 
   async function replace(picked, requestId) {
-    lastPicked.current = picked;
     const key = picked && (await upload(picked, place));
-    await attach(key, requestId);
+    // An upload that crawled in after a later choice must not undo it.
+    if (wanted.current !== picked) return void removeFile(key);
+    await attach({ key, picked, requestId });
     if (currentKey && currentKey !== key) removeFile(currentKey);
-    return key;
+    setUnsaved((current) => (current === picked ? null : current));
+    return success(key);
   }
 
-  const { submit, isBusy } = useSubmit(replace, {
-    success,
-    confirm: (picked) => !isRetry(picked) && confirm(picked),
+  function explain(error) {
+    const action = {
+      unreachable: { label: t('files.retry'), onPress: retry },
+      'no-permission': { label: t('common.openSettings'), onPress: openSettings },
+    }[error.reason];
+    showToast(describeFailure(error), { tone: 'danger', action });
+    return true;
+  }
+
+  const { submit, isBusy, delivery } = useSubmit(replace, {
+    success: (words) => words,
     patienceMs: (picked) => picked && UPLOAD_PATIENCE_MS,
-    onFailure({ reason, message }) {
-      if (reason !== 'unreachable') return false;
-      showToast(message, { tone: 'danger', action: { label: 'Retry', onPress: () => submit(lastPicked.current) } });
-      return true;
-    },
+    onFailure: explain,
   });
 
-  async function choose() {
-    setIsPicking(true);
-    const picked = await pick().catch((error) => showToast(describeFailure(error), { tone: 'danger' }));
-    setIsPicking(false);
-    if (picked) submit(picked);
+  /** Resolves to whether the user went on. */
+  async function want(picked) {
+    const question = questionFor?.(picked);
+    if (question && !(await confirm(question))) {
+      if (picked) discardFile(picked.uri);
+      return false;
+    }
+    wanted.current = picked;
+    // Drawn together with the busy state, or the file would first look as if it had failed.
+    startTransition(() => setUnsaved(picked));
+    submit(picked);
+    return true;
   }
 
-  return { choose, clear: () => submit(null), isBusy: isPicking || isBusy };
+  async function choose(options) {
+    setIsPicking(true);
+    const picked = await pick(options).catch((error) => void explain(error));
+    setIsPicking(false);
+    return Boolean(picked) && want(picked);
+  }
+
+  return { choose, clear: () => want(null), retry, unsaved, delivery, isBusy: isPicking || isBusy };
 }

@@ -97,3 +97,92 @@ test('a pasted link becomes a handle that opens its profile, and a handle with a
   await phone.role('link', '@sample.user on Instagram').click();
   expect(await phone.page.evaluate(() => window.opened)).toBe('https://instagram.com/sample.user');
 });
+
+test('a social platform that this release does not know shows plainly, and survives an edit', async ({ openPhone }) => {
+  const newer = { platform: 'threads', handle: 'ipek' };
+  const member = await addPerson({ socials: [newer], gender: 'unsaid', talents: ['juggler'] });
+  const phone = await openEditor(openPhone, member, 'Edit social accounts');
+  await phone.fill({ X: 'isik' });
+  await phone.tap('Save');
+  for (const words of ['@isik', '@ipek', 'Unknown']) await phone.sees(words);
+  expect((await readRecord(`members/${member.id}`)).socials).toEqual([{ platform: 'x', handle: 'isik' }, newer]);
+});
+
+test('what a member does leads their profile, and can be unticked again', async ({ openPhone }) => {
+  const member = await addPerson();
+  const phone = await openEditor(openPhone, member, 'Add work, languages and skills');
+  for (const choice of ['Actor', 'Model', 'Turkish', 'English', 'Dance']) await phone.role('checkbox', choice).click();
+  await phone.fill({ 'Showreel link': 'vimeo.com/123' });
+  await phone.tap('Save');
+  await phone.sees('Model, Actor · English · Dance');
+  await phone.role('link', 'Showreel').waitFor();
+
+  await phone.tap('Edit work and skills');
+  for (const choice of ['Actor', 'Dance']) await phone.role('checkbox', choice).click();
+  await phone.tap('Save');
+  await phone.sees('Model · English');
+  expect(await readRecord(`members/${member.id}`)).toMatchObject({
+    talents: ['model'],
+    skills: [],
+    showreelUrl: 'https://vimeo.com/123',
+  });
+});
+
+test('a birth date under 18 asks for a guardian, whom staff can call', async ({ openPhone }) => {
+  const member = await addPerson();
+  const phone = await openPhone(member);
+  await phone.tapTab('Profile');
+  await phone.sees('Contact');
+  await phone.seesNo('Guardian');
+  await phone.tap('Edit personal details');
+  await phone.fill({ 'Birth date': `${new Date().getFullYear() - 12}-01-01` });
+  await phone.tap('Save');
+  await phone.sees('12 years old');
+  await phone.tap('Add a guardian');
+  await phone.fill({ Name: 'Ayşe Işık', Phone: '0501 234 56 00', Email: 'Ayse@Example.com' });
+  await phone.tap('Save');
+  await phone.sees('ayse@example.com');
+
+  const desk = await openPhone(await addStaff());
+  await desk.visit(`/members/${member.id}`);
+  await expect(desk.button('+90 501 234 56 00')).toBeVisible();
+});
+
+test("two bookers write a member's note at once, neither is lost, and the member sees none of it", async ({
+  openPhone,
+}) => {
+  const member = await addPerson();
+  const desks = await Promise.all([addStaff().then(openPhone), addStaff().then(openPhone)]);
+  for (const [place, desk] of desks.entries()) {
+    await desk.visit(`/members/${member.id}`);
+    await desk.tap('Add a note');
+    await desk.fill({ Note: ['No fur.', 'In class on Tuesdays.'][place] });
+  }
+  await desks[0].tap('Save');
+  await desks[0].sees('Saved');
+  await desks[1].tap('Save');
+  await desks[1].sees('No fur.');
+  await expect(desks[1].field('Note')).toHaveValue('In class on Tuesdays.');
+  await desks[1].fill({ Note: 'No fur. In class on Tuesdays.' });
+  await desks[1].tap('Save');
+  await desks[0].sees('No fur. In class on Tuesdays.');
+
+  const phone = await openPhone(member);
+  await phone.tapTab('Profile');
+  await phone.sees('Contact');
+  await phone.seesNo(/No fur|Staff note/);
+});
+
+test("staff set the agency's contact details", async ({ openPhone }) => {
+  const desk = await openPhone(await addStaff());
+  await desk.tapTab('Agency');
+  await desk.tap(/^Agency contact/);
+  await desk.fill({ Phone: '0212 234 56 78', WhatsApp: '0501 234 56 00' });
+  await desk.tap('Save');
+  await desk.sees('Saved');
+  expect(await readRecord('agency/contact')).toMatchObject({
+    phone: '+902122345678',
+    whatsapp: '+905012345600',
+    email: null,
+  });
+});

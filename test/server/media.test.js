@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, test } from 'node:test';
 import { dropUnusedFiles } from '../../functions/media/dropUnusedFiles.js';
 import { loadFile, QUOTA, removeFilesOf, storeFile } from '../../functions/media/files.js';
+import { allowancePath, HOURLY_ALLOWANCES } from '../../functions/shared/allowances.js';
 import { DAY_MS } from '../../functions/shared/days.js';
 import { FILE_FOLDERS, MEGABYTE, PREVIEW_SIZES } from '../../functions/shared/files.js';
 import { LIMITS } from '../../functions/shared/limits.js';
@@ -139,6 +140,16 @@ describe('storing a file', () => {
       assertRefused(put('tr'), 415, /JPEG ya da PNG değil/),
       assertRefused(put('en'), 415, /not a JPEG/),
     ]);
+  });
+
+  test("past the hour's allowance an upload is refused, for that account alone", async () => {
+    await db
+      .doc(allowancePath(member.id, 'uploads'))
+      .set({ memberId: member.id, count: HOURLY_ALLOWANCES.uploads - 1 });
+    const put = (token) => askMedia(token, 'PUT', newFileKey(member.id, 'support'), IMAGE);
+    assert.equal((await put(memberToken)).status, 204);
+    await assertRefused(put(memberToken), 429, /hour/);
+    assert.equal((await put(staffToken)).status, 204);
   });
 
   test('only a well-formed key names a file', async () => {

@@ -77,11 +77,11 @@ export async function addFile(memberId, folder, bytes = sampleImage()) {
 
 /** Gives a member a picture for each of `names`, which are 'photo' or polaroid slots. Resolves to the keys by name. */
 export async function addPictures(memberId, names, { takenAt = new Date(), draw = sampleImage } = {}) {
-  const store = async (name) => [
-    name,
-    await addFile(memberId, name === 'photo' ? 'photo' : 'polaroid', await draw(name)),
-  ];
-  const keys = await Promise.all(names.map(store));
+  const pictures = await Promise.all(names.map((name) => draw(name)));
+  const keys = [];
+  // In turn, since the emulator takes seconds to untangle transactions that measure the same folder.
+  for (const [place, name] of names.entries())
+    keys.push([name, await addFile(memberId, name === 'photo' ? 'photo' : 'polaroid', pictures[place])]);
   const fields = keys.map(([name, key]) =>
     name === 'photo' ? ['photoKey', key] : [`polaroids.${name}`, { key, takenAt }],
   );

@@ -10,7 +10,6 @@ import payments from './payments.js';
 import perks from './perks.js';
 import profile from './profile.js';
 import roster from './roster.js';
-import setcard from './setcard.js';
 import shoots from './shoots.js';
 import staffShoots from './staffShoots.js';
 import support from './support.js';
@@ -27,7 +26,6 @@ const AREAS = [
   perks,
   profile,
   roster,
-  setcard,
   shoots,
   staffShoots,
   support,

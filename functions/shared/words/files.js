@@ -57,6 +57,7 @@ export default {
   },
   setcard: {
     title: { en: 'Setcard', tr: 'Set kartı' },
+    open: { en: 'Open setcard', tr: 'Set kartını aç' },
     fileName: { en: '{{name}} setcard', tr: '{{name}} set kartı' },
     none: { en: 'No setcard yet', tr: 'Henüz set kartı yok' },
     noneForMember: {

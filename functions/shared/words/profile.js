@@ -1,5 +1,5 @@
 export default {
-  age: { en: '{{age}} years old', tr: '{{age}} yaş' },
+  age: { en: { one: '{{count}} year old', other: '{{count}} years old' }, tr: '{{count}} yaş' },
   notSet: { en: 'Not set', tr: 'Belirtilmedi' },
   more: { en: 'More', tr: 'Diğer' },
   link: {
@@ -189,11 +189,7 @@ export default {
       en: 'Only staff see it in the app. It is part of the copy that you give on a formal request for their data.',
       tr: 'Uygulamada yalnızca ajans ekibi görür. Üye verilerini resmî başvuruyla isterse bu not da dosyaya girer.',
     },
-    changedMeanwhile: {
-      en: 'A colleague changed this note while you were typing. Add what you want to keep of theirs, then save again.',
-      tr: 'Siz yazarken bir ekip arkadaşınız bu notu değiştirdi. Kalmasını istediklerinizi ekleyip yeniden kaydedin.',
-    },
-    theirs: { en: 'What your colleague saved', tr: 'Ekip arkadaşınızın kaydettiği not' },
+    failed: { en: 'The note could not be loaded.', tr: 'Not yüklenemedi.' },
   },
   agencyContact: {
     title: { en: 'Agency contact', tr: 'Ajans iletişim bilgileri' },

@@ -15,6 +15,12 @@ export function AgencyScreen({ navigation }) {
         onPress={() => navigation.navigate('Perks')}
       />
       <Row
+        icon="call-outline"
+        title={t('profile.agencyContact.title')}
+        subtitle={t('profile.agencyContact.summary')}
+        onPress={() => navigation.navigate('EditAgencyContact')}
+      />
+      <Row
         icon="business-outline"
         title={t('agency.bank')}
         subtitle={t('agency.bankHint')}

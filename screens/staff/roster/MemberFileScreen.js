@@ -1,48 +1,55 @@
-import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Loaded } from '../../../components/Loaded';
 import { Page } from '../../../components/Page';
 import { Row } from '../../../components/Row';
 import { SectionTitle } from '../../../components/SectionTitle';
+import { t } from '../../../functions/shared/language.js';
 import { useProfile } from '../../../src/hooks/useProfile';
 import { MeasurementsSection } from '../../measurements/MeasurementsSection';
+import { PolaroidsSection } from '../../polaroids/PolaroidsSection';
 import { ProfileHeading } from '../../profile/ProfileHeading';
 import { ProfileSections } from '../../profile/ProfileSections';
 import { accountBadge } from '../accounts/accountBadge';
 import { AskForFresh } from '../freshness/AskForFresh';
+import { StaffNoteSection } from '../notes/StaffNote';
 import { SetcardRow } from '../setcard/SetcardRow';
-
-const LINKS = [
-  { route: 'MemberContracts', icon: 'document-text-outline', title: 'Contracts and offers' },
-  { route: 'MemberPayments', icon: 'card-outline', title: 'Payments' },
-  { route: 'Nutrition', icon: 'nutrition-outline', title: 'Nutrition card' },
-];
 
 export function MemberFileScreen({ navigation, route }) {
   const memberId = route.params.id;
   const profile = useProfile(memberId);
   const open = (name) => () => navigation.navigate(name, { memberId });
   return (
-    <Page title="Member">
+    <Page title={t('profile.file.title')}>
       <Loaded live={profile}>
         {(member) => (
           <>
-            <ProfileHeading member={member} photo={<Avatar member={member} />}>
+            <ProfileHeading profile={profile}>
               {accountBadge(member) && <Badge {...accountBadge(member)} />}
             </ProfileHeading>
             {member.role === 'member' && (
               <>
+                <PolaroidsSection member={member} memberId={memberId} />
                 <AskForFresh member={member} topic="polaroids" />
                 <MeasurementsSection member={member} memberId={memberId} />
                 <AskForFresh member={member} topic="sizes" />
-                <SectionTitle title="With the agency" />
+                <StaffNoteSection memberId={memberId} />
+                <SectionTitle title={t('profile.file.withAgency')} />
                 <SetcardRow member={member} />
-                {LINKS.map(({ route: name, ...row }) => (
-                  <Row key={name} {...row} onPress={open(name)} />
-                ))}
+                <Row
+                  icon="document-text-outline"
+                  title={t('profile.file.contracts')}
+                  onPress={open('MemberContracts')}
+                />
+                <Row icon="card-outline" title={t('profile.file.payments')} onPress={open('MemberPayments')} />
+                <Row icon="nutrition-outline" title={t('profile.link.nutrition')} onPress={open('Nutrition')} />
               </>
             )}
-            <Row icon="key-outline" title="Account" subtitle="Sign-in, role and access" onPress={open('Account')} />
+            <Row
+              icon="key-outline"
+              title={t('profile.file.account')}
+              subtitle={t('profile.file.accountHint')}
+              onPress={open('Account')}
+            />
             <ProfileSections member={member} memberId={memberId} />
           </>
         )}

@@ -1,32 +1,34 @@
 import { Button, ButtonRow } from '../../../components/Button';
-import { DOCUMENT_HINT } from '../../../components/fields/FileField';
 import { LoadedPage } from '../../../components/Loaded';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
+import { MEGABYTE } from '../../../functions/shared/files.js';
+import { t } from '../../../functions/shared/language.js';
+import { LIMITS } from '../../../functions/shared/limits.js';
 import { pickDocument } from '../../../src/device/picker';
-import { attachSetcard } from '../../../src/firebase/setcards';
+import { attachSetcard } from '../../../src/firebase/memberFile';
 import { useFileReplacement } from '../../../src/hooks/useFileReplacement';
 import { useProfile } from '../../../src/hooks/useProfile';
 import { joinFacts } from '../../../utils/words';
-import { SetcardPage } from '../../setcard/SetcardPage';
-import { useSetcardAge } from './useSetcardAge';
+import { SetcardPage } from '../../setcard/SetcardScreen';
+import { useSetcardAge } from './SetcardRow';
 
-const REMOVAL = {
-  title: 'Remove the setcard?',
-  message: 'It is deleted, and the member has none until you upload another.',
-  confirmLabel: 'Remove',
+const askToRemove = () => ({
+  title: t('files.setcard.removeQuestion'),
+  message: t('files.setcard.removeConsequence'),
+  confirmLabel: t('common.remove'),
   isDestructive: true,
-};
+});
 
-const askToReplace = (fullName, picked) => ({
-  title: 'Replace the setcard?',
-  message: `${fullName} gets ${picked.name}, and the current setcard is deleted.`,
-  confirmLabel: 'Replace',
+const askToReplace = (name, picked) => ({
+  title: t('files.setcard.replaceQuestion'),
+  message: t('files.setcard.replaceConsequence', { name, file: picked.name }),
+  confirmLabel: t('files.setcard.replace'),
 });
 
 export function MemberSetcardScreen({ route }) {
   return (
-    <LoadedPage title="Setcard" live={useProfile(route.params.memberId)}>
+    <LoadedPage title={t('files.setcard.title')} live={useProfile(route.params.memberId)}>
       {(member) => <MemberSetcard member={member} />}
     </LoadedPage>
   );
@@ -39,26 +41,29 @@ function MemberSetcard({ member }) {
     currentKey: setcardKey,
     place: { memberId, folder: 'setcard' },
     pick: pickDocument,
-    attach: (key, requestId) => attachSetcard({ requestId, memberId, setcardKey: key }),
-    confirm: (picked) => setcardKey && (picked ? askToReplace(fullName, picked) : REMOVAL),
-    success: (key) => (key ? 'Setcard saved' : 'Setcard removed'),
+    attach: ({ key, requestId }) => attachSetcard({ requestId, memberId, setcardKey: key }),
+    confirm: (picked) => setcardKey && (picked ? askToReplace(fullName, picked) : askToRemove()),
+    success: (key) => (key ? t('files.setcard.saved') : t('files.setcard.removed')),
   });
   const choosing = { variant: 'primary', onPress: choose, isBusy };
   const footer = setcardKey ? (
     <ButtonRow>
-      <Button variant="danger" label="Remove" spokenLabel="Remove setcard" onPress={clear} disabled={isBusy} />
-      <Button {...choosing} label="Replace" spokenLabel="Replace setcard" />
+      <Button
+        variant="danger"
+        label={t('common.remove')}
+        spokenLabel={t('files.setcard.removeSpoken')}
+        onPress={clear}
+        disabled={isBusy}
+      />
+      <Button {...choosing} label={t('files.setcard.replace')} spokenLabel={t('files.setcard.replaceSpoken')} />
     </ButtonRow>
   ) : (
-    <Button {...choosing} icon="cloud-upload-outline" label="Upload setcard" />
+    <Button {...choosing} icon="cloud-upload-outline" label={t('files.setcard.upload')} />
   );
+  const emptyMessage = t('files.setcard.noneForStaff', { name: fullName, max: LIMITS.fileBytes / MEGABYTE });
 
   return (
-    <SetcardPage
-      member={member}
-      emptyMessage={`${fullName} is told as soon as you upload one. ${DOCUMENT_HINT}`}
-      footer={footer}
-    >
+    <SetcardPage member={member} emptyMessage={emptyMessage} footer={footer}>
       <Text centered>{joinFacts(fullName, !isOutdated && summary)}</Text>
       {isOutdated && <Notice icon="alert-circle-outline" message={`${summary}.`} />}
     </SetcardPage>

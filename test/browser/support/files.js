@@ -6,6 +6,23 @@ export async function chooseFile(phone, button, file) {
   await chooser.setFiles(file);
 }
 
+const ONE_FILE = `${MEDIA_URL}members/**`;
+
+export const failNextUpload = (phone) =>
+  phone.page.route(ONE_FILE, (route) => route.abort('connectionreset'), { times: 1 });
+
+/** Gives a function that lets the upload go on. */
+export async function holdNextUpload(phone) {
+  let hold;
+  const held = new Promise((resolve) => (hold = resolve));
+  await phone.page.route(ONE_FILE, (route) => {
+    if (!hold) return route.continue();
+    hold(route);
+    hold = null;
+  });
+  return async () => (await held).continue();
+}
+
 /** A list that gains each request this phone makes to the media function from now on. */
 export function recordMediaRequests(phone) {
   const requests = [];

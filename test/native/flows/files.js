@@ -2,8 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { ImageManipulator } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import Pdf from 'react-native-pdf';
@@ -17,24 +15,14 @@ import { dropAllReads } from '../../../src/storage/liveReads';
 import { safeFileName } from '../../../utils/fileNames';
 import { openApp, sees, tap, visit } from '../support/app';
 import { backend } from '../support/backend';
+import { emptyDisk, fileOf, filesIn } from '../support/disk';
 
 const PDF = '%PDF-1.4 a setcard';
-const JPEG = Uint8Array.from([0xff, 0xd8, 0xff, 0xe0, 1, 2, 3]);
 
 const newKey = ({ id }, folder) => `members/${id}/${folder}/${randomUUID()}`;
-const filesIn = (folder) => folder.list().flatMap((entry) => (entry instanceof File ? entry.uri : filesIn(entry)));
-
-function fileOf(content) {
-  const file = new File(Paths.cache, randomUUID());
-  file.write(content);
-  return file;
-}
-
 const picking = (content) => ({ canceled: false, assets: [{ uri: fileOf(content).uri, name: 'picked' }] });
 
-beforeEach(() => {
-  for (const folder of [Paths.cache, Paths.document]) folder.list().forEach((entry) => entry.delete());
-});
+beforeEach(emptyDisk);
 
 describe.each([
   ['function-backed', functionMediaStore],
@@ -118,27 +106,10 @@ test('staff upload a PDF setcard; the member views it, shares it and keeps it un
   await waitFor(() => expect([...filesIn(Paths.document), ...filesIn(Paths.cache)]).toEqual([]));
 });
 
-test('a HEIC photo is cropped, shrunk and sent as a JPEG, and the original is discarded', async () => {
-  const picked = picking('ftypheic, with GPS tags');
-  const image = { width: 3024, height: 4032, saveAsync: jest.fn(async () => fileOf(JPEG)), release() {} };
-  const context = { crop: jest.fn(), resize: jest.fn(), renderAsync: async () => image, release() {} };
-  jest.spyOn(ImageManipulator, 'manipulate').mockReturnValue(context);
-  launchImageLibraryAsync.mockResolvedValue(picked);
-
-  await openApp(await backend.addPerson());
-  await visit('profile');
-  await tap('Change photo');
-  await sees('Photo saved');
-  expect(context.crop).toHaveBeenCalledWith({ originX: 0, originY: 504, width: 3024, height: 3024 });
-  expect(context.resize).toHaveBeenCalledWith({ width: 640, height: 640 });
-  expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
-  await waitFor(() => expect(filesIn(Paths.document).map((uri) => new File(uri).bytesSync())).toEqual([JPEG]));
-  expect(new File(picked.assets[0].uri).exists).toBe(false);
-});
-
 test('a download that ends after a wipe is not kept', async () => {
   let finish;
   const opening = openSavedFile(newKey({ id: 'ipek' }, 'contract'), () => new Promise((resolve) => (finish = resolve)));
+  await waitFor(() => expect(finish).toBeDefined());
   await wipeSavedFiles();
   finish(await adoptFile(fileOf(PDF).uri));
   await expect(opening).rejects.toThrow('session ended');

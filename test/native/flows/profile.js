@@ -40,3 +40,29 @@ test('the date picker and the picker save a birth date and a gender', async () =
   await sees('Saved');
   expect(await backend.readRecord(`members/${member.id}`)).toMatchObject({ birthDate: '2002-03-31', gender: 'female' });
 });
+
+test("staff save a child's guardian and talents, a note, and the agency's phone", async () => {
+  const { id } = await backend.addPerson({ birthDate: `${new Date().getFullYear() - 9}-01-01` });
+  await openApp(await backend.addStaff());
+  await visit(`members/${id}`);
+  await tap('Add a guardian');
+  await type('Phone', '0501 234 56 00');
+  await tap('Save');
+  await tap('Edit work and skills');
+  await tap('Actor', 'checkbox');
+  await tap('Save');
+  await tap('Add a note');
+  await type('Note', 'Weekends only.');
+  await tap('Save');
+  await sees('Weekends only.');
+  expect(await backend.readRecord(`members/${id}`)).toMatchObject({
+    guardian: { phone: '+905012345600' },
+    talents: ['actor'],
+  });
+
+  await visit('agency/contact');
+  await type('Phone', '0212 234 56 78');
+  await tap('Save');
+  await sees('Weekends only.');
+  expect(await backend.readRecord('agency/contact')).toMatchObject({ phone: '+902122345678' });
+});

@@ -7,6 +7,7 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/lib/modu
 NativeModules.ReactNativeBlobUtil = {
   getConstants: () => ({ CacheDir: '/mock/cache' }),
   unlink: (path, done) => done(),
+  excludeFromBackupKey: jest.fn(async () => {}),
   fetchBlob() {},
   fetchBlobForm() {},
   addListener() {},

@@ -1,3 +1,0 @@
-import { callAsStaff } from './actions';
-
-export const attachSetcard = (input) => callAsStaff('attachSetcard', input);

@@ -13,6 +13,7 @@ export const MOST_BY_ID = 30;
 export const membersByIdSource = (ids) => ({
   ...listSource('members', `ids=${ids}`, []),
   listen(onData, onError) {
+    if (ids.length === 0) onData([]);
     const groups = Array.from({ length: Math.ceil(ids.length / MOST_BY_ID) });
     const stops = groups.map((_, place) => {
       const some = ids.slice(place * MOST_BY_ID, (place + 1) * MOST_BY_ID);

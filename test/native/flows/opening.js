@@ -3,7 +3,7 @@ import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import App from '../../../App';
 import { endSignIn } from '../../../src/firebase/auth';
 import * as unread from '../../../src/hooks/useUnreadCount';
-import { sees, signIn, tap, type } from '../support/app';
+import { openApp, sees, signIn, tap, type, visit } from '../support/app';
 import { backend } from '../support/backend';
 import { takeComplaints } from '../support/complaints';
 
@@ -33,15 +33,24 @@ test('a link that started the app waits for sign-in, and is followed only once',
   expect(screen.queryByText('Sign out')).toBeNull();
 });
 
-test('a crash is reported once, and the app starts again', async () => {
+test('a link to a record that is open further down goes back to it, and reorders nothing', async () => {
+  const [first, second] = await backend.addMembers([{ fullName: 'Ada Aksu' }, { fullName: 'Can Demir' }]);
+  await openApp(await backend.addStaff());
+  for (const { id, email } of [first, second, first]) {
+    await visit(`members/${id}`);
+    await sees(email);
+  }
+  expect(screen.queryByText(second.email, { includeHiddenElements: true })).toBeNull();
+});
+
+test('a crash is reported once and stays in its tab, which can be tried again', async () => {
   const fault = jest.spyOn(unread, 'useUnreadCount').mockImplementation(() => {
     throw new Error('A fault on Home');
   });
-  render(<App />);
-  await signIn(await backend.addPerson());
-  await sees('Kulis ran into a problem');
+  await openApp(await backend.addPerson());
+  await sees('This page could not open');
   fault.mockRestore();
-  await tap('Start again');
-  await screen.findByLabelText('Work');
+  await tap('Try again');
+  await sees('Hello, İpek');
   expect(takeComplaints()).toEqual([expect.stringContaining('A fault on Home')]);
 });

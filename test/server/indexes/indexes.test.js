@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { before, describe, test } from 'node:test';
 import { seedAgency } from '../../../dev/seed/index.js';
 import { runSweep } from '../../../functions/areas.js';
+import { refreshRosterIndex } from '../../../functions/roster/rosterIndex.js';
 import { DAY_MS } from '../../../functions/shared/days.js';
 import { addFile, sampleImage } from '../../support/sampleFiles.js';
 import { resetAgency } from '../../support/stack.js';
@@ -62,6 +63,7 @@ describe('firestore.indexes.json', () => {
     server = await recordServerQueries(async () => {
       const { member } = await seedAgency();
       await addFile(member.id, 'support', sampleImage());
+      await refreshRosterIndex();
       await runSweep(new Date(Date.now() + 3 * DAY_MS));
     });
     queries = [...listAppQueries(), ...server.queries];

@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 import { NativeModules, Platform } from 'react-native';
 import { DayPicker } from '../../components/fields/DayPicker';
@@ -19,7 +19,7 @@ test("after a flight the zone is named, although Date still keeps the record's t
   expect(zoneNote(shoot)).toBe('Istanbul time');
 });
 
-test("the date picker takes the app's language, as far as the phone lets it", () => {
+test("the date picker takes the app's language, as far as the phone lets it", async () => {
   NativeModules.RNCDatePicker.open.mockReturnValue(new Promise(() => {}));
   inLanguage('tr', () => {
     render(
@@ -31,6 +31,8 @@ test("the date picker takes the app's language, as far as the phone lets it", ()
     );
     fireEvent.press(screen.getByLabelText('Gün: Tarih seçin'));
   });
+  // The icons load their font.
+  await act(async () => {});
   if (Platform.OS === 'ios') return expect(screen.UNSAFE_getByType(DateTimePicker).props.locale).toBe('tr-TR');
   expect(NativeModules.RNCDatePicker.open.mock.lastCall[0]).toMatchObject({
     firstDayOfWeek: 1,

@@ -21,6 +21,8 @@ const WARDROBE = {
   shoulderCm: 39,
   sleeveCm: 80,
   headCm: 55,
+  jeansWaist: 25,
+  jeansLength: 34,
   braSize: '70B',
 };
 
@@ -39,4 +41,5 @@ export default async function seed({ staff, member }) {
     memberId: member.id,
     changes: { ...WARDROBE, weightKg: 57.5, marks: 'Pierced ears' },
   });
+  await actAs(staff, 'askForFresh', { topic: 'sizes', memberIds: [member.id] });
 }

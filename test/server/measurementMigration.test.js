@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { withMillis } from '../../functions/freshness/sendRequests.js';
 import { isRequestOpen } from '../../functions/shared/freshness.js';
+import { MEASUREMENT_FIELDS } from '../../functions/shared/measurements/catalogue.js';
 import steps from '../../scripts/migration/measurements.js';
 import { db, readAll, readRecord } from '../support/database.js';
+import { loadFirstRelease } from '../support/firstRelease.js';
 import { addMembers } from '../support/people.js';
 import { bornYearsAgo, daysAgo, KEY_SIZES } from '../support/sizes.js';
 import { resetAgency } from '../support/stack.js';
@@ -20,6 +22,20 @@ async function migrateTwice() {
 }
 
 beforeEach(resetAgency);
+
+test('the first release keeps every measurement, its date and its requests', async () => {
+  const { members, documents } = await loadFirstRelease();
+  await migrateTwice();
+  const sizesOf = (member) => MEASUREMENT_FIELDS.map((field) => member[field]);
+  for (const before of members) {
+    const after = await readRecord(`members/${before.id}`);
+    assert.deepEqual([sizesOf(after), after.measuredAt.toDate()], [sizesOf(before), before.measuredAt]);
+    assert.match(after.confirmedBy, /member|staff/);
+  }
+  const asked = Object.keys(documents).filter((path) => path.startsWith('sizeRequests/'));
+  assert.ok(asked.length > 0);
+  assert.deepEqual((await readAll('freshnessRequests')).map(({ id }) => `sizeRequests/${id}`), asked.sort());
+});
 
 test('whoever confirmed the sizes in format 1 is stored as their confirmer', async () => {
   await addMembers([

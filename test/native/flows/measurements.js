@@ -6,7 +6,7 @@ import { openApp, sees, tap, type, visit } from '../support/app';
 import { backend } from '../support/backend';
 
 test('"Measure me" takes feet and inches from a number pad, and catches centimetres', async () => {
-  const member = await backend.addPerson();
+  const member = await backend.addPerson({ gender: 'female' });
   await openApp(member);
   await visit('measurements/measure');
   await tap('in', 'tab');
@@ -23,6 +23,36 @@ test('"Measure me" takes feet and inches from a number pad, and catches centimet
   await tap('Save');
   await sees('Saved');
   expect(await backend.readRecord(`members/${member.id}`)).toMatchObject({ heightCm: 177, waistCm: 60 });
+});
+
+test('a child with no gender set skips that step, and gets a child’s steps', async () => {
+  const member = await backend.addPerson({ birthDate: `${new Date().getFullYear() - 8}-01-01` });
+  await openApp(member);
+  await visit('measurements/measure');
+  await sees(/^These come first/);
+  await tap('Skip');
+  for (const [label, text] of Object.entries({ Height: '130', Chest: '64', Waist: '57', Hips: '68', 'Clothing size': '8' })) {
+    await type(label, text);
+    await tap('Next');
+  }
+  await tap('Use 8 years');
+  await tap('Next');
+  await type('Shoe size', '32');
+  await tap('Next');
+  await tap('Save');
+  await sees('Saved');
+  expect(await backend.readRecord(`members/${member.id}`)).toMatchObject({ size: '8Y', confirmedBy: 'member' });
+});
+
+test("a number pad is enough for another country's shoe size", async () => {
+  const member = await backend.addPerson({ gender: 'male' });
+  await openApp(member);
+  await visit('measurements/edit');
+  await type('Shoe size', '11');
+  await type('Suit size', '40R');
+  for (const answer of ['Save', 'US 11: use 44', 'Use 50', 'Save']) await tap(answer);
+  await sees('Saved');
+  expect(await backend.readRecord(`members/${member.id}`)).toMatchObject({ shoeSize: 44, suitSize: '50' });
 });
 
 test('the size card goes to the share sheet as a named PDF, and a failure is told', async () => {

@@ -42,16 +42,17 @@ service cloud.firestore {
       return value == null || (value is string && value.size() <= max);
     }
 
+    // Comparing anything but a number is an error, which refuses the write.
     function isEmptyOrWithin(value, min, max) {
-      return value == null || (value is number && value >= min && value <= max);
+      return value == null || value >= min && value <= max;
     }
 
     function isEmptyOrWhole(value, min, max) {
-      return value == null || (value is int && value >= min && value <= max);
+      return value == null || value is int && value >= min && value <= max;
     }
 
     function isEmptyOrInHalves(value, min, max) {
-      return value == null || (value >= min && value <= max && value * 2 == math.floor(value * 2));
+      return value == null || value >= min && value <= max && value * 2 == math.floor(value * 2);
     }
 
     function isEmptyOrLike(value, pattern) {
@@ -143,27 +144,27 @@ service cloud.firestore {
           && (count < 4 || isSocial(added[3])) && (count < 5 || isSocial(added[4])) && (count < 6 || isSocial(added[5]));
       }
 
-      function hasValidMeasurements(data, changed) {
-        return (!('heightCm' in changed) || isEmptyOrWhole(data.heightCm, 100, 230))
-          && (!('shoeSize' in changed) || isEmptyOrInHalves(data.shoeSize, 20, 55))
-          && (!('weightKg' in changed) || isEmptyOrWithin(data.weightKg, 30, 200))
-          && (!('chestCm' in changed) || isEmptyOrWithin(data.chestCm, 40, 200))
-          && (!('waistCm' in changed) || isEmptyOrWithin(data.waistCm, 35, 200))
-          && (!('hipsCm' in changed) || isEmptyOrWithin(data.hipsCm, 40, 200))
-          && (!('inseamCm' in changed) || isEmptyOrWithin(data.inseamCm, 30, 120))
-          && (!('outseamCm' in changed) || isEmptyOrWithin(data.outseamCm, 50, 150))
-          && (!('neckCm' in changed) || isEmptyOrWithin(data.neckCm, 20, 65))
-          && (!('shoulderCm' in changed) || isEmptyOrWithin(data.shoulderCm, 20, 70))
-          && (!('sleeveCm' in changed) || isEmptyOrWithin(data.sleeveCm, 35, 120))
-          && (!('headCm' in changed) || isEmptyOrWithin(data.headCm, 40, 70))
-          && (!('jeansWaist' in changed) || isEmptyOrWhole(data.jeansWaist, 20, 60))
-          && (!('jeansLength' in changed) || isEmptyOrWhole(data.jeansLength, 24, 42))
-          && (!('size' in changed) || isEmptyOrText(data.size, 12))
-          && (!('suitSize' in changed) || isEmptyOrText(data.suitSize, 12))
-          && (!('braSize' in changed) || isEmptyOrText(data.braSize, 12))
-          && (!('marks' in changed) || isEmptyOrText(data.marks, 200))
-          && (!('hairColor' in changed) || isEmptyOrLike(data.hairColor, 'black|brown|auburn|red|blonde|grey|white|bald|other'))
-          && (!('eyeColor' in changed) || isEmptyOrLike(data.eyeColor, 'brown|hazel|green|blue|grey|amber|black|other'));
+      function hasValidMeasurements(data, kept) {
+        return ('heightCm' in kept || isEmptyOrWhole(data.heightCm, 100, 230))
+          && ('shoeSize' in kept || isEmptyOrInHalves(data.shoeSize, 20, 55))
+          && ('weightKg' in kept || isEmptyOrWithin(data.weightKg, 30, 200))
+          && ('chestCm' in kept || isEmptyOrWithin(data.chestCm, 40, 200))
+          && ('waistCm' in kept || isEmptyOrWithin(data.waistCm, 35, 200))
+          && ('hipsCm' in kept || isEmptyOrWithin(data.hipsCm, 40, 200))
+          && ('inseamCm' in kept || isEmptyOrWithin(data.inseamCm, 30, 120))
+          && ('outseamCm' in kept || isEmptyOrWithin(data.outseamCm, 50, 150))
+          && ('neckCm' in kept || isEmptyOrWithin(data.neckCm, 20, 65))
+          && ('shoulderCm' in kept || isEmptyOrWithin(data.shoulderCm, 20, 70))
+          && ('sleeveCm' in kept || isEmptyOrWithin(data.sleeveCm, 35, 120))
+          && ('headCm' in kept || isEmptyOrWithin(data.headCm, 40, 70))
+          && ('jeansWaist' in kept || isEmptyOrWhole(data.jeansWaist, 20, 60))
+          && ('jeansLength' in kept || isEmptyOrWhole(data.jeansLength, 24, 42))
+          && ('size' in kept || isEmptyOrLike(data.size, '.{1,12}'))
+          && ('suitSize' in kept || isEmptyOrLike(data.suitSize, '.{1,12}'))
+          && ('braSize' in kept || isEmptyOrLike(data.braSize, '.{1,12}'))
+          && ('marks' in kept || isEmptyOrLike(data.marks, '.{1,200}'))
+          && ('hairColor' in kept || isEmptyOrLike(data.hairColor, 'black|brown|auburn|red|blonde|grey|white|bald|other'))
+          && ('eyeColor' in kept || isEmptyOrLike(data.eyeColor, 'brown|hazel|green|blue|grey|amber|black|other'));
       }
 
       function hasValidDetails(data, changed) {
@@ -194,18 +195,20 @@ service cloud.firestore {
       // A small child may be under the least height and shoe size.
       function confirmsSizes(data) {
         return data.measuredAt == request.time && data.confirmedBy == 'member'
-          && ![data.chestCm, data.waistCm, data.hipsCm, data.size].hasAny([null, ''])
+          && !(null in [data.chestCm, data.waistCm, data.hipsCm, data.size])
           && (!(null in [data.get('heightCm', null), data.get('shoeSize', null)]) || isYoungerThan(6, data.birthDate));
       }
 
       // A request may evaluate 1,000 expressions, so only what changed is checked.
       function isValidEdit(data, changed) {
+        let measurements = ['measuredBy', 'heightCm', 'weightKg', 'chestCm', 'waistCm', 'hipsCm', 'size', 'shoeSize',
+          'inseamCm', 'outseamCm', 'neckCm', 'shoulderCm', 'sleeveCm', 'headCm', 'jeansWaist', 'jeansLength',
+          'suitSize', 'braSize', 'hairColor', 'eyeColor', 'marks'].toSet();
         let edited = changed.difference(['measuredAt', 'confirmedBy'].toSet());
-        let details = edited.difference(['measuredBy', 'heightCm', 'weightKg', 'chestCm', 'waistCm', 'hipsCm', 'size',
-          'shoeSize', 'inseamCm', 'outseamCm', 'neckCm', 'shoulderCm', 'sleeveCm', 'headCm', 'jeansWaist',
-          'jeansLength', 'suitSize', 'braSize', 'hairColor', 'eyeColor', 'marks'].toSet());
+        let details = edited.difference(measurements);
         return (edited == changed || confirmsSizes(data))
-          && (details == edited || (data.measuredBy == 'member' && hasValidMeasurements(data, changed)))
+          && (details == edited
+            || (data.measuredBy == 'member' && hasValidMeasurements(data, measurements.difference(changed))))
           && (data.get('braSize', null) == null || !isYoungerThan(18, data.get('birthDate', null)))
           && data.updatedAt == request.time
           && (details.hasOnly(['updatedAt']) || hasValidDetails(data, details));

@@ -9,7 +9,6 @@ import { eventually, resetAgency } from '../../test/support/stack.js';
 import contracts from './contracts.js';
 import deletion from './deletion.js';
 import events from './events.js';
-import freshness from './freshness.js';
 import measurements from './measurements.js';
 import nutrition from './nutrition.js';
 import payments from './payments.js';
@@ -20,19 +19,7 @@ import shoots from './shoots.js';
 import support from './support.js';
 
 /** Each gets `{ staff, member, members, today }`, works through the real actions, and may give ids to add to the sample. */
-const AREAS = [
-  measurements,
-  freshness,
-  profile,
-  shoots,
-  contracts,
-  payments,
-  events,
-  perks,
-  nutrition,
-  support,
-  deletion,
-];
+const AREAS = [measurements, profile, shoots, contracts, payments, events, perks, nutrition, support, deletion];
 
 const isEmpty = async (collection) => (await db.collection(collection).limit(1).get()).empty;
 

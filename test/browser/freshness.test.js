@@ -55,7 +55,10 @@ test("the agency's request stays open after one new size, and after clearing one
   const member = await addPerson(measured(200));
   await actAs(await addStaff(), 'askForFresh', { topic: 'sizes', memberIds: [member.id] });
   const phone = await openPhone(member);
-  for (const [shoe, shown] of [['40', QUESTION], ['', 'To confirm the sizes, add: Shoe size.']]) {
+  for (const [shoe, shown] of [
+    ['40', QUESTION],
+    ['', 'To confirm the sizes, add: Shoe size.'],
+  ]) {
     await phone.tapTab('Profile');
     await phone.tap('Edit measurements');
     await phone.fill({ 'Shoe size': shoe });
@@ -96,7 +99,15 @@ test('polaroids age, and a request for them stays open until each is new', async
 test("a new member's Home says what the profile lacks, gender before sizes, and leads to it", async ({ openPhone }) => {
   const member = await addPerson();
   const phone = await openPhone(member);
-  await expect(phone.button(/^Add: /)).toContainText(['Gender', 'Birth date', 'Sizes', 'Polaroids', 'Photo', 'Phone', 'City']);
+  await expect(phone.button(/^Add: /)).toContainText([
+    'Gender',
+    'Birth date',
+    'Sizes',
+    'Polaroids',
+    'Photo',
+    'Phone',
+    'City',
+  ]);
   await phone.tap('Add: Phone');
   await phone.fill({ Phone: '0501 234 56 78' });
   await phone.tap('Save');

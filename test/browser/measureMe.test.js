@@ -37,7 +37,15 @@ test('a new member gives their gender first, then each size, and saves once', as
   await phone.tap(/^Hips/);
   await answer({ Hips: '89' });
   await phone.tap(/^Add weight/);
-  await answer({ Weight: '126 lb', Inseam: '84', Outseam: null, Neck: null, Shoulders: null, Sleeve: null, Head: null });
+  await answer({
+    Weight: '126 lb',
+    Inseam: '84',
+    Outseam: null,
+    Neck: null,
+    Shoulders: null,
+    Sleeve: null,
+    Head: null,
+  });
   await answer({ 'Jeans waist': 'W25', 'Jeans length': '34', 'Bra size': '75 b' });
   await phone.sees('Check and save');
   await phone.seesNo(/57\.2/);
@@ -71,7 +79,9 @@ test('a double tap on Next moves one step, and on the last step does not save', 
   expect((await stored()).confirmedBy).toBe('staff');
 });
 
-test('Skip on a revisited step keeps the value taken there, and a skipped size is not confirmed', async ({ openPhone }) => {
+test('Skip on a revisited step keeps the value taken there, and a skipped size is not confirmed', async ({
+  openPhone,
+}) => {
   const { phone, answer, stored } = await startMeasuring(openPhone, MEASURED);
   await answer({ Height: '177' });
   await phone.tap(/Previous step/);
@@ -85,7 +95,9 @@ test('Skip on a revisited step keeps the value taken there, and a skipped size i
   expect(await stored()).toMatchObject({ ...KEY_SIZES, heightCm: 177, chestCm: 85 });
 });
 
-test('a child is asked "Chest" and an age size, may have no height, and is never asked a bra size', async ({ openPhone }) => {
+test('a child is asked "Chest" and an age size, may have no height, and is never asked a bra size', async ({
+  openPhone,
+}) => {
   const { phone, answer, stored } = await startMeasuring(openPhone);
   await phone.choose('Gender', 'Female');
   await answer({ 'Birth date': bornYearsAgo(3), Height: '96' });

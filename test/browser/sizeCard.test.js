@@ -27,9 +27,12 @@ async function sharedText(phone) {
   return phone.page.evaluate(() => navigator.clipboard.readText());
 }
 
-const loadedPictures = (paper) => paper.locator('img').evaluateAll((all) => all.filter((one) => one.naturalWidth).length);
+const loadedPictures = (paper) =>
+  paper.locator('img').evaluateAll((all) => all.filter((one) => one.naturalWidth).length);
 
-test("the card has the sizes and the agency's contact, nothing private, and is one page with any number of photos", async ({ openPhone }, testInfo) => {
+test("the card has the sizes and the agency's contact, nothing private, and is one page with any number of photos", async ({
+  openPhone,
+}, testInfo) => {
   const member = await addPerson({ ...MEMBER, ...PRIVATE });
   await actAs(await addStaff(), 'saveAgencyContact', CONTACT);
   const phone = await openPhone(member, CLIPBOARD);
@@ -47,14 +50,28 @@ test("the card has the sizes and the agency's contact, nothing private, and is o
   }
 
   for (const words of everyForm.map((text) => text.replaceAll('\u00a0', ' '))) {
-    for (const fact of [MEMBER.fullName, '188 cm', `6'2"`, '≈ UK 40 · US 40', 'Sizes confirmed 2 March 2024', '+90 212 000 00 00', CONTACT.email])
+    for (const fact of [
+      MEMBER.fullName,
+      '188 cm',
+      `6'2"`,
+      '≈ UK 40 · US 40',
+      'Sizes confirmed 2 March 2024',
+      '+90 212 000 00 00',
+      CONTACT.email,
+    ])
       expect(words).toContain(fact);
     expect(words).not.toMatch(/weight|77\.7|1999|501|own@|Scar|Lale|Bursa/i);
   }
 });
 
 test("staff share a minor's card in Turkish from an English phone, with no bra size", async ({ openPhone }) => {
-  const member = await addPerson({ ...KEY_SIZES, waistCm: 60.5, gender: 'female', birthDate: bornYearsAgo(16), braSize: '70B' });
+  const member = await addPerson({
+    ...KEY_SIZES,
+    waistCm: 60.5,
+    gender: 'female',
+    birthDate: bornYearsAgo(16),
+    braSize: '70B',
+  });
   const desk = await openPhone(await addStaff(), CLIPBOARD);
   await desk.visit(`/measurements/card?memberId=${member.id}`);
   await desk.sees(/a client cannot book from this/);
@@ -73,7 +90,9 @@ test("staff share a minor's card in Turkish from an English phone, with no bra s
 test('a photo that cannot be loaded is named before the card goes without it', async ({ openPhone }) => {
   const member = await addPerson(KEY_SIZES);
   await addPictures(member.id, ['face']);
-  await db.doc(`members/${member.id}`).update({ 'polaroids.full': { key: newFileKey(member.id, 'polaroid'), takenAt: new Date() } });
+  await db
+    .doc(`members/${member.id}`)
+    .update({ 'polaroids.full': { key: newFileKey(member.id, 'polaroid'), takenAt: new Date() } });
   const phone = await openPhone(member);
   await phone.visit('/measurements/card');
   const paper = await catchPrint(phone, async () => {

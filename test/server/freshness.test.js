@@ -12,6 +12,7 @@ import { eventually, resetAgency } from '../support/stack.js';
 const NOON = Date.parse('2026-03-14T12:00:00+03:00');
 const day = (count, minutes = 0) => new Date(NOON + count * DAY_MS + minutes * MINUTE_MS);
 const notified = async () => (await readAll('notifications')).map(({ memberId }) => memberId).sort();
+const allMailSent = () => eventually(async () => assert.deepEqual(await readAll('outbox'), []));
 const ask = (staff, topic, memberIds, options) => actAs(staff, 'askForFresh', { topic, memberIds, ...options });
 const photographed = (takenAt) => ({
   polaroids: Object.fromEntries(['face', 'half', 'full'].map((slot) => [slot, { key: slot, takenAt }])),
@@ -41,12 +42,13 @@ test('each staleness brings one notification and one e-mail', async () => {
   const [member] = await addMembers([confirmedSizes(day(-91))]);
   for (const now of [day(0), day(0, 5), day(1), day(40)]) await remindStale(now);
   assert.equal((await notified()).length, 1);
+  await allMailSent();
 
   await db.doc(`members/${member.id}`).update({ measuredAt: day(41) });
   for (const now of [day(130), day(131), day(132)]) await remindStale(now);
   assert.equal((await notified()).length, 2);
 
-  await eventually(async () => assert.deepEqual(await readAll('outbox'), []));
+  await allMailSent();
   const subjects = (await mailTo(member.email)).map(({ subject }) => subject);
   assert.deepEqual(subjects, ['Time to check your sizes', 'Time to check your sizes']);
 });

@@ -34,7 +34,10 @@ test('the first release keeps every measurement, its date and its requests', asy
   }
   const asked = Object.keys(documents).filter((path) => path.startsWith('sizeRequests/'));
   assert.ok(asked.length > 0);
-  assert.deepEqual((await readAll('freshnessRequests')).map(({ id }) => `sizeRequests/${id}`), asked.sort());
+  assert.deepEqual(
+    (await readAll('freshnessRequests')).map(({ id }) => `sizeRequests/${id}`),
+    asked.sort(),
+  );
 });
 
 test('whoever confirmed the sizes in format 1 is stored as their confirmer', async () => {

@@ -11,6 +11,11 @@ export default ({ member }) => [
   ...forBoth(member, 'all-sizes', 'measurements', t('measurements.label.inseamCm')),
   ...forBoth(member, 'edit-measurements', 'measurements/edit', t('measurements.group.key')),
   ...forBoth(member, 'measure-me', 'measurements/measure', t('measurements.steps.position', { step: 1, total: 6 })),
-  ...forBoth(member, 'measurement-history', 'measurements/history', t('measurements.history.from', { value: '177 cm' })),
+  ...forBoth(
+    member,
+    'measurement-history',
+    'measurements/history',
+    t('measurements.history.from', { value: '177 cm' }),
+  ),
   ...forBoth(member, 'size-card', 'measurements/card', t('print.sharePdf')),
 ];

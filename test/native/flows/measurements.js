@@ -31,7 +31,13 @@ test('a child with no gender set skips that step, and gets a child’s steps', a
   await visit('measurements/measure');
   await sees(/^These come first/);
   await tap('Skip');
-  for (const [label, text] of Object.entries({ Height: '130', Chest: '64', Waist: '57', Hips: '68', 'Clothing size': '8' })) {
+  for (const [label, text] of Object.entries({
+    Height: '130',
+    Chest: '64',
+    Waist: '57',
+    Hips: '68',
+    'Clothing size': '8',
+  })) {
     await type(label, text);
     await tap('Next');
   }

@@ -1,5 +1,4 @@
-import { EditProjectScreen } from '../../screens/staff/projects/EditProjectScreen';
-import { StaffProjectScreen } from '../../screens/staff/projects/StaffProjectScreen';
+import { AddPhotoLinkScreen } from '../../screens/staff/shoots/AddPhotoLinkScreen';
 import { EditShootScreen } from '../../screens/staff/shoots/EditShootScreen';
 import { StaffShootScreen } from '../../screens/staff/shoots/StaffShootScreen';
 
@@ -7,7 +6,6 @@ export default {
   staff: {
     Shoot: { path: 'shoots/:id', screen: () => StaffShootScreen },
     EditShoot: { path: 'edit-shoot/:id?', screen: () => EditShootScreen },
-    Project: { path: 'projects/:id', screen: () => StaffProjectScreen },
-    EditProject: { path: 'edit-project/:id?', screen: () => EditProjectScreen },
+    AddPhotoLink: { path: 'shoots/:id/photo-link', screen: () => AddPhotoLinkScreen },
   },
 };

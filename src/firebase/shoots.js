@@ -44,4 +44,3 @@ export const shootsWithoutPhotosSource = () =>
 export const saveShoot = (shoot) => callAsStaff('saveShoot', shoot);
 export const deleteShoot = (id, requestId) => callAsStaff('deleteShoot', { id, requestId });
 export const addPhotoLink = (link) => callAsStaff('addPhotoLink', link);
-export const ownUpcomingShootsSource = () => null;

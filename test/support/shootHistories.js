@@ -1,6 +1,6 @@
 // Random histories of an agency's bookings, played through the real actions.
 import assert from 'node:assert/strict';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { retryMail } from '../../functions/areas.js';
 import { HOUR_MS, shiftDay } from '../../functions/shared/days.js';
 import { readAll } from './database.js';

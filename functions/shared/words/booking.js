@@ -1,1 +1,216 @@
-export default {};
+export default {
+  newShoot: { en: 'New shoot', tr: 'Yeni çekim' },
+  editShoot: { en: 'Edit shoot', tr: 'Çekimi düzenle' },
+  bookShoot: { en: 'Book a shoot', tr: 'Çekim ekle' },
+  newProject: { en: 'New project', tr: 'Yeni proje' },
+  optional: { en: 'Optional', tr: 'İsteğe bağlı' },
+  notKnownYet: { en: 'Not known yet', tr: 'Belli değil' },
+  asTheShoot: { en: 'As chosen above', tr: 'Yukarıdaki durumla aynı' },
+  hhmm: { en: 'hhmm', tr: 'ssdd' },
+  saveAnyway: { en: 'Save anyway', tr: 'Yine de kaydet' },
+  keepIt: { en: 'Keep it', tr: 'Vazgeç' },
+  addFitting: { en: 'Add a fitting', tr: 'Prova ekle' },
+  addNextDay: { en: 'Add the next day', tr: 'Gün ekle' },
+  section: {
+    whenAndWho: { en: 'When and who', tr: 'Zaman ve kadro' },
+    where: { en: 'Where', tr: 'Mekân' },
+    notes: { en: 'Notes', tr: 'Notlar' },
+    photos: { en: 'Photos', tr: 'Fotoğraflar' },
+    details: { en: 'Details', tr: 'Ayrıntılar' },
+  },
+  hint: {
+    whoSees: {
+      en: "Like a paper call sheet, the whole cast can see the place, schedule and notes. Nobody sees another's status or answer.",
+      tr: 'Yeri, akışı ve notları bütün kadro görür. Kimse başkasının durumunu ya da yanıtını göremez.',
+    },
+    latestProjects: {
+      en: 'These are the latest {{max}}. For an older one, add the shoot from its page.',
+      tr: 'Son {{max}} proje listeleniyor. Daha eski bir projeye çekimi kendi sayfasından ekleyin.',
+    },
+    jobMoves: {
+      en: 'Any other days of this job move with it.',
+      tr: 'Bu işin başka günleri varsa onlar da taşınır.',
+    },
+    status: { en: 'This changes it for the whole cast.', tr: 'Bütün kadro için değişir.' },
+    dayPassed: { en: 'This day has passed.', tr: 'Bu tarih geçmişte kaldı.' },
+    zone: { en: 'Enter every time as the clocks show it on set.', tr: 'Saatleri setin yerel saatine göre girin.' },
+    leftTheCast: {
+      en: 'No longer in the cast, so this is not saved.',
+      tr: 'Bu kişi artık kadroda olmadığı için saati kaydedilmez.',
+    },
+    place: {
+      en: 'A name or address that a maps app can find.',
+      tr: 'Haritada bulunabilecek bir ad ya da adres yazın.',
+    },
+    directions: { en: 'Which door, which floor, where to park', tr: 'Hangi kapı, kaçıncı kat, otopark nerede' },
+    schedule: {
+      en: 'Pickup to wrap, in order. It may pass midnight.',
+      tr: 'Servisten bitişe, sırayla. Gece yarısını geçebilir.',
+    },
+    notes: {
+      en: 'Lines that start with a dash become a checklist.',
+      tr: 'Tireyle başlayan satırlar kontrol listesi olur.',
+    },
+    photos: {
+      en: 'Once the shoot has started, the confirmed cast is told of each new link.',
+      tr: 'Çekim başladıktan sonra eklenen her bağlantı kesin kadroya bildirilir.',
+    },
+  },
+  add: {
+    moreDays: { en: 'Add another day', tr: 'Bir gün daha ekle' },
+    ownCalls: { en: 'Add own call time', tr: 'Kişiye özel saat ekle' },
+    schedule: { en: 'Add schedule line', tr: 'Akışa satır ekle' },
+    photoLinks: { en: 'Add photo link', tr: 'Fotoğraf bağlantısı ekle' },
+  },
+  remove: {
+    moreDays: { en: 'Remove further day {{number}}', tr: '{{number}}. ek günü kaldır' },
+    ownCalls: { en: 'Remove own call time {{number}}', tr: '{{number}}. özel saati kaldır' },
+    schedule: { en: 'Remove schedule line {{number}}', tr: '{{number}}. akış satırını kaldır' },
+    photoLinks: { en: 'Remove photo link {{number}}', tr: '{{number}}. bağlantıyı kaldır' },
+  },
+  row: {
+    day: { en: 'Further day {{number}}', tr: 'Ek gün {{number}}' },
+    time: { en: 'Time {{number}}', tr: 'Saat {{number}}' },
+    whatHappens: { en: 'What happens', tr: 'Açıklama' },
+    person: { en: 'Person {{number}}', tr: 'Kişi {{number}}' },
+    ownCall: { en: 'Own call', tr: 'Özel saat' },
+    link: { en: 'Link {{number}}', tr: 'Bağlantı {{number}}' },
+    linkName: { en: 'Name of link {{number}}', tr: '{{number}}. bağlantının adı' },
+  },
+  shift: {
+    offer: {
+      en: 'Move the schedule and end time with the call? {{label}}: {{from}} → {{to}}',
+      tr: 'Akış ve bitiş de set saatiyle birlikte kaysın mı? {{label}}: {{from}} → {{to}}',
+    },
+    action: { en: 'Shift the schedule', tr: 'Akışı kaydır' },
+  },
+  stranded: {
+    title: { en: 'Leave the schedule as it is?', tr: 'Akış böyle kalsın mı?' },
+    message: {
+      en: 'The call has moved to {{time}}, which puts it on the other side of: {{lines}}.',
+      tr: 'Set saati {{time}} olunca şunların sırası değişiyor: {{lines}}.',
+    },
+  },
+  past: {
+    title: { en: 'Move it into the past?', tr: 'Geçmiş bir zamana alınsın mı?' },
+    message: { en: 'This has already passed: {{when}}.', tr: 'Seçtiğiniz zaman geçmişte kaldı: {{when}}.' },
+  },
+  clash: {
+    title: { en: 'Book them twice?', tr: 'Çakışma var. Yine de yazılsın mı?' },
+    confirm: { en: 'Book anyway', tr: 'Yine de yaz' },
+    more: { en: 'And {{more}} more.', tr: '{{more}} çakışma daha var.' },
+    unknown: { en: 'Clashes could not be checked.', tr: 'Çakışmalar kontrol edilemedi.' },
+  },
+  nobodyCast: { en: 'Nobody cast yet', tr: 'Kadro henüz boş' },
+  tally: {
+    coming: { en: '{{total}} coming', tr: '{{total}} geliyor' },
+    late: { en: '{{total}} running late', tr: '{{total}} gecikiyor' },
+    declined: { en: "{{total}} can't make it", tr: '{{total}} gelemiyor' },
+    waiting: { en: '{{total}} to answer', tr: '{{total}} yanıt bekleniyor' },
+    holding: { en: '{{total}} on option', tr: '{{total}} opsiyonda' },
+    unaware: { en: '{{total}} let go and yet to see it', tr: 'kadrodan çıkan {{total}} kişi henüz görmedi' },
+    seen: { en: '{{total}} informed', tr: '{{total}} kişi gördü' },
+  },
+  answer: {
+    coming: { en: 'Coming', tr: 'Geliyor' },
+    late: { en: 'Running {{minutes}} minutes late', tr: '{{minutes}} dakika gecikecek' },
+    declined: { en: "Can't make it", tr: 'Gelemiyor' },
+    holding: { en: 'Holding the day', tr: 'O günü boş tutuyor' },
+    seen: { en: 'Knows that it is off', tr: 'Haberi var' },
+  },
+  declinedBecause: { en: "Can't make it: “{{reason}}”", tr: 'Gelemiyor: “{{reason}}”' },
+  unanswered: {
+    first: { en: 'Has not answered yet', tr: 'Henüz yanıtlamadı' },
+    date: { en: 'Has not answered the new day', tr: 'Yeni günü henüz yanıtlamadı' },
+    callTime: { en: 'Has not answered the new call time', tr: 'Yeni saati henüz yanıtlamadı' },
+    location: { en: 'Has not answered the new place', tr: 'Yeni yeri henüz yanıtlamadı' },
+    change: { en: 'Has not answered the last change', tr: 'Son değişikliği henüz yanıtlamadı' },
+    cancelled: { en: 'Has not acknowledged the cancellation', tr: 'İptali henüz görmedi' },
+    released: { en: 'Has not acknowledged the release', tr: 'Opsiyonun kalktığını henüz görmedi' },
+    removed: { en: 'Has not acknowledged being taken off', tr: 'Kadrodan çıktığını henüz görmedi' },
+  },
+  reminded: { en: 'reminded {{when}}', tr: 'son hatırlatma: {{when}}' },
+  remind: { en: { one: 'Remind {{count}} person', other: 'Remind {{count}} people' }, tr: '{{count}} kişiye hatırlat' },
+  reminderSent: {
+    en: { one: 'Reminder sent to {{count}} person', other: 'Reminder sent to {{count}} people' },
+    tr: '{{count}} kişiye hatırlatma gönderildi',
+  },
+  cast: {
+    howToTick: { en: 'Tap a photo to confirm or release.', tr: 'Durumu değiştirmek için fotoğrafa dokunun.' },
+    showMore: { en: 'Show more', tr: 'Daha fazla göster' },
+    tickOptions: { en: 'Choose everyone on option', tr: 'Opsiyondaki herkesi seç' },
+    ticked: { en: { one: '{{count}} person chosen', other: '{{count}} people chosen' }, tr: '{{count}} kişi seçildi' },
+    untick: { en: 'Choose nobody', tr: 'Seçimi temizle' },
+    wholeJob: { en: 'On all their days of this job', tr: 'Bu işteki bütün günleri için' },
+    ring: { en: 'Ring {{name}}', tr: 'Ara: {{name}}' },
+    confirm: { en: 'Confirm', tr: 'Kesinleştir' },
+    confirmAnyway: { en: 'Confirm them anyway?', tr: 'Yine de kesinleşsin mi?' },
+    option: { en: 'Put on option', tr: 'Opsiyona al' },
+    toldAtOnce: { en: 'They are told at once.', tr: 'Kendilerine hemen haber verilir.' },
+  },
+  leave: {
+    release: { en: 'Release', tr: 'Opsiyonu kaldır' },
+    takeOff: { en: 'Take off', tr: 'Kadrodan çıkar' },
+  },
+  leaveQuestion: {
+    release: {
+      en: { one: 'Release {{count}} person?', other: 'Release {{count}} people?' },
+      tr: '{{count}} kişinin opsiyonu kaldırılsın mı?',
+    },
+    takeOff: {
+      en: { one: 'Take {{count}} person off the cast?', other: 'Take {{count}} people off the cast?' },
+      tr: '{{count}} kişi kadrodan çıkarılsın mı?',
+    },
+  },
+  statusSet: {
+    confirmed: {
+      en: { one: '{{count}} person confirmed', other: '{{count}} people confirmed' },
+      tr: '{{count}} kişi kesinleşti',
+    },
+    option: {
+      en: { one: '{{count}} person put on option', other: '{{count}} people put on option' },
+      tr: '{{count}} kişi opsiyona alındı',
+    },
+    released: {
+      en: { one: '{{count}} person released', other: '{{count}} people released' },
+      tr: '{{count}} kişi kadrodan çıktı',
+    },
+  },
+  photo: {
+    paste: { en: 'Paste the copied link', tr: 'Kopyalanan bağlantıyı yapıştır' },
+    nothingCopied: {
+      en: 'No link has been copied. Copy it first, or type it here.',
+      tr: 'Kopyalanmış bir bağlantı yok. Önce kopyalayın ya da buraya yazın.',
+    },
+    link: { en: 'Link', tr: 'Bağlantı' },
+    name: { en: 'Name of the link', tr: 'Bağlantının adı' },
+    added: { en: 'Link added', tr: 'Bağlantı eklendi' },
+  },
+  cancel: {
+    action: { en: 'Cancel shoot', tr: 'İptal et' },
+    title: { en: 'Cancel this shoot?', tr: 'İşin bu günü iptal edilsin mi?' },
+    message: {
+      en: 'The cast is told, and you can see who has acknowledged it. Any other days of the job stay on.',
+      tr: 'Kadroya haber verilir, kimin gördüğünü buradan izlersiniz. İşin başka günleri varsa onlar değişmez.',
+    },
+    done: { en: 'Shoot cancelled', tr: 'İptal kadroya bildirildi' },
+  },
+  delete: {
+    action: { en: 'Delete shoot', tr: 'Kaydı sil' },
+    title: { en: 'Delete this shoot?', tr: 'Bu kayıt silinsin mi?' },
+    whileOn: {
+      en: "This is for a shoot made by mistake. The cast is told, but you won't see who has read it. If it was called off, cancel it instead.",
+      tr: 'Yalnızca yanlışlıkla girilen kaydı silin. Kadroya haber verilir, ama kimin gördüğünü izleyemezsiniz. İş iptal olduysa silmek yerine iptal edin.',
+    },
+    message: {
+      en: 'Its notes and photo links go too, for the whole cast. This cannot be undone.',
+      tr: 'Notlar ve fotoğraf bağlantıları da bütün kadro için silinir. Bu işlem geri alınamaz.',
+    },
+    done: { en: 'Shoot deleted', tr: 'Kayıt silindi' },
+  },
+  comingDays: {
+    title: { en: 'Coming days', tr: 'Yaklaşan günler' },
+    none: { en: 'Nothing is booked, and no days are marked off.', tr: 'Yaklaşan işi ya da kapalı günü yok.' },
+    markOff: { en: 'Mark days unavailable', tr: 'Müsait olmadığı günleri ekle' },
+  },
+};

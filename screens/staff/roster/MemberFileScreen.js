@@ -13,6 +13,7 @@ import { accountBadge } from '../accounts/accountBadge';
 import { AskForFresh } from '../freshness/AskForFresh';
 import { StaffNoteSection } from '../notes/StaffNote';
 import { SetcardRow } from '../setcard/SetcardRow';
+import { ComingDays } from '../shoots/ComingDays';
 
 export function MemberFileScreen({ navigation, route }) {
   const memberId = route.params.id;
@@ -32,6 +33,7 @@ export function MemberFileScreen({ navigation, route }) {
                 <AskForFresh member={member} topic="polaroids" />
                 <MeasurementsSection member={member} memberId={memberId} />
                 <AskForFresh member={member} topic="sizes" />
+                <ComingDays memberId={memberId} />
                 <StaffNoteSection memberId={memberId} />
                 <SectionTitle title={t('profile.file.withAgency')} />
                 <SetcardRow member={member} />

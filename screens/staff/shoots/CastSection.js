@@ -1,86 +1,54 @@
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
-import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
 import { Loaded } from '../../../components/Loaded';
-import { Row } from '../../../components/Row';
 import { SectionTitle } from '../../../components/SectionTitle';
-import { Text } from '../../../components/Text';
-import { showPhone } from '../../../functions/shared/phone.js';
-import { callOf } from '../../../functions/shared/shoots/schedule.js';
-import { isCalledOff } from '../../../functions/shared/shoots/terms.js';
-import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
-import { useOpenLink } from '../../../src/hooks/useOpenLink';
-import { showMoment } from '../../../utils/dates';
-import { joinFacts } from '../../../utils/words';
-import { listChanges } from '../../shoots/wording';
-import { accountBadge } from '../accounts/accountBadge';
+import { t } from '../../../functions/shared/language.js';
+import { NotJoinedNotice } from '../accounts/inviting';
+import { urgencyOf } from './answers';
+import { CastRow } from './CastRow';
 
 const FIRST_SHOWN = 10;
 
-/** The cast, from the live read `acks`. Those `waiting` come first, and include anyone who was taken off. */
-export function CastSection({ shoot, acks, waiting, isOver }) {
-  const findMember = useMemberLookup(acks.data?.map(({ memberId }) => memberId));
+/** The `cast` that `useCast` gives. Those who need the booker come first, and those who were let go last. */
+export function CastSection({ shoot, cast }) {
+  const { bookings, findMember, canTick, ticked, tick } = cast;
   const [shown, setShown] = useState(FIRST_SHOWN);
+  const clashes = canTick ? cast.clashesOf(shoot) : [];
   const byName = (a, b) => (findMember(a.memberId)?.sortKey < findMember(b.memberId)?.sortKey ? -1 : 1);
+  const toggle = (booking) =>
+    tick(ticked.includes(booking) ? ticked.filter((other) => other !== booking) : [...ticked, booking]);
 
   function renderCast(all) {
-    const settled = all.filter((ack) => !ack.removal && !waiting.includes(ack));
-    const listed = [...[...waiting].sort(byName), ...settled.sort(byName)];
+    const listed = [...all].sort((a, b) => urgencyOf(a) - urgencyOf(b) || byName(a, b));
+    const onOption = all.filter((booking) => booking.shoot.status === 'option');
     return (
       <>
-        {listed.slice(0, shown).map((ack) => (
-          <CastRow key={ack.id} shoot={shoot} ack={ack} member={findMember(ack.memberId)} isOver={isOver} />
+        {canTick && <NotJoinedNotice members={shoot.memberIds.map(findMember)} />}
+        {listed.slice(0, shown).map((booking) => (
+          <CastRow
+            key={booking.id}
+            booking={booking}
+            member={findMember(booking.memberId)}
+            clash={clashes.find(({ memberId }) => memberId === booking.memberId)}
+            isTicked={ticked.includes(booking)}
+            onTick={canTick ? () => toggle(booking) : undefined}
+          />
         ))}
-        {listed.length > shown && <Button variant="link" label="Show more" onPress={() => setShown(shown * 3)} />}
+        {listed.length > shown && (
+          <Button variant="link" label={t('booking.cast.showMore')} onPress={() => setShown(shown * 3)} />
+        )}
+        {canTick && onOption.length > 1 && ticked.length === 0 && (
+          <Button variant="link" label={t('booking.cast.tickOptions')} onPress={() => tick(onOption)} />
+        )}
       </>
     );
   }
 
+  if (bookings.data?.length === 0) return null;
   return (
     <>
-      <SectionTitle title="Cast" />
-      <Loaded live={acks}>{renderCast}</Loaded>
+      <SectionTitle title={t('shoots.field.memberIds')} note={canTick && t('booking.cast.howToTick')} />
+      <Loaded live={bookings}>{renderCast}</Loaded>
     </>
-  );
-}
-
-function nameNews(shoot, ack) {
-  if (ack.removal) return 'being taken off';
-  if (isCalledOff(shoot)) return 'the cancellation';
-  if (!ack.acknowledgedAt) return 'the booking';
-  const changed = listChanges(shoot, ack).map(({ label }) => label.toLowerCase());
-  return changed.length > 0 ? `the new ${changed.join(', ')}` : 'the change back';
-}
-
-function describeAck(shoot, ack) {
-  if (!ack.isWaiting) return ack.acknowledgedAt && `Acknowledged ${showMoment(ack.acknowledgedAt)}`;
-  const reminded = ack.remindedAt && `reminded ${showMoment(ack.remindedAt)}`;
-  return joinFacts(`Has not acknowledged ${nameNews(shoot, ack)}`, reminded);
-}
-
-function CastRow({ shoot, ack, member, isOver }) {
-  const { openInApp } = useOpenLink();
-  const { fullName = 'Loading…', phone } = member ?? {};
-  const call = ack.removal ? 'Taken off' : `Call ${callOf(shoot, ack.memberId).time}`;
-  const [icon, tone] = ack.isWaiting ? ['time-outline', 'accent'] : ['checkmark-circle', 'success'];
-  return (
-    <Row
-      leading={isOver ? null : <Icon name={icon} tone={tone} />}
-      title={fullName}
-      subtitle={joinFacts(call, phone && showPhone(phone))}
-      badge={member && accountBadge(member)}
-      trailing={
-        phone ? (
-          <IconButton icon="call-outline" label={`Ring ${fullName}`} onPress={() => openInApp(`tel:${phone}`)} />
-        ) : null
-      }
-    >
-      {!isOver && (
-        <Text variant="hint" tone={tone}>
-          {describeAck(shoot, ack)}
-        </Text>
-      )}
-    </Row>
   );
 }

@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FirstRead } from '../../../components/FirstRead';
 import { MergingFormPage } from '../../../components/MergingFormPage';
+import { readDay } from '../../../functions/shared/days.js';
+import { t } from '../../../functions/shared/language.js';
+import { listDays } from '../../../functions/shared/shoots/daysOff.js';
 import {
+  draftOfFitting,
   draftOfNextDay,
   draftOfShoot,
   EMPTY_SHOOT_DRAFT,
@@ -13,22 +17,33 @@ import { projectSource } from '../../../src/firebase/projects';
 import { saveShoot, shootSource } from '../../../src/firebase/shoots';
 import { useMergingEditor } from '../../../src/hooks/useMergingEditor';
 import { settings } from '../../../utils/settings';
-import { SHOOT_LABELS } from './labels';
+import { SHOOT_LABELS, useShownField } from './fieldWords';
 import { ShootFields } from './ShootFields';
-import { useDoubleBookings } from './useDoubleBookings';
-import { useShownField } from './useShownField';
+import { useDraftChecks } from './useDraftChecks';
 
 const newDraft = (fields) => ({ ...EMPTY_SHOOT_DRAFT, timeZone: settings.timeZone, ...fields });
 
+/** A shortlist hands over its people as `cast`, with the brief's days. */
+function draftOfParams({ status = 'confirmed', cast, date, lastDate }) {
+  const [first = '', ...more] = date ? listDays(readDay(date).value, readDay(lastDate).value) : [];
+  const moreDays = more.map((day) => ({ date: day }));
+  return newDraft({ status, date: first, moreDays, memberIds: cast ? cast.split(',') : [] });
+}
+
 /** The record that the route's parameters start the form from, and how. */
-function findOrigin({ id, copyOf, projectId } = {}) {
+function findOrigin({ id, copyOf, fittingFor, projectId }) {
   if (id) {
     return {
       source: shootSource(id),
-      startOf: (shoot) => ({ id, revision: shoot.revision, draft: draftOfShoot(shoot) }),
+      startOf: (shoot) => ({ id, revision: shoot.revision, jobId: shoot.jobId, draft: draftOfShoot(shoot) }),
     };
   }
-  if (copyOf) return { source: shootSource(copyOf), startOf: (shoot) => ({ draft: draftOfNextDay(shoot) }) };
+  if (copyOf ?? fittingFor) {
+    return {
+      source: shootSource(copyOf ?? fittingFor),
+      startOf: (shoot) => ({ jobId: shoot.jobId, draft: copyOf ? draftOfNextDay(shoot) : draftOfFitting(shoot) }),
+    };
+  }
   if (!projectId) return null;
   return {
     source: projectSource(projectId),
@@ -36,11 +51,10 @@ function findOrigin({ id, copyOf, projectId } = {}) {
   };
 }
 
-export function EditShootScreen({ route }) {
-  const title = route.params?.id ? 'Edit shoot' : 'New shoot';
-  // A project made from inside the form also arrives as a parameter, and must not start it anew.
-  const [origin] = useState(() => findOrigin(route.params));
-  if (!origin) return <ShootForm title={title} start={{ draft: newDraft() }} />;
+export function EditShootScreen({ route: { params = {} } }) {
+  const title = params.id ? t('booking.editShoot') : t('booking.newShoot');
+  const origin = findOrigin(params);
+  if (!origin) return <ShootForm title={title} start={{ draft: draftOfParams(params) }} />;
   return (
     <FirstRead title={title} source={origin.source}>
       {(record) => <ShootForm title={title} start={origin.startOf(record)} />}
@@ -50,31 +64,33 @@ export function EditShootScreen({ route }) {
 
 function ShootForm({ title, start }) {
   const navigation = useNavigation();
+  const [requestIds, setRequestIds] = useState([]);
   const editing = useMergingEditor(start, {
     schema: shootSchema,
     sourceOf: shootSource,
     draftOf: draftOfShoot,
     rowSubjects: ROW_SUBJECTS,
-    save: saveShoot,
-    confirm: () => isNew && { title: 'Book them twice?', message: warning, confirmLabel: 'Book anyway' },
+    save(shoot) {
+      setRequestIds((sent) => [...sent, shoot.requestId]);
+      return saveShoot({ ...shoot, jobId: start.jobId });
+    },
+    confirm: () => checks.question(),
     leave: ({ id }) => (id === start.id ? navigation.goBack() : navigation.replace('Shoot', { id })),
   });
-  const { form, isBusy } = editing.editor;
-  const { warning, isNew } = useDoubleBookings(form.control, editing.stored);
+  const { control, formState } = editing.editor.form;
+  const checks = useDraftChecks(control, editing.stored, requestIds);
   const showField = useShownField(editing.merge);
-  const { errors } = form.formState;
   // A refused text box takes the focus, and so comes into view. These choices cannot.
-  const hasErrorAtTop = errors.projectId || errors.date || errors.memberIds;
+  const hasErrorAtTop = ['date', 'moreDays', 'memberIds'].some((field) => formState.errors[field]);
   return (
     <MergingFormPage
       title={title}
-      noun="shoot"
       labels={SHOOT_LABELS}
       showField={showField}
       hasErrorAtTop={hasErrorAtTop}
       {...editing}
     >
-      <ShootFields doubleBookings={!isBusy && warning} />
+      <ShootFields start={start} stored={editing.stored} checks={checks} />
     </MergingFormPage>
   );
 }

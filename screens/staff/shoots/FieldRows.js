@@ -4,12 +4,10 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { space } from '../../../components/theme';
+import { t } from '../../../functions/shared/language.js';
 
-/**
- * A list in a form that grows by a row. `children(path, place)` gives a row's `Cell`s.
- * `noun` names one row, and `blank` is a new one.
- */
-export function FieldRows({ name, noun, blank, max, children }) {
+/** A list in a form that grows by the row `blank`. `children(path, number)` gives a row's `Cell`s, counting from 1. */
+export function FieldRows({ name, blank, max, children }) {
   const { fields, append, remove } = useFieldArray({ name });
   const error = useFormState({ name }).errors[name];
   const refusal = error?.root?.message ?? error?.message;
@@ -17,9 +15,16 @@ export function FieldRows({ name, noun, blank, max, children }) {
     <>
       {fields.map(({ id }, place) => (
         <View key={id} style={styles.row}>
-          <View style={styles.cells}>{children(`${name}.${place}`, place)}</View>
+          <View style={styles.fill}>
+            <Cells>{children(`${name}.${place}`, place + 1)}</Cells>
+          </View>
           <View style={styles.remove}>
-            <IconButton icon="close" tone="hint" label={`Remove ${noun} ${place + 1}`} onPress={() => remove(place)} />
+            <IconButton
+              icon="close"
+              tone="hint"
+              label={t(`booking.remove.${name}`, { number: place + 1 })}
+              onPress={() => remove(place)}
+            />
           </View>
         </View>
       ))}
@@ -28,9 +33,15 @@ export function FieldRows({ name, noun, blank, max, children }) {
           {refusal}
         </Text>
       )}
-      {fields.length < max && <Button compact icon="add" label={`Add ${noun}`} onPress={() => append(blank)} />}
+      {fields.length < max && (
+        <Button compact icon="add" label={t(`booking.add.${name}`)} onPress={() => append(blank)} />
+      )}
     </>
   );
+}
+
+export function Cells({ children }) {
+  return <View style={styles.cells}>{children}</View>;
 }
 
 /** Takes at least `width`, moving to a line of its own when that does not fit. With `isWide` it takes what is left. */
@@ -41,6 +52,7 @@ export function Cell({ width, isWide, children }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginRight: -space.sm },
-  cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  fill: { flex: 1 },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   remove: { paddingTop: space.lg },
 });

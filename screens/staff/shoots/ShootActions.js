@@ -1,53 +1,52 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, ButtonRow } from '../../../components/Button';
+import { t } from '../../../functions/shared/language.js';
 import { draftOfShoot } from '../../../functions/shared/shoots/draft.js';
+import { isExpected } from '../../../functions/shared/shoots/terms.js';
 import { deleteShoot, saveShoot } from '../../../src/firebase/shoots';
+import { useNow } from '../../../src/hooks/useNow';
 import { useSubmit } from '../../../src/hooks/useSubmit';
 
-/** `isExpected` says that the cast still means to turn up. */
-export function ShootActions({ shoot, isExpected }) {
+/** Both act on this day only, not on the rest of its job. */
+export function ShootActions({ shoot }) {
   const navigation = useNavigation();
+  const isOn = isExpected(shoot, useNow());
   const { id, revision } = shoot;
+  const asking = { cancelLabel: t('booking.keepIt'), isDestructive: true };
   const cancellation = useSubmit(
     (_, requestId) => saveShoot({ ...draftOfShoot(shoot), status: 'cancelled', id, revision, requestId }),
     {
       confirm: {
-        title: 'Cancel this shoot?',
-        message: 'The cast is told, and you can see who has acknowledged it.',
-        confirmLabel: 'Cancel shoot',
-        cancelLabel: 'Keep it',
-        isDestructive: true,
+        ...asking,
+        title: t('booking.cancel.title'),
+        message: t('booking.cancel.message'),
+        confirmLabel: t('booking.cancel.action'),
       },
-      success: 'Shoot cancelled',
+      success: t('booking.cancel.done'),
     },
   );
   const removal = useSubmit((_, requestId) => deleteShoot(id, requestId), {
     confirm: {
-      title: 'Delete this shoot?',
-      message: isExpected
-        ? "This is for a shoot made by mistake. The cast is told, but you won't see who has read it. If it was called off, cancel it instead."
-        : 'Its notes and photo links go too, for the whole cast. This cannot be undone.',
-      confirmLabel: 'Delete',
-      cancelLabel: 'Keep it',
-      isDestructive: true,
+      ...asking,
+      title: t('booking.delete.title'),
+      message: isOn ? t('booking.delete.whileOn') : t('booking.delete.message'),
+      confirmLabel: t('common.delete'),
     },
-    success: 'Shoot deleted',
+    success: t('booking.delete.done'),
     onDone: () => navigation.isFocused() && navigation.goBack(),
   });
 
   return (
-    <>
-      <Button
-        icon="duplicate-outline"
-        label="Duplicate for the next day"
-        onPress={() => navigation.navigate('EditShoot', { copyOf: id })}
-      />
-      <ButtonRow>
-        {isExpected && (
-          <Button variant="danger" label="Cancel shoot" onPress={cancellation.submit} isBusy={cancellation.isBusy} />
-        )}
-        <Button variant="danger" label="Delete shoot" onPress={removal.submit} isBusy={removal.isBusy} />
-      </ButtonRow>
-    </>
+    <ButtonRow>
+      {isOn && (
+        <Button
+          variant="danger"
+          label={t('booking.cancel.action')}
+          onPress={cancellation.submit}
+          isBusy={cancellation.isBusy}
+        />
+      )}
+      <Button variant="danger" label={t('booking.delete.action')} onPress={removal.submit} isBusy={removal.isBusy} />
+    </ButtonRow>
   );
 }

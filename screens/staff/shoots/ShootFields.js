@@ -6,64 +6,114 @@ import { TextField } from '../../../components/fields/TextField';
 import { Notice } from '../../../components/Notice';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
+import { t } from '../../../functions/shared/language.js';
 import { LIMITS } from '../../../functions/shared/limits.js';
-import { SHOOT_STATUSES } from '../../../functions/shared/shoots/terms.js';
-import { zoneChoices } from '../../../functions/shared/timeZones.js';
-import { localDay } from '../../../utils/dates';
-import { settings } from '../../../utils/settings';
-import { Cell, FieldRows } from './FieldRows';
-import { shootField } from './labels';
+import { CAST_STATUSES } from '../../../functions/shared/shoots/schemas.js';
+import { SHOOT_KINDS, SHOOT_STATUSES } from '../../../functions/shared/shoots/terms.js';
+import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
+import { NotJoinedNotice } from '../accounts/inviting';
+import { Cell, Cells, FieldRows } from './FieldRows';
+import { shootField } from './fieldWords';
 import { ProjectField } from './ProjectField';
-import { OwnCallFields, ScheduleFields, TimeField } from './TimeFields';
+import { CallFields, DayFields, OwnCallFields, ScheduleFields } from './TimeFields';
 
-export function ShootFields({ doubleBookings }) {
-  const date = useWatch({ name: 'date' });
+/** `start` is what the form began from, `stored` the shoot as saved, and `checks` what `useDraftChecks` gives. */
+export function ShootFields({ start, stored, checks }) {
   return (
     <>
-      <Text variant="hint">Like a paper call sheet, the whole cast can see everything here.</Text>
-      <ProjectField />
-      <SelectField {...shootField('status')} options={SHOOT_STATUSES} />
+      <Text variant="hint">{t('booking.hint.whoSees')}</Text>
+      <ProjectField stored={stored} autoFocus={start.draft.memberIds.length > 0} />
+      <KindAndStatus stored={stored} />
 
-      <SectionTitle title="When and who" />
-      <DayField {...shootField('date')} hint={date && date < localDay() && 'This day has passed.'} />
-      <TimeField {...shootField('callTime')} />
-      <SelectField
-        {...shootField('timeZone')}
-        options={zoneChoices(settings.timeZone)}
-        hint="Enter every time as the clocks show it on set."
-      />
-      <MemberPickerField {...shootField('memberIds')} />
-      {Boolean(doubleBookings) && <Notice icon="warning-outline" message={doubleBookings} />}
+      <SectionTitle title={t('booking.section.whenAndWho')} />
+      <DayFields isNew={!start.id} />
+      <CallFields />
+      <CastFields stored={stored} checks={checks} />
       <OwnCallFields />
 
-      <SectionTitle title="Where" />
-      <TextField {...shootField('location')} hint="A name or address that a maps app can find." />
-      <TextField {...shootField('directions')} kind="note" placeholder="Which door, which floor, where to park" />
+      <SectionTitle title={t('booking.section.where')} />
+      <TextField {...shootField('location')} placeholder={t('shoots.toBeConfirmed')} hint={t('booking.hint.place')} />
+      <TextField {...shootField('directions')} kind="note" placeholder={t('booking.hint.directions')} />
       <TextField {...shootField('contactName')} kind="name" />
       <TextField {...shootField('contactPhone')} kind="phone" />
 
-      <SectionTitle title="Schedule" note="Pickup to wrap, in order. It may pass midnight." />
+      <SectionTitle title={t('shoots.field.schedule')} note={t('booking.hint.schedule')} />
       <ScheduleFields />
 
-      <SectionTitle title="Notes" note="Lines that start with a dash become a checklist." />
+      <SectionTitle title={t('booking.section.notes')} note={t('booking.hint.notes')} />
       <TextField {...shootField('prepNotes')} kind="note" />
       <TextField {...shootField('costumeNotes')} kind="note" />
 
-      <SectionTitle title="Photos" note="The cast is told of each new link." />
-      <FieldRows name="photoLinks" noun="photo link" blank={{ url: '', label: '' }} max={LIMITS.photoLinks}>
-        {(path, place) => (
+      <SectionTitle title={t('booking.section.photos')} note={t('booking.hint.photos')} />
+      <PhotoFields />
+    </>
+  );
+}
+
+function KindAndStatus({ stored }) {
+  const status = useWatch({ name: 'status' });
+  const isEveryones = stored?.memberIds.length > 1 && status !== stored.status;
+  return (
+    <Cells>
+      <Cell width={125} isWide>
+        <SelectField {...shootField('kind')} options={SHOOT_KINDS} />
+      </Cell>
+      <Cell width={125} isWide>
+        <SelectField
+          {...shootField('status')}
+          options={SHOOT_STATUSES}
+          hint={isEveryones && t('booking.hint.status')}
+        />
+      </Cell>
+    </Cells>
+  );
+}
+
+function CastFields({ stored, checks: { days, ownIds, diary, warning } }) {
+  const memberIds = useWatch({ name: 'memberIds' });
+  const findMember = useMemberLookup(memberIds);
+  const hasNewcomers = stored?.memberIds.length > 0 && memberIds.some((id) => !stored.memberIds.includes(id));
+
+  return (
+    <>
+      <MemberPickerField {...shootField('memberIds')} days={days} exceptShootIds={ownIds} />
+      {hasNewcomers && (
+        <SelectField {...shootField('joinAs')} options={CAST_STATUSES} emptyLabel={t('booking.asTheShoot')} />
+      )}
+      {Boolean(warning) && <Notice icon="warning-outline" message={warning} />}
+      {diary.error && (
+        <Notice
+          icon="alert-circle-outline"
+          message={t('booking.clash.unknown')}
+          action={{ label: t('common.tryAgain'), onPress: diary.retry }}
+        />
+      )}
+      <NotJoinedNotice members={memberIds.map(findMember)} />
+    </>
+  );
+}
+
+function PhotoFields() {
+  return (
+    <>
+      <FieldRows name="photoLinks" blank={{ url: '', label: '' }} max={LIMITS.photoLinks}>
+        {(path, number) => (
           <>
             <Cell width={220} isWide>
-              <TextField name={`${path}.url`} label={`Link ${place + 1}`} kind="link" placeholder="https://" />
+              <TextField name={`${path}.url`} label={t('booking.row.link', { number })} kind="link" />
             </Cell>
             <Cell width={160} isWide>
-              <TextField name={`${path}.label`} label={`Name of link ${place + 1}`} placeholder="Optional" />
+              <TextField
+                name={`${path}.label`}
+                label={t('booking.row.linkName', { number })}
+                placeholder={t('booking.optional')}
+              />
             </Cell>
           </>
         )}
       </FieldRows>
       <TextField {...shootField('photoCredit')} />
-      <DayField {...shootField('embargoDate')} isOptional openingDay={date} />
+      <DayField {...shootField('embargoDate')} isOptional openingDay={useWatch({ name: 'date' })} />
     </>
   );
 }

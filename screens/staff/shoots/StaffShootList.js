@@ -1,29 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
-import { castWaitingSource } from '../../../src/firebase/shootAcks';
-import { upcomingShootsSource } from '../../../src/firebase/shoots';
+import { t } from '../../../functions/shared/language.js';
+import { attentionBookingsSource } from '../../../src/firebase/bookings';
+import { pastShootsSource, upcomingShootsSource } from '../../../src/firebase/shoots';
 import { useLive } from '../../../src/hooks/useLive';
 import { usePagedLive } from '../../../src/hooks/usePagedLive';
 import { ShootRow } from '../../shoots/ShootRow';
 import { ShootsByDay } from '../../shoots/ShootsByDay';
-import { useStillOpen } from '../../shoots/useBookings';
-import { AckProgress } from './AckProgress';
+import { AnswerTally } from './answers';
 
-export function StaffShootList() {
+export function StaffShootList({ header }) {
   const navigation = useNavigation();
   return (
     <ShootsByDay
+      header={header}
       upcoming={usePagedLive(upcomingShootsSource)}
-      empty={{ action: { label: 'Book a shoot', onPress: () => navigation.navigate('EditShoot') } }}
-      renderRow={(shoot) => (
-        <ShootRow shoot={shoot}>
-          <ListedProgress shoot={shoot} />
-        </ShootRow>
-      )}
+      pastSourceOf={pastShootsSource}
+      empty={{ action: { label: t('booking.bookShoot'), onPress: () => navigation.navigate('EditShoot') } }}
+      renderRow={(shoot) => <UpcomingRow shoot={shoot} />}
     />
   );
 }
 
-function ListedProgress({ shoot }) {
-  const waiting = useStillOpen(useLive(castWaitingSource(shoot.id)).data);
-  return <AckProgress shoot={shoot} waiting={waiting} />;
+function UpcomingRow({ shoot }) {
+  return (
+    <ShootRow shoot={shoot}>
+      <AnswerTally shoot={shoot} bookings={useLive(attentionBookingsSource()).data} />
+    </ShootRow>
+  );
 }

@@ -1,47 +1,128 @@
-import { useWatch } from 'react-hook-form';
+import { useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { DayField } from '../../../components/fields/DayField';
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
+import { Notice } from '../../../components/Notice';
 import { readClock } from '../../../functions/shared/clock.js';
+import { shiftDay } from '../../../functions/shared/days.js';
+import { t } from '../../../functions/shared/language.js';
 import { LIMITS } from '../../../functions/shared/limits.js';
-import { placeSchedule, shiftOfOwnCall } from '../../../functions/shared/shoots/schedule.js';
+import { datesOfDraft, readDraftTimes, shiftTimes } from '../../../functions/shared/shoots/draft.js';
+import { placeEnd, placeSchedule, shiftOfOwnCall } from '../../../functions/shared/shoots/schedule.js';
+import { nameDayShift } from '../../../functions/shared/shoots/timeline.js';
+import { zoneChoices } from '../../../functions/shared/timeZones.js';
 import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
+import { localDay } from '../../../utils/dates';
+import { settings } from '../../../utils/settings';
 import { joinFacts } from '../../../utils/words';
-import { nameDayShift } from '../../shoots/wording';
-import { Cell, FieldRows } from './FieldRows';
+import { Cell, Cells, FieldRows } from './FieldRows';
+import { shootField } from './fieldWords';
 
 /** Says how the typing was read: "630" is 06:30, and a wrap at 02:00 is on the next day. */
-export function TimeField({ name, dayShift = 0, ...props }) {
+function TimeField({ name, dayShift = 0, ...props }) {
   const typed = useWatch({ name });
   const { value } = readClock(typed);
   const hint = joinFacts(value !== typed && value, nameDayShift(dayShift));
-  return <TextField name={name} kind="number" placeholder="hhmm" selectTextOnFocus hint={hint} {...props} />;
+  return (
+    <TextField name={name} kind="number" placeholder={t('booking.hhmm')} selectTextOnFocus hint={hint} {...props} />
+  );
 }
 
-/** The call time and the rows of the list `name`, with each time as read; undefined where it cannot be yet. */
-function useReadTimes(name) {
-  const [callTime, rows] = useWatch({ name: ['callTime', name] });
-  return {
-    callTime: readClock(callTime).value,
-    rows: rows.map((row, place) => ({ ...row, place, time: readClock(row.time).value })),
-  };
+function useTimes() {
+  const [callTime, endTime, ownCalls, schedule] = useWatch({ name: ['callTime', 'endTime', 'ownCalls', 'schedule'] });
+  return readDraftTimes({ callTime, endTime, ownCalls, schedule });
+}
+
+/** Only a new shoot offers further days. A stored one gets them from its page. */
+export function DayFields({ isNew }) {
+  const [date, moreDays] = useWatch({ name: ['date', 'moreDays'] });
+  const lastDay = datesOfDraft({ date, moreDays }).at(-1);
+  const hintFor = (day) => day && day < localDay() && t('booking.hint.dayPassed');
+  return (
+    <>
+      <DayField {...shootField('date')} hint={hintFor(date)} />
+      <FieldRows
+        name="moreDays"
+        blank={{ date: lastDay ? shiftDay(lastDay, 1) : '' }}
+        max={isNew ? LIMITS.jobDays - 1 : 0}
+      >
+        {(path, number) => (
+          <Cell width={160} isWide>
+            <DayField
+              name={`${path}.date`}
+              label={t('booking.row.day', { number })}
+              hint={hintFor(moreDays[number - 1]?.date)}
+            />
+          </Cell>
+        )}
+      </FieldRows>
+    </>
+  );
+}
+
+export function CallFields() {
+  const times = useTimes();
+  return (
+    <>
+      <Cells>
+        <Cell width={125} isWide>
+          <TimeField {...shootField('callTime')} placeholder={t('booking.notKnownYet')} />
+        </Cell>
+        <Cell width={125} isWide>
+          <TimeField
+            {...shootField('endTime')}
+            placeholder={t('booking.optional')}
+            dayShift={times.endTime ? placeEnd(times).dayShift : 0}
+          />
+        </Cell>
+      </Cells>
+      <ShiftOffer {...times} />
+      <SelectField {...shootField('timeZone')} options={zoneChoices(settings.timeZone)} hint={t('booking.hint.zone')} />
+    </>
+  );
+}
+
+/** Offers to move the schedule with the call, for as long as its times are those that went with the former call. */
+function ShiftOffer({ callTime, schedule }) {
+  const { getValues, setValue } = useFormContext();
+  const times = schedule.map(({ time }) => time).join();
+  const [planned, setPlanned] = useState({ times, callTime });
+  if (planned.times !== times) setPlanned({ times, callTime });
+  if (!times || !callTime || !planned.callTime || callTime === planned.callTime) return null;
+
+  const shifted = () => shiftTimes(getValues(), planned.callTime);
+  const shift = () =>
+    Object.entries(shifted()).forEach(([name, value]) => setValue(name, value, { shouldDirty: true }));
+  const [{ label, time, place }] = schedule;
+  return (
+    <Notice
+      icon="swap-vertical-outline"
+      message={t('booking.shift.offer', { label, from: time, to: shifted().schedule[place].time })}
+      action={{ label: t('booking.shift.action'), onPress: shift }}
+    />
+  );
 }
 
 export function ScheduleFields() {
-  const { callTime, rows } = useReadTimes('schedule');
-  const placed = callTime ? placeSchedule({ callTime, schedule: rows.filter(({ time }) => time) }) : [];
+  const placed = placeSchedule(useTimes());
   return (
-    <FieldRows name="schedule" noun="schedule line" blank={{ time: '', label: '' }} max={LIMITS.scheduleLines}>
-      {(path, place) => (
+    <FieldRows name="schedule" blank={{ time: '', label: '' }} max={LIMITS.scheduleLines}>
+      {(path, number) => (
         <>
           <Cell width={90}>
             <TimeField
               name={`${path}.time`}
-              label={`Time ${place + 1}`}
-              dayShift={placed.find((line) => line.place === place)?.dayShift}
+              label={t('booking.row.time', { number })}
+              dayShift={placed.find(({ place }) => place === number - 1)?.dayShift}
             />
           </Cell>
           <Cell width={130} isWide>
-            <TextField name={`${path}.label`} label="What happens" aria-label={`What happens ${place + 1}`} />
+            <TextField
+              name={`${path}.label`}
+              label={t('booking.row.whatHappens')}
+              aria-label={`${t('booking.row.whatHappens')} ${number}`}
+            />
           </Cell>
         </>
       )}
@@ -50,30 +131,30 @@ export function ScheduleFields() {
 }
 
 export function OwnCallFields() {
-  const cast = useWatch({ name: 'memberIds' });
-  const { callTime, rows } = useReadTimes('ownCalls');
+  const [cast, rows] = useWatch({ name: ['memberIds', 'ownCalls'] });
+  const { callTime } = useTimes();
   const findMember = useMemberLookup([...cast, ...rows.map(({ memberId }) => memberId)]);
-  const optionsOf = (ids) => Object.fromEntries(ids.map((id) => [id, findMember(id)?.fullName ?? 'Loading…']));
+  const optionsOf = (ids) => Object.fromEntries(ids.map((id) => [id, findMember(id)?.fullName ?? '…']));
 
-  function renderRow(path, place) {
-    const { memberId, time } = rows[place] ?? {};
+  function renderRow(path, number) {
+    const { memberId, time } = rows[number - 1] ?? {};
     const hasLeft = Boolean(memberId) && !cast.includes(memberId);
     return (
       <>
         <Cell width={130} isWide>
           <SelectField
             name={`${path}.memberId`}
-            label={`Person ${place + 1}`}
+            label={t('booking.row.person', { number })}
             options={optionsOf(hasLeft ? [...cast, memberId] : cast)}
-            hint={hasLeft && 'No longer in the cast, so this is not saved.'}
+            hint={hasLeft && t('booking.hint.leftTheCast')}
           />
         </Cell>
         <Cell width={90}>
           <TimeField
             name={`${path}.time`}
-            label="Own call"
-            aria-label={`Own call ${place + 1}`}
-            dayShift={callTime && time && shiftOfOwnCall(callTime, time)}
+            label={t('booking.row.ownCall')}
+            aria-label={`${t('booking.row.ownCall')} ${number}`}
+            dayShift={shiftOfOwnCall(callTime, readClock(time).value)}
           />
         </Cell>
       </>
@@ -81,7 +162,7 @@ export function OwnCallFields() {
   }
 
   return (
-    <FieldRows name="ownCalls" noun="own call time" blank={{ memberId: '', time: '' }} max={cast.length}>
+    <FieldRows name="ownCalls" blank={{ memberId: '', time: '' }} max={cast.length}>
       {renderRow}
     </FieldRows>
   );

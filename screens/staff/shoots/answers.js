@@ -1,0 +1,50 @@
+// Where a cast's answers stand, as staff read it.
+import { Text } from '../../../components/Text';
+import { t } from '../../../functions/shared/language.js';
+import { answerStateOf, tallyAnswers } from '../../../functions/shared/shoots/bookings.js';
+import { callTermsOf, findTermChanges, isCalledOff } from '../../../functions/shared/shoots/terms.js';
+import { showMoment } from '../../../utils/dates';
+import { joinFacts } from '../../../utils/words';
+
+/** Most pressing first. */
+const TONES = { declined: 'danger', waiting: 'accent', late: 'accent', coming: 'success', holding: 'success' };
+
+export const urgencyOf = (booking) => [...Object.keys(TONES), 'seen', null].indexOf(answerStateOf(booking));
+
+function nameUnanswered({ shoot, memberId, seen, answeredAt }) {
+  if (isCalledOff(shoot)) return shoot.status;
+  if (!answeredAt) return 'first';
+  const [change] = findTermChanges(seen, callTermsOf(shoot, memberId));
+  return ['date', 'callTime', 'location'].includes(change?.field) ? change.field : 'change';
+}
+
+function describeAnswer(booking, state) {
+  const { reason, lateMinutes, remindedAt } = booking;
+  if (state === 'declined' && reason) return t('booking.declinedBecause', { reason });
+  if (state !== 'waiting') return t(`booking.answer.${state}`, { minutes: lateMinutes });
+  const reminded = remindedAt && t('booking.reminded', { when: showMoment(remindedAt) });
+  return joinFacts(t(`booking.unanswered.${nameUnanswered(booking)}`), reminded);
+}
+
+export function AnswerLine({ booking }) {
+  const state = answerStateOf(booking);
+  return (
+    state && (
+      <Text variant="hint" tone={TONES[state]}>
+        {describeAnswer(booking, state)}
+      </Text>
+    )
+  );
+}
+
+/** "2 coming · 1 can't make it". Without the `bookings` that need attention, it gives only the size of the cast. */
+export function AnswerTally({ shoot, bookings }) {
+  const tally = bookings ? tallyAnswers(shoot, bookings) : {};
+  const counts = Object.entries(tally).map(([state, total]) => total > 0 && t(`booking.tally.${state}`, { total }));
+  const count = shoot.memberIds.length;
+  return (
+    <Text variant="hint" tone={TONES[Object.keys(TONES).find((state) => tally[state])]}>
+      {joinFacts(...counts) || (count > 0 ? t('common.people', { count }) : t('booking.nobodyCast'))}
+    </Text>
+  );
+}

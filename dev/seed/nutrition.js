@@ -1,12 +1,12 @@
 import { actAs } from '../../test/support/people.js';
 
 const CARD = [
-  ['breakfast', 'Eggs, white cheese, olives and tomatoes, with wholemeal bread.'],
-  ['breakfast', 'Before an early call, make oats with yoghurt and walnuts the night before, and eat them on the way.'],
-  ['lunch', 'Lentil soup, then bulgur with chicken or chickpeas. Take your lunch break on set, too.'],
-  ['dinner', 'Fish twice a week, with rice and vegetables in olive oil.'],
-  ['snack', 'Keep hazelnuts and dried apricots in your bag for long castings.'],
-  ['hydration', 'Bring a bottle to the studio and refill it at each change: the lights are hot.'],
+  ['breakfast', 'Yumurta, beyaz peynir, zeytin, domates ve tam buğday ekmeği.'],
+  ['breakfast', 'Set erken başlıyorsa akşamdan yoğurtlu, cevizli yulaf hazırlayıp yolda yiyin.'],
+  ['lunch', 'Mercimek çorbası, ardından tavuklu ya da nohutlu bulgur. Sette de öğle yemeğini atlamayın.'],
+  ['dinner', 'Haftada iki gün balık; yanında pilav ve zeytinyağlı sebze.'],
+  ['snack', 'Uzun süren seçmeler için çantanızda fındık ve kuru kayısı bulunsun.'],
+  ['hydration', 'Stüdyoya su şişenizi getirin ve her kostüm değişiminde doldurun: ışıklar sıcak olur.'],
 ];
 
 export default async function seed({ staff, member }) {

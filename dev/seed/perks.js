@@ -5,15 +5,21 @@ import { actAs } from '../../test/support/people.js';
 const PERKS = [
   [
     'partner',
-    '20% off at Lale Hair Studio',
-    'Cuts and care in Nişantaşı. Ask your booker before a change of colour.',
+    'Lale Kuaför’de %20 indirim',
+    'Nişantaşı’nda kesim ve bakım. Renk değiştirmeden önce ajansa danışın.',
     'KULIS20',
     75,
   ],
-  ['partner', 'A free month at Moda Pilates', 'Mat and reformer classes. Show the code at the desk.', 'MODA-AY', 30],
-  ['partner', 'Showroom sample sale', 'Early entry for members.', 'SHOWROOM', -10],
-  ['service', 'New digitals', 'Every Wednesday afternoon at the agency. Come in plain, fitted clothes.'],
-  ['service', 'Self-tape room', 'Lights, a backdrop and a reader. Book an hour through Support.'],
+  [
+    'partner',
+    'Moda Pilates’te ilk ay ücretsiz',
+    'Mat ve aletli pilates dersleri. Kodu danışmada gösterin.',
+    'MODA-AY',
+    30,
+  ],
+  ['partner', 'Numune satışı', 'Üyelere erken giriş.', 'NUMUNE', -10],
+  ['service', 'Polaroid çekimi', 'Her çarşamba öğleden sonra ajansta. Sade, vücuda oturan kıyafetlerle gelin.'],
+  ['service', 'Deneme çekimi odası', 'Işık, fon ve replik verecek biri hazır. Destek üzerinden bir saat ayırtın.'],
 ];
 
 export default async function seed({ staff, today }) {

@@ -3,13 +3,26 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { colors, radius, space } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
-import { CATEGORY_PAGES } from './categories';
+import { t } from '../../functions/shared/language.js';
+import { NUTRITION_CATEGORIES } from '../../functions/shared/nutrition.js';
+
+const ICONS = {
+  breakfast: 'cafe-outline',
+  lunch: 'restaurant-outline',
+  dinner: 'moon-outline',
+  snack: 'nutrition-outline',
+  hydration: 'water-outline',
+};
+
+/** In the order of the card's pages. */
+export const listCategories = () =>
+  Object.entries(NUTRITION_CATEGORIES).map(([category, label]) => ({ category, label, icon: ICONS[category] }));
 
 /** Five `Segments` would overflow a phone, and a swipe could then choose one that is out of sight. */
 export function CategoryTabs({ position, onChange }) {
   return (
-    <View role="tablist" aria-label="Categories" style={styles.track}>
-      {CATEGORY_PAGES.map(({ label, icon }, place) => {
+    <View role="tablist" aria-label={t('nutrition.categories')} style={styles.track}>
+      {listCategories().map(({ label, icon }, place) => {
         const isChosen = place === position;
         return (
           <Touchable

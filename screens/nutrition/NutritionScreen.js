@@ -8,11 +8,11 @@ import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { WhoseRecord } from '../../components/WhoseRecord';
 import { useSession } from '../../contexts/SessionContext';
+import { t } from '../../functions/shared/language.js';
 import { nutritionCardSource } from '../../src/firebase/nutrition';
 import { useLive } from '../../src/hooks/useLive';
 import { localDay, showDay } from '../../utils/dates';
-import { CATEGORY_PAGES } from './categories';
-import { CategoryTabs } from './CategoryTabs';
+import { CategoryTabs, listCategories } from './CategoryTabs';
 import { Pager } from './Pager';
 
 export function NutritionScreen({ navigation, route }) {
@@ -21,22 +21,23 @@ export function NutritionScreen({ navigation, route }) {
   const live = useLive(nutritionCardSource(memberId));
   const pager = useRef(null);
   const [position, setPosition] = useState(0);
+  const pages = listCategories();
 
   function turnTo(place) {
     setPosition(place);
     pager.current.setPage(place);
   }
   const edit = (params) => navigation.navigate('EditRecommendation', { memberId, ...params });
-  const add = () => edit({ category: CATEGORY_PAGES[position].category });
+  const add = () => edit({ category: pages[position].category });
 
   return (
     <Page
-      title="Nutrition card"
+      title={t('nutrition.title')}
       scrolls={false}
-      action={isStaff && { icon: 'add', label: 'New recommendation', onPress: add }}
+      action={isStaff && { icon: 'add', label: t('nutrition.new'), onPress: add }}
       footer={
         <Text variant="hint" centered>
-          Only {isStaff ? 'this member' : 'you'} and agency staff can see this card.
+          {isStaff ? t('nutrition.staff.privacy') : t('nutrition.member.privacy')}
         </Text>
       }
     >
@@ -50,7 +51,7 @@ export function NutritionScreen({ navigation, route }) {
               onPageSelected={({ nativeEvent }) => setPosition(nativeEvent.position)}
               style={styles.pager}
             >
-              {CATEGORY_PAGES.map((page) => (
+              {pages.map((page) => (
                 <View key={page.category} role="tabpanel" aria-label={page.label} style={styles.page}>
                   <Recommendations page={page} card={card} onEdit={isStaff ? edit : undefined} />
                 </View>
@@ -71,15 +72,15 @@ function Recommendations({ page, card, onEdit }) {
         <Row
           key={id}
           title={text}
-          subtitle={`Updated ${showDay(localDay(updatedAt))}`}
+          subtitle={t('nutrition.updated', { day: showDay(localDay(updatedAt)) })}
           onPress={onEdit && (() => onEdit({ id }))}
         />
       ))}
       {recommendations.length === 0 && (
         <EmptyState
           icon={page.icon}
-          title={`No ${page.label.toLowerCase()} recommendations`}
-          message={onEdit ? 'Tap + to add one.' : 'They will appear once the agency adds them.'}
+          title={t(`nutrition.empty.${page.category}`)}
+          message={onEdit ? t('nutrition.staff.emptyMessage') : t('nutrition.member.emptyMessage')}
         />
       )}
     </ScrollView>

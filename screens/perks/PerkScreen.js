@@ -5,26 +5,31 @@ import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { Spread } from '../../components/Spread';
 import { Text } from '../../components/Text';
-import { useSession } from '../../contexts/SessionContext';
+import { labelOf, t } from '../../functions/shared/language.js';
 import { PERK_GROUPS } from '../../functions/shared/perks.js';
 import { perkSource } from '../../src/firebase/perks';
 import { useCopy } from '../../src/hooks/useCopy';
 import { useLive } from '../../src/hooks/useLive';
 import { useNow } from '../../src/hooks/useNow';
+import { showDay } from '../../utils/dates';
 import { statusAt } from '../../utils/expiry';
-import { PerkTools } from '../staff/perks/PerkTools';
-import { describeValidity } from './validity';
 
-export function PerkScreen({ route }) {
+export function describeValidity(perk, now) {
+  if (!perk.validUntil) return t('perks.noEnd');
+  const day = showDay(perk.validUntil);
+  return statusAt(perk, now) === 'expired' ? t('perks.ended', { day }) : t('perks.validUntil', { day });
+}
+
+/** Staff's version adds its `Tools`. */
+export function PerkScreen({ route, Tools }) {
   return (
-    <Page title="Perk">
-      <Loaded live={useLive(perkSource(route.params.id))}>{(perk) => <PerkDetails perk={perk} />}</Loaded>
+    <Page title={t('perks.one')}>
+      <Loaded live={useLive(perkSource(route.params.id))}>{(perk) => <PerkDetails perk={perk} Tools={Tools} />}</Loaded>
     </Page>
   );
 }
 
-function PerkDetails({ perk }) {
-  const { isStaff } = useSession();
+function PerkDetails({ perk, Tools }) {
   const copy = useCopy();
   const now = useNow();
   const isExpired = statusAt(perk, now) === 'expired';
@@ -32,28 +37,28 @@ function PerkDetails({ perk }) {
     <>
       <Card outlined>
         <Spread>
-          <Text variant="label">{PERK_GROUPS[perk.group]}</Text>
-          {isExpired && <Badge label="Expired" tone="raised" />}
+          <Text variant="label">{labelOf(PERK_GROUPS, perk.group)}</Text>
+          {isExpired && <Badge label={t('perks.expiredBadge')} tone="raised" />}
         </Spread>
         <Text variant="figure">{perk.title}</Text>
         <Text selectable>{perk.description}</Text>
         <Text variant="hint">{describeValidity(perk, now)}</Text>
       </Card>
       {Boolean(perk.code) && (
-        <Card title="Code">
+        <Card title={t('perks.code')}>
           <Text variant="figure" selectable>
             {perk.code}
           </Text>
           <Button
             variant="primary"
             icon="copy-outline"
-            label="Copy code"
+            label={t('perks.copyCode')}
             disabled={isExpired}
-            onPress={() => copy(perk.code, 'Code')}
+            onPress={() => copy(perk.code, t('perks.code'))}
           />
         </Card>
       )}
-      {isStaff && <PerkTools perk={perk} />}
+      {Tools && <Tools perk={perk} />}
     </>
   );
 }

@@ -1,3 +1,5 @@
+import { dayAt } from '../../functions/core/time.js';
+import { DAY_MS } from '../../functions/shared/days.js';
 import { readAll } from '../support/database.js';
 import { actAs, addPerson, addStaff } from '../support/people.js';
 import { expect, test } from './support/test.js';
@@ -45,4 +47,23 @@ test('staff add, edit and remove a perk, and a member copies its code', async ({
   await desk.tapTab('Expired');
   await desk.sees('Old workshop');
   expect(await readAll('perks')).toHaveLength(2);
+});
+
+test('a perk that has ended leaves the list of a phone that is offline', async ({ openPhone }) => {
+  const [staff, member] = await Promise.all([addStaff(), addPerson()]);
+  const service = { group: 'service', description: 'At the agency' };
+  await actAs(staff, 'savePerk', { ...service, title: 'Self-tape room' });
+  await actAs(staff, 'savePerk', {
+    ...service,
+    title: 'Sample sale',
+    validUntil: dayAt(new Date(Date.now() + DAY_MS)),
+  });
+  const phone = await openPhone(member);
+  await phone.visit('/perks');
+  await phone.sees('Sample sale');
+  await phone.goOffline();
+  await phone.page.clock.setSystemTime(Date.now() + 3 * DAY_MS);
+  await phone.visit('/perks');
+  await phone.sees('Self-tape room');
+  await phone.seesNo('Sample sale');
 });

@@ -24,6 +24,14 @@ test('a recommendation cannot move to another card, or be added for someone bein
   );
 });
 
+test("of two staff who edit one text, the second does not erase the first one's", async () => {
+  const opened = await save();
+  const { revision } = await save({ ...opened, text: 'Lentil soup. Allergic to walnuts.' });
+  await assert.rejects(save({ ...opened, text: 'Lentil soup and bread' }), /someone else has changed/);
+  assert.match((await readRecord(`nutrition/${opened.id}`)).text, /Allergic/);
+  await assert.doesNotReject(save({ ...opened, revision, text: 'Soup and bread. Allergic to walnuts.' }));
+});
+
 test('a full card refuses another recommendation, and can still be edited', async () => {
   const batch = db.batch();
   for (let place = 1; place < MAX_RECOMMENDATIONS; place++)
@@ -31,6 +39,6 @@ test('a full card refuses another recommendation, and can still be edited', asyn
   await batch.commit();
   const { id } = await save();
   await assert.rejects(save(), /at most 60/);
-  await save({ id, text: 'Bulgur' });
+  await save({ id, revision: 1, text: 'Bulgur' });
   assert.equal((await readRecord(`nutrition/${id}`)).text, 'Bulgur');
 });

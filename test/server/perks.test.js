@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 import { endOfDay } from '../../functions/core/time.js';
-import { expirePerks } from '../../functions/perks/expirePerks.js';
+import { expirePerks } from '../../functions/perks/index.js';
 import { readAll, readRecord } from '../support/database.js';
 import { actAs, addMembers } from '../support/people.js';
 import { resetAgency } from '../support/stack.js';
@@ -24,6 +24,12 @@ test('a retry makes one perk, and an edit does not bring back a removed one', as
   assert.equal((await readAll('perks')).length, 1);
   await actAs(staff, 'removePerk', { id });
   await assert.rejects(save({ id }), /no longer exists/);
+});
+
+test("a save that began before a colleague's is refused", async () => {
+  const opened = await save();
+  await save({ ...opened, code: 'MODA' });
+  await assert.rejects(save({ ...opened, title: 'Yoga' }), /someone else has changed/);
 });
 
 test('a perk expires after its last day, unless it has none or gets a later one', async () => {

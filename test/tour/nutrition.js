@@ -1,4 +1,6 @@
-const BREAKFAST = 'Eggs, white cheese, olives and tomatoes, with wholemeal bread.';
+import { t } from '../../functions/shared/language.js';
+
+const BREAKFAST = 'Yumurta, beyaz peynir, zeytin, domates ve tam buğday ekmeği.';
 
 export default ({ member, recommendationId }) => [
   { name: 'nutrition', role: 'member', path: 'nutrition', sees: BREAKFAST },
@@ -7,6 +9,6 @@ export default ({ member, recommendationId }) => [
     name: 'edit-recommendation',
     role: 'staff',
     path: `members/${member.id}/edit-recommendation/${recommendationId}`,
-    sees: 'Remove',
+    sees: t('common.remove'),
   },
 ];

@@ -1,44 +1,50 @@
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
-import { FormPage } from '../../../components/FormPage';
-import { LoadedPage } from '../../../components/Loaded';
+import { FirstRead } from '../../../components/FirstRead';
+import { MergingFormPage } from '../../../components/MergingFormPage';
 import { RemoveButton } from '../../../components/RemoveButton';
 import { WhoseRecord } from '../../../components/WhoseRecord';
+import { labelOf, labelsOf, t } from '../../../functions/shared/language.js';
 import { NUTRITION_CATEGORIES, recommendationSchema } from '../../../functions/shared/nutrition.js';
 import { recommendationSource, removeRecommendation, saveRecommendation } from '../../../src/firebase/nutrition';
-import { useEditor } from '../../../src/hooks/useEditor';
-import { useLive } from '../../../src/hooks/useLive';
+import { useMergingEditor } from '../../../src/hooks/useMergingEditor';
+
+const LABELS = labelsOf('nutrition.field', ['category', 'text']);
+
+const draftOf = ({ category, text }) => ({ category, text });
+const showField = ({ category, text }, field) => (field === 'text' ? text : labelOf(NUTRITION_CATEGORIES, category));
 
 export function EditRecommendationScreen({ route }) {
   const { id, memberId, category = 'breakfast' } = route.params;
-  const live = useLive(id && recommendationSource(id));
   if (!id) return <RecommendationForm memberId={memberId} category={category} text="" />;
   return (
-    <LoadedPage title="Nutrition card" live={live}>
+    <FirstRead title={t('nutrition.title')} source={recommendationSource(id)}>
       {(recommendation) => <RecommendationForm {...recommendation} />}
-    </LoadedPage>
+    </FirstRead>
   );
 }
 
-function RecommendationForm({ id, memberId, category, text }) {
-  const editor = useEditor({
+function RecommendationForm({ id, revision, memberId, ...recommendation }) {
+  const start = { id, revision, draft: draftOf(recommendation) };
+  const editing = useMergingEditor(start, {
     schema: recommendationSchema,
-    values: { category, text },
-    save: ({ typed, requestId }) => saveRecommendation({ ...typed, id, memberId, requestId }),
+    sourceOf: recommendationSource,
+    draftOf,
+    save: (fields) => saveRecommendation({ ...fields, memberId }),
   });
   return (
-    <FormPage title="Nutrition card" editor={editor}>
+    <MergingFormPage title={t('nutrition.title')} labels={LABELS} showField={showField} {...editing}>
       <WhoseRecord memberId={memberId} />
-      <SelectField name="category" label="Category" options={NUTRITION_CATEGORIES} />
-      <TextField name="text" label="Recommendation" kind="note" />
+      <SelectField name="category" label={LABELS.category} options={NUTRITION_CATEGORIES} />
+      <TextField name="text" label={LABELS.text} kind="note" />
       {Boolean(id) && (
         <RemoveButton
-          question="Remove this recommendation?"
-          consequence="It will no longer be on the member's card."
-          success="Recommendation removed"
+          question={t('nutrition.remove.question')}
+          consequence={t('nutrition.remove.consequence')}
+          success={t('nutrition.remove.done')}
           remove={() => removeRecommendation(id)}
         />
       )}
-    </FormPage>
+    </MergingFormPage>
   );
 }

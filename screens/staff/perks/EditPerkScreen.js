@@ -1,44 +1,44 @@
 import { DayField } from '../../../components/fields/DayField';
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
-import { FormPage } from '../../../components/FormPage';
-import { LoadedPage } from '../../../components/Loaded';
+import { FirstRead } from '../../../components/FirstRead';
+import { MergingFormPage } from '../../../components/MergingFormPage';
+import { labelOf, labelsOf, t } from '../../../functions/shared/language.js';
 import { PERK_GROUPS, perkSchema } from '../../../functions/shared/perks.js';
 import { perkSource, savePerk } from '../../../src/firebase/perks';
-import { useEditor } from '../../../src/hooks/useEditor';
-import { useLive } from '../../../src/hooks/useLive';
+import { useMergingEditor } from '../../../src/hooks/useMergingEditor';
+import { showDay } from '../../../utils/dates';
 
-const BLANK = { group: 'service', title: '', description: '', code: '' };
+const FIELDS = Object.keys(perkSchema.shape);
+const LABELS = labelsOf('perks.field', FIELDS);
+
+const draftOf = (perk) => Object.fromEntries(FIELDS.map((field) => [field, perk[field] ?? '']));
+
+function showField(perk, field) {
+  if (field === 'group') return labelOf(PERK_GROUPS, perk.group);
+  return field === 'validUntil' && perk.validUntil ? showDay(perk.validUntil) : perk[field];
+}
 
 export function EditPerkScreen({ route }) {
   const id = route.params?.id;
-  const live = useLive(id && perkSource(id));
-  if (!id) return <PerkForm heading="New perk" perk={BLANK} />;
+  if (!id) return <PerkForm title={t('perks.new')} perk={{ group: 'service' }} />;
   return (
-    <LoadedPage title="Edit perk" live={live}>
-      {(perk) => <PerkForm heading="Edit perk" perk={perk} />}
-    </LoadedPage>
+    <FirstRead title={t('perks.edit')} source={perkSource(id)}>
+      {(perk) => <PerkForm title={t('perks.edit')} perk={perk} />}
+    </FirstRead>
   );
 }
 
-function PerkForm({ heading, perk: { id, group, title, description, code, validUntil } }) {
-  const editor = useEditor({
-    schema: perkSchema,
-    values: { group, title, description, code, validUntil: validUntil ?? '' },
-    save: ({ typed, requestId }) => savePerk({ ...typed, id, requestId }),
-  });
+function PerkForm({ title, perk }) {
+  const start = { id: perk.id, revision: perk.revision, draft: draftOf(perk) };
+  const editing = useMergingEditor(start, { schema: perkSchema, sourceOf: perkSource, draftOf, save: savePerk });
   return (
-    <FormPage title={heading} editor={editor}>
-      <SelectField name="group" label="Group" options={PERK_GROUPS} />
-      <TextField name="title" label="Title" />
-      <TextField name="description" label="Description" kind="note" />
-      <TextField name="code" label="Code (optional)" kind="code" />
-      <DayField
-        name="validUntil"
-        label="Last valid day"
-        hint="Leave it empty for a perk that does not end."
-        isOptional
-      />
-    </FormPage>
+    <MergingFormPage title={title} labels={LABELS} showField={showField} {...editing}>
+      <SelectField name="group" label={LABELS.group} options={PERK_GROUPS} />
+      <TextField name="title" label={LABELS.title} />
+      <TextField name="description" label={LABELS.description} kind="note" />
+      <TextField name="code" label={LABELS.code} kind="code" />
+      <DayField name="validUntil" label={LABELS.validUntil} hint={t('perks.endHint')} isOptional />
+    </MergingFormPage>
   );
 }

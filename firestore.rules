@@ -320,6 +320,19 @@ service cloud.firestore {
       allow read: if isAdmitted();
     }
 
+    // Each thread or message adds one to its counter in the same commit. The sweep removes a counter after an hour.
+    match /allowances/{id} {
+      function isCounted(data, most) {
+        return data.size() == 3 && isText(data.spentOn, 200)
+          && data.count == (resource == null ? 0 : resource.data.count) + 1 && data.count <= most;
+      }
+
+      allow get: if isOwner(resource.data.memberId);
+      allow create, update: if isOwner(request.resource.data.memberId)
+        && ((id == 'threads_' + request.auth.uid && isCounted(request.resource.data, 10))
+          || (id == 'messages_' + request.auth.uid && isCounted(request.resource.data, 120)));
+    }
+
     // Members only ever add to a thread. Its status and the agency's replies are the server's.
     match /threads/{threadId} {
       function threadPath() {
@@ -330,11 +343,16 @@ service cloud.firestore {
         return isOwner(data.memberId) && account().role == 'member' && id.matches('[A-Za-z0-9][A-Za-z0-9-]{15,63}');
       }
 
+      function spendsAllowance(kind, created) {
+        let counter = /databases/$(database)/documents/allowances/$(kind + '_' + request.auth.uid);
+        return getAfter(counter).data.spentOn == created;
+      }
+
       function isThread(data) {
-        return data.size() == 5
+        return data.size() == 6
           && isFilledText(data.subject, 200)
           && data.category in ['payment', 'contract', 'profile', 'other']
-          && data.status == 'open' && data.updatedAt == request.time;
+          && data.status == 'open' && data.updatedAt == request.time && data.waitingSince == request.time;
       }
 
       function isMessage(data) {
@@ -346,12 +364,14 @@ service cloud.firestore {
       allow read: if isStaff() || isOwner(resource.data.memberId);
       // A thread comes in one commit with its first message, which shares its id.
       allow create: if isNewFromMember(threadId, request.resource.data) && isThread(request.resource.data)
+        && spendsAllowance('threads', 'threads/' + threadId)
         && existsAfter(/databases/$(database)/documents/threads/$(threadId)/messages/$(threadId));
 
       match /messages/{id} {
         allow read: if isStaff() || isOwner(get(threadPath()).data.memberId);
         allow create: if isNewFromMember(id, request.resource.data) && isMessage(request.resource.data)
-          && getAfter(threadPath()).data.memberId == request.auth.uid;
+          && getAfter(threadPath()).data.memberId == request.auth.uid
+          && (id == threadId || spendsAllowance('messages', 'threads/' + threadId + '/messages/' + id));
       }
     }
   }

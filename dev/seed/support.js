@@ -1,33 +1,37 @@
 import { HOUR_MS } from '../../functions/shared/days.js';
-import { actAs } from '../../test/support/people.js';
 import { addFile } from '../../test/support/sampleFiles.js';
-import { addThread } from '../../test/support/threads.js';
+import { addThread, handleThread } from '../../test/support/threads.js';
 
 const hoursAgo = (hours) => new Date(Date.now() - hours * HOUR_MS);
 
 export default async function seed({ staff, member, members }) {
   const outdated = await addThread(member, {
-    subject: 'New hair colour on my setcard',
+    subject: 'Set kartımdaki saç rengi',
     category: 'profile',
-    text: 'I am back to brown. Could the setcard say so?',
+    text: 'Saçımı yeniden kahverengiye boyattım. Set kartını güncelleyebilir misiniz?',
     sentAt: hoursAgo(26),
   });
-  await actAs(staff, 'closeThread', { threadId: outdated.id });
+  await handleThread(staff, 'closeThread', outdated);
 
   const supportImageKey = await addFile(member.id, 'support');
   const { id: threadId } = await addThread(member, {
-    subject: 'Transfer without my reference code',
+    subject: 'Referans kodsuz havale',
     category: 'payment',
-    text: 'I forgot my reference code on the transfer. Can you find it from this receipt?',
+    text: 'Havaleye referans kodumu yazmayı unuttum. Bu dekonttan bulabilir misiniz?',
     imageKey: supportImageKey,
     sentAt: hoursAgo(3),
   });
-  await actAs(staff, 'replyToThread', { threadId, text: 'Found it, thank you. It is in your payment history now.' });
+  await handleThread(
+    staff,
+    'replyToThread',
+    { id: threadId },
+    { text: 'Bulduk, hesabınıza işledik. Makbuzunuz: https://example.com/makbuz' },
+  );
 
   await addThread(members[1], {
-    subject: 'Working abroad this summer',
+    subject: 'Yazın yurt dışında çalışmak',
     category: 'contract',
-    text: 'An agency in Milan has asked about June. Does my contract allow it?',
+    text: 'Milano’daki bir ajans haziran için teklif getirdi. Sözleşmem buna izin veriyor mu?',
     sentAt: hoursAgo(1),
   });
   return { threadId, supportImageKey };

@@ -1,4 +1,4 @@
-import { db } from '../core/admin.js';
+import { db, FieldPath } from '../core/admin.js';
 import { dropMail, queueMail } from '../mail/outbox.js';
 import { AGENCY_LANGUAGE, inLanguage } from '../shared/language.js';
 import { NOTICE_TYPES, titleFactsOf, wordNotice } from '../shared/notices/index.js';
@@ -37,6 +37,12 @@ export function notify(
 /** For mail that has stopped being true, when no new mail takes its place. */
 export const withdrawMail = (writer, { mailTopic, targetId, memberIds }) =>
   dropMail(writer, { key: mailKey(mailTopic, targetId), memberIds });
+
+/** The snapshots of everyone's notifications of an `occasion`, found by how their ids begin. */
+export async function readNotices(transaction, occasion) {
+  const byId = db.collection('notifications').orderBy(FieldPath.documentId());
+  return (await transaction.get(byId.startAt(`${occasion}_`).endAt(`${occasion}_~`))).docs;
+}
 
 /** The recipients of a staff notification, which names its member only through `aboutMemberId`. */
 export async function listStaffIds() {

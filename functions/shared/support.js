@@ -1,9 +1,13 @@
 import * as z from 'zod';
 import { requiredChoice, requiredLine, requiredNote } from './fields.js';
+import { labelsOf } from './language.js';
 import { LIMITS } from './limits.js';
 
-export const THREAD_CATEGORIES = { payment: 'Payment', contract: 'Contract', profile: 'Profile', other: 'Other' };
+export const THREAD_CATEGORIES = labelsOf('support.category', ['payment', 'contract', 'profile', 'other']);
 
 export const messageSchema = z.object({ text: requiredNote(LIMITS.messageLength) });
 
 export const threadSchema = z.object({ subject: requiredLine(), category: requiredChoice(THREAD_CATEGORIES) });
+
+/** Everyone has one notification for each thread, or a chat would bury all other news. */
+export const threadOccasion = (threadId) => `support-${threadId}`;

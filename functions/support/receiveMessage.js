@@ -1,6 +1,11 @@
 import { db } from '../core/admin.js';
 import { isWritable, recordOf } from '../core/records.js';
 import { listStaffIds, notify } from '../notifications/notify.js';
+import { threadOccasion } from '../shared/support.js';
+
+export function notifyOfThread(transaction, { id, subject }, notice) {
+  notify(transaction, { id: threadOccasion(id), values: { subject }, targetId: id, ...notice });
+}
 
 /**
  * Opens the thread of a member's message and tells staff.
@@ -13,18 +18,16 @@ export async function receiveMessage({ id, threadId, memberId, senderRole, sentA
   await db.runTransaction(async (transaction) => {
     const [thread, member] = (await transaction.getAll(threadRef, db.doc(`members/${memberId}`))).map(recordOf);
     if (!thread || !isWritable(member) || thread.announcedAt >= sentAt) return;
+    const [isLatest, isOpen] = [sentAt >= thread.updatedAt, thread.status === 'open'];
+    if (!isLatest && !isOpen) return;
 
-    const isLatest = sentAt >= thread.updatedAt;
-    transaction.update(threadRef, { announcedAt: sentAt, ...(isLatest && { status: 'open', updatedAt: sentAt }) });
-    notify(transaction, {
-      // One for each thread, or a chat would bury all other news.
-      id: `support-${threadId}`,
+    // Writing again must not send a member to the back of the inbox.
+    const opened = { status: 'open', updatedAt: sentAt, ...(!isOpen && { waitingSince: sentAt }) };
+    transaction.update(threadRef, { announcedAt: sentAt, ...(isLatest && opened) });
+    notifyOfThread(transaction, thread, {
+      type: id === threadId ? 'threadOpened' : 'threadMessage',
       memberIds: staffIds,
       aboutMemberId: memberId,
-      kind: 'other',
-      title: id === threadId ? 'New support request' : 'New support message',
-      body: thread.subject,
-      target: { screen: 'SupportThread', id: threadId },
       now: sentAt.toDate(),
     });
   });

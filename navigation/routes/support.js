@@ -1,9 +1,8 @@
-import { ClosedThreadsScreen } from '../../screens/staff/support/ClosedThreadsScreen';
 import { StaffThreadScreen } from '../../screens/staff/support/StaffThreadScreen';
+import { ClosedThreadsScreen } from '../../screens/staff/support/SupportInbox';
+import { SupportImageScreen } from '../../screens/support/attachments';
 import { NewThreadScreen } from '../../screens/support/NewThreadScreen';
-import { OwnThreadScreen } from '../../screens/support/OwnThreadScreen';
-import { OwnThreadsScreen } from '../../screens/support/OwnThreadsScreen';
-import { SupportImageScreen } from '../../screens/support/SupportImageScreen';
+import { OwnThreadScreen, OwnThreadsScreen } from '../../screens/support/OwnThreadScreens';
 
 export default {
   both: {

@@ -5,28 +5,22 @@ import { Input } from '../../components/fields/Input';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { space } from '../../components/theme';
-import { useSession } from '../../contexts/SessionContext';
+import { t } from '../../functions/shared/language.js';
 import { messageSchema } from '../../functions/shared/support.js';
-import { addOwnMessage, replyToThread } from '../../src/firebase/threads';
 import { useLeaveGuard } from '../../src/hooks/useLeaveGuard';
 import { useSubmit } from '../../src/hooks/useSubmit';
 import { UPLOAD_PATIENCE_MS } from '../../src/hooks/useUpload';
-import { AttachedImage } from './AttachedImage';
-import { useAttachment } from './useAttachment';
+import { AttachedImage, useAttachment } from './attachments';
 
-export function Composer({ thread: { id: threadId, memberId }, onSent }) {
-  const { isStaff } = useSession();
+export function Composer({ thread: { id: threadId, memberId }, send, onSent }) {
   const [draft, setDraft] = useState('');
   const [image, setImage] = useState(null);
   const [problem, setProblem] = useState(null);
   const attachment = useAttachment(memberId);
-  useLeaveGuard(Boolean(draft.trim() || image));
 
-  const { submit, isBusy } = useSubmit(
-    async ({ text }, requestId) => {
-      const message = { requestId, threadId, text, imageKey: await attachment.store(image) };
-      await (isStaff ? replyToThread(message) : addOwnMessage({ ...message, memberId }));
-    },
+  const { submit, isBusy, delivery } = useSubmit(
+    async ({ text }, requestId, unlessDiscarded) =>
+      send({ requestId, threadId, text, imageKey: await attachment.store(image, unlessDiscarded) }),
     {
       patienceMs: image ? UPLOAD_PATIENCE_MS : undefined,
       onDone() {
@@ -37,10 +31,11 @@ export function Composer({ thread: { id: threadId, memberId }, onSent }) {
       },
     },
   );
+  useLeaveGuard(Boolean(draft.trim() || image), delivery);
 
-  function send() {
+  function checkAndSubmit() {
     const { data, error } = messageSchema.safeParse({ text: draft });
-    if (error) setProblem(draft.trim() ? error.issues[0].message : 'Write a message first.');
+    if (error) setProblem(draft.trim() ? error.issues[0].message : t('support.noMessage'));
     else submit(data);
   }
 
@@ -54,12 +49,12 @@ export function Composer({ thread: { id: threadId, memberId }, onSent }) {
       {problem && <Notice icon="alert-circle-outline" message={problem} />}
       {image && <AttachedImage image={image} onRemove={() => setImage(null)} />}
       <View style={styles.line}>
-        <IconButton icon="image-outline" label="Attach an image" onPress={() => attachment.pick(setImage)} />
+        <IconButton icon="image-outline" label={t('support.image.attach')} onPress={() => attachment.pick(setImage)} />
         <View style={styles.box}>
           <Input
-            label="Message"
+            label={t('support.message')}
             hidesLabel
-            placeholder="Message"
+            placeholder={t('support.message')}
             kind="note"
             scrollEnabled
             value={draft}
@@ -67,7 +62,7 @@ export function Composer({ thread: { id: threadId, memberId }, onSent }) {
             style={styles.draft}
           />
         </View>
-        <Button variant="primary" label="Send" onPress={send} isBusy={isBusy} />
+        <Button variant="primary" label={t('common.send')} onPress={checkAndSubmit} isBusy={isBusy} />
       </View>
     </>
   );

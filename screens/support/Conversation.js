@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { MoreRows } from '../../components/LiveList';
 import { Loaded } from '../../components/Loaded';
 import { useSession } from '../../contexts/SessionContext';
+import { t } from '../../functions/shared/language.js';
 import { Bubble } from './Bubble';
 
 // Opens at the newest message, and follows new ones unless the reader has scrolled back.
@@ -16,7 +17,7 @@ const FROM_THE_END = {
 export function Conversation({ messages, memberName, listRef }) {
   const { role } = useSession().member;
   const inOrder = useMemo(() => messages.data && [...messages.data].reverse(), [messages.data]);
-  const senders = { member: memberName, staff: 'Agency' };
+  const senders = { member: memberName, staff: t('support.agency') };
   return (
     <Loaded live={messages}>
       {() => (

@@ -1,35 +1,60 @@
-import { useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { LoadedPage } from '../../components/Loaded';
+import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
-import { latestMessagesSource } from '../../src/firebase/threads';
+import { useIsOffline } from '../../contexts/ConnectionContext';
+import { useSession } from '../../contexts/SessionContext';
+import { t } from '../../functions/shared/language.js';
+import { markNotificationRead } from '../../src/firebase/notifications';
+import { latestMessagesSource, threadNoticeSource, threadSource } from '../../src/firebase/threads';
+import { useLive } from '../../src/hooks/useLive';
 import { usePagedLive } from '../../src/hooks/usePagedLive';
 import { Composer } from './Composer';
 import { Conversation } from './Conversation';
-import { THREAD_BADGES } from './threadBadges';
+import { threadBadge } from './ThreadRow';
 
-/** The chat that member and staff share. `live` reads the thread, and `children` follow its status. */
-export function ThreadPage({ threadId, live, title, action, memberName, children }) {
+/** Live reads of a `thread` and its `messages`. While they are on screen, the thread's notification counts as read. */
+export function useThread(threadId) {
+  const thread = useLive(threadSource(threadId));
   const messages = usePagedLive((count) => latestMessagesSource(threadId, count));
+  const { data: notice } = useLive(threadNoticeSource(threadId, useSession().uid), { isKept: false });
+  const [isFocused, isOffline] = [useIsFocused(), useIsOffline()];
+  const unread = isFocused && !isOffline && messages.isLive && notice?.read === false && notice;
+  useEffect(() => {
+    if (unread) markNotificationRead(unread.id).catch(() => {});
+  }, [unread]);
+  return { thread, messages };
+}
+
+/** The chat that member and staff share, from `useThread`. `children` follow its status. */
+export function ThreadPage({ thread: live, messages, title, action, memberName, warning, send, children }) {
   const list = useRef(null);
   const showNewest = () => list.current?.scrollToEnd({ animated: false });
   return (
     <LoadedPage title={title} live={live}>
       {(thread) => (
-        <Page title={title} action={action} scrolls={false} footer={<Composer thread={thread} onSent={showNewest} />}>
+        <Page
+          title={title}
+          action={action}
+          scrolls={false}
+          footer={<Composer thread={thread} send={send} onSent={showNewest} />}
+        >
           <View style={[styles.line, styles.wrapping]}>
             <Text variant="heading" role="heading" aria-level={2} numberOfLines={2} style={styles.subject}>
               {thread.subject}
             </Text>
             <View style={styles.line}>
-              <Badge {...THREAD_BADGES[thread.status]} />
+              <Badge {...threadBadge(thread.status)} />
               {children}
             </View>
           </View>
-          {thread.status === 'closed' && <Text variant="hint">A new message reopens this request.</Text>}
+          {thread.status === 'closed' && <Text variant="hint">{t('support.reopens')}</Text>}
+          {Boolean(warning) && <Notice message={warning} />}
           <Conversation messages={messages} memberName={memberName} listRef={list} />
         </Page>
       )}

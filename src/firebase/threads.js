@@ -2,30 +2,40 @@ import {
   doc,
   FieldValue,
   getDocFromServer,
+  increment,
   limit,
   orderBy,
   serverTimestamp,
   where,
   writeBatch,
 } from 'firebase/firestore';
+import { allowancePath, requireAllowance } from '../../functions/shared/allowances.js';
+import { t } from '../../functions/shared/language.js';
 import { Refusal } from '../../functions/shared/refusal.js';
+import { threadOccasion } from '../../functions/shared/support.js';
 import { callAsStaff } from './actions';
 import { firebase } from './client';
 import { documentSource, listSource } from './sources';
-
-const ALREADY_SENT = 'Your first attempt was sent after all, without these last edits.';
 
 const latestThreads = (name, constraints, count) =>
   listSource('threads', `${name}&first=${count}`, [...constraints, orderBy('updatedAt', 'desc'), limit(count)]);
 
 export const threadSource = (threadId) => documentSource('threads', threadId);
 
+export const threadNoticeSource = (threadId, memberId) =>
+  documentSource('notifications', `${threadOccasion(threadId)}_${memberId}`);
+
 export const ownThreadsSource = (memberId, count) =>
   latestThreads(`member=${memberId}`, [where('memberId', '==', memberId)], count);
 
-/** Open threads come first, so that no amount of answered ones can bury them. */
+/** Open threads come first, so that no amount of answered ones can bury them, and then the longest wait. */
 export const ongoingThreadsSource = (count) =>
-  latestThreads('ongoing', [where('status', 'in', ['open', 'answered']), orderBy('status', 'desc')], count);
+  listSource('threads', `ongoing&first=${count}`, [
+    where('status', 'in', ['open', 'answered']),
+    orderBy('status', 'desc'),
+    orderBy('waitingSince'),
+    limit(count),
+  ]);
 
 export const closedThreadsSource = (count) => latestThreads('closed', [where('status', '==', 'closed')], count);
 
@@ -38,17 +48,27 @@ export const latestMessagesSource = (threadId, count) =>
 const holds = (snapshot, data) =>
   Object.entries(data).every(([field, value]) => value instanceof FieldValue || snapshot.get(field) === value);
 
-/** The rules refuse a second write of the same documents, which is how a retry learns that the first one arrived. */
-async function createOnce(...writes) {
+const readStored = (ref) => getDocFromServer(ref).catch(() => null);
+
+/**
+ * Creates documents, and counts the first against the member's allowance of `kind`. The rules give no reason for a
+ * refusal, so what is stored must tell a retry whose first attempt arrived from an allowance that is spent.
+ */
+async function createOnce(kind, memberId, writes) {
   const batch = writeBatch(firebase.db);
+  const allowance = doc(firebase.db, allowancePath(memberId, kind));
+  batch.set(allowance, { memberId, count: increment(1), spentOn: writes[0].ref.path }, { merge: true });
   writes.forEach(({ ref, data }) => batch.set(ref, data));
   try {
     await batch.commit();
   } catch (error) {
-    for (const { ref, data } of writes) {
-      const stored = await getDocFromServer(ref).catch(() => null);
-      if (!stored?.exists()) throw error;
-      if (!holds(stored, data)) throw new Refusal(ALREADY_SENT, { reason: 'already-saved' });
+    const [spent, ...stored] = await Promise.all([allowance, ...writes.map(({ ref }) => ref)].map(readStored));
+    if (!stored.every((snapshot) => snapshot?.exists())) {
+      requireAllowance(kind, spent?.get('count'));
+      throw error;
+    }
+    if (!writes.every(({ data }, place) => holds(stored[place], data))) {
+      throw new Refusal(t('support.alreadySent'), { reason: 'already-saved' });
     }
   }
 }
@@ -58,15 +78,20 @@ const messageWrite = ({ requestId, memberId, threadId, text, imageKey }) => ({
   data: { memberId, threadId, senderRole: 'member', text, imageKey, sentAt: serverTimestamp() },
 });
 
-export const addOwnMessage = (message) => createOnce(messageWrite(message));
+export const addOwnMessage = (message) => createOnce('messages', message.memberId, [messageWrite(message)]);
 
 /** Gives the id of the new thread. */
 export async function openThread({ subject, category, ...message }) {
   const { memberId, requestId: threadId } = message;
-  const data = { memberId, subject, category, status: 'open', updatedAt: serverTimestamp() };
-  await createOnce({ ref: doc(firebase.db, 'threads', threadId), data }, messageWrite({ ...message, threadId }));
+  const times = { updatedAt: serverTimestamp(), waitingSince: serverTimestamp() };
+  const thread = {
+    ref: doc(firebase.db, 'threads', threadId),
+    data: { memberId, subject, category, status: 'open', ...times },
+  };
+  await createOnce('threads', memberId, [thread, messageWrite({ ...message, threadId })]);
   return threadId;
 }
 
+// Both take `lastSeenId`, the newest message on screen.
 export const replyToThread = (reply) => callAsStaff('replyToThread', reply);
-export const closeThread = (threadId) => callAsStaff('closeThread', { threadId });
+export const closeThread = (seen) => callAsStaff('closeThread', seen);

@@ -1,8 +1,10 @@
-import { readAll } from '../support/database.js';
+import { allowancePath, HOURLY_ALLOWANCES } from '../../functions/shared/allowances.js';
+import { HOUR_MS } from '../../functions/shared/days.js';
+import { db, readAll } from '../support/database.js';
 import { MEDIA_URL } from '../support/media.js';
-import { actAs, addPerson, addStaff } from '../support/people.js';
+import { addMembers, addPerson, addStaff } from '../support/people.js';
 import { sampleImage } from '../support/sampleFiles.js';
-import { addLongThread, addThread } from '../support/threads.js';
+import { addLongThread, addMessage, addThread, handleThread } from '../support/threads.js';
 import { withoutTriggers } from '../support/triggers.js';
 import { chooseFile } from './support/files.js';
 import { expect, test } from './support/test.js';
@@ -43,6 +45,7 @@ test('a member asks with an image, staff answer and close, and a new message reo
   await send(desk, 'It has.');
   await phone.sees('It has.');
   await phone.sees('Answered');
+  await expect.poll(async () => (await readAll('notifications')).map(({ read }) => read)).toEqual([true, true]);
   await desk.tap('Close request');
   await desk.answer('Close request');
   await phone.sees('Closed');
@@ -141,7 +144,7 @@ test('a long thread opens at its newest message, follows new ones and pages back
   const isInView = (text) => expect(phone.text(text)).toBeInViewport({ ratio: 1 });
   await phone.visit(`/support/${thread.id}`);
   await isInView('Message 40');
-  await actAs(staff, 'replyToThread', { threadId: thread.id, text: 'Message 41' });
+  await handleThread(staff, 'replyToThread', thread, { text: 'Message 41' });
   await isInView('Message 41');
   // What a keyboard leaves of the screen.
   await phone.page.setViewportSize({ width: 390, height: 500 });
@@ -155,4 +158,56 @@ test('a long thread opens at its newest message, follows new ones and pages back
   await send(phone, 'Message 42');
   await hasSent(phone);
   await isInView('Message 42');
+});
+
+test('the inbox leads with the longest wait, warns of a deactivated member, and Close spares a new message', async ({
+  openPhone,
+}) => {
+  const [staff, [member]] = await Promise.all([addStaff(), addMembers([{ status: 'inactive' }])]);
+  const oldest = await addThread(member, { subject: 'Asked first', sentAt: new Date(Date.now() - 2 * HOUR_MS) });
+  await addThread(member, { subject: 'Asked second', sentAt: new Date(Date.now() - HOUR_MS) });
+  await addMessage(oldest, { text: 'Anyone?' });
+  const desk = await openPhone(staff);
+  await desk.tapTab('Inbox');
+  await desk.sees('Asked second');
+  const [first, second] = await Promise.all(
+    ['first', 'second'].map((word) => desk.text(`Asked ${word}`).boundingBox()),
+  );
+  expect(first.y).toBeLessThan(second.y);
+
+  await desk.tap(/Asked first/);
+  await desk.sees(/This account is deactivated/);
+  await desk.sees('Anyone?');
+  await desk.tap('Close request');
+  await addMessage(oldest, { text: 'One more thing' });
+  await desk.answer('Close request');
+  await desk.sees(/^Not closed/);
+  await desk.sees('Open');
+});
+
+test('opening a thread clears its unread mark, its links open, and a spent allowance keeps the text', async ({
+  openPhone,
+}) => {
+  const [member, staff] = await Promise.all([addPerson(), addStaff()]);
+  const thread = await addThread(member);
+  const unread = async () =>
+    (await readAll('notifications')).filter(({ memberId, read }) => memberId === member.id && !read);
+  await handleThread(staff, 'replyToThread', thread, { text: 'The form is at www.example.com/form, thanks.' });
+  expect(await unread()).toHaveLength(1);
+  const phone = await openPhone(member);
+  await phone.visit(`/support/${thread.id}`);
+  await expect.poll(unread).toEqual([]);
+
+  await phone.page.context().route('https://www.example.com/**', (route) => route.fulfill({ body: 'Form' }));
+  const [popup] = await Promise.all([
+    phone.page.context().waitForEvent('page'),
+    phone.role('link', 'example.com/form').click(),
+  ]);
+  await expect(popup).toHaveURL('https://www.example.com/form');
+  await popup.close();
+
+  await db.doc(allowancePath(member.id, 'messages')).set({ memberId: member.id, count: HOURLY_ALLOWANCES.messages });
+  await send(phone, 'Thank you');
+  await phone.sees('You can send 120 messages in an hour. Try again later.');
+  await expect(phone.field('Message')).toHaveValue('Thank you');
 });

@@ -65,7 +65,7 @@ const TABLE = {
   'rosterParts/0': { get: ['staff'], list: ['staff'] },
   'staffNotes/UID': { get: ['staff'] },
   'agency/contact': { get: ALL_ADMITTED },
-  'notifications/UID': { get: ['owner'] },
+  ...rowsOf(['notifications', 'allowances'], { get: ['owner'] }),
   ...rowsOf(['events', 'perks', 'bankInfo'], { get: ALL_ADMITTED, list: ALL_ADMITTED }),
   ...rowsOf(['credentials', 'receipts', 'outbox', 'sweeps', 'files', 'files/UID/chunks', 'anythingElse'], {}),
 };

@@ -1,23 +1,25 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, test } from 'node:test';
+import { wordNotice } from '../../functions/shared/notices/index.js';
 import { receiveMessage } from '../../functions/support/receiveMessage.js';
 import { db, readAll, readRecord } from '../support/database.js';
 import { mailTo } from '../support/mailbox.js';
 import { actAs, addMembers } from '../support/people.js';
 import { addFile } from '../support/sampleFiles.js';
 import { eventually, resetAgency } from '../support/stack.js';
-import { addMessage, addThread } from '../support/threads.js';
+import { addMessage, addThread, handleThread } from '../support/threads.js';
 
 let member, staff, thread;
 
 const statusOf = async () => (await readRecord(`threads/${thread.id}`)).status;
 const messages = () => readAll(`threads/${thread.id}/messages`);
 const noticesTo = async ({ id }) => (await readAll('notifications')).filter(({ memberId }) => memberId === id);
-const titlesTo = async (person) => (await noticesTo(person)).map(({ title }) => title);
+const titlesTo = async (person) => (await noticesTo(person)).map((notice) => wordNotice(notice).title);
 const staffAreTold = (title) => eventually(async () => assert.deepEqual(await titlesTo(staff), [title]));
-const reply = (input) => actAs(staff, 'replyToThread', { threadId: thread.id, text: 'It has.', ...input });
-const close = () => actAs(staff, 'closeThread', { threadId: thread.id });
+const reply = (input) => handleThread(staff, 'replyToThread', thread, { text: 'It has.', ...input });
+const close = (input) => handleThread(staff, 'closeThread', thread, input);
+const unreadOf = async (person) => (await noticesTo(person)).filter(({ read }) => !read).length;
 
 /** A member's message as of now on the database's clock, whose trigger the test delivers when it likes. */
 async function undelivered() {
@@ -36,8 +38,8 @@ describe('support', () => {
   test('a new request tells staff who it is about, by id only', async () => {
     const [notice] = await noticesTo(staff);
     assert.deepEqual(
-      [notice.title, notice.aboutMemberId, notice.target],
-      ['New support request', member.id, { screen: 'SupportThread', id: thread.id }],
+      [notice.type, notice.aboutMemberId, notice.target],
+      ['threadOpened', member.id, { screen: 'SupportThread', id: thread.id }],
     );
     assert.ok(!JSON.stringify(notice).includes(member.fullName));
   });
@@ -78,14 +80,36 @@ describe('support', () => {
       assert.equal(await statusOf(), 'open');
     });
 
-    test(`a late trigger tells staff, but leaves a thread that was since ${status}`, async () => {
+    test(`a late trigger leaves alone a thread that was read and since ${status}`, async () => {
       const late = await undelivered();
       await act();
       await receiveMessage(late);
-      await staffAreTold('New support message');
-      assert.equal(await statusOf(), status);
+      assert.deepEqual([await statusOf(), await unreadOf(staff)], [status, 0]);
+    });
+
+    test(`a thread that is ${status} is unread for its member, and for no colleague`, async () => {
+      const [colleague] = await addMembers([{ role: 'staff' }]);
+      await receiveMessage(await undelivered());
+      assert.equal(await unreadOf(colleague), 1);
+      await act();
+      assert.deepEqual([await unreadOf(member), await unreadOf(colleague)], [1, 0]);
     });
   }
+
+  test('a reply or a close that crosses a new message does not bury it', async () => {
+    await addMessage(thread, { text: 'One more thing' });
+    await assert.rejects(close({ lastSeenId: thread.id }), /has just written again/);
+    await reply({ lastSeenId: thread.id });
+    await staffAreTold('New support message');
+    assert.deepEqual([await statusOf(), await unreadOf(staff), (await messages()).length], ['open', 1, 3]);
+  });
+
+  test('a thread has waited since its first unanswered message', async () => {
+    await reply();
+    const [first, second] = [await undelivered(), await undelivered()];
+    for (const message of [first, second]) await receiveMessage(message);
+    assert.deepEqual((await readRecord(`threads/${thread.id}`)).waitingSince, first.sentAt);
+  });
 
   test('a repeated or overtaken trigger changes nothing', async () => {
     const [earlier, later] = [await undelivered(), await undelivered()];

@@ -1,17 +1,19 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { before, describe, test } from 'node:test';
+import { before, beforeEach, describe, test } from 'node:test';
 import {
   collection,
   deleteDoc,
   doc,
   getDoc,
   getDocs,
+  increment,
   serverTimestamp,
   setDoc,
   updateDoc,
   writeBatch,
 } from 'firebase/firestore';
+import { allowancePath, HOURLY_ALLOWANCES } from '../../functions/shared/allowances.js';
 import { LIMITS } from '../../functions/shared/limits.js';
 import { THREAD_CATEGORIES } from '../../functions/shared/support.js';
 import { db, readRecord } from '../support/database.js';
@@ -27,13 +29,21 @@ const messageOf = (threadId, fields) => ({
   ...fields,
 });
 
-function send({ as = own, id = randomUUID(), to = thread.id, ...fields } = {}) {
-  return setDoc(doc(as, 'threads', to, 'messages', id), messageOf(to, fields));
+function spend(as, kind, memberId, { path: spentOn }) {
+  const counted = { memberId, count: increment(1), spentOn };
+  return writeBatch(as).set(doc(as, allowancePath(memberId, kind)), counted, { merge: true });
 }
 
-function open({ as = own, id = randomUUID(), memberId = owner.id, isEmpty, ...fields } = {}) {
-  const request = { memberId, subject: 'Dues', category: 'other', status: 'open', updatedAt: serverTimestamp() };
-  const batch = writeBatch(as).set(doc(as, 'threads', id), { ...request, ...fields });
+function send({ as = own, id = randomUUID(), to = thread.id, isUncounted, ...fields } = {}) {
+  const [ref, message] = [doc(as, 'threads', to, 'messages', id), messageOf(to, fields)];
+  return (isUncounted ? writeBatch(as) : spend(as, 'messages', message.memberId, ref)).set(ref, message).commit();
+}
+
+function open({ as = own, id = randomUUID(), memberId = owner.id, isEmpty, isUncounted, ...fields } = {}) {
+  const times = { updatedAt: serverTimestamp(), waitingSince: serverTimestamp() };
+  const ref = doc(as, 'threads', id);
+  const batch = isUncounted ? writeBatch(as) : spend(as, 'threads', memberId, ref);
+  batch.set(ref, { memberId, subject: 'Dues', category: 'other', status: 'open', ...times, ...fields });
   if (!isEmpty) batch.set(doc(as, 'threads', id, 'messages', id), messageOf(id, { memberId }));
   return batch.commit();
 }
@@ -53,6 +63,29 @@ describe('support rules', () => {
     thread = await addThread(owner);
     // Until the trigger has started once, the emulator would start a process for each message.
     await eventually(async () => assert.ok((await readRecord(`threads/${thread.id}`)).announcedAt));
+  });
+
+  beforeEach(() => db.recursiveDelete(db.collection('allowances')));
+
+  for (const [kind, create] of Object.entries({ threads: open, messages: send })) {
+    test(`a member may create ${HOURLY_ALLOWANCES[kind]} ${kind} in an hour`, async () => {
+      const path = allowancePath(owner.id, kind);
+      await db.doc(path).set({ memberId: owner.id, count: HOURLY_ALLOWANCES[kind] - 1 });
+      await assertFails(create({ isUncounted: true }));
+      await assertSucceeds(create());
+      await assertFails(create());
+      await assertFails(setDoc(doc(own, path), { memberId: owner.id, count: 1, spentOn: '' }));
+      await assertFails(deleteDoc(doc(own, path)));
+    });
+  }
+
+  test("one count pays for one message, and nobody counts for someone else or for the server's kinds", async () => {
+    const [first, second] = [0, 1].map(() => doc(own, 'threads', thread.id, 'messages', randomUUID()));
+    const paidBatch = () => spend(own, 'messages', owner.id, first).set(first, messageOf(thread.id));
+    await assertFails(paidBatch().set(second, messageOf(thread.id)).commit());
+    await assertSucceeds(paidBatch().commit());
+    await assertFails(spend(own, 'messages', other.id, second).commit());
+    await assertFails(spend(own, 'cardStarts', owner.id, second).commit());
   });
 
   test('a thread is closed to other members, strangers and the signed-out', async () => {
@@ -110,6 +143,7 @@ describe('support rules', () => {
     const faults = [
       { status: 'answered' },
       { updatedAt: new Date(2099, 0) },
+      { waitingSince: new Date(2001, 0) },
       { announcedAt: new Date(2099, 0) },
       { category: 'gossip' },
       { subject: ' ' },

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { db, FieldValue } from '../../functions/core/admin.js';
 import { MINUTE_MS } from '../../functions/shared/days.js';
+import { actAs } from './people.js';
 
 const messageOf = ({ id: threadId, memberId }, fields) => ({
   ...{ memberId, threadId, senderRole: 'member', imageKey: null, sentAt: FieldValue.serverTimestamp() },
@@ -15,7 +16,14 @@ export async function addThread(member, fields = {}) {
   const ref = db.doc(`threads/${thread.id}`);
   await db
     .batch()
-    .set(ref, { memberId: member.id, subject, category, status: 'open', updatedAt: message.sentAt })
+    .set(ref, {
+      memberId: member.id,
+      subject,
+      category,
+      status: 'open',
+      updatedAt: message.sentAt,
+      waitingSince: message.sentAt,
+    })
     .set(ref.collection('messages').doc(thread.id), message)
     .commit();
   return thread;
@@ -39,4 +47,10 @@ export async function addLongThread(member, length, fields) {
   }
   await writer.close();
   return thread;
+}
+
+/** Replies to a thread or closes it, as staff who have read all of it unless `input` names a `lastSeenId`. */
+export async function handleThread(staff, action, { id: threadId }, input) {
+  const { docs } = await db.collection(`threads/${threadId}/messages`).orderBy('sentAt', 'desc').limit(1).get();
+  return actAs(staff, action, { threadId, lastSeenId: docs[0].id, ...input });
 }

@@ -1,16 +1,18 @@
-const REPLY = 'Found it, thank you. It is in your payment history now.';
+import { t } from '../../functions/shared/language.js';
+
+const LINK_IN_REPLY = 'example.com/makbuz';
 
 export default ({ threadId, supportImageKey }) => [
-  { name: 'support', role: 'member', path: 'support', sees: 'Transfer without my reference code' },
-  { name: 'new-request', role: 'member', path: 'new-request', sees: 'Send request' },
-  { name: 'thread', role: 'member', path: `support/${threadId}`, sees: REPLY },
+  { name: 'support', role: 'member', path: 'support', sees: 'Referans kodsuz havale' },
+  { name: 'new-request', role: 'member', path: 'new-request', sees: t('support.request.send') },
+  { name: 'thread', role: 'member', path: `support/${threadId}`, sees: LINK_IN_REPLY },
   {
     name: 'support-image',
     role: 'member',
     path: `support-images/${encodeURIComponent(supportImageKey)}`,
-    sees: 'Image',
+    sees: t('support.image.title'),
   },
-  { name: 'support-inbox', role: 'staff', path: 'inbox', sees: 'Working abroad this summer' },
-  { name: 'closed-requests', role: 'staff', path: 'closed-requests', sees: 'New hair colour on my setcard' },
-  { name: 'staff-thread', role: 'staff', path: `support/${threadId}`, sees: REPLY },
+  { name: 'support-inbox', role: 'staff', path: 'inbox', sees: 'Yazın yurt dışında çalışmak' },
+  { name: 'closed-requests', role: 'staff', path: 'closed-requests', sees: 'Set kartımdaki saç rengi' },
+  { name: 'staff-thread', role: 'staff', path: `support/${threadId}`, sees: LINK_IN_REPLY },
 ];

@@ -1,14 +1,14 @@
 import { SegmentedPage } from '../../../components/SegmentedPage';
+import { t } from '../../../functions/shared/language.js';
 import { NotificationList } from '../../notifications/NotificationList';
 import { DeletionQueue } from '../deletion/DeletionQueue';
 import { SupportInbox } from '../support/SupportInbox';
 
-const PARTS = {
-  support: { label: 'Support', List: SupportInbox },
-  notifications: { label: 'Notifications', List: NotificationList },
-  deletions: { label: 'Deletions', List: DeletionQueue },
-};
-
 export function StaffInboxScreen() {
-  return <SegmentedPage title="Inbox" parts={PARTS} />;
+  const parts = {
+    support: { label: t('support.title'), List: SupportInbox },
+    notifications: { label: t('support.inbox.notifications'), List: NotificationList },
+    deletions: { label: t('support.inbox.deletions'), List: DeletionQueue },
+  };
+  return <SegmentedPage title={t('support.inbox.title')} parts={parts} />;
 }

@@ -1,21 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
+import { LiveList } from '../../../components/LiveList';
+import { Page } from '../../../components/Page';
 import { Row } from '../../../components/Row';
-import { ongoingThreadsSource } from '../../../src/firebase/threads';
-import { StaffThreadList } from './StaffThreadList';
-
-const HEADINGS = { open: 'Waiting for you', answered: 'Waiting for the member' };
-const EMPTY = { icon: 'chatbubbles-outline', title: 'Nothing to answer', message: "Members' requests appear here." };
+import { t } from '../../../functions/shared/language.js';
+import { closedThreadsSource, ongoingThreadsSource } from '../../../src/firebase/threads';
+import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
+import { usePagedLive } from '../../../src/hooks/usePagedLive';
+import { ThreadRow } from '../../support/ThreadRow';
 
 export function SupportInbox() {
   const navigation = useNavigation();
+  const openClosed = () => navigation.navigate('ClosedThreads');
   return (
-    <StaffThreadList
+    <ThreadList
       sourceOf={ongoingThreadsSource}
-      groupOf={({ status }) => HEADINGS[status]}
-      header={
-        <Row icon="archive-outline" title="Closed requests" onPress={() => navigation.navigate('ClosedThreads')} />
-      }
-      empty={EMPTY}
+      groupOf={({ status }) => t(`support.inbox.heading.${status}`)}
+      header={<Row icon="archive-outline" title={t('support.closed.title')} onPress={openClosed} />}
+      empty={{ icon: 'chatbubbles-outline', title: t('support.inbox.empty'), message: t('support.inbox.emptyMessage') }}
+    />
+  );
+}
+
+export function ClosedThreadsScreen() {
+  return (
+    <Page title={t('support.closed.title')} scrolls={false}>
+      <ThreadList
+        sourceOf={closedThreadsSource}
+        empty={{ icon: 'archive-outline', title: t('support.closed.empty'), message: t('support.closed.emptyMessage') }}
+      />
+    </Page>
+  );
+}
+
+function ThreadList({ sourceOf, ...list }) {
+  const threads = usePagedLive(sourceOf);
+  const findMember = useMemberLookup(threads.data?.map(({ memberId }) => memberId));
+  return (
+    <LiveList
+      live={threads}
+      renderRow={(thread) => (
+        <ThreadRow thread={thread} time={thread.waitingSince} memberName={findMember(thread.memberId)?.fullName} />
+      )}
+      {...list}
     />
   );
 }

@@ -20,15 +20,18 @@ export default async function seedPayments({ staff, member, members, today }) {
   const plan = ({ id: memberId }, total, count, daysAgo) =>
     actAs(staff, 'setInstallmentPlan', { memberId, total, count, firstDueDate: shiftDay(today, -daysAgo) });
 
-  const chargeId = await record(member, 24, 'recordCharge', { amount: '2500', description: 'Portfolio shoot' });
-  await record(member, 23, 'recordAdjustment', { amount: '500', description: 'New faces discount' });
+  const chargeId = await record(member, 24, 'recordCharge', { amount: '2500', description: 'Portfolyo çekimi' });
+  await record(member, 23, 'recordAdjustment', { amount: '500', description: 'Yeni yüz indirimi' });
   await plan(member, '2000', '4', 12);
   const cardPaymentId = await payByCard(member, 13, '500');
 
   const latePayer = members[2];
-  await record(latePayer, 50, 'recordCharge', { amount: '4800', description: 'Runway course' });
+  await record(latePayer, 50, 'recordCharge', { amount: '4800', description: 'Podyum eğitimi' });
   await plan(latePayer, '4800', '6', 40);
   await record(latePayer, 38, 'recordPayment', { amount: '1000', method: 'transfer' });
+  const printing = { amount: '450', description: 'Set kartı baskısı' };
+  await record(latePayer, 12, 'recordCharge', { ...printing, dueDate: shiftDay(today, -2) });
+  await record(members[1], 3, 'recordCharge', { ...printing, dueDate: shiftDay(today, 10) });
 
   await actAs(staff, 'saveBankDetails', {
     bankName: 'Örnek Bankası',

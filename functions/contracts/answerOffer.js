@@ -3,6 +3,7 @@ import { db } from '../core/admin.js';
 import { isPastExpiry } from '../core/expireDue.js';
 import { requireMember, requireOwnRecord } from '../core/records.js';
 import { recordId } from '../shared/fields.js';
+import { t } from '../shared/language.js';
 import { declineSchema } from '../shared/offers.js';
 import { Refusal } from '../shared/refusal.js';
 import { expireOffer } from './expiry.js';
@@ -15,9 +16,7 @@ export const answerOffer = {
     const outcome = await db.runTransaction(async (transaction) => {
       await requireMember(caller.id, transaction);
       const offer = await requireOwnRecord(caller, `offers/${id}`, 'offer', transaction);
-      if (offer.revision !== revision) {
-        throw new Refusal('The agency has changed this offer. Read it again before you answer.', { reason: 'revised' });
-      }
+      if (offer.revision !== revision) throw new Refusal(t('contracts.refusal.revised'), { reason: 'revised' });
       if (offer.status === status || offer.status === 'expired') return offer.status;
       requireUnanswered(offer);
       // Marked at once, so that a phone with a slow clock stops showing it as open.
@@ -33,6 +32,6 @@ export const answerOffer = {
       await notifyStaffOfOutcome(transaction, offer, { status, now });
       return status;
     });
-    if (outcome === 'expired') throw new Refusal('This offer has expired.', { reason: 'too-late' });
+    if (outcome === 'expired') throw new Refusal(t('contracts.refusal.expired'), { reason: 'too-late' });
   },
 };

@@ -22,7 +22,7 @@ export async function expireOffer(transaction, offer, now) {
 
 async function expireContract(transaction, contract, now) {
   if (await mayNotifyAbout(contract, transaction)) {
-    notifyOfContract(transaction, contract, { occasion: contract.endDate, title: 'Your contract has ended', now });
+    notifyOfContract(transaction, contract, { occasion: contract.endDate, variant: 'ended', now });
   }
   transaction.update(db.doc(`contracts/${contract.id}`), { status: 'expired' });
 }

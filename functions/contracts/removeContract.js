@@ -18,13 +18,7 @@ export const removeContract = {
       const { docs: renewals } = await transaction.get(db.collection('offers').where('contractId', '==', id));
       const notices = await listNoticesOf(transaction, contract, renewals);
       for (const { ref } of [snapshot, ...renewals, ...notices]) transaction.delete(ref);
-      notifyOfContract(transaction, contract, {
-        occasion: 'removed',
-        title: 'The agency removed a contract',
-        body: 'It had been added to your account by mistake.',
-        target: { screen: 'Contracts' },
-        now,
-      });
+      notifyOfContract(transaction, contract, { occasion: 'removed', type: 'contractRemoved', values: {}, now });
       return contract.documentKey;
     });
     if (documentKey) await removeFile(documentKey, { isKept: isAttached });

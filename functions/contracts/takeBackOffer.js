@@ -1,7 +1,10 @@
 import * as z from 'zod';
 import { db } from '../core/admin.js';
-import { recordOf, requireMember } from '../core/records.js';
+import { recordOf, requireMember, requireRecord } from '../core/records.js';
 import { recordId } from '../shared/fields.js';
+import { t } from '../shared/language.js';
+import { awaitsAgency } from '../shared/offers.js';
+import { Refusal } from '../shared/refusal.js';
 import { requireUnanswered } from './guards.js';
 import { notifyOfOffer } from './notices.js';
 
@@ -16,11 +19,20 @@ export const takeBackOffer = {
       requireUnanswered(offer);
       await requireMember(offer.memberId, transaction);
       transaction.delete(ref);
-      notifyOfOffer(transaction, offer, {
-        title: `The agency took back a ${offer.kind} offer`,
-        body: 'You do not need to answer it.',
-        target: { screen: 'Contracts', id: offer.id },
-        now,
-      });
+      notifyOfOffer(transaction, offer, { type: 'offerTakenBack', now });
+    }),
+};
+
+/** For an accepted offer that has not taken effect. It stays, as the record of the member's answer. */
+export const withdrawOffer = {
+  schema: z.object({ id: recordId }),
+  run: ({ input: { id }, now }) =>
+    db.runTransaction(async (transaction) => {
+      const offer = await requireRecord(`offers/${id}`, 'offer', transaction);
+      if (offer.voidedAt) return;
+      if (!awaitsAgency(offer)) throw new Refusal(t('contracts.refusal.notToWithdraw'));
+      await requireMember(offer.memberId, transaction);
+      transaction.update(db.doc(`offers/${id}`), { voidedAt: now });
+      notifyOfOffer(transaction, offer, { type: 'offerWithdrawn', now });
     }),
 };

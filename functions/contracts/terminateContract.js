@@ -3,13 +3,13 @@ import { db } from '../core/admin.js';
 import { recordsOf, requireMember, requireRecord } from '../core/records.js';
 import { dayAt } from '../core/time.js';
 import { recordId } from '../shared/fields.js';
-import { awaitsConfirmation } from '../shared/offers.js';
+import { awaitsAgency } from '../shared/offers.js';
 import { notifyOfContract } from './notices.js';
 
 function closeRenewal(transaction, offer, now) {
   const ref = db.doc(`offers/${offer.id}`);
   if (offer.status === 'pending') transaction.update(ref, { status: 'expired', expiresAt: now, answerBy: dayAt(now) });
-  if (awaitsConfirmation(offer)) transaction.update(ref, { voidedAt: now });
+  if (awaitsAgency(offer)) transaction.update(ref, { voidedAt: now });
 }
 
 export const terminateContract = {
@@ -22,6 +22,6 @@ export const terminateContract = {
       const renewals = await transaction.get(db.collection('offers').where('contractId', '==', id));
       for (const renewal of recordsOf(renewals)) closeRenewal(transaction, renewal, now);
       transaction.update(db.doc(`contracts/${id}`), { status: 'terminated', terminatedOn: dayAt(now) });
-      notifyOfContract(transaction, contract, { occasion: 'terminated', title: 'Your contract was terminated', now });
+      notifyOfContract(transaction, contract, { occasion: 'terminated', variant: 'terminated', now });
     }),
 };

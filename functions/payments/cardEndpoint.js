@@ -1,4 +1,5 @@
 import { requestId } from '../shared/fields.js';
+import { AGENCY_LANGUAGE, inLanguage, LANGUAGE_CODES, saying } from '../shared/language.js';
 import { PAYMENTS_LINK } from '../shared/payments.js';
 import { hasGateway, requireGateway } from './gateway.js';
 import { settlePayment } from './settlePayment.js';
@@ -14,15 +15,18 @@ async function receiveWebhook({ headers, rawBody = Buffer.alloc(0) }, response) 
 }
 
 /** Leads back to the app and nowhere else. Coming here proves nothing, so it changes nothing. */
-function sendBackToApp({ query: { reference } }, response) {
+function sendBackToApp(request, response) {
+  const { reference } = request.query;
+  const language = request.acceptsLanguages(LANGUAGE_CODES) || AGENCY_LANGUAGE;
+  const label = inLanguage(language, saying('payments.card.backToApp'));
   const link = isReference(reference) ? `${PAYMENTS_LINK}/card/${reference}` : PAYMENTS_LINK;
   // The web build's popup can close itself. A phone follows the link, by a tap if its browser insists on one.
   response.send(`<!doctype html>
-<html lang="en">
+<html lang="${language}">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="color-scheme" content="dark">
 <title>Kulis</title>
-<a href="${link}" style="display: block; padding: 40vh 0; color: inherit; font: bold 22px system-ui; text-align: center">Return to Kulis</a>
+<a href="${link}" style="display: block; padding: 40vh 0; color: inherit; font: bold 22px system-ui; text-align: center">${label}</a>
 <script>window.close(); if (!window.closed) location.replace(document.links[0].href);</script>
 </html>`);
 }

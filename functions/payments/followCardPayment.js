@@ -1,13 +1,20 @@
 import * as z from 'zod';
 import { requireOwnRecord } from '../core/records.js';
 import { recordId } from '../shared/fields.js';
-import { CARD_BLOCKED_BY_DELETION } from '../shared/payments.js';
+import { t } from '../shared/language.js';
 import { Refusal } from '../shared/refusal.js';
+import { balanceRef } from './books.js';
 import { askGateway } from './gateway.js';
 import { settlePayment } from './settlePayment.js';
 
 export function requireMayPay({ status }) {
-  if (status === 'deletion_pending') throw new Refusal(CARD_BLOCKED_BY_DELETION, { reason: 'deletion-pending' });
+  if (status === 'deletion_pending') throw new Refusal(t('payments.obstacle.deletion'), { reason: 'deletion-pending' });
+}
+
+/** A transfer or a reversal may have been recorded since the payment began. */
+async function requireStillOwed({ memberId, amount }) {
+  const owed = (await balanceRef(memberId).get()).get('amount');
+  if (amount > owed) throw new Refusal(t('payments.card.overtaken.message'), { reason: 'not-owed' });
 }
 
 /**
@@ -17,7 +24,10 @@ export function requireMayPay({ status }) {
 export async function followPayment(method, { caller, input: { id }, now }) {
   const entry = await requireOwnRecord(caller, `ledger/${id}`, 'payment');
   if (entry.status !== 'pending') return { id, isAnswered: true, url: null };
-  if (method === 'start') requireMayPay(caller);
+  if (method === 'start') {
+    requireMayPay(caller);
+    await requireStillOwed(entry);
+  }
   const report = await askGateway(method, entry);
   if (report) await settlePayment(report, now);
   return {

@@ -13,17 +13,16 @@
 import { pathToFileURL } from 'node:url';
 import * as logger from 'firebase-functions/logger';
 import { toKurus } from '../shared/amount.js';
+import { t } from '../shared/language.js';
+import { CURRENCY } from '../shared/payments.js';
 import { Refusal } from '../shared/refusal.js';
 
-export const CURRENCY = 'TRY';
 const PATIENCE_MS = 7000;
 
 export const hasGateway = () => Boolean(process.env.KULIS_CARD_ADAPTER);
 
 export async function requireGateway() {
-  if (!hasGateway()) {
-    throw new Refusal('Card payments are not set up. Pay by bank transfer instead.', { reason: 'no-gateway' });
-  }
+  if (!hasGateway()) throw new Refusal(t('payments.obstacle.noGateway'), { reason: 'no-gateway' });
   return (await import(pathToFileURL(process.env.KULIS_CARD_ADAPTER))).default;
 }
 

@@ -1,15 +1,14 @@
 import { onRequest } from 'firebase-functions/https';
+import { keyedRecord, ownedRecords } from '../core/memberData.js';
 import { answerGateway } from './cardEndpoint.js';
-import { endInstallmentPlan } from './endInstallmentPlan.js';
 import { cancelCardPayment, checkCardPayment, continueCardPayment } from './followCardPayment.js';
-import { offersCardPayment } from './offersCardPayment.js';
+import { endInstallmentPlan, setInstallmentPlan } from './installmentPlan.js';
 import { recheckPayments } from './recheckPayments.js';
 import { recordAdjustment, recordCharge, recordPayment } from './recordEntry.js';
 import { remindOfInstallments } from './remindOfInstallments.js';
 import { reverseEntry } from './reverseEntry.js';
 import { saveBankDetails } from './saveBankDetails.js';
-import { setInstallmentPlan } from './setInstallmentPlan.js';
-import { startCardPayment } from './startCardPayment.js';
+import { offersCardPayment, startCardPayment } from './startCardPayment.js';
 
 export const card = onRequest(answerGateway);
 
@@ -25,4 +24,5 @@ export default {
     saveBankDetails,
   },
   sweepSteps: [recheckPayments, remindOfInstallments],
+  memberData: [ownedRecords('ledger'), keyedRecord('balances'), keyedRecord('installmentPlans')],
 };

@@ -1,38 +1,33 @@
+import { applyScholarship } from '../contracts/scholarships.js';
 import { requireMember } from '../core/records.js';
 import { runOnce } from '../core/runOnce.js';
-import { showAmount, toLira } from '../shared/amount.js';
-import { applyEntry } from '../shared/dues.js';
+import { toLira } from '../shared/amount.js';
 import { recordId, requestId } from '../shared/fields.js';
-import { LEDGER_SCHEMAS, RECORDED_METHODS } from '../shared/payments.js';
-import { BLANK_ENTRY, entryRef, readBooks, tellPayer, writeBooks } from './books.js';
+import { LEDGER_SCHEMAS } from '../shared/payments.js';
+import { BLANK_ENTRY, postEntry, readBooks } from './books.js';
 
-const recordEntry = (type, title) => ({
-  schema: LEDGER_SCHEMAS[type].extend({ memberId: recordId, requestId }),
+const recordEntry = (type) => ({
+  schema: LEDGER_SCHEMAS[type].safeExtend({ memberId: recordId, requestId }),
   run: (request) =>
     runOnce(request, async (transaction) => {
-      const { input, now } = request;
-      const { requestId: id, memberId, amount, ...details } = input;
-      await requireMember(memberId, transaction);
-      const books = await readBooks(transaction, memberId);
+      const { requestId: id, amount, offerId, ...details } = request.input;
+      const member = await requireMember(details.memberId, transaction);
+      const books = await readBooks(transaction, member.id);
       const entry = {
         ...BLANK_ENTRY,
         ...details,
-        memberId,
+        id,
         type,
         amount: toLira(amount),
-        description: details.description || RECORDED_METHODS[details.method],
-        status: 'succeeded',
+        offerId: offerId || null,
         planId: books.plan?.planId ?? null,
-        createdAt: now,
       };
-      transaction.create(entryRef(id), entry);
-      writeBooks(transaction, applyEntry(books, entry), now);
-      const body = `${showAmount(amount)} · ${entry.description}`;
-      tellPayer(transaction, memberId, { id: `ledger_${id}`, title, body, mail: true, now });
+      if (offerId) await applyScholarship(transaction, member, entry, request.now);
+      postEntry(transaction, books, entry, request.now);
       return { id };
     }),
 });
 
-export const recordCharge = recordEntry('charge', 'A charge was added to your balance');
-export const recordPayment = recordEntry('payment', 'Your payment was received');
-export const recordAdjustment = recordEntry('adjustment', 'Your balance was reduced');
+export const recordCharge = recordEntry('charge');
+export const recordPayment = recordEntry('payment');
+export const recordAdjustment = recordEntry('adjustment');

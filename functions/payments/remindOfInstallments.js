@@ -2,15 +2,11 @@ import { db } from '../core/admin.js';
 import { attemptEach } from '../core/attemptEach.js';
 import { isWritable } from '../core/records.js';
 import { dayAt, instantOf } from '../core/time.js';
-import { showLira } from '../shared/amount.js';
+import { notify } from '../notifications/notify.js';
 import { shiftDay } from '../shared/days.js';
-import { scheduleOf } from '../shared/dues.js';
-import { tellPayer } from './books.js';
 
 const DAYS_FROM_DUE = [-3, 1];
 const REMINDER_CLOCK = '09:00';
-
-const spellDay = (day) => new Date(day).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 
 /** Each moment at which an item, if it is still unpaid, is worth a reminder. Earliest first. */
 export function remindersOf(items) {
@@ -25,18 +21,18 @@ function remind(planRef, now) {
     const [member, plan] = snapshots.map((snapshot) => snapshot.data());
     if (!isWritable(member) || !plan?.remindAt || plan.remindAt.toDate() > now) return;
 
-    const reminders = remindersOf(scheduleOf(plan));
-    transaction.update(planRef, { remindAt: reminders.find(({ at }) => at > now)?.at ?? null });
+    transaction.update(planRef, { remindAt: remindersOf(plan.agreed).find(({ at }) => at > now)?.at ?? null });
     // A plan that starts in the past has several behind it, and one is enough.
-    const latest = reminders.findLast(({ item, at }) => !item.paid && at >= plan.remindAt.toDate() && at <= now);
+    const isDue = ({ item, at }) => !item.paid && at >= plan.remindAt.toDate() && at <= now;
+    const latest = remindersOf(plan.items).findLast(isDue);
     if (!latest) return;
     const { no, dueDate, remainder } = latest.item;
-    const isLate = dueDate < dayAt(now);
-    tellPayer(transaction, plan.memberId, {
-      id: `plan_${plan.planId}_${no}_${isLate ? 'overdue' : 'due'}`,
-      title: isLate ? 'An installment is overdue' : 'An installment is due soon',
-      body: `${showLira(remainder)} ${isLate ? 'was' : 'is'} due on ${spellDay(dueDate)}.`,
-      mail: true,
+    const status = dueDate < dayAt(now) ? 'overdue' : 'due';
+    notify(transaction, {
+      id: `plan_${plan.planId}_${no}_${status}`,
+      memberIds: [plan.memberId],
+      type: 'installmentReminder',
+      values: { status, amount: remainder, day: dueDate },
       now,
     });
   });

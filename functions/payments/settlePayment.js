@@ -2,24 +2,21 @@ import * as logger from 'firebase-functions/logger';
 import { db, FieldValue } from '../core/admin.js';
 import { isWritable, recordOf } from '../core/records.js';
 import { listStaffIds, notify } from '../notifications/notify.js';
-import { showAmount, showLira, toKurus, toLira } from '../shared/amount.js';
-import { applyEntry } from '../shared/dues.js';
-import { entryRef, readBooks, tellPayer, writeBooks } from './books.js';
-import { CURRENCY } from './gateway.js';
+import { toKurus, toLira } from '../shared/amount.js';
+import { CURRENCY } from '../shared/payments.js';
+import { entryRef, readBooks, withEntry, writeBooks } from './books.js';
 
 const FINISHED_STATES = ['succeeded', 'declined', 'cancelled', 'expired', 'unconfirmed'];
+/** The failures after which staff must look at the gateway. */
+const DOUBTS = ['mismatch', 'unconfirmed'];
 
-const BEING_CHECKED = { title: 'The agency is checking your card payment', mail: true };
 const NOTICES = {
-  succeeded: { title: 'Your card payment was received', mail: true },
-  declined: { title: 'Your card payment was declined' },
-  expired: { title: 'Your card payment was not completed' },
-  mismatch: BEING_CHECKED,
-  unconfirmed: BEING_CHECKED,
+  succeeded: 'cardPaid',
+  declined: 'cardFailed',
+  expired: 'cardFailed',
+  mismatch: 'cardInDoubt',
+  unconfirmed: 'cardInDoubt',
 };
-
-const NOT_CREDITED = 'Nothing was credited: record what the gateway shows.';
-const CREDITED_AFTER_ALL = 'The bank has confirmed it after all. If you recorded it yourself, reverse that entry.';
 
 /** What a report changes: 'succeeded', the cause of a failure, or null for nothing. */
 function findOutcome(entry, { state, kurus, currency }) {
@@ -32,24 +29,13 @@ function findOutcome(entry, { state, kurus, currency }) {
   return entry.status === 'failed' ? null : state;
 }
 
-/** Why staff must look at the gateway, or '' if they need not. */
-function describeDoubt(outcome, entry, { kurus, currency, providerRef }) {
-  if (outcome === 'unconfirmed') return `The bank never said how payment ${providerRef ?? entry.id} ended.`;
-  if (outcome !== 'mismatch') return '';
-  const charged = currency === CURRENCY ? showAmount(kurus) : `${toLira(kurus)} ${currency}`;
-  return `The card was charged ${charged} instead of ${showLira(entry.amount)}, under ${providerRef}.`;
-}
-
-async function referToStaff(transaction, entry, body, now) {
+async function referToStaff(transaction, { id, memberId, failure, amount, charged, providerRef }, now) {
   notify(transaction, {
-    id: `card_${entry.id}_review`,
+    id: `card_${id}_review`,
     memberIds: await listStaffIds(),
-    kind: 'payment',
-    title: 'A card payment needs checking',
-    body,
-    target: { screen: 'MemberPayments' },
-    aboutMemberId: entry.memberId,
-    mail: true,
+    type: 'cardNeedsChecking',
+    values: { id, failure, amount, charged, providerRef },
+    aboutMemberId: memberId,
     now,
   });
 }
@@ -75,23 +61,23 @@ export async function settlePayment(report, now) {
     const changes = {
       status: isPaid ? 'succeeded' : 'failed',
       failure: isPaid ? null : outcome,
-      reason: describeDoubt(outcome, entry, report),
+      charged: outcome === 'mismatch' ? { amount: toLira(report.kurus), currency: report.currency } : null,
       providerRef,
       planId: books.plan?.planId ?? null,
       settledAt: now,
-      recheckAt: FieldValue.delete(),
     };
-    transaction.update(entryRef(entry.id), changes);
-    writeBooks(transaction, isPaid ? applyEntry(books, { ...entry, ...changes }) : books, now);
+    const settled = { ...entry, ...changes };
+    transaction.update(entryRef(entry.id), { ...changes, recheckAt: FieldValue.delete() });
+    writeBooks(transaction, isPaid ? withEntry(books, settled, now) : books, now);
 
-    if (changes.reason) await referToStaff(transaction, entry, `${NOT_CREDITED} ${changes.reason}`, now);
-    else if (entry.reason) await referToStaff(transaction, entry, CREDITED_AFTER_ALL, now);
+    if (DOUBTS.includes(outcome) || DOUBTS.includes(entry.failure)) await referToStaff(transaction, settled, now);
     if (!NOTICES[outcome]) return;
-    tellPayer(transaction, entry.memberId, {
-      ...NOTICES[outcome],
+    notify(transaction, {
       id: `card_${entry.id}_${outcome}`,
-      body: showLira(entry.amount),
-      target: { screen: 'CardPayment', id: entry.id },
+      memberIds: [entry.memberId],
+      type: NOTICES[outcome],
+      values: { status: outcome, amount: entry.amount },
+      targetId: entry.id,
       now,
     });
   });

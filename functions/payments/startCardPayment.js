@@ -1,36 +1,39 @@
+import * as z from 'zod';
+import { spendAllowance } from '../core/allowance.js';
 import { requireMember } from '../core/records.js';
 import { runOnce } from '../core/runOnce.js';
 import { toLira } from '../shared/amount.js';
 import { requestId } from '../shared/fields.js';
+import { t } from '../shared/language.js';
 import { cardPaymentSchema, findAmountFault } from '../shared/payments.js';
 import { Refusal } from '../shared/refusal.js';
-import { BLANK_ENTRY, entryRef, readBooks, writeBooks } from './books.js';
+import { balanceRef, BLANK_ENTRY, entryRef, readBalance } from './books.js';
 import { followPayment, requireMayPay } from './followCardPayment.js';
-import { requireGateway } from './gateway.js';
+import { hasGateway, requireGateway } from './gateway.js';
 import { RECHECK_AFTER_MS } from './recheckPayments.js';
 
 async function writePendingEntry(transaction, { caller, input: { requestId: id, amount }, now }) {
   requireMayPay(await requireMember(caller.id, transaction));
-  const books = await readBooks(transaction, caller.id);
-  if (books.pendingPaymentId) {
-    throw new Refusal('Another card payment is still pending. Finish or cancel it first.', { reason: 'pending' });
-  }
-  const fault = findAmountFault(amount, books);
+  const balance = await readBalance(transaction, caller.id);
+  if (balance.pendingPaymentId) throw new Refusal(t('payments.obstacle.pending'), { reason: 'pending' });
+  const fault = findAmountFault(amount, balance);
   if (fault) throw new Refusal(fault, { field: 'amount' });
+  await spendAllowance(transaction, caller.id, 'cardStarts');
 
   transaction.create(entryRef(id), {
     ...BLANK_ENTRY,
     memberId: caller.id,
     type: 'payment',
     amount: toLira(amount),
-    description: 'Card payment',
     method: 'card',
     status: 'pending',
     recheckAt: new Date(now.getTime() + RECHECK_AFTER_MS),
     createdAt: now,
   });
-  writeBooks(transaction, { ...books, pendingPaymentId: id }, now);
+  transaction.update(balanceRef(caller.id), { pendingPaymentId: id, updatedAt: now });
 }
+
+export const offersCardPayment = { schema: z.object({}), run: hasGateway };
 
 export const startCardPayment = {
   schema: cardPaymentSchema().extend({ requestId }),

@@ -1,7 +1,13 @@
 // Documents hold lira. Every sum and comparison here is in whole kuruş.
 import { toKurus, toLira } from './amount.js';
+import { correctLedger, isCharge } from './corrections.js';
 
-const clamp = (kurus, most) => Math.max(0, Math.min(kurus, most));
+/** Sorts after every real due date. */
+export const NO_DUE_DATE = '2999-12-31';
+const SIGNS = { charge: 1, payment: -1, adjustment: -1 };
+
+/** Null for a type that this release does not know. */
+export const effectOnBalance = ({ type, amount }) => (type in SIGNS ? SIGNS[type] * toKurus(amount) : null);
 
 /** The same date in a later month, or that month's last day if it is shorter. */
 function shiftMonth(day, count) {
@@ -17,65 +23,87 @@ export function splitInstallments({ total, count, firstDueDate }) {
     no: place + 1,
     dueDate: shiftMonth(firstDueDate, place),
     amount: toLira(place < count - 1 ? share : total - share * place),
-    paid: false,
   }));
 }
 
-/** What each item gets when `kurus` fills them oldest first. */
-function fillInOrder(items, kurus) {
-  let left = kurus;
-  return items.map((item) => {
-    const share = clamp(left, toKurus(item.amount));
-    left -= share;
-    return { item, share, remainder: toKurus(item.amount) - share };
+const dueTime = ({ dueDate }) => Date.parse(dueDate ?? NO_DUE_DATE);
+const soonestFirst = (debts) => [...debts].sort((a, b) => dueTime(a) - dueTime(b));
+
+/** Takes `kurus` off what is `left` of each debt in turn, and gives what remains of it. */
+function cover(debts, kurus) {
+  return debts.reduce((unspent, debt) => {
+    const share = Math.min(unspent, debt.left);
+    debt.left -= share;
+    return unspent - share;
+  }, kurus);
+}
+
+/** A plan takes over the largest charges first. If one has been reversed, it loses its last items, or all of them. */
+function startPlan(agreed, charges) {
+  const largestFirst = [...charges].sort((a, b) => b.size - a.size);
+  return agreed.flatMap((item) => {
+    const left = toKurus(item.amount) - cover(largestFirst, toKurus(item.amount));
+    return left > 0 ? [{ ...item, amount: toLira(left), left }] : [];
   });
 }
 
-/** A plan's items, each with the `remainder` still to pay, in lira. */
-export function scheduleOf({ items, credited }) {
-  return fillInOrder(items, toKurus(credited)).map(({ item, remainder }) => ({
-    ...item,
-    remainder: toLira(remainder),
-  }));
+function listDatedCharges(charges) {
+  const byId = new Map();
+  for (const { id, dueDate, left } of soonestFirst(charges)) {
+    if (dueDate && left > 0) byId.set(id, { id, dueDate, left: left + (byId.get(id)?.left ?? 0) });
+  }
+  return [...byId.values()].map(({ left, ...charge }) => ({ ...charge, remainder: toLira(left) }));
 }
-
-/** A plan never asks for more than is owed: a reversed charge takes its last items away, or all of it. */
-function fitPlan(plan, credited, owed) {
-  const total = Math.min(toKurus(plan.total), credited + Math.max(owed, 0));
-  if (total === 0) return null;
-  const kept = fillInOrder(plan.items, total)
-    .filter(({ share }) => share > 0)
-    .map(({ item, share }) => ({ ...item, amount: toLira(share) }));
-  const items = fillInOrder(kept, credited).map(({ item, remainder }) => ({ ...item, paid: remainder === 0 }));
-  return { ...plan, total: toLira(total), credited: toLira(credited), items };
-}
-
-export const effectOnBalance = ({ type, amount }) => toKurus(type === 'charge' ? amount : -amount);
 
 /**
- * A member's books, `{ owed, plan }`, after one more succeeded entry. A reversal has the type and `planId` of the
- * entry that it undoes and the opposite amount, so it takes back from a plan only what that plan was given.
+ * What a member's succeeded `entries`, in order, and their `plan` (or null) come to: kuruş `owed`, the `installments`,
+ * and the unpaid `charges` outside the plan that have a due date. A credit covers installments oldest first, and then
+ * other charges as they fall due.
  */
-export function applyEntry(books, entry) {
-  const owed = books.owed + effectOnBalance(entry);
-  const { plan } = books;
-  if (!plan) return { ...books, owed };
-  const countsTowardPlan = entry.type !== 'charge' && entry.planId === plan.planId;
-  const credited = toKurus(plan.credited) + (countsTowardPlan ? toKurus(entry.amount) : 0);
-  return { ...books, owed, plan: fitPlan(plan, credited, owed) };
+export function workOutDues(entries, plan) {
+  const shares = correctLedger(entries);
+  const isSincePlan = ({ place }) => Boolean(plan) && place.planId === plan.planId;
+  let [charges, installments, credit] = [[], [], 0];
+
+  function post({ place, holder, kurus }) {
+    if (isCharge(holder)) charges.push({ id: holder.id, dueDate: holder.dueDate, size: place.amount, left: kurus });
+    else credit += kurus;
+    if (credit === 0) return;
+    credit = cover([...installments, ...soonestFirst(charges)], credit);
+    charges = charges.filter(({ left }) => left > 0);
+  }
+  shares.filter((share) => !isSincePlan(share)).forEach(post);
+  if (plan) installments = startPlan(plan.agreed, charges);
+  shares.filter(isSincePlan).forEach(post);
+
+  return {
+    owed: entries.reduce((sum, entry) => sum + effectOnBalance(entry), 0),
+    installments: installments.map(({ left, ...item }) => ({ ...item, paid: left === 0, remainder: toLira(left) })),
+    charges: listDatedCharges(charges),
+  };
 }
 
-/** What a balance document, or null for none yet, comes to at `now`: kuruş `owed` and `overdue`, and the `next` item. */
+/** The unpaid installment or charge that falls due first. */
+export const findNextDue = ({ installments, charges }) =>
+  soonestFirst([...installments, ...charges]).find(({ paid }) => !paid);
+
+/**
+ * What a balance document, or null for none yet, comes to at `now`. `owed`, `overdue` (installments) and `late`
+ * (charges outside the plan) are kuruş.
+ */
 export function summariseDues(balance, now) {
-  const { amount = 0, installments: items = [], pendingPaymentId } = balance ?? {};
-  const installments = items.map((item) => ({ ...item, isOverdue: !item.paid && item.overdueAt <= now }));
-  const late = installments.filter(({ isOverdue }) => isOverdue);
+  const mark = (debts = []) => debts.map((debt) => ({ ...debt, isOverdue: !debt.paid && debt.overdueAt <= now }));
+  const pastDue = (debts) => debts.reduce((sum, debt) => sum + (debt.isOverdue ? toKurus(debt.remainder) : 0), 0);
+  const [installments, charges] = [mark(balance?.installments), mark(balance?.charges)];
   return {
     hasEntries: Boolean(balance),
     installments,
-    pendingPaymentId,
-    owed: toKurus(amount),
-    overdue: late.reduce((sum, { remainder }) => sum + toKurus(remainder), 0),
-    next: installments.find(({ paid }) => !paid),
+    charges,
+    pendingPaymentId: balance?.pendingPaymentId,
+    reversedIds: balance?.reversedIds ?? [],
+    owed: toKurus(balance?.amount ?? 0),
+    overdue: pastDue(installments),
+    late: pastDue(charges),
+    next: findNextDue({ installments, charges }),
   };
 }

@@ -1,4 +1,5 @@
 import { getCountrySpecifications, isValidIBAN } from 'ibantools';
+import { t } from './language.js';
 import { lowerAscii, tidyLine } from './text.js';
 
 /** In fours, as banks print it. */
@@ -12,9 +13,7 @@ export function readIban(text) {
 
   const country = iban.slice(0, 2);
   const length = getCountrySpecifications()[country]?.chars;
-  if (!length) return { error: 'An IBAN starts with a country code, such as TR.' };
-  if (iban.length !== length) {
-    return { error: `An IBAN that starts with ${country} has ${length} characters. This has ${iban.length}.` };
-  }
-  return { error: 'One of the characters in this IBAN is wrong. Compare it with the one from the bank.' };
+  if (!length) return { error: t('payments.iban.noCountry') };
+  if (iban.length !== length) return { error: t('payments.iban.wrongLength', { country, length, typed: iban.length }) };
+  return { error: t('payments.iban.mistyped') };
 }

@@ -9,15 +9,14 @@ import {
   requiredDay,
   requiredNote,
 } from './fields.js';
+import { labelsOf, saying, t } from './language.js';
 import { LIMITS } from './limits.js';
 import { tidyLine } from './text.js';
 
-export const OFFER_KINDS = { renewal: 'Renewal', scholarship: 'Scholarship' };
+export const OFFER_KINDS = labelsOf('contracts.kind', ['renewal', 'scholarship']);
 
-export const offerTitleOf = ({ kind }) => `${OFFER_KINDS[kind]} offer`;
-
-export const awaitsConfirmation = ({ kind, status, confirmedAt, voidedAt }) =>
-  kind === 'renewal' && status === 'accepted' && !confirmedAt && !voidedAt;
+/** Accepted, but not yet in effect: staff confirm a renewal, and apply a scholarship to the balance. */
+export const awaitsAgency = ({ status, confirmedAt, voidedAt }) => status === 'accepted' && !confirmedAt && !voidedAt;
 
 function readPercent(text) {
   // Turkish puts the sign first: %15.
@@ -25,9 +24,7 @@ function readPercent(text) {
     .replace(/^% ?| ?%$/, '')
     .replace(',', '.');
   const isPercent = /^\d{1,3}(\.\d{0,2})?$/.test(digits) && Number(digits) <= 100;
-  return isPercent
-    ? { value: Number(digits) }
-    : { error: 'Enter a percentage from 0 to 100, with at most two decimals.' };
+  return isPercent ? { value: Number(digits) } : { error: t('contracts.fault.percent') };
 }
 
 /** An offer of `kind` needs one of `fields`. Checked even while others are wrong, so a form shows every error at once. */
@@ -50,9 +47,9 @@ export const offerSchema = z
     answerBy: requiredDay,
   })
   .check(
-    neededFor('renewal', ['contractId'], 'Choose the contract to renew.'),
-    neededFor('renewal', ['newEndDate'], 'Choose a date.'),
-    neededFor('scholarship', ['amount', 'discountPct'], 'A scholarship needs an amount or a discount.'),
+    neededFor('renewal', ['contractId'], saying('contracts.fault.noContract')),
+    neededFor('renewal', ['newEndDate'], saying('input.chooseDay')),
+    neededFor('scholarship', ['amount', 'discountPct'], saying('contracts.fault.noFigure')),
   );
 
 export const declineSchema = z.object({ declineReason: optionalNote(LIMITS.messageLength) });

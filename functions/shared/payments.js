@@ -1,43 +1,75 @@
 import * as z from 'zod';
-import { readAmount, showAmount } from './amount.js';
-import { optionalDay, optionalLine, requiredChoice, requiredDay, requiredInput, requiredLine } from './fields.js';
+import { readAmount, showAmount, showLira } from './amount.js';
+import {
+  optionalDay,
+  optionalLine,
+  recordId,
+  requiredChoice,
+  requiredDay,
+  requiredInput,
+  requiredLine,
+} from './fields.js';
 import { readIban } from './iban.js';
+import { labelOf, labelsOf, saying, t } from './language.js';
 import { LIMITS } from './limits.js';
 import { tidyLine } from './text.js';
 
-export const LEDGER_TYPES = { charge: 'Charge', payment: 'Payment', adjustment: 'Adjustment' };
+export const LEDGER_TYPES = labelsOf('payments.type', ['charge', 'payment', 'adjustment']);
 /** Staff record these. Only the gateway can confirm a card payment. */
-export const RECORDED_METHODS = { transfer: 'Bank transfer', other: 'Cash or other' };
+export const RECORDED_METHODS = labelsOf('payments.method', ['transfer', 'other']);
+const METHODS = labelsOf('payments.method', ['card', 'transfer', 'other']);
 
+export const CURRENCY = 'TRY';
 export const MIN_CARD_KURUS = 100;
-export const CARD_BLOCKED_BY_DELETION = 'Card payments are off while your deletion request is pending.';
 /** Where the bank's page leads back to. No caller can name another address. */
 export const PAYMENTS_LINK = 'kulis://payments';
 
+/** What staff typed, or else Kulis's own words for the entry. */
+export function describeEntry({ description, type, method, offerId }) {
+  if (description) return description;
+  return offerId ? t('contracts.kind.scholarship') : (METHODS[method] ?? labelOf(LEDGER_TYPES, type));
+}
+
+/** Why staff must look a card payment up at the gateway, or '' if they need not. */
+export function describeDoubt({ id, failure, amount, charged, providerRef }) {
+  const reference = providerRef ?? id;
+  if (failure === 'unconfirmed') return t('payments.doubt.unconfirmed', { reference });
+  if (failure !== 'mismatch') return '';
+  const taken = charged.currency === CURRENCY ? showLira(charged.amount) : t('payments.doubt.foreignAmount', charged);
+  return t('payments.doubt.mismatch', { taken, asked: showLira(amount), reference });
+}
+
 /** The limit that an amount in kuruş breaks, or null. */
 export function findAmountFault(kurus, { least = 1, owed = Infinity }) {
-  if (kurus < least) return `Enter at least ${showAmount(least)}.`;
+  if (kurus < least) return t('payments.fault.tooLittle', { amount: showAmount(least) });
   if (kurus <= owed) return null;
-  return owed > 0 ? `The amount cannot be more than the balance of ${showAmount(owed)}.` : 'Nothing is owed.';
+  return owed > 0 ? t('payments.fault.overBalance', { amount: showAmount(owed) }) : t('payments.fault.nothingOwed');
 }
 
 function amountWithin(limits = {}) {
   return requiredInput((text) => {
     const { value, error = findAmountFault(value, limits) } = readAmount(text);
     return { value, error };
-  }, 'Enter an amount.');
+  }, saying('payments.fault.noAmount'));
 }
 
 function readCount(text) {
   const count = /^\d+$/.test(tidyLine(text)) ? Number(tidyLine(text)) : 0;
   const isWithin = count >= 1 && count <= LIMITS.installments;
-  return isWithin ? { value: count } : { error: `Enter a whole number from 1 to ${LIMITS.installments}.` };
+  return isWithin ? { value: count } : { error: t('payments.fault.count', { most: LIMITS.installments }) };
 }
 
 export const LEDGER_SCHEMAS = {
   charge: z.object({ amount: amountWithin(), description: requiredLine(), dueDate: optionalDay }),
   payment: z.object({ amount: amountWithin(), method: requiredChoice(RECORDED_METHODS), description: optionalLine() }),
-  adjustment: z.object({ amount: amountWithin(), description: requiredLine() }),
+  // `offerId` names the scholarship that it applies, which is description enough.
+  adjustment: z
+    .object({ amount: amountWithin(), description: optionalLine(), offerId: recordId.or(z.literal('')).nullish() })
+    .refine(({ description, offerId }) => description || offerId, {
+      when: () => true,
+      path: ['description'],
+      error: saying('input.needed'),
+    }),
 };
 
 // A form passes what it knows is `owed`. The server checks that inside its transaction instead.
@@ -48,7 +80,7 @@ export const installmentPlanSchema = (owed) =>
     .object({ total: amountWithin({ owed }), count: requiredInput(readCount), firstDueDate: requiredDay })
     .refine(({ total, count }) => total >= count * MIN_CARD_KURUS, {
       path: ['count'],
-      error: `Each installment must be at least ${showAmount(MIN_CARD_KURUS)}.`,
+      error: () => t('payments.fault.smallInstallments', { amount: showAmount(MIN_CARD_KURUS) }),
     });
 
 export const reversalSchema = z.object({ reason: optionalLine() });
@@ -56,5 +88,5 @@ export const reversalSchema = z.object({ reason: optionalLine() });
 export const bankDetailsSchema = z.object({
   bankName: requiredLine(),
   holder: requiredLine(),
-  iban: requiredInput(readIban, 'Enter the IBAN.'),
+  iban: requiredInput(readIban, saying('payments.iban.needed')),
 });

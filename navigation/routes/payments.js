@@ -1,6 +1,7 @@
 import { BankTransferScreen } from '../../screens/payments/BankTransferScreen';
 import { CardPaymentScreen } from '../../screens/payments/CardPaymentScreen';
 import { PayByCardScreen } from '../../screens/payments/PayByCardScreen';
+import { DebtorsScreen } from '../../screens/staff/payments/DebtorsScreen';
 import { EditBankDetailsScreen } from '../../screens/staff/payments/EditBankDetailsScreen';
 import { EditInstallmentPlanScreen } from '../../screens/staff/payments/EditInstallmentPlanScreen';
 import { MemberPaymentsScreen } from '../../screens/staff/payments/MemberPaymentsScreen';
@@ -21,6 +22,7 @@ export default {
     },
     ReverseEntry: { path: 'members/:memberId/payments/reverse/:id', screen: () => ReverseEntryScreen },
     EditInstallmentPlan: { path: 'members/:memberId/payments/plan', screen: () => EditInstallmentPlanScreen },
+    Debtors: { path: 'who-owes', screen: () => DebtorsScreen },
     EditBankDetails: { path: 'bank-details', screen: () => EditBankDetailsScreen },
   },
 };

@@ -2,25 +2,25 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Detail } from '../../components/Detail';
-import { Loaded } from '../../components/Loaded';
+import { FileViewerPage } from '../../components/FileViewerPage';
+import { Loaded, LoadedPage } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { Spread } from '../../components/Spread';
 import { Text } from '../../components/Text';
 import { WhoseRecord } from '../../components/WhoseRecord';
-import { useSession } from '../../contexts/SessionContext';
+import { t } from '../../functions/shared/language.js';
 import { contractSource } from '../../src/firebase/contracts';
 import { useLive } from '../../src/hooks/useLive';
 import { useNow } from '../../src/hooks/useNow';
 import { showDay, showPeriod } from '../../utils/dates';
-import { ContractTools } from '../staff/contracts/ContractTools';
 import { badgeAt } from './standing';
 
-export function ContractScreen({ navigation, route }) {
+/** Staff's version adds its `Tools`. */
+export function ContractScreen({ navigation, route, Tools }) {
   const { id } = route.params;
-  const { isStaff } = useSession();
   const now = useNow();
   return (
-    <Page title="Contract">
+    <Page title={t('contracts.contract.title')}>
       <Loaded live={useLive(contractSource(id))}>
         {(contract) => (
           <>
@@ -28,27 +28,38 @@ export function ContractScreen({ navigation, route }) {
             <Card outlined>
               <Text variant="heading">{contract.title}</Text>
               <Spread>
-                <Detail label="Period" value={showPeriod(contract.startDate, contract.endDate)} />
+                <Detail
+                  label={t('contracts.contract.period')}
+                  value={showPeriod(contract.startDate, contract.endDate)}
+                />
                 <Badge {...badgeAt(contract, now)} />
               </Spread>
               <Detail
-                label="Terminated on"
+                label={t('contracts.contract.terminatedOn')}
                 value={contract.terminatedOn && showDay(contract.terminatedOn, { year: true })}
               />
               <Button
                 variant="primary"
                 icon="document-text-outline"
-                label="Open document"
+                label={t('contracts.contract.openDocument')}
                 onPress={() => navigation.navigate('ContractDocument', { id })}
               />
             </Card>
-            <Card title="Fee terms">
+            <Card title={t('contracts.field.feeTerms')}>
               <Text selectable>{contract.feeTerms}</Text>
             </Card>
-            {isStaff && <ContractTools contract={contract} />}
+            {Tools && <Tools contract={contract} />}
           </>
         )}
       </Loaded>
     </Page>
+  );
+}
+
+export function ContractDocumentScreen({ route }) {
+  return (
+    <LoadedPage title={t('contracts.contract.document')} live={useLive(contractSource(route.params.id))}>
+      {({ title, documentKey }) => <FileViewerPage title={title} fileKey={documentKey} fileName={title} />}
+    </LoadedPage>
   );
 }

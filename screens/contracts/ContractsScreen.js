@@ -2,6 +2,7 @@ import { LiveList } from '../../components/LiveList';
 import { SegmentedPage } from '../../components/SegmentedPage';
 import { WhoseRecord } from '../../components/WhoseRecord';
 import { useSession } from '../../contexts/SessionContext';
+import { t } from '../../functions/shared/language.js';
 import { contractsSource } from '../../src/firebase/contracts';
 import { offersSource } from '../../src/firebase/offers';
 import { useNow } from '../../src/hooks/useNow';
@@ -14,39 +15,37 @@ export function ContractsScreen({ navigation, route }) {
   const adding = (label, editor) =>
     isStaff && { icon: 'add', label, onPress: () => navigation.navigate(editor, { memberId }) };
   const parts = {
-    active: { label: 'Active', List: ActiveContracts, action: adding('New contract', 'EditContract') },
-    offers: { label: 'Offers', List: Offers, action: adding('New offer', 'EditOffer') },
-    past: { label: 'Past', List: PastContracts },
+    active: {
+      label: t('contracts.part.active.label'),
+      List: ActiveContracts,
+      action: adding(t('contracts.contract.new'), 'EditContract'),
+    },
+    offers: {
+      label: t('contracts.part.offers.label'),
+      List: Offers,
+      action: adding(t('contracts.offer.new'), 'EditOffer'),
+    },
+    past: { label: t('contracts.part.past.label'), List: PastContracts },
   };
   const header = isStaff && <WhoseRecord memberId={memberId} />;
-  return <SegmentedPage title="Contracts" parts={parts} listProps={{ memberId, header }} />;
+  return <SegmentedPage title={t('contracts.title')} parts={parts} listProps={{ memberId, header }} />;
 }
 
-const ActiveContracts = (list) => (
-  <Contracts
-    {...list}
-    statuses={['active']}
-    title="No active contracts"
-    message="A contract appears here once the agency adds it."
-  />
-);
+const ActiveContracts = (list) => <Contracts {...list} part="active" statuses={['active']} />;
+const PastContracts = (list) => <Contracts {...list} part="past" statuses={['expired', 'terminated']} />;
 
-const PastContracts = (list) => (
-  <Contracts
-    {...list}
-    statuses={['expired', 'terminated']}
-    title="No past contracts"
-    message="Contracts that have ended are kept here."
-  />
-);
+const wordEmpty = (part) => ({
+  title: t(`contracts.part.${part}.empty`),
+  message: t(`contracts.part.${part}.emptyMessage`),
+});
 
-function Contracts({ memberId, header, statuses, title, message }) {
+function Contracts({ memberId, header, part, statuses }) {
   const now = useNow();
   return (
     <LiveList
       live={usePagedLive((count) => contractsSource(memberId, statuses, count))}
       header={header}
-      empty={{ icon: 'document-text-outline', title, message }}
+      empty={{ icon: 'document-text-outline', ...wordEmpty(part) }}
       renderRow={(contract) => <ContractRow contract={contract} now={now} />}
     />
   );
@@ -58,7 +57,7 @@ function Offers({ memberId, header }) {
     <LiveList
       live={usePagedLive((count) => offersSource(memberId, count))}
       header={header}
-      empty={{ icon: 'mail-open-outline', title: 'No offers', message: 'Renewal and scholarship offers appear here.' }}
+      empty={{ icon: 'mail-open-outline', ...wordEmpty('offers') }}
       renderRow={(offer) => <OfferRow offer={offer} now={now} />}
     />
   );

@@ -3,6 +3,7 @@ import { TextField } from '../../components/fields/TextField';
 import { FormPage } from '../../components/FormPage';
 import { LoadedPage } from '../../components/Loaded';
 import { Text } from '../../components/Text';
+import { t } from '../../functions/shared/language.js';
 import { declineSchema } from '../../functions/shared/offers.js';
 import { answerOffer, offerSource } from '../../src/firebase/offers';
 import { useEditor } from '../../src/hooks/useEditor';
@@ -10,7 +11,7 @@ import { useLive } from '../../src/hooks/useLive';
 
 export function DeclineOfferScreen({ route }) {
   return (
-    <LoadedPage title="Decline" live={useLive(offerSource(route.params.id))}>
+    <LoadedPage title={t('contracts.answer.decline')} live={useLive(offerSource(route.params.id))}>
       {(offer) => <DeclineForm offer={offer} />}
     </LoadedPage>
   );
@@ -24,17 +25,22 @@ function DeclineForm({ offer }) {
     values: { declineReason: '' },
     save: ({ typed }) => answerOffer(seen, { ...typed, status: 'declined' }),
     confirm: {
-      title: `Decline this ${seen.kind}?`,
-      message: 'You cannot change your answer afterwards.',
-      confirmLabel: 'Decline',
+      title: t(`contracts.answer.declineQuestion.${seen.kind}`),
+      message: t('contracts.answer.isFinal'),
+      confirmLabel: t('contracts.answer.decline'),
       isDestructive: true,
     },
-    success: 'Offer declined',
+    success: t('contracts.answer.declined'),
   });
   return (
-    <FormPage title="Decline" editor={editor} submitLabel="Decline offer" submitVariant="danger">
-      <Text>If you like, tell the agency why this {seen.kind} does not suit you.</Text>
-      <TextField name="declineReason" label="Reason (optional)" kind="note" />
+    <FormPage
+      title={t('contracts.answer.decline')}
+      editor={editor}
+      submitLabel={t('contracts.answer.declineOffer')}
+      submitVariant="danger"
+    >
+      <Text>{t('contracts.answer.sayWhy')}</Text>
+      <TextField name="declineReason" label={t('contracts.answer.reason')} kind="note" />
     </FormPage>
   );
 }

@@ -8,40 +8,37 @@ import { Spread } from '../../components/Spread';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { WhoseRecord } from '../../components/WhoseRecord';
-import { useSession } from '../../contexts/SessionContext';
-import { awaitsConfirmation, offerTitleOf } from '../../functions/shared/offers.js';
+import { t } from '../../functions/shared/language.js';
+import { awaitsAgency, OFFER_KINDS } from '../../functions/shared/offers.js';
 import { contractSource } from '../../src/firebase/contracts';
 import { offerSource } from '../../src/firebase/offers';
 import { useLive } from '../../src/hooks/useLive';
 import { useNow } from '../../src/hooks/useNow';
 import { showMoment } from '../../utils/dates';
-import { OfferTools } from '../staff/contracts/OfferTools';
 import { AnswerButtons } from './AnswerButtons';
 import { ContractRow } from './rows';
-import { badgeAt, describeProgress, figuresOf } from './standing';
+import { badgeAt, describeProgress, figuresOf, offerTitleOf } from './standing';
 
-export function OfferScreen({ route }) {
-  const { isStaff } = useSession();
+export function OfferScreen({ route, Actions = AnswerButtons }) {
   const now = useNow();
   const live = useLive(offerSource(route.params.id));
   const offer = live.data;
   const contract = useLive(offer?.contractId && contractSource(offer.contractId)).data;
   const news = offer && findNews(offer, contract);
-  const Actions = isStaff ? OfferTools : AnswerButtons;
 
   return (
-    <Page title="Offer" footer={offer && <Actions offer={offer} contract={contract} now={now} />}>
-      <Loaded live={live} missing={{ message: 'The agency may have taken it back.' }}>
+    <Page title={t('contracts.offer.title')} footer={offer && <Actions offer={offer} contract={contract} now={now} />}>
+      <Loaded live={live} missing={{ message: t('contracts.offer.missing') }}>
         {() => (
           <>
             <WhoseRecord memberId={offer.memberId} />
             <OfferSummary offer={offer} now={now} />
             {news && <Notice message={news} />}
-            <Card title="Terms">
+            <Card title={t('contracts.field.terms')}>
               <Text selectable>{offer.terms}</Text>
             </Card>
             {Boolean(offer.declineReason) && (
-              <Card title="Reason for declining">
+              <Card title={t('contracts.offer.declineReason')}>
                 <Text selectable>{offer.declineReason}</Text>
               </Card>
             )}
@@ -54,12 +51,11 @@ export function OfferScreen({ route }) {
 }
 
 function findNews(offer, contract) {
-  if (contract?.status === 'terminated') return 'The contract for this offer has been terminated.';
-  if (awaitsConfirmation(offer)) return 'The contract is extended once the agency confirms.';
-  if (offer.kind === 'scholarship' && offer.status === 'accepted') {
-    return 'A scholarship changes the balance only when the agency records it in Payments, as an adjustment.';
-  }
-  if (offer.status === 'pending' && offer.revision > 1) return `This offer was changed ${showMoment(offer.sentAt)}.`;
+  const { kind, status, revision, sentAt, voidedAt } = offer;
+  if (contract?.status === 'terminated') return t('contracts.offer.news.terminated');
+  if (voidedAt) return t('contracts.offer.news.withdrawn');
+  if (awaitsAgency(offer) && kind in OFFER_KINDS) return t(`contracts.offer.news.${kind}`);
+  if (status === 'pending' && revision > 1) return t('contracts.offer.news.changed', { moment: showMoment(sentAt) });
   return null;
 }
 

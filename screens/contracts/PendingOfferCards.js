@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button';
 import { useSession } from '../../contexts/SessionContext';
+import { t } from '../../functions/shared/language.js';
 import { pendingOffersSource } from '../../src/firebase/offers';
 import { useLive } from '../../src/hooks/useLive';
 import { useNow } from '../../src/hooks/useNow';
@@ -22,7 +23,7 @@ export function PendingOfferCards() {
       {offers.length > SHOWN && (
         <Button
           variant="link"
-          label="See all offers"
+          label={t('contracts.offer.seeAll')}
           onPress={() => navigation.navigate('Contracts', { part: 'offers' })}
         />
       )}

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Row } from '../../components/Row';
-import { offerTitleOf } from '../../functions/shared/offers.js';
 import { showPeriod } from '../../utils/dates';
 import { statusAt } from '../../utils/expiry';
-import { badgeAt, describeProgress } from './standing';
+import { badgeAt, describeProgress, offerTitleOf } from './standing';
 
 const OFFER_ICONS = { renewal: 'document-text-outline', scholarship: 'school-outline' };
 

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { Row } from '../../components/Row';
 import { useSession } from '../../contexts/SessionContext';
 import { showAmount } from '../../functions/shared/amount.js';
-import { DueLine } from './DueLine';
-import { useDues } from './useDues';
+import { t } from '../../functions/shared/language.js';
+import { DueLines, useDues } from './dues';
 
 function describeOwed(owed) {
-  if (owed === 0) return 'Nothing outstanding';
-  return `${showAmount(Math.abs(owed))} ${owed > 0 ? 'outstanding' : 'in credit'}`;
+  if (owed === 0) return t('payments.balance.settled');
+  const amount = showAmount(Math.abs(owed));
+  return owed > 0 ? t('payments.balance.owed', { amount }) : t('payments.balance.credit', { amount });
 }
 
 export function BalanceCard() {
@@ -18,10 +19,10 @@ export function BalanceCard() {
     <Row
       icon="card-outline"
       title={describeOwed(dues.owed)}
-      badge={dues.pendingPaymentId && { label: 'Payment pending' }}
+      badge={dues.pendingPaymentId && { label: t('payments.balance.pending') }}
       onPress={() => navigation.navigate('Payments')}
     >
-      <DueLine dues={dues} variant="hint" />
+      <DueLines dues={dues} variant="hint" />
     </Row>
   );
 }

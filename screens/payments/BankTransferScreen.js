@@ -7,33 +7,29 @@ import { Spread } from '../../components/Spread';
 import { Text } from '../../components/Text';
 import { useSession } from '../../contexts/SessionContext';
 import { showIban } from '../../functions/shared/iban.js';
-import { bankDetailsSource } from '../../src/firebase/bankInfo';
+import { t } from '../../functions/shared/language.js';
+import { bankDetailsSource } from '../../src/firebase/payments';
 import { useCopy } from '../../src/hooks/useCopy';
 import { useLive } from '../../src/hooks/useLive';
 
-const NO_DETAILS = {
-  icon: 'business-outline',
-  title: 'No bank details yet',
-  message: 'They will appear here once the agency adds them.',
-};
-
 export function BankTransferScreen() {
   const { member } = useSession();
+  const missing = { icon: 'business-outline', title: t('payments.bank.none'), message: t('payments.bank.noneMessage') };
   return (
-    <Page title="Bank transfer">
-      <Loaded live={useLive(bankDetailsSource())} missing={NO_DETAILS}>
+    <Page title={t('payments.method.transfer')}>
+      <Loaded live={useLive(bankDetailsSource())} missing={missing}>
         {({ bankName, holder, iban }) => (
           <>
             <Card>
-              <CopyableDetail label="Bank name" value={bankName} />
-              <CopyableDetail label="Account holder" value={holder} />
-              <CopyableDetail label="IBAN" value={iban} shown={showIban(iban)} />
+              <CopyableDetail label={t('payments.bank.name')} value={bankName} />
+              <CopyableDetail label={t('payments.bank.holder')} value={holder} />
+              <CopyableDetail label={t('payments.bank.iban')} value={iban} shown={showIban(iban)} />
             </Card>
             <Card outlined>
-              <CopyableDetail label="Reference code" value={member.referenceCode} />
-              <Text>Put this in the description of your transfer, so the agency knows it is yours.</Text>
+              <CopyableDetail label={t('payments.bank.code')} value={member.referenceCode} />
+              <Text>{t('payments.bank.useCode')}</Text>
             </Card>
-            <Text variant="hint">Your balance changes once the agency has recorded the transfer.</Text>
+            <Text variant="hint">{t('payments.bank.whenRecorded')}</Text>
           </>
         )}
       </Loaded>
@@ -46,7 +42,7 @@ function CopyableDetail({ label, value, shown = value }) {
   return (
     <Spread>
       <Detail label={label} value={shown} />
-      <IconButton icon="copy-outline" label={`Copy ${label}`} onPress={() => copy(value, label)} />
+      <IconButton icon="copy-outline" label={t('payments.bank.copy', { label })} onPress={() => copy(value, label)} />
     </Spread>
   );
 }

@@ -5,65 +5,80 @@ import { Detail } from '../../components/Detail';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadedPage } from '../../components/Loaded';
 import { Page } from '../../components/Page';
+import { useSession } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
-import { showLira } from '../../functions/shared/amount.js';
-import { cancelCardPayment, continueCardPayment, ledgerEntrySource } from '../../src/firebase/ledger';
+import { showLira, toKurus } from '../../functions/shared/amount.js';
+import { saying, t } from '../../functions/shared/language.js';
+import { cancelCardPayment, continueCardPayment, ledgerEntrySource } from '../../src/firebase/payments';
 import { useLive } from '../../src/hooks/useLive';
 import { useSubmit } from '../../src/hooks/useSubmit';
 import { showMoment } from '../../utils/dates';
-import { BANK_PATIENCE_MS, BANK_SILENT, recheckQuietly, useBankPage } from './useBankPage';
+import { useDues } from './dues';
+import { BANK_PATIENCE_MS, recheckQuietly, useBankPage } from './useBankPage';
 
-const TITLE = 'Card payment';
-const UNCHARGED = {
-  icon: 'close-circle-outline',
-  message: 'Your card was not charged, and your balance is unchanged.',
-};
-const IN_DOUBT = {
-  icon: 'alert-circle-outline',
-  message: 'The agency has been told, and will record whatever your card was charged. Ask them before you pay again.',
-};
+const UNCHARGED = { icon: 'close-circle-outline', explain: saying('payments.card.uncharged') };
+const IN_DOUBT = { icon: 'alert-circle-outline', explain: saying('payments.card.inDoubt') };
 
-/** By an entry's cause of failure, or else its status. */
 const OUTCOMES = {
-  pending: {
-    icon: 'hourglass-outline',
-    title: 'Waiting for your bank',
-    message: "Finish on the bank's 3D Secure page. The result will show here.",
-  },
-  succeeded: { icon: 'checkmark-circle-outline', title: 'Payment received', message: 'Thank you.' },
-  declined: { ...UNCHARGED, title: 'Payment declined' },
-  cancelled: { ...UNCHARGED, title: 'Payment cancelled' },
-  expired: { ...UNCHARGED, title: 'Payment not completed in time' },
-  mismatch: { ...IN_DOUBT, title: 'The bank reported a different amount' },
-  unconfirmed: { ...IN_DOUBT, title: 'The bank never confirmed this payment' },
+  pending: { icon: 'hourglass-outline', explain: saying('payments.card.pending.message') },
+  overtaken: { icon: 'alert-circle-outline', explain: saying('payments.card.overtaken.message') },
+  succeeded: { icon: 'checkmark-circle-outline', explain: saying('payments.card.succeeded.message') },
+  reversed: { icon: 'arrow-undo-outline', explain: saying('payments.card.reversed.message') },
+  declined: UNCHARGED,
+  cancelled: UNCHARGED,
+  expired: UNCHARGED,
+  mismatch: IN_DOUBT,
+  unconfirmed: IN_DOUBT,
+  unknown: { icon: 'help-circle-outline' },
 };
+
+function outcomeOf({ id, status, failure, amount }, { owed, pendingPaymentId, reversedIds }) {
+  if (reversedIds.includes(id)) return 'reversed';
+  if (status === 'pending' && pendingPaymentId === id && toKurus(amount) > owed) return 'overtaken';
+  const outcome = failure ?? status;
+  return outcome in OUTCOMES ? outcome : 'unknown';
+}
 
 export function CardPaymentScreen({ navigation, route }) {
-  const done = (
-    <Button variant="primary" label="Done" onPress={() => navigation.popTo('Tabs', { screen: 'Payments' })} />
-  );
+  const dues = useDues(useSession().uid);
+  const entry = useLive(ledgerEntrySource(route.params.id));
   return (
-    <LoadedPage title={TITLE} live={useLive(ledgerEntrySource(route.params.id))}>
-      {({ id, status, failure, amount, providerRef, createdAt }) => (
-        <Page title={TITLE} footer={status === 'pending' ? <PendingButtons id={id} /> : done}>
-          <EmptyState {...OUTCOMES[failure ?? status]} />
-          <Card>
-            <Detail label="Amount" value={showLira(amount)} />
-            <Detail label="Started" value={showMoment(createdAt)} />
-            <Detail label="Bank reference" value={providerRef} />
-          </Card>
-        </Page>
-      )}
+    <LoadedPage title={t('payments.method.card')} live={dues.data ? entry : dues}>
+      {(payment) => <Result payment={payment} outcome={outcomeOf(payment, dues.data)} navigation={navigation} />}
     </LoadedPage>
   );
 }
 
-function PendingButtons({ id }) {
+function Result({ payment: { id, status, amount, providerRef, createdAt }, outcome, navigation }) {
+  const { icon, explain } = OUTCOMES[outcome];
+  const footer =
+    status === 'pending' ? (
+      <PendingButtons id={id} canContinue={outcome === 'pending'} />
+    ) : (
+      <Button
+        variant="primary"
+        label={t('common.done')}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Payments' })}
+      />
+    );
+  return (
+    <Page title={t('payments.method.card')} footer={footer}>
+      <EmptyState icon={icon} title={t(`payments.card.${outcome}.title`)} message={explain?.()} />
+      <Card>
+        <Detail label={t('payments.amount')} value={showLira(amount)} />
+        <Detail label={t('payments.card.started')} value={showMoment(createdAt)} />
+        <Detail label={t('payments.card.reference')} value={providerRef} />
+      </Card>
+    </Page>
+  );
+}
+
+function PendingButtons({ id, canContinue }) {
   const showToast = useToast();
   const goToBank = useBankPage();
   const resume = useSubmit(() => goToBank(continueCardPayment(id)), { patienceMs: BANK_PATIENCE_MS });
   const cancel = useSubmit(() => cancelCardPayment(id), {
-    onDone: ({ isAnswered }) => isAnswered || showToast(BANK_SILENT, { tone: 'danger' }),
+    onDone: ({ isAnswered }) => isAnswered || showToast(t('payments.card.bankSilent'), { tone: 'danger' }),
     patienceMs: BANK_PATIENCE_MS,
   });
 
@@ -74,8 +89,10 @@ function PendingButtons({ id }) {
 
   return (
     <>
-      <Button variant="primary" label="Continue" onPress={resume.submit} isBusy={resume.isBusy} />
-      <Button label="Cancel payment" onPress={cancel.submit} isBusy={cancel.isBusy} />
+      {canContinue && (
+        <Button variant="primary" label={t('payments.card.resume')} onPress={resume.submit} isBusy={resume.isBusy} />
+      )}
+      <Button label={t('payments.card.cancel')} onPress={cancel.submit} isBusy={cancel.isBusy} />
     </>
   );
 }

@@ -3,15 +3,12 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
 import { showLira } from '../../functions/shared/amount.js';
+import { t } from '../../functions/shared/language.js';
 import { showDay } from '../../utils/dates';
 import { joinFacts } from '../../utils/words';
+import { moneyBadge } from './LedgerRow';
 
 const SHOWN_AT_FIRST = 4;
-
-function badgeOf({ paid, isOverdue }) {
-  if (paid) return { label: 'Paid', tone: 'success' };
-  return isOverdue && { label: 'Overdue', tone: 'danger' };
-}
 
 /** A long plan opens at its first unpaid item, so that the history stays within reach. */
 export function InstallmentSchedule({ items }) {
@@ -20,21 +17,30 @@ export function InstallmentSchedule({ items }) {
   const shown = showsAll ? items : items.slice(0, paidCount + SHOWN_AT_FIRST).slice(-SHOWN_AT_FIRST);
   return (
     <>
-      <SectionTitle title="Installments" note={`${paidCount} of ${items.length} paid`} />
+      <SectionTitle
+        title={t('payments.schedule.title')}
+        note={t('payments.schedule.progress', { paid: paidCount, total: items.length })}
+      />
       {shown.map((item) => (
         <Row
           key={item.no}
           title={showLira(item.amount)}
           subtitle={joinFacts(
-            `No. ${item.no}`,
-            `due ${showDay(item.dueDate)}`,
-            !item.paid && item.remainder !== item.amount && `${showLira(item.remainder)} left`,
+            t('payments.schedule.number', { no: item.no }),
+            t('payments.schedule.due', { day: showDay(item.dueDate) }),
+            !item.paid &&
+              item.remainder !== item.amount &&
+              t('payments.schedule.left', { amount: showLira(item.remainder) }),
           )}
-          badge={badgeOf(item)}
+          badge={item.paid ? moneyBadge('paid') : item.isOverdue && moneyBadge('overdue')}
         />
       ))}
       {shown.length < items.length && (
-        <Button variant="link" label={`Show all ${items.length} installments`} onPress={() => setShowsAll(true)} />
+        <Button
+          variant="link"
+          label={t('payments.schedule.showAll', { total: items.length })}
+          onPress={() => setShowsAll(true)}
+        />
       )}
     </>
   );

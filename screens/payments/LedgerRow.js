@@ -1,42 +1,59 @@
 import { StyleSheet } from 'react-native';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { showAmount } from '../../functions/shared/amount.js';
+import { showAmount, showLira } from '../../functions/shared/amount.js';
 import { effectOnBalance } from '../../functions/shared/dues.js';
-import { LEDGER_TYPES } from '../../functions/shared/payments.js';
+import { labelOf, t } from '../../functions/shared/language.js';
+import { describeDoubt, describeEntry, LEDGER_TYPES } from '../../functions/shared/payments.js';
 import { localDay, showDay } from '../../utils/dates';
 import { joinFacts } from '../../utils/words';
 
-const PAYMENT_BADGES = {
-  pending: { label: 'Pending' },
-  succeeded: { label: 'Succeeded', tone: 'success' },
-  failed: { label: 'Failed', tone: 'danger' },
-  mismatch: { label: 'Wrong amount', tone: 'danger' },
-  unconfirmed: { label: 'Unconfirmed', tone: 'danger' },
+const BADGE_TONES = {
+  paid: 'success',
+  overdue: 'danger',
+  late: 'danger',
+  pending: 'accent',
+  succeeded: 'success',
+  failed: 'danger',
+  mismatch: 'danger',
+  unconfirmed: 'danger',
+  reversal: 'raised',
+  reversed: 'raised',
 };
 
-function badgeOf({ type, status, failure, reverses }, isReversed) {
-  if (reverses || isReversed) return { label: reverses ? 'Reversal' : 'Reversed', tone: 'raised' };
-  return type === 'payment' && (PAYMENT_BADGES[failure] ?? PAYMENT_BADGES[status]);
+export const moneyBadge = (state) =>
+  state in BADGE_TONES ? { label: t(`payments.badge.${state}`), tone: BADGE_TONES[state] } : {};
+
+function badgeOf({ type, status, failure, reverses }, { isReversed, unpaid }) {
+  if (reverses || isReversed) return moneyBadge(reverses ? 'reversal' : 'reversed');
+  if (unpaid?.isOverdue) return moneyBadge('late');
+  return (type === 'payment' || status !== 'succeeded') && moneyBadge(failure in BADGE_TONES ? failure : status);
 }
 
-export function LedgerRow({ entry, isReversed, onPress }) {
-  const { type, description, status, dueDate, reason, createdAt } = entry;
+function showEffect(entry) {
   const effect = effectOnBalance(entry);
+  return effect === null ? showLira(Math.abs(entry.amount)) : `${effect > 0 ? '+' : ''}${showAmount(effect)}`;
+}
+
+/** `unpaid` is what the balance lists of a charge with a due date. */
+export function LedgerRow({ entry, isReversed, unpaid, onPress }) {
+  const { type, status, dueDate, reason, createdAt } = entry;
   return (
     <Row
-      title={description}
+      title={describeEntry(entry)}
       subtitle={joinFacts(
-        LEDGER_TYPES[type],
+        labelOf(LEDGER_TYPES, type),
         showDay(localDay(createdAt)),
-        dueDate && `due ${showDay(dueDate)}`,
+        dueDate && t('payments.schedule.due', { day: showDay(dueDate) }),
+        unpaid?.remainder < entry.amount && t('payments.schedule.left', { amount: showLira(unpaid.remainder) }),
         reason,
+        describeDoubt(entry),
       )}
-      badge={badgeOf(entry, isReversed)}
+      badge={badgeOf(entry, { isReversed, unpaid })}
       onPress={onPress}
     >
       <Text variant="heading" tone={status !== 'succeeded' && 'hint'} style={status === 'failed' && styles.struck}>
-        {`${effect > 0 ? '+' : ''}${showAmount(effect)}`}
+        {showEffect(entry)}
       </Text>
     </Row>
   );

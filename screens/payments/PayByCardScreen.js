@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -8,17 +9,14 @@ import { LoadedPage } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { useSession } from '../../contexts/SessionContext';
-import { showAmount, toKurus, typeAmount } from '../../functions/shared/amount.js';
+import { echoAmount, showAmount, toKurus, typeAmount } from '../../functions/shared/amount.js';
+import { t } from '../../functions/shared/language.js';
 import { cardPaymentSchema } from '../../functions/shared/payments.js';
-import { offersCardPayment, startCardPayment } from '../../src/firebase/ledger';
+import { offersCardPayment, startCardPayment } from '../../src/firebase/payments';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { findCardObstacle } from './cardObstacle';
-import { DueLine } from './DueLine';
+import { DueLines, isInstallment, useDues } from './dues';
 import { BANK_PATIENCE_MS, useBankPage } from './useBankPage';
-import { useDues } from './useDues';
-import { useShownAmount } from './useShownAmount';
-
-const TITLE = 'Pay by card';
 
 /** Yes until the server says no. Without an answer, paying reports what is wrong. */
 function useOffersCards() {
@@ -31,7 +29,7 @@ function useOffersCards() {
 
 export function PayByCardScreen({ navigation }) {
   return (
-    <LoadedPage title={TITLE} live={useDues(useSession().member.id)}>
+    <LoadedPage title={t('payments.pay.title')} live={useDues(useSession().member.id)}>
       {(dues) => <AmountForm dues={dues} navigation={navigation} />}
     </LoadedPage>
   );
@@ -41,46 +39,59 @@ function AmountForm({ dues, navigation }) {
   const { member } = useSession();
   const offersCards = useOffersCards();
   const goToBank = useBankPage();
-  const installment = dues.next && toKurus(dues.next.remainder);
+  // A payment covers installments first, whatever else falls due sooner.
+  const next = dues.installments.find(({ paid }) => !paid) ?? dues.next;
+  const nextAmount = next && toKurus(next.remainder);
   const editor = useSchemaForm({
     schema: cardPaymentSchema(dues.owed),
-    values: { amount: typeAmount(installment ?? dues.owed) },
+    values: { amount: typeAmount(nextAmount ?? dues.owed) },
     save: ({ typed, requestId }) => goToBank(startCardPayment({ ...typed, requestId })),
     onDone: ({ id }) => navigation.isFocused() && navigation.replace('CardPayment', { id }),
     patienceMs: BANK_PATIENCE_MS,
   });
-  const shown = useShownAmount(editor);
+  const shown = echoAmount(useWatch({ control: editor.form.control, name: 'amount' }));
   const choose = (kurus) => () =>
     editor.form.setValue('amount', typeAmount(kurus), { shouldDirty: true, shouldValidate: true });
 
   const obstacle = offersCards
     ? findCardObstacle(member, dues, navigation)
     : {
-        message: 'The agency has not set up card payments. You can pay by bank transfer.',
-        action: { label: 'Bank transfer', onPress: () => navigation.replace('BankTransfer') },
+        message: t('payments.obstacle.noGateway'),
+        action: { label: t('payments.method.transfer'), onPress: () => navigation.replace('BankTransfer') },
       };
   // While busy, the payment that is pending is this one.
   if (obstacle && !editor.isBusy) {
     return (
-      <Page title={TITLE}>
+      <Page title={t('payments.pay.title')}>
         <EmptyState icon="card-outline" {...obstacle} />
       </Page>
     );
   }
 
   return (
-    <FormPage title={TITLE} editor={editor} submitLabel={shown ? `Pay ${shown}` : 'Pay'}>
-      <Card title={`${showAmount(dues.owed)} outstanding`}>
-        <DueLine dues={dues} />
+    <FormPage
+      title={t('payments.pay.title')}
+      editor={editor}
+      submitLabel={shown ? t('payments.pay.submitAmount', { amount: shown }) : t('payments.pay.submit')}
+    >
+      <Card title={t('payments.balance.owed', { amount: showAmount(dues.owed) })}>
+        <DueLines dues={dues} />
       </Card>
-      <AmountField name="amount" label="Amount" />
-      {installment < dues.owed && (
+      <AmountField name="amount" label={t('payments.amount')} />
+      {nextAmount < dues.owed && (
         <ButtonRow minWidth={130}>
-          <Button compact label="Next installment" onPress={choose(installment)} />
-          <Button compact label="Whole balance" onPress={choose(dues.owed)} />
+          <Button
+            compact
+            label={isInstallment(next) ? t('payments.pay.installment') : t('payments.pay.charge')}
+            onPress={choose(nextAmount)}
+          />
+          <Button compact label={t('payments.pay.whole')} onPress={choose(dues.owed)} />
         </ButtonRow>
       )}
-      <Text variant="hint">{"You enter your card on the bank's 3D Secure page. Kulis never sees its number."}</Text>
+      {dues.charges.length > 0 && isInstallment(next) && (
+        <Text variant="hint">{t('payments.pay.installmentsFirst')}</Text>
+      )}
+      <Text variant="hint">{t('payments.pay.secure')}</Text>
     </FormPage>
   );
 }

@@ -2,6 +2,7 @@ import { Button, ButtonRow } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useSession } from '../../contexts/SessionContext';
+import { t } from '../../functions/shared/language.js';
 import { findCardObstacle } from './cardObstacle';
 import { Statement } from './Statement';
 
@@ -16,25 +17,25 @@ export function PaymentsScreen({ navigation }) {
         <ButtonRow minWidth={130}>
           <Button
             variant="primary"
-            label="Pay by card"
+            label={t('payments.pay.title')}
             disabled={Boolean(obstacle)}
             onPress={() => navigation.navigate('PayByCard')}
           />
-          <Button label="Bank transfer" onPress={() => navigation.navigate('BankTransfer')} />
+          <Button label={t('payments.method.transfer')} onPress={() => navigation.navigate('BankTransfer')} />
         </ButtonRow>
       </>
     );
   }
 
   return (
-    <Page title="Payments" scrolls={false}>
+    <Page title={t('payments.title')} scrolls={false}>
       <Statement
         memberId={member.id}
         renderActions={renderActions}
         openerOf={({ id, method }) =>
           method === 'card' ? () => navigation.navigate('CardPayment', { id }) : undefined
         }
-        emptyMessage="You owe nothing. When the agency adds a charge, you will be notified and can pay it here."
+        emptyMessage={t('payments.history.emptyForMember')}
       />
     </Page>
   );

@@ -2,12 +2,12 @@ import { Card } from '../../components/Card';
 import { LiveList } from '../../components/LiveList';
 import { Text } from '../../components/Text';
 import { showAmount } from '../../functions/shared/amount.js';
-import { ledgerSource } from '../../src/firebase/ledger';
+import { t } from '../../functions/shared/language.js';
+import { ledgerSource } from '../../src/firebase/payments';
 import { usePagedLive } from '../../src/hooks/usePagedLive';
-import { DueLine } from './DueLine';
+import { DueLines, useDues } from './dues';
 import { InstallmentSchedule } from './InstallmentSchedule';
 import { LedgerRow } from './LedgerRow';
-import { useDues } from './useDues';
 
 /** From a million lira, the largest type no longer fits a small phone. */
 const WIDE_KURUS = 1_000_000 * 100;
@@ -32,14 +32,14 @@ export function Statement({ memberId, renderActions, openerOf, emptyMessage }) {
   const balance = useDues(memberId);
   const history = usePagedLive((count) => ledgerSource(memberId, count));
   const dues = balance.data;
-  // A reversal is newer than what it undoes, so it is always on the pages already loaded.
-  const reversedIds = new Set(history.data?.map(({ reverses }) => reverses));
 
   const header = dues && (
     <>
       {dues.hasEntries && (
         <Card outlined>
-          <Text variant="label">{dues.owed < 0 ? 'In credit' : 'Balance'}</Text>
+          <Text variant="label">
+            {dues.owed < 0 ? t('payments.balance.creditLabel') : t('payments.balance.owedLabel')}
+          </Text>
           <Text
             variant={Math.abs(dues.owed) < WIDE_KURUS ? 'display' : 'figure'}
             numberOfLines={1}
@@ -47,7 +47,7 @@ export function Statement({ memberId, renderActions, openerOf, emptyMessage }) {
           >
             {showAmount(Math.abs(dues.owed))}
           </Text>
-          <DueLine dues={dues} />
+          <DueLines dues={dues} />
         </Card>
       )}
       {renderActions(dues)}
@@ -56,18 +56,19 @@ export function Statement({ memberId, renderActions, openerOf, emptyMessage }) {
   );
 
   function renderRow(entry) {
-    const isReversed = reversedIds.has(entry.id);
+    const isReversed = dues.reversedIds.includes(entry.id);
     const onPress = isReversed || entry.reverses ? undefined : openerOf(entry);
-    return <LedgerRow entry={entry} isReversed={isReversed} onPress={onPress} />;
+    const unpaid = dues.charges.find(({ id }) => id === entry.id);
+    return <LedgerRow entry={entry} isReversed={isReversed} unpaid={unpaid} onPress={onPress} />;
   }
 
   return (
     <LiveList
       live={joinReads(balance, history)}
       header={header}
-      groupOf={() => 'History'}
+      groupOf={() => t('payments.history.title')}
       renderRow={renderRow}
-      empty={{ icon: 'card-outline', title: 'No charges or payments yet', message: emptyMessage }}
+      empty={{ icon: 'card-outline', title: t('payments.history.empty'), message: emptyMessage }}
     />
   );
 }

@@ -1,8 +1,8 @@
 import { useToast } from '../../contexts/ToastContext';
+import { t } from '../../functions/shared/language.js';
 import { reserveBankPage } from '../../src/device/bankPage';
-import { checkCardPayment } from '../../src/firebase/ledger';
+import { checkCardPayment } from '../../src/firebase/payments';
 
-export const BANK_SILENT = 'The bank could not be reached, so this payment is still pending. Try again in a moment.';
 /** Longer than the server waits for the gateway. */
 export const BANK_PATIENCE_MS = 20 * 1000;
 
@@ -20,12 +20,12 @@ export function useBankPage() {
       page.release();
       throw error;
     });
-    if (!payment.isAnswered) warn(BANK_SILENT);
+    if (!payment.isAnswered) warn(t('payments.card.bankSilent'));
     if (payment.url) {
       // How the page closed proves nothing: Android reports "dismiss" after a success.
       page.open(payment.url).then(
         () => recheckQuietly(payment.id),
-        () => warn("The bank's page did not open. Tap Continue to try again."),
+        () => warn(t('payments.card.pageDidNotOpen')),
       );
     } else {
       page.release();

@@ -20,9 +20,17 @@ export const pendingOffersSource = (memberId, count) =>
     limit(count),
   ]);
 
+export const acceptedScholarshipsSource = (memberId) =>
+  listSource('offers', `member=${memberId}&scholarships`, [
+    where('memberId', '==', memberId),
+    where('kind', '==', 'scholarship'),
+    where('status', '==', 'accepted'),
+  ]);
+
 /** `answer` is `{ status, declineReason? }`, to the offer as the member saw it. */
 export const answerOffer = ({ id, revision }, answer) => callAsMember('answerOffer', { id, revision, ...answer });
 
 export const saveOffer = (offer) => callAsStaff('saveOffer', offer);
 export const takeBackOffer = (id) => callAsStaff('takeBackOffer', { id });
+export const withdrawOffer = (id) => callAsStaff('withdrawOffer', { id });
 export const confirmRenewal = (id) => callAsStaff('confirmRenewal', { id });

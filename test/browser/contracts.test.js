@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../functions/shared/days.js';
-import { addContract, letLapse, offerRenewal, offerScholarship } from '../support/contracts.js';
-import { readAll, readRecord } from '../support/database.js';
+import { addContract, answer, letLapse, offerRenewal, offerScholarship } from '../support/contracts.js';
+import { db, readAll, readRecord } from '../support/database.js';
 import { actAs, addPerson, addStaff } from '../support/people.js';
 import { samplePdf } from '../support/sampleFiles.js';
 import { dayFromToday } from '../support/shoots.js';
@@ -148,4 +148,45 @@ test('staff add, terminate and remove a contract, whose document opens offline o
   await desk.answer('Remove');
   await expect(desk.button('New contract')).toBeVisible();
   await phone.sees('This is no longer available');
+});
+
+test('staff apply an accepted scholarship and withdraw an accepted renewal, and the member sees both', async ({
+  openPhone,
+}) => {
+  const [staff, member] = await addBoth();
+  const [scholarship, renewal] = [
+    await offerScholarship(staff, member),
+    await offerRenewal(staff, await addContract(staff, member)),
+  ];
+  for (const offer of [scholarship, renewal]) await answer(member, offer, 'accepted');
+  const [desk, phone] = await Promise.all([openPhone(staff), openPhone(member)]);
+
+  await desk.visit(`/offers/${scholarship.id}`);
+  await desk.tap('Apply to balance');
+  await desk.tap('Deduct ₺4,500.00');
+  await desk.button('Open their payments').waitFor();
+  await desk.visit(`/offers/${renewal.id}`);
+  await desk.tap('Withdraw');
+  await desk.answer('Withdraw');
+
+  await phone.visit('/contracts?part=offers');
+  await phone.sees(/^₺4,500.00 taken off the balance/);
+  await phone.sees('Withdrawn');
+  await phone.tapTab('Payments');
+  await phone.sees('Scholarship');
+});
+
+test('kinds, types and statuses from a later release show neutrally', async ({ openPhone }) => {
+  const [staff, member] = await addBoth();
+  const offer = await offerScholarship(staff, member);
+  const entry = await actAs(staff, 'recordCharge', { memberId: member.id, amount: '75', description: 'Late fee' });
+  await db.doc(`offers/${offer.id}`).update({ kind: 'advance', status: 'paused' });
+  await db.doc(`ledger/${entry.id}`).update({ type: 'penalty' });
+  const phone = await openPhone(member);
+  await phone.tapTab('Payments');
+  await phone.sees(/^Unknown · /);
+  await phone.seesNo(/^[−+]₺/);
+  await phone.visit(`/offers/${offer.id}`);
+  await phone.sees('Unknown');
+  await phone.seesNo(/^Answer by|^Accept$/);
 });

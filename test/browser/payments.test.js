@@ -9,7 +9,7 @@ async function openWithDebt(openPhone, firstDueDate, options) {
   await addDebt(staff, member, firstDueDate);
   const phone = await openPhone(member, options);
   await phone.tap(/₺1,500.00 outstanding/);
-  return { phone, member };
+  return { phone, staff, member };
 }
 
 async function enterAmount(phone, amount) {
@@ -181,4 +181,41 @@ test('staff save bank details with a checked IBAN, and a member copies them', as
   await phone.tap('Copy IBAN');
   await phone.sees('IBAN copied');
   expect(await phone.page.evaluate(() => navigator.clipboard.readText())).toBe('TR330006100519786457841326');
+});
+
+test('a card payment says when it is no longer owed, and when it has been reversed', async ({ openPhone }) => {
+  const { phone, staff, member } = await openWithDebt(openPhone);
+  const { id } = await actAs(member, 'startCardPayment', { amount: '1500' });
+  await phone.tap('Open payment');
+  await phone.button('Continue').waitFor();
+  await actAs(staff, 'recordPayment', { memberId: member.id, amount: '1500', method: 'transfer' });
+  await phone.sees('You no longer owe this much. Cancel this payment.');
+  await expect(phone.button('Continue')).toHaveCount(0);
+
+  await finishAtBank(id, { state: 'succeeded' });
+  await phone.tap('Cancel payment');
+  await phone.sees('Payment received');
+  await actAs(staff, 'reverseEntry', { id });
+  await phone.sees('Payment reversed');
+  await phone.seesNo('Payment received');
+});
+
+test('a charge outside a plan is next due and then late, and staff see who owes', async ({ openPhone }) => {
+  const [staff, member, other] = await Promise.all([addStaff(), addPerson(), addPerson({ fullName: 'Can Demir' })]);
+  const charge = (amount, dueDate) =>
+    actAs(staff, 'recordCharge', { memberId: member.id, amount, description: 'Printing', dueDate });
+  await Promise.all([addDebt(staff, other), charge('300', '2099-01-31')]);
+  const [desk, phone] = await Promise.all([openPhone(staff), openPhone(member, { locale: 'tr' })]);
+  await phone.sees('Sıradaki ödeme: ₺300,00 (31 Ocak 2099)');
+  await charge('120,50', '2020-03-15');
+  await phone.tap(/Kalan borç: ₺420,50/);
+  await phone.sees('Vadesi geçti');
+  await phone.tap('Kartla öde');
+  await expect(phone.field('Tutar')).toHaveValue('120,50');
+
+  await desk.tapTab('Agency');
+  await desk.tap(/^Who owes/);
+  for (const words of ['Past due', 'Not past due', 'Can Demir']) await desk.sees(words);
+  await desk.tap('İpek Işık ₺420.50 ₺120.50 late since 15 March 2020');
+  await desk.sees('Late');
 });

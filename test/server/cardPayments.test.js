@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, describe, test } from 'node:test';
 import { openBank } from '../../dev/gateway/bank.js';
+import { renewAllowances } from '../../functions/core/allowance.js';
 import { recheckPayments } from '../../functions/payments/recheckPayments.js';
 import { MINUTE_MS } from '../../functions/shared/days.js';
 import { db, readAll, readRecord } from '../support/database.js';
@@ -167,6 +168,23 @@ describe('money is never lost or counted twice', () => {
     await assertStands(id, 'pending', 1100);
     await report(id, APPROVED);
     await assertStands(id, 'succeeded', -400);
+  });
+
+  test('a pending payment cannot be continued once less is owed, but can be cancelled', async () => {
+    const { id } = await pay('1500');
+    await actAs(staff, 'recordPayment', { memberId: member.id, amount: '0,01', method: 'transfer' });
+    await assert.rejects(actAs(member, 'continueCardPayment', { id }), /no longer owe this much/);
+    await actAs(member, 'cancelCardPayment', { id });
+    await assertStands(id, 'cancelled', 1499.99);
+  });
+
+  test('the eleventh start in an hour is refused, until the hour is over', async () => {
+    for (let start = 0; start < 10; start += 1) await actAs(member, 'cancelCardPayment', await pay('1'));
+    await renewAllowances(new Date(Date.now() + 55 * MINUTE_MS));
+    await assert.rejects(pay('1'), /10 card payments in an hour/);
+    assert.equal((await cardEntries()).length, 10);
+    await renewAllowances(new Date(Date.now() + 60 * MINUTE_MS));
+    await assertStands((await pay('1')).id, 'pending', 1500);
   });
 
   test('a reversed card payment stays reversed when its webhook comes again', async () => {

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { before, beforeEach, describe, test } from 'node:test';
 import { expireContracts, expireOffers } from '../../functions/contracts/expiry.js';
 import { loadFile, requireFile } from '../../functions/media/files.js';
-import { awaitsConfirmation } from '../../functions/shared/offers.js';
+import { wordNotice } from '../../functions/shared/notices/index.js';
+import { awaitsAgency } from '../../functions/shared/offers.js';
 import { addContract, answer, letLapse, offerRenewal, offerScholarship } from '../support/contracts.js';
 import { db, readAll, readRecord } from '../support/database.js';
 import { actAs, addMembers } from '../support/people.js';
@@ -24,7 +25,7 @@ beforeEach(async () => {
 const contractNow = ({ id }) => readRecord(`contracts/${id}`);
 const offerNow = ({ id }) => readRecord(`offers/${id}`);
 const ownRecords = async (collection) => (await readAll(collection)).filter(({ memberId }) => memberId === member.id);
-const titlesOf = (notifications) => notifications.map(({ title }) => title).sort();
+const titlesOf = (notifications) => notifications.map((notice) => wordNotice(notice).title).sort();
 const toldMember = async () => titlesOf(await ownRecords('notifications'));
 const toldStaff = async () =>
   titlesOf((await readAll('notifications')).filter(({ aboutMemberId }) => aboutMemberId === member.id));
@@ -33,7 +34,7 @@ const justAfter = (day) => new Date(lastMomentOf(day).getTime() + 1);
 
 describe('contracts', () => {
   test('a retried save makes one contract, and a save with no change tells nobody', async () => {
-    const { id, ...input } = await addContract(staff, member, { requestId: randomUUID() });
+    const { id, revision, ...input } = await addContract(staff, member, { requestId: randomUUID() });
     await actAs(staff, 'saveContract', input);
     await actAs(staff, 'saveContract', { ...input, id, requestId: randomUUID() });
     assert.equal((await ownRecords('contracts')).length, 1);
@@ -90,7 +91,7 @@ describe('contracts', () => {
     await assert.rejects(actAs(staff, 'confirmRenewal', accepted), /terminated/);
     await assert.rejects(actAs(staff, 'saveContract', { ...contract, title: 'Back again' }), /terminated/);
     await assert.rejects(actAs(staff, 'saveOffer', open), /terminated/);
-    assert.equal(awaitsConfirmation(await offerNow(accepted)), false);
+    assert.equal(awaitsAgency(await offerNow(accepted)), false);
     const { status, terminatedOn, endDate } = await contractNow(contract);
     assert.deepEqual([status, terminatedOn, endDate], ['terminated', dayFromToday(0), contract.endDate]);
   });
@@ -150,6 +151,19 @@ describe('offers', () => {
     await assert.rejects(actAs(staff, 'confirmRenewal', offer), /Only a renewal/);
   });
 
+  test('a scholarship is applied once, by the adjustment that names it, until that is reversed', async () => {
+    const offer = await offerScholarship(staff, member);
+    const apply = ({ id }) => actAs(staff, 'recordAdjustment', { memberId: id, amount: '4000', offerId: offer.id });
+    await assert.rejects(apply(member), /does not stand/);
+    await answer(member, offer, 'accepted');
+    await assert.rejects(apply(other), /no longer exists/);
+    const adjustment = await apply(member);
+    assert.equal((await offerNow(offer)).appliedAmount, 4000);
+    await assert.rejects(apply(member), /already been applied/);
+    await actAs(staff, 'reverseEntry', adjustment);
+    assert.equal(awaitsAgency(await offerNow(offer)), true);
+  });
+
   test('of two different answers at once, one stands and the other is refused', async () => {
     const offer = await offerScholarship(staff, member);
     const answers = ['accepted', 'declined'];
@@ -191,7 +205,7 @@ describe('offers', () => {
   });
 
   test('an offer that was taken back is gone, even if its first request comes again', async () => {
-    const { id, ...input } = await offerScholarship(staff, member, { requestId: randomUUID() });
+    const { id, revision, ...input } = await offerScholarship(staff, member, { requestId: randomUUID() });
     await actAs(staff, 'takeBackOffer', { id });
     await actAs(staff, 'takeBackOffer', { id });
     await actAs(staff, 'saveOffer', input);
@@ -213,9 +227,42 @@ describe('renewals', () => {
     await expireContracts(new Date());
     assert.deepEqual(await term(), ['active', offer.newEndDate]);
 
-    await actAs(staff, 'saveContract', { ...contract, endDate: dayFromToday(90) });
+    await actAs(staff, 'saveContract', { ...contract, revision: 2, endDate: dayFromToday(90) });
     await actAs(staff, 'confirmRenewal', offer);
     assert.deepEqual(await term(), ['active', dayFromToday(90)]);
+  });
+
+  test('an editor opened before a renewal or a colleague’s save does not undo it', async () => {
+    const contract = await addContract(staff, member);
+    const offer = await offerRenewal(staff, contract);
+    await actAs(staff, 'saveOffer', { ...offer, terms: 'Theirs' });
+    await assert.rejects(actAs(staff, 'saveOffer', { ...offer, terms: 'Mine' }), /someone else has changed/);
+    await answer(member, offer, 'accepted', { revision: 2 });
+    await actAs(staff, 'confirmRenewal', offer);
+    await assert.rejects(actAs(staff, 'saveContract', { ...contract, title: 'Mine' }), /someone else has changed/);
+    assert.equal((await contractNow(contract)).endDate, offer.newEndDate);
+  });
+
+  test('an accepted renewal can be withdrawn until it is confirmed', async () => {
+    const contract = await addContract(staff, member);
+    const [wrong, right] = [await offerRenewal(staff, contract), await offerRenewal(staff, contract)];
+    await assert.rejects(actAs(staff, 'withdrawOffer', wrong), /Only an accepted offer/);
+    for (const offer of [wrong, right]) await answer(member, offer, 'accepted');
+    await actAs(staff, 'withdrawOffer', wrong);
+    await assert.rejects(actAs(staff, 'confirmRenewal', wrong), /withdrawn/);
+    assert.equal((await contractNow(contract)).endDate, contract.endDate);
+    assert.ok((await toldMember()).includes('The agency withdrew the renewal that you accepted'));
+    await actAs(staff, 'confirmRenewal', right);
+    await assert.rejects(actAs(staff, 'withdrawOffer', right), /has not taken effect/);
+  });
+
+  test('a renewal cannot end in the past, when it is sent or when it is confirmed', async () => {
+    const contract = await addContract(staff, member, { endDate: dayFromToday(-30) });
+    await assert.rejects(offerRenewal(staff, contract, { newEndDate: dayFromToday(-1) }), /cannot end before/);
+    const offer = await offerRenewal(staff, contract);
+    await answer(member, offer, 'accepted');
+    await db.doc(`offers/${offer.id}`).update({ newEndDate: dayFromToday(-1) });
+    await assert.rejects(actAs(staff, 'confirmRenewal', offer), /end date has passed/);
   });
 
   test('a renewal never shortens a contract', async () => {

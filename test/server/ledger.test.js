@@ -7,9 +7,12 @@ import { staffActions } from '../../functions/areas.js';
 import { routeActions } from '../../functions/core/router.js';
 import { remindOfInstallments } from '../../functions/payments/remindOfInstallments.js';
 import { typeAmount } from '../../functions/shared/amount.js';
+import { inLanguage } from '../../functions/shared/language.js';
+import { wordNotice } from '../../functions/shared/notices/index.js';
+import { describeEntry } from '../../functions/shared/payments.js';
 import { db, readAll, readRecord } from '../support/database.js';
 import { finishAtBank } from '../support/gateway.js';
-import { CHECKED_AT, checkHistory, historiesOf } from '../support/moneyHistories.js';
+import { booksInMemory, CHECKED_AT, historiesOf, playHistory, standingOf } from '../support/moneyHistories.js';
 import { addDebt, noticesLike, readDues } from '../support/payments.js';
 import { actAs, addMembers } from '../support/people.js';
 import { assertFails, assertSucceeds, firestoreOf } from '../support/rules.js';
@@ -24,8 +27,8 @@ const transfer = (amount, more) => onBooks('recordPayment', { amount, method: 't
 const remainders = async () => (await readDues(member)).installments.map(({ remainder }) => remainder);
 
 const realBooks = {
-  async record(type, kurus) {
-    return (await onBooks(RECORDERS[type], { amount: typeAmount(kurus), description: type, method: 'other' })).id;
+  async record(type, kurus, details) {
+    return (await onBooks(RECORDERS[type], { amount: typeAmount(kurus), ...details, method: 'other' })).id;
   },
   async payByCard(kurus, state) {
     const { id } = await actAs(member, 'startCardPayment', { amount: typeAmount(kurus) });
@@ -87,7 +90,42 @@ describe('the ledger', () => {
     await onBooks('recordCharge', { amount: '300', description: 'Setcard printing' });
     const { owed, overdue } = await readDues(member, Date.parse('2028-01-01'));
     assert.deepEqual({ owed, overdue }, { owed: 30000, overdue: 0 });
-    assert.deepEqual(await readAll('installmentPlans'), []);
+    await remindOfInstallments(new Date('2027-03-13'));
+    assert.deepEqual(await noticesLike(/^An installment/), []);
+  });
+
+  test('a deposit or a charge that is reversed and entered again leaves the plan as it was', async () => {
+    const deposit = await transfer('600');
+    await onBooks('setInstallmentPlan', { total: '900', count: '3', firstDueDate: '2027-03-15' });
+    await transfer('400');
+    await onBooks('reverseEntry', deposit);
+    await transfer('600');
+    assert.deepEqual(await remainders(), [0, 200, 300]);
+    await onBooks('reverseEntry', { id: chargeId });
+    await addDebt(staff, member);
+    assert.deepEqual(await remainders(), [0, 200, 300]);
+  });
+
+  test('those who owe are listed by their first unpaid due date, and nobody else', async () => {
+    const [undated, late, settled] = await addMembers([{}, {}, {}]);
+    for (const debtor of [undated, settled]) await addDebt(staff, debtor);
+    await transfer('1500', { memberId: settled.id });
+    await onBooks('recordCharge', { memberId: late.id, amount: '300', description: 'Printing', dueDate: '2020-01-31' });
+    const { docs } = await db.collection('balances').orderBy('overdueAt').get();
+    assert.deepEqual(
+      docs.map(({ id }) => id),
+      [late.id, member.id, undated.id],
+    );
+  });
+
+  test('what Kulis itself says of an entry follows the reader', async () => {
+    const entry = await readRecord(`ledger/${(await transfer('1.500,50')).id}`);
+    const [notice] = await noticesLike(/payment was received/);
+    assert.equal(describeEntry(entry), 'Bank transfer');
+    assert.deepEqual(
+      inLanguage('tr', () => [describeEntry(entry), wordNotice(notice).body]),
+      ['Havale/EFT', '₺1.500,50 · Havale/EFT'],
+    );
   });
 
   test('a plan cannot ask for more than the balance, and ending it leaves the balance', async () => {
@@ -149,7 +187,10 @@ describe('the ledger', () => {
   test('random histories through the real actions hold to the kuruş, and the entries add up to the balance', async () => {
     const holds = fc.asyncProperty(historiesOf(30), async (history) => {
       [member] = await addMembers([{}]);
-      await checkHistory(history, realBooks);
+      const [real, inMemory] = [[], []];
+      await playHistory(history, realBooks, (dues) => real.push(standingOf(dues)));
+      await playHistory(history, booksInMemory(), (dues) => inMemory.push(standingOf(dues)));
+      assert.deepEqual(real, inMemory);
       const total = (await readAll('ledger'))
         .filter(({ memberId, status }) => memberId === member.id && status === 'succeeded')
         .reduce((sum, { type, amount }) => sum + Math.round(amount * (type === 'charge' ? 100 : -100)), 0);

@@ -1,31 +1,32 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import * as fc from 'fast-check';
-import { toLira } from '../../functions/shared/amount.js';
-import { applyEntry, scheduleOf, splitInstallments, summariseDues } from '../../functions/shared/dues.js';
-import { CHECKED_AT, checkHistory, historiesOf } from '../support/moneyHistories.js';
+import { DAY_MS } from '../../functions/shared/days.js';
+import { effectOnBalance, splitInstallments } from '../../functions/shared/dues.js';
+import { booksInMemory, expectedDues, historiesOf, playHistory, standingOf } from '../support/moneyHistories.js';
 
-function booksInMemory() {
-  let books = { owed: 0, plan: null };
-  function post(entry) {
-    books = applyEntry(books, entry);
-    return entry;
-  }
-  const record = (type, kurus) => post({ type, amount: toLira(kurus), planId: books.plan?.planId });
-  return {
-    record,
-    payByCard: (kurus, state) => state === 'succeeded' && record('payment', kurus),
-    reverse: (entry) => post({ ...entry, amount: -entry.amount }),
-    plan(terms) {
-      books.plan = { planId: Symbol(), total: toLira(terms.total), credited: 0, items: splitInstallments(terms) };
-    },
-    readDues() {
-      const items = books.plan ? scheduleOf(books.plan) : [];
-      const installments = items.map((item) => ({ ...item, overdueAt: Date.parse(`${item.dueDate}T21:00:00Z`) }));
-      return summariseDues({ amount: toLira(books.owed), installments }, CHECKED_AT);
-    },
-  };
+const FIRST_DUE = { firstDueDate: '2027-01-15' };
+const lira = (amount) => amount * 100;
+
+/** A charge of 5,000, a deposit of 2,000, and the rest in three installments that are all past due. */
+function depositThenPlan() {
+  const books = booksInMemory();
+  books.record('charge', lira(5000), { description: 'Course' });
+  const deposit = books.record('payment', lira(2000));
+  books.plan({ total: lira(3000), count: 3, ...FIRST_DUE });
+  return { books, deposit };
 }
+
+/** A charge of 6,000 in six installments, of which 1,400 is paid. */
+function planThenPayment() {
+  const books = booksInMemory();
+  const charge = books.record('charge', lira(6000), { description: 'Course' });
+  books.plan({ total: lira(6000), count: 6, ...FIRST_DUE });
+  books.record('payment', lira(1400));
+  return { books, charge };
+}
+
+const remainders = (books) => books.readDues().installments.map(({ remainder }) => remainder);
 
 describe('dues', () => {
   test('installments keep their day of the month, and the last takes the rounding', () => {
@@ -37,7 +38,117 @@ describe('dues', () => {
   });
 
   test('balance, installments and overdue hold to the kuruş over random histories', async () => {
-    const holds = fc.asyncProperty(historiesOf(40), (history) => checkHistory(history, booksInMemory()));
+    const holds = fc.asyncProperty(historiesOf(40), async (history) => {
+      await playHistory(history, booksInMemory(2 * DAY_MS), (dues, entries, plan) => {
+        const { owed, overdue, remainders: left } = standingOf(dues);
+        assert.deepEqual({ owed, overdue, remainders: left }, expectedDues(entries, plan));
+      });
+    });
+    await fc.assert(holds, { seed: 5, numRuns: 300 });
+  });
+
+  test('an entry of an unknown type has no known effect', () => {
+    assert.equal(effectOnBalance({ type: 'refund', amount: 10 }), null);
+  });
+});
+
+describe('a correction', () => {
+  test('of a deposit pays no installment, whatever its new amount', () => {
+    for (const [amounts, left] of [
+      [[2000], [1000, 1000, 1000]],
+      [
+        [500, 1500],
+        [1000, 1000, 1000],
+      ],
+      [[1800], [1000, 1000, 1000]],
+      [[2500], [500, 1000, 1000]],
+    ]) {
+      const { books, deposit } = depositThenPlan();
+      books.reverse(deposit);
+      amounts.forEach((amount) => books.record('payment', lira(amount)));
+      assert.deepEqual(remainders(books), left, String(amounts));
+    }
+  });
+
+  test('of a charge keeps its plan, cut to the new amount', () => {
+    for (const [amount, description, left] of [
+      [6000, 'Course', [0, 600, 1000, 1000, 1000, 1000]],
+      [5500, 'Runway course', [0, 600, 1000, 1000, 1000, 500]],
+      [2500, 'Course', [0, 600, 500]],
+    ]) {
+      const { books, charge } = planThenPayment();
+      books.reverse(charge);
+      books.record('charge', lira(amount), { description });
+      assert.deepEqual(remainders(books), left, String(amount));
+    }
+  });
+
+  test('is not made by a small charge for something else, by a card payment, or days later', () => {
+    const course = planThenPayment();
+    course.books.reverse(course.charge);
+    course.books.record('charge', lira(300), { description: 'Setcard printing' });
+    course.books.wait(DAY_MS);
+    course.books.record('charge', lira(6000), { description: 'Course' });
+    assert.deepEqual(remainders(course.books), []);
+
+    const { books, deposit } = depositThenPlan();
+    books.reverse(deposit);
+    books.payByCard(lira(1000), 'succeeded');
+    books.wait(DAY_MS);
+    books.record('payment', lira(1000));
+    assert.deepEqual(remainders(books), [0, 0, 1000]);
+  });
+
+  test('that nets to nothing changes nothing, in either order, whole or in parts, however often', async () => {
+    const correction = fc.record({ pick: fc.nat(), cut: fc.nat(), way: fc.constantFrom('after', 'before', 'parts') });
+    const holds = fc.asyncProperty(
+      historiesOf(20),
+      fc.array(correction),
+      fc.boolean(),
+      async (history, corrections, isRushed) => {
+        const books = booksInMemory(isRushed ? 1 : DAY_MS / 5);
+        const entries = (await playHistory(history, books)).filter(({ isReversed }) => !isReversed);
+        const before = standingOf(books.readDues());
+        fc.pre(entries.length > 0);
+
+        for (const { pick, cut, way } of corrections) {
+          const [entry] = entries.splice(pick % entries.length, 1);
+          const enter = (kurus) =>
+            entries.push({ ...entry, kurus, id: books.record(entry.kind, kurus, entry.details) });
+          if (way === 'before') {
+            // Straight after another reversal, the ledger could not tell which of the two this entry replaces.
+            books.wait(DAY_MS);
+            enter(entry.kurus);
+          }
+          books.reverse(entry.id);
+          if (way === 'after') enter(entry.kurus);
+          if (way === 'parts') [cut % entry.kurus, entry.kurus - (cut % entry.kurus)].filter(Boolean).forEach(enter);
+          assert.deepEqual(standingOf(books.readDues()), before);
+        }
+      },
+    );
     await fc.assert(holds, { seed: 5, numRuns: 500 });
+  });
+});
+
+describe('a charge outside the plan', () => {
+  test('is next due until its day, then late but not overdue, and paid before one that falls due later', () => {
+    const books = booksInMemory();
+    books.record('charge', lira(900), { description: 'Test shoot', dueDate: '2027-06-01' });
+    books.record('charge', lira(300), { description: 'Printing', dueDate: '2027-03-01' });
+    const early = books.readDues(Date.parse('2027-03-01T12:00:00Z'));
+    assert.deepEqual([early.next.remainder, early.late], [300, 0]);
+    assert.deepEqual([books.readDues().late, books.readDues().overdue], [lira(300), 0]);
+    books.record('payment', lira(400));
+    assert.deepEqual([books.readDues().late, books.readDues().next.remainder], [0, 800]);
+  });
+
+  test("keeps its due date, while the plan's own charge loses it", () => {
+    const books = booksInMemory();
+    books.record('charge', lira(300), { description: 'Printing', dueDate: '2027-03-01' });
+    books.record('charge', lira(3000), { description: 'Course', dueDate: '2027-02-01' });
+    books.plan({ total: lira(3000), count: 3, firstDueDate: '2027-05-01' });
+    books.record('payment', lira(1000));
+    assert.deepEqual([books.readDues().late, remainders(books)], [lira(300), [0, 1000, 1000]]);
   });
 });

@@ -1,6 +1,7 @@
 import { BLANK_ENTRY, entryRef, writeBooks } from '../../functions/payments/books.js';
 import { HOUR_MS } from '../../functions/shared/days.js';
 import { summariseDues } from '../../functions/shared/dues.js';
+import { wordNotice } from '../../functions/shared/notices/index.js';
 import { db, readAll, readRecord } from './database.js';
 import { actAs } from './people.js';
 
@@ -15,11 +16,17 @@ export async function addDebt(staff, { id: memberId }, firstDueDate) {
 export function addLongHistory({ id: memberId }, count) {
   const batch = db.batch();
   const charge = { ...BLANK_ENTRY, memberId, type: 'charge', amount: 10.1, status: 'succeeded' };
-  for (let no = 1; no <= count; no += 1) {
-    const createdAt = new Date(Date.now() - (count - no) * HOUR_MS);
-    batch.set(entryRef(`${memberId}-${no}`), { ...charge, description: `Fee ${no}`, createdAt });
-  }
-  writeBooks(batch, { memberId, owed: 1010 * count, pendingPaymentId: null, plan: null }, new Date());
+  const entries = Array.from({ length: count }, (_, place) => {
+    const id = `${memberId}-${place}`;
+    const entry = {
+      ...charge,
+      description: `Fee ${place + 1}`,
+      createdAt: new Date(Date.now() - (count - place) * HOUR_MS),
+    };
+    batch.set(entryRef(id), entry);
+    return { ...entry, id };
+  });
+  writeBooks(batch, { memberId, entries, pendingPaymentId: null, plan: null }, new Date());
   return batch.commit();
 }
 
@@ -28,10 +35,12 @@ export const cardEntries = async () => (await readAll('ledger')).filter(({ metho
 /** What the member's phone would work out at `now`, in kuruş. */
 export async function readDues(member, now = Date.now()) {
   const balance = await readRecord(`balances/${member.id}`);
-  for (const item of balance?.installments ?? []) item.overdueAt = item.overdueAt.toMillis();
+  for (const item of balance ? [...balance.installments, ...balance.charges] : [])
+    item.overdueAt = item.overdueAt.toMillis();
   return summariseDues(balance, now);
 }
 
 export async function noticesLike(pattern) {
-  return (await readAll('notifications')).filter(({ title }) => pattern.test(title));
+  const inEnglish = (await readAll('notifications')).map((notice) => ({ ...notice, ...wordNotice(notice) }));
+  return inEnglish.filter(({ title }) => pattern.test(title));
 }

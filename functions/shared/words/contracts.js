@@ -1,1 +1,267 @@
-export default {};
+export default {
+  title: { en: 'Contracts', tr: 'Sözleşmeler' },
+  kind: {
+    renewal: { en: 'Renewal', tr: 'Yenileme' },
+    scholarship: { en: 'Scholarship', tr: 'Burs' },
+  },
+  status: {
+    active: { en: 'Active', tr: 'Aktif' },
+    terminated: { en: 'Terminated', tr: 'Feshedildi' },
+    pending: { en: 'Pending', tr: 'Yanıt bekliyor' },
+    accepted: { en: 'Accepted', tr: 'Kabul edildi' },
+    declined: { en: 'Declined', tr: 'Reddedildi' },
+    expired: { en: 'Expired', tr: 'Süresi doldu' },
+    withdrawn: { en: 'Withdrawn', tr: 'Geri çekildi' },
+  },
+  part: {
+    active: {
+      label: { en: 'Active', tr: 'Aktif' },
+      empty: { en: 'No active contracts', tr: 'Aktif sözleşme yok' },
+      emptyMessage: {
+        en: 'A contract appears here once the agency adds it.',
+        tr: 'Ajansın eklediği sözleşmeler burada görünür.',
+      },
+    },
+    offers: {
+      label: { en: 'Offers', tr: 'Teklifler' },
+      empty: { en: 'No offers', tr: 'Teklif yok' },
+      emptyMessage: {
+        en: 'Renewal and scholarship offers appear here.',
+        tr: 'Yenileme ve burs teklifleri burada görünür.',
+      },
+    },
+    past: {
+      label: { en: 'Past', tr: 'Geçmiş' },
+      empty: { en: 'No past contracts', tr: 'Geçmiş sözleşme yok' },
+      emptyMessage: { en: 'Contracts that have ended are kept here.', tr: 'Sona eren sözleşmeler burada saklanır.' },
+    },
+  },
+  field: {
+    title: { en: 'Title', tr: 'Başlık' },
+    startDate: { en: 'First day', tr: 'Başlangıç tarihi' },
+    endDate: { en: 'Last day', tr: 'Bitiş tarihi' },
+    feeTerms: { en: 'Fee terms', tr: 'Ücret koşulları' },
+    documentKey: { en: 'Signed document', tr: 'İmzalı belge' },
+    kind: { en: 'Kind', tr: 'Tür' },
+    contractId: { en: 'Contract', tr: 'Sözleşme' },
+    newEndDate: { en: 'New end date', tr: 'Yeni bitiş tarihi' },
+    amount: { en: 'Amount', tr: 'Tutar' },
+    discountPct: { en: 'Discount', tr: 'İndirim' },
+    terms: { en: 'Terms', tr: 'Koşullar' },
+    answerBy: { en: 'Answer by', tr: 'Son yanıt tarihi' },
+  },
+  optional: { en: '{{label}} (optional)', tr: '{{label}} (isteğe bağlı)' },
+  contract: {
+    title: { en: 'Contract', tr: 'Sözleşme' },
+    new: { en: 'New contract', tr: 'Yeni sözleşme' },
+    edit: { en: 'Edit contract', tr: 'Sözleşmeyi düzenle' },
+    period: { en: 'Period', tr: 'Süre' },
+    terminatedOn: { en: 'Terminated on', tr: 'Fesih tarihi' },
+    document: { en: 'Document', tr: 'Belge' },
+    openDocument: { en: 'Open document', tr: 'Belgeyi aç' },
+    replaceDocument: { en: 'Replace the document (optional)', tr: 'Belgeyi değiştir (isteğe bağlı)' },
+    documentReplaced: { en: 'Replaced', tr: 'Değiştirildi' },
+    offerRenewal: { en: 'Offer a renewal', tr: 'Yenileme teklif et' },
+    terminate: {
+      label: { en: 'Terminate', tr: 'Feshet' },
+      question: { en: 'Terminate this contract?', tr: 'Sözleşme feshedilsin mi?' },
+      consequence: {
+        en: 'It ends today, any open renewal offer expires, and the member is told. This cannot be undone.',
+        tr: 'Sözleşme bugün sona erer, açık yenileme teklifleri kapanır ve üyeye haber verilir. Bu işlem geri alınamaz.',
+      },
+      done: { en: 'Contract terminated', tr: 'Sözleşme feshedildi' },
+    },
+    remove: {
+      question: { en: 'Was this contract added by mistake?', tr: 'Bu sözleşme yanlışlıkla mı eklendi?' },
+      consequence: {
+        en: 'Removing deletes it for good, with its document and renewal offers. The member is told.',
+        tr: 'Kaldırırsanız belgesi ve yenileme teklifleriyle birlikte kalıcı olarak silinir. Üyeye haber verilir.',
+      },
+      done: { en: 'Contract removed', tr: 'Sözleşme kaldırıldı' },
+    },
+  },
+  offer: {
+    title: { en: 'Offer', tr: 'Teklif' },
+    titleOf: {
+      renewal: { en: 'Renewal offer', tr: 'Yenileme teklifi' },
+      scholarship: { en: 'Scholarship offer', tr: 'Burs teklifi' },
+    },
+    new: { en: 'New offer', tr: 'Yeni teklif' },
+    edit: { en: 'Edit offer', tr: 'Teklifi düzenle' },
+    send: { en: 'Send offer', tr: 'Teklifi gönder' },
+    sent: { en: 'Offer sent', tr: 'Teklif gönderildi' },
+    seeAll: { en: 'See all offers', tr: 'Tüm teklifleri gör' },
+    missing: { en: 'The agency may have taken it back.', tr: 'Ajans teklifi geri çekmiş olabilir.' },
+    declineReason: { en: 'Reason for declining', tr: 'Ret gerekçesi' },
+    expiryHint: {
+      en: 'The offer expires when this day ends at the agency.',
+      tr: 'Teklif, ajansın saatiyle bu günün sonuna kadar geçerlidir.',
+    },
+    nothingToRenew: { en: 'This member has no contract to renew.', tr: 'Bu üyenin yenilenecek sözleşmesi yok.' },
+    currentEnd: { en: 'The current end date is {{day}}.', tr: 'Mevcut bitiş tarihi: {{day}}' },
+    progress: {
+      confirmed: { en: 'Confirmed {{moment}}', tr: 'Onaylandı: {{moment}}' },
+      applied: { en: '{{amount}} taken off the balance {{moment}}', tr: 'Borçtan {{amount}} düşüldü: {{moment}}' },
+      toConfirm: { en: 'Waiting for the agency to confirm', tr: 'Ajansın onayı bekleniyor' },
+      answered: { en: 'Answered {{moment}}', tr: 'Yanıtlandı: {{moment}}' },
+      expired: { en: 'Was open until {{day}}', tr: 'Yanıt süresi doldu: {{day}}' },
+      pending: { en: 'Answer by {{day}}', tr: 'Son yanıt tarihi: {{day}}' },
+    },
+    news: {
+      terminated: {
+        en: 'The contract for this offer has been terminated.',
+        tr: 'Bu teklifin bağlı olduğu sözleşme feshedildi.',
+      },
+      withdrawn: { en: 'The agency has withdrawn this offer.', tr: 'Ajans bu teklifi geri çekti.' },
+      renewal: {
+        en: 'The contract is extended once the agency confirms.',
+        tr: 'Ajans onayladığında sözleşme uzatılır.',
+      },
+      scholarship: {
+        en: 'A scholarship changes the balance only when the agency records it in Payments, as an adjustment.',
+        tr: 'Burs, ajans Ödemeler bölümüne indirim olarak işlediğinde borçtan düşülür.',
+      },
+      changed: { en: 'This offer was changed {{moment}}.', tr: 'Bu teklif değiştirildi: {{moment}}' },
+    },
+    takeBack: {
+      label: { en: 'Take back', tr: 'Geri çek' },
+      question: { en: 'Take back this offer?', tr: 'Teklif geri çekilsin mi?' },
+      consequence: {
+        en: 'It is deleted, and the member is told that it no longer stands.',
+        tr: 'Teklif silinir ve üyeye artık geçerli olmadığı bildirilir.',
+      },
+      done: { en: 'Offer taken back', tr: 'Teklif geri çekildi' },
+    },
+    withdraw: {
+      label: { en: 'Withdraw', tr: 'Geri çek' },
+      question: { en: 'Withdraw this accepted offer?', tr: 'Kabul edilen teklif geri çekilsin mi?' },
+      consequence: {
+        en: 'It will not take effect, and the member is told. This cannot be undone.',
+        tr: 'Teklif uygulanmaz ve üyeye haber verilir. Bu işlem geri alınamaz.',
+      },
+      done: { en: 'Offer withdrawn', tr: 'Teklif geri çekildi' },
+    },
+    confirm: {
+      label: { en: 'Confirm renewal', tr: 'Yenilemeyi onayla' },
+      question: { en: 'Confirm this renewal?', tr: 'Yenileme onaylansın mı?' },
+      consequence: { en: '{{title}} will run until {{day}}.', tr: '{{title}} için yeni bitiş tarihi: {{day}}' },
+      yes: { en: 'Confirm', tr: 'Onayla' },
+      done: { en: 'Renewal confirmed', tr: 'Yenileme onaylandı' },
+    },
+    apply: { en: 'Apply to balance', tr: 'Borçtan düş' },
+    openPayments: { en: 'Open their payments', tr: 'Üyenin ödemelerini aç' },
+  },
+  answer: {
+    accept: { en: 'Accept', tr: 'Kabul et' },
+    decline: { en: 'Decline', tr: 'Reddet' },
+    declineOffer: { en: 'Decline offer', tr: 'Teklifi reddet' },
+    accepted: { en: 'Offer accepted', tr: 'Teklifi kabul ettiniz' },
+    declined: { en: 'Offer declined', tr: 'Teklifi reddettiniz' },
+    isFinal: { en: 'You cannot change your answer afterwards.', tr: 'Yanıtınızı sonradan değiştiremezsiniz.' },
+    reason: { en: 'Reason (optional)', tr: 'Gerekçe (isteğe bağlı)' },
+    sayWhy: {
+      en: 'If you like, tell the agency why this offer does not suit you.',
+      tr: 'İsterseniz bu teklifin size neden uymadığını yazabilirsiniz.',
+    },
+    acceptQuestion: {
+      renewal: { en: 'Accept this renewal?', tr: 'Yenilemeyi kabul ediyor musunuz?' },
+      scholarship: { en: 'Accept this scholarship?', tr: 'Bursu kabul ediyor musunuz?' },
+    },
+    declineQuestion: {
+      renewal: { en: 'Decline this renewal?', tr: 'Yenilemeyi reddediyor musunuz?' },
+      scholarship: { en: 'Decline this scholarship?', tr: 'Bursu reddediyor musunuz?' },
+    },
+  },
+  fault: {
+    endsBeforeStart: { en: 'A contract cannot end before it starts.', tr: 'Bitiş tarihi başlangıçtan önce olamaz.' },
+    noDocument: { en: 'Add the signed document.', tr: 'İmzalı belgeyi ekleyin.' },
+    percent: {
+      en: 'Enter a percentage from 0 to 100, with at most two decimals.',
+      tr: '0 ile 100 arasında, en fazla iki ondalık basamaklı bir oran girin.',
+    },
+    noContract: { en: 'Choose the contract to renew.', tr: 'Yenilenecek sözleşmeyi seçin.' },
+    noFigure: { en: 'A scholarship needs an amount or a discount.', tr: 'Burs için tutar ya da indirim oranı girin.' },
+    noExtension: {
+      en: "Choose a date after the contract's current end.",
+      tr: 'Sözleşmenin mevcut bitişinden sonraki bir tarih seçin.',
+    },
+    endsBeforeAnswer: {
+      en: 'A renewal cannot end before the last day to answer it.',
+      tr: 'Yeni bitiş tarihi, son yanıt tarihinden önce olamaz.',
+    },
+    pastDay: { en: 'Choose today or a later day.', tr: 'Bugünü ya da ileri bir tarihi seçin.' },
+  },
+  refusal: {
+    revised: {
+      en: 'The agency has changed this offer. Read it again before you answer.',
+      tr: 'Ajans bu teklifi değiştirdi. Yanıtlamadan önce yeniden okuyun.',
+    },
+    expired: { en: 'This offer has expired.', tr: 'Bu teklifin süresi doldu.' },
+    terminated: { en: 'This contract has been terminated.', tr: 'Bu sözleşme feshedilmiş.' },
+    already: {
+      accepted: { en: 'This offer has already been accepted.', tr: 'Bu teklif zaten kabul edilmiş.' },
+      declined: { en: 'This offer has already been declined.', tr: 'Bu teklif zaten reddedilmiş.' },
+    },
+    notToConfirm: {
+      en: 'Only a renewal that the member has accepted can be confirmed.',
+      tr: 'Yalnızca üyenin kabul ettiği bir yenileme onaylanabilir.',
+    },
+    renewalOver: {
+      en: "This renewal's end date has passed. Withdraw it and send a new offer.",
+      tr: 'Bu yenilemenin bitiş tarihi geçmiş. Teklifi geri çekip yenisini gönderin.',
+    },
+    notToWithdraw: {
+      en: 'Only an accepted offer that has not taken effect can be withdrawn.',
+      tr: 'Yalnızca kabul edilmiş ama henüz uygulanmamış bir teklif geri çekilebilir.',
+    },
+    notToApply: {
+      en: 'This scholarship has already been applied, or does not stand.',
+      tr: 'Bu burs zaten borçtan düşülmüş ya da geçerli değil.',
+    },
+  },
+  notice: {
+    contract: {
+      added: { en: 'A contract was added for you', tr: 'Adınıza bir sözleşme eklendi' },
+      updated: { en: 'Your contract was updated', tr: 'Sözleşmeniz güncellendi' },
+      renewed: { en: 'Your contract was renewed', tr: 'Sözleşmeniz yenilendi' },
+      ended: { en: 'Your contract has ended', tr: 'Sözleşmeniz sona erdi' },
+      terminated: { en: 'Your contract was terminated', tr: 'Sözleşmeniz feshedildi' },
+    },
+    removed: { en: 'The agency removed a contract', tr: 'Ajans bir sözleşmeyi kaldırdı' },
+    addedByMistake: { en: 'It had been added to your account by mistake.', tr: 'Hesabınıza yanlışlıkla eklenmişti.' },
+    readTerms: { en: 'Read the terms, then accept or decline.', tr: 'Koşulları okuyup kabul edin ya da reddedin.' },
+    needsNoAnswer: { en: 'You do not need to answer it.', tr: 'Yanıtlamanıza gerek kalmadı.' },
+    nothingChanges: { en: 'It will not take effect.', tr: 'Teklif uygulanmayacak.' },
+    offer: {
+      renewal: {
+        new: { en: 'You have a renewal offer', tr: 'Size bir yenileme teklifi var' },
+        changed: { en: 'Your renewal offer has changed', tr: 'Yenileme teklifiniz değişti' },
+        takenBack: { en: 'The agency took back a renewal offer', tr: 'Ajans bir yenileme teklifini geri çekti' },
+        withdrawn: {
+          en: 'The agency withdrew the renewal that you accepted',
+          tr: 'Ajans, kabul ettiğiniz yenileme teklifini geri çekti',
+        },
+        accepted: { en: 'Renewal offer accepted', tr: 'Yenileme teklifi kabul edildi' },
+        declined: { en: 'Renewal offer declined', tr: 'Yenileme teklifi reddedildi' },
+        expired: { en: 'Renewal offer expired', tr: 'Yenileme teklifinin süresi doldu' },
+        nextStep: { en: 'Confirm it to extend the contract.', tr: 'Sözleşmeyi uzatmak için onaylayın.' },
+      },
+      scholarship: {
+        new: { en: 'You have a scholarship offer', tr: 'Size bir burs teklifi var' },
+        changed: { en: 'Your scholarship offer has changed', tr: 'Burs teklifiniz değişti' },
+        takenBack: { en: 'The agency took back a scholarship offer', tr: 'Ajans bir burs teklifini geri çekti' },
+        withdrawn: {
+          en: 'The agency withdrew the scholarship that you accepted',
+          tr: 'Ajans, kabul ettiğiniz burs teklifini geri çekti',
+        },
+        accepted: { en: 'Scholarship offer accepted', tr: 'Burs teklifi kabul edildi' },
+        declined: { en: 'Scholarship offer declined', tr: 'Burs teklifi reddedildi' },
+        expired: { en: 'Scholarship offer expired', tr: 'Burs teklifinin süresi doldu' },
+        nextStep: {
+          en: 'The balance stays the same until you record an adjustment.',
+          tr: 'Siz indirim olarak işleyene kadar borç değişmez.',
+        },
+      },
+    },
+  },
+};

@@ -9,6 +9,12 @@ export function AgencyScreen({ navigation }) {
   return (
     <Page title={settings.agencyName}>
       <Row
+        icon="card-outline"
+        title={t('payments.debtors.title')}
+        subtitle={t('payments.debtors.summary')}
+        onPress={() => navigation.navigate('Debtors')}
+      />
+      <Row
         icon="gift-outline"
         title={t('agency.perks')}
         subtitle={t('agency.perksHint')}

@@ -2,61 +2,65 @@ import * as z from 'zod';
 import { DayField } from '../../../components/fields/DayField';
 import { FileField } from '../../../components/fields/FileField';
 import { TextField } from '../../../components/fields/TextField';
-import { FormPage } from '../../../components/FormPage';
-import { LoadedPage } from '../../../components/Loaded';
+import { FirstRead } from '../../../components/FirstRead';
+import { MergingFormPage } from '../../../components/MergingFormPage';
 import { WhoseRecord } from '../../../components/WhoseRecord';
 import { contractSchema } from '../../../functions/shared/contracts.js';
+import { labelsOf, saying, t } from '../../../functions/shared/language.js';
 import { contractSource, saveContract } from '../../../src/firebase/contracts';
-import { useEditor } from '../../../src/hooks/useEditor';
 import { useFileRemoval } from '../../../src/hooks/useFileRemoval';
-import { useLive } from '../../../src/hooks/useLive';
+import { useMergingEditor } from '../../../src/hooks/useMergingEditor';
 import { UPLOAD_PATIENCE_MS, useUpload } from '../../../src/hooks/useUpload';
+import { showDay } from '../../../utils/dates';
 
-const NEW = {
-  heading: 'New contract',
-  fileLabel: 'Signed document',
-  schema: contractSchema.safeExtend({ file: z.any().refine(Boolean, 'Add the signed document.') }),
-};
-const EXISTING = {
-  heading: 'Edit contract',
-  fileLabel: 'Replace the document (optional)',
-  schema: contractSchema,
-};
+const FIELDS = ['title', 'startDate', 'endDate', 'feeTerms', 'documentKey'];
+const LABELS = labelsOf('contracts.field', FIELDS);
+const withDocument = contractSchema.safeExtend({
+  file: z.any().refine(Boolean, { error: saying('contracts.fault.noDocument') }),
+});
+
+const draftOf = (contract) => Object.fromEntries(FIELDS.map((field) => [field, contract[field] ?? '']));
+
+function showField(contract, field) {
+  if (field === 'documentKey') return t('contracts.contract.documentReplaced');
+  return field.endsWith('Date') ? showDay(contract[field], { year: true }) : contract[field];
+}
 
 export function EditContractScreen({ route }) {
   const { id, memberId } = route.params;
-  const live = useLive(id && contractSource(id));
-  if (!id)
-    return <ContractForm {...NEW} contract={{ memberId, title: '', startDate: '', endDate: '', feeTerms: '' }} />;
+  if (!id) return <ContractForm title={t('contracts.contract.new')} contract={{ memberId }} />;
   return (
-    <LoadedPage title={EXISTING.heading} live={live}>
-      {(contract) => <ContractForm {...EXISTING} contract={contract} />}
-    </LoadedPage>
+    <FirstRead title={t('contracts.contract.edit')} source={contractSource(id)}>
+      {(contract) => <ContractForm title={t('contracts.contract.edit')} contract={contract} />}
+    </FirstRead>
   );
 }
 
-function ContractForm({ heading, fileLabel, schema, contract }) {
-  const { id, memberId, title, startDate, endDate, feeTerms } = contract;
+function ContractForm({ title, contract }) {
+  const { id, revision, memberId } = contract;
   const upload = useUpload();
   const removeFile = useFileRemoval();
-  const editor = useEditor({
-    schema,
-    values: { title, startDate, endDate, feeTerms, file: null },
-    patienceMs: ({ typed }) => (typed.file ? UPLOAD_PATIENCE_MS : undefined),
-    async save({ typed: { file, ...typed }, requestId }) {
-      const documentKey = file ? await upload(file, { memberId, folder: 'contract' }) : contract.documentKey;
-      await saveContract({ ...typed, id, memberId, documentKey, requestId });
-      if (id && documentKey !== contract.documentKey) removeFile(contract.documentKey);
+  const start = { id, revision, draft: { ...draftOf(contract), file: null } };
+  const editing = useMergingEditor(start, {
+    schema: id ? contractSchema : withDocument,
+    sourceOf: contractSource,
+    draftOf,
+    patienceMs: ({ typed }) => typed.file && UPLOAD_PATIENCE_MS,
+    async save({ file, documentKey: oldKey, ...fields }, unlessDiscarded) {
+      const documentKey = file ? await unlessDiscarded(upload(file, { memberId, folder: 'contract' })) : oldKey;
+      const saved = await saveContract({ ...fields, memberId, documentKey });
+      if (oldKey && oldKey !== documentKey) removeFile(oldKey);
+      return saved;
     },
   });
   return (
-    <FormPage title={heading} editor={editor}>
+    <MergingFormPage title={title} labels={LABELS} showField={showField} {...editing}>
       <WhoseRecord memberId={memberId} />
-      <TextField name="title" label="Title" />
-      <DayField name="startDate" label="First day" />
-      <DayField name="endDate" label="Last day" />
-      <TextField name="feeTerms" label="Fee terms" kind="note" />
-      <FileField name="file" label={fileLabel} />
-    </FormPage>
+      <TextField name="title" label={LABELS.title} />
+      <DayField name="startDate" label={LABELS.startDate} />
+      <DayField name="endDate" label={LABELS.endDate} />
+      <TextField name="feeTerms" label={LABELS.feeTerms} kind="note" />
+      <FileField name="file" label={id ? t('contracts.contract.replaceDocument') : LABELS.documentKey} />
+    </MergingFormPage>
   );
 }

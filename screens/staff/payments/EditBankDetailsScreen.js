@@ -5,20 +5,20 @@ import { LoadedPage } from '../../../components/Loaded';
 import { Text } from '../../../components/Text';
 import { enteredPassword } from '../../../functions/shared/accounts.js';
 import { showIban } from '../../../functions/shared/iban.js';
+import { t } from '../../../functions/shared/language.js';
 import { bankDetailsSchema } from '../../../functions/shared/payments.js';
 import { confirmPassword } from '../../../src/firebase/auth';
-import { bankDetailsSource, saveBankDetails } from '../../../src/firebase/bankInfo';
+import { bankDetailsSource, saveBankDetails } from '../../../src/firebase/payments';
 import { useEditor } from '../../../src/hooks/useEditor';
 import { useLive } from '../../../src/hooks/useLive';
 
-const TITLE = 'Bank details';
 const BLANK = { bankName: '', holder: '', iban: '' };
 const schema = bankDetailsSchema.extend({ password: enteredPassword });
 
 export function EditBankDetailsScreen() {
   const live = useLive(bankDetailsSource());
   return (
-    <LoadedPage title={TITLE} live={live.data === null ? { data: BLANK } : live}>
+    <LoadedPage title={t('payments.bank.title')} live={live.data === null ? { data: BLANK } : live}>
       {(details) => <BankDetailsForm {...details} />}
     </LoadedPage>
   );
@@ -31,11 +31,11 @@ function BankDetailsForm({ bankName, holder, iban }) {
     save: ({ typed: { password, ...details } }) => confirmPassword(password).then(() => saveBankDetails(details)),
   });
   return (
-    <FormPage title={TITLE} editor={editor}>
-      <Text>Every member sees these, and sends their transfers here.</Text>
-      <TextField name="bankName" label="Bank name" kind="name" />
-      <TextField name="holder" label="Account holder" kind="name" />
-      <TextField name="iban" label="IBAN" kind="code" />
+    <FormPage title={t('payments.bank.title')} editor={editor}>
+      <Text>{t('payments.bank.seenByAll')}</Text>
+      <TextField name="bankName" label={t('payments.bank.name')} kind="name" />
+      <TextField name="holder" label={t('payments.bank.holder')} kind="name" />
+      <TextField name="iban" label={t('payments.bank.iban')} kind="code" />
       <ConfirmPasswordField />
     </FormPage>
   );

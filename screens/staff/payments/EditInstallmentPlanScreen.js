@@ -12,19 +12,18 @@ import { Text } from '../../../components/Text';
 import { WhoseRecord } from '../../../components/WhoseRecord';
 import { showAmount, showLira, typeAmount } from '../../../functions/shared/amount.js';
 import { splitInstallments } from '../../../functions/shared/dues.js';
+import { t } from '../../../functions/shared/language.js';
 import { installmentPlanSchema } from '../../../functions/shared/payments.js';
-import { endInstallmentPlan, setInstallmentPlan } from '../../../src/firebase/balances';
+import { endInstallmentPlan, setInstallmentPlan } from '../../../src/firebase/payments';
 import { useEditor } from '../../../src/hooks/useEditor';
 import { useSubmit } from '../../../src/hooks/useSubmit';
 import { showDay } from '../../../utils/dates';
-import { useDues } from '../../payments/useDues';
-
-const TITLE = 'Installment plan';
+import { useDues } from '../../payments/dues';
 
 export function EditInstallmentPlanScreen({ navigation, route }) {
   const { memberId } = route.params;
   return (
-    <LoadedPage title={TITLE} live={useDues(memberId)}>
+    <LoadedPage title={t('payments.plan.title')} live={useDues(memberId)}>
       {(dues) => <PlanForm memberId={memberId} dues={dues} navigation={navigation} />}
     </LoadedPage>
   );
@@ -40,26 +39,32 @@ function PlanForm({ memberId, dues: { owed, installments }, navigation }) {
   });
   const end = useSubmit(() => endInstallmentPlan(memberId), {
     confirm: {
-      title: 'End the current plan?',
-      message: 'The balance stays the same, with no due dates.',
-      confirmLabel: 'End plan',
+      title: t('payments.plan.endQuestion'),
+      message: t('payments.plan.endConsequence'),
+      confirmLabel: t('payments.plan.endConfirm'),
       isDestructive: true,
     },
-    success: 'Plan ended',
+    success: t('payments.plan.ended'),
     onDone: () => navigation.isFocused() && navigation.goBack(),
   });
 
   return (
-    <FormPage title={TITLE} editor={editor} submitLabel={hasPlan ? 'Replace plan' : 'Start plan'}>
+    <FormPage
+      title={t('payments.plan.title')}
+      editor={editor}
+      submitLabel={hasPlan ? t('payments.plan.replace') : t('payments.plan.start')}
+    >
       <WhoseRecord memberId={memberId} />
-      {hasPlan && (
-        <Notice message="This replaces the current plan. Earlier payments do not count toward the new one." />
-      )}
-      <AmountField name="total" label="Total" hint={`The balance is ${showAmount(owed)}.`} />
-      <TextField name="count" label="Monthly installments" inputMode="numeric" />
-      <DayField name="firstDueDate" label="First due date" />
+      {hasPlan && <Notice message={t('payments.plan.replaces')} />}
+      <AmountField
+        name="total"
+        label={t('payments.plan.total')}
+        hint={t('payments.plan.balanceIs', { amount: showAmount(owed) })}
+      />
+      <TextField name="count" label={t('payments.plan.count')} inputMode="numeric" />
+      <DayField name="firstDueDate" label={t('payments.plan.firstDueDate')} />
       <PlanPreview schema={schema} />
-      {hasPlan && <Button variant="danger" label="End current plan" onPress={end.submit} isBusy={end.isBusy} />}
+      {hasPlan && <Button variant="danger" label={t('payments.plan.end')} onPress={end.submit} isBusy={end.isBusy} />}
     </FormPage>
   );
 }
@@ -68,7 +73,7 @@ function PlanPreview({ schema }) {
   const { data: plan } = schema.safeParse(useWatch());
   if (!plan) return null;
   return (
-    <Card title="Schedule">
+    <Card title={t('payments.plan.preview')}>
       {splitInstallments(plan).map(({ no, dueDate, amount }) => (
         <Spread key={no}>
           <Text>{showDay(dueDate, { year: true })}</Text>

@@ -2,6 +2,8 @@ import { Button, ButtonRow } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { WhoseRecord } from '../../../components/WhoseRecord';
+import { t } from '../../../functions/shared/language.js';
+import { LEDGER_TYPES } from '../../../functions/shared/payments.js';
 import { Statement } from '../../payments/Statement';
 
 export function MemberPaymentsScreen({ navigation, route }) {
@@ -10,16 +12,23 @@ export function MemberPaymentsScreen({ navigation, route }) {
 
   const renderActions = ({ owed, installments, pendingPaymentId }) => (
     <>
-      {Boolean(pendingPaymentId) && (
-        <Notice message="A card payment is pending. The balance does not include it yet." />
-      )}
+      {Boolean(pendingPaymentId) && <Notice message={t('payments.staff.cardPending')} />}
       <ButtonRow minWidth={130}>
-        <Button compact variant="primary" label="Add charge" onPress={open('RecordEntry', { type: 'charge' })} />
-        <Button compact label="Record payment" onPress={open('RecordEntry', { type: 'payment' })} />
-        <Button compact label="Add adjustment" onPress={open('RecordEntry', { type: 'adjustment' })} />
         <Button
           compact
-          label="Installment plan"
+          variant="primary"
+          label={t('payments.record.charge.open')}
+          onPress={open('RecordEntry', { type: 'charge' })}
+        />
+        <Button compact label={t('payments.record.payment.open')} onPress={open('RecordEntry', { type: 'payment' })} />
+        <Button
+          compact
+          label={t('payments.record.adjustment.open')}
+          onPress={open('RecordEntry', { type: 'adjustment' })}
+        />
+        <Button
+          compact
+          label={t('payments.plan.title')}
           disabled={owed <= 0 && installments.length === 0}
           onPress={open('EditInstallmentPlan')}
         />
@@ -27,16 +36,17 @@ export function MemberPaymentsScreen({ navigation, route }) {
     </>
   );
 
-  const openerOf = ({ id, status }) => (status === 'succeeded' ? open('ReverseEntry', { id }) : undefined);
+  const openerOf = ({ id, type, status }) =>
+    status === 'succeeded' && type in LEDGER_TYPES ? open('ReverseEntry', { id }) : undefined;
 
   return (
-    <Page title="Payments" scrolls={false}>
+    <Page title={t('payments.title')} scrolls={false}>
       <WhoseRecord memberId={memberId} />
       <Statement
         memberId={memberId}
         renderActions={renderActions}
         openerOf={openerOf}
-        emptyMessage="Add a charge to start this member's balance."
+        emptyMessage={t('payments.history.emptyForStaff')}
       />
     </Page>
   );

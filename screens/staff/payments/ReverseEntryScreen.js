@@ -5,17 +5,16 @@ import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { WhoseRecord } from '../../../components/WhoseRecord';
 import { showLira } from '../../../functions/shared/amount.js';
+import { t } from '../../../functions/shared/language.js';
 import { reversalSchema } from '../../../functions/shared/payments.js';
-import { ledgerEntrySource, reverseEntry } from '../../../src/firebase/ledger';
+import { ledgerEntrySource, reverseEntry } from '../../../src/firebase/payments';
 import { useEditor } from '../../../src/hooks/useEditor';
 import { useLive } from '../../../src/hooks/useLive';
 import { LedgerRow } from '../../payments/LedgerRow';
 
-const TITLE = 'Reverse an entry';
-
 export function ReverseEntryScreen({ route }) {
   return (
-    <LoadedPage title={TITLE} live={useLive(ledgerEntrySource(route.params.id))}>
+    <LoadedPage title={t('payments.reverse.title')} live={useLive(ledgerEntrySource(route.params.id))}>
       {(entry) => <ReversalForm entry={entry} />}
     </LoadedPage>
   );
@@ -28,25 +27,28 @@ function ReversalForm({ entry }) {
     values: { reason: '' },
     save: ({ typed, requestId }) => reverseEntry({ ...typed, id, requestId }),
     confirm: {
-      title: `Reverse this ${type}?`,
+      title: t(`payments.reverse.question.${type}`),
       message:
         type === 'charge'
-          ? `The balance goes down by ${showLira(amount)}. An installment plan is cut to what is still owed.`
-          : `The balance goes up by ${showLira(amount)}.`,
-      confirmLabel: 'Reverse',
+          ? t('payments.reverse.lowers', { amount: showLira(amount) })
+          : t('payments.reverse.raises', { amount: showLira(amount) }),
+      confirmLabel: t('payments.reverse.confirm'),
       isDestructive: true,
     },
-    success: 'Entry reversed',
+    success: t('payments.reverse.done'),
   });
   return (
-    <FormPage title={TITLE} editor={editor} submitLabel="Reverse entry" submitVariant="danger">
+    <FormPage
+      title={t('payments.reverse.title')}
+      editor={editor}
+      submitLabel={t('payments.reverse.submit')}
+      submitVariant="danger"
+    >
       <WhoseRecord memberId={memberId} />
       <LedgerRow entry={entry} />
-      <Text>An entry is never edited. Reversing adds its opposite, and both stay in the history.</Text>
-      {method === 'card' && (
-        <Notice message={`This does not refund the card. Do that at the gateway, under ${entry.providerRef}.`} />
-      )}
-      <TextField name="reason" label="Reason (optional)" hint="The member sees this in their history." />
+      <Text>{t('payments.reverse.howItWorks')}</Text>
+      {method === 'card' && <Notice message={t('payments.reverse.noRefund', { reference: entry.providerRef ?? id })} />}
+      <TextField name="reason" label={t('payments.reverse.reason')} hint={t('payments.staff.memberSees')} />
     </FormPage>
   );
 }

@@ -4,6 +4,15 @@ import { documentSource, listSource } from './sources';
 
 const RECORDING_ACTIONS = { charge: 'recordCharge', payment: 'recordPayment', adjustment: 'recordAdjustment' };
 
+/** Null until the member's first ledger entry. It carries every due date, so one read shows all that is due. */
+export const balanceSource = (memberId) => documentSource('balances', memberId);
+
+/** The balances of everyone who owes, by the first unpaid due date. */
+export const debtorsSource = (count) =>
+  listSource('balances', `owing&first=${count}`, [orderBy('overdueAt'), limit(count)]);
+
+export const bankDetailsSource = () => documentSource('bankInfo', 'agency');
+
 export const ledgerEntrySource = (id) => documentSource('ledger', id);
 
 export const ledgerSource = (memberId, count) =>
@@ -15,6 +24,9 @@ export const ledgerSource = (memberId, count) =>
 
 export const recordEntry = (type, entry) => callAsStaff(RECORDING_ACTIONS[type], entry);
 export const reverseEntry = (reversal) => callAsStaff('reverseEntry', reversal);
+export const setInstallmentPlan = (plan) => callAsStaff('setInstallmentPlan', plan);
+export const endInstallmentPlan = (memberId) => callAsStaff('endInstallmentPlan', { memberId });
+export const saveBankDetails = (details) => callAsStaff('saveBankDetails', details);
 
 export const offersCardPayment = () => callAsMember('offersCardPayment');
 export const startCardPayment = (payment) => callAsMember('startCardPayment', payment);

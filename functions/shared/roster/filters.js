@@ -1,117 +1,46 @@
 import * as z from 'zod';
-import { ageOn } from '../days.js';
 import { optionalInput, optionalLine } from '../fields.js';
 import { FRESHNESS_STATES, freshnessOf } from '../freshness.js';
+import { saying } from '../language.js';
 import { MEASUREMENT_FIELDS, MEASUREMENTS } from '../measurements/catalogue.js';
-import { readMeasurement } from '../measurements/read.js';
-import { showMeasurement } from '../measurements/show.js';
-import { ACCOUNT_STATUSES, GENDERS } from '../member.js';
-import { foldName } from '../names.js';
-import { tidyLine } from '../text.js';
-import { isInRange, readAgeRange, readMeasurementRange, showRange } from './ranges.js';
-import { sizesCoveredBy } from './sizes.js';
-
-const { active, ...CLOSED_STATUSES } = ACCOUNT_STATUSES;
-const ACCOUNT_KINDS = { staff: 'Staff', invited: 'Invited', ...CLOSED_STATUSES };
-
-function accountKindOf({ status, mustChangePassword, role }) {
-  if (status !== 'active') return status;
-  return mustChangePassword ? 'invited' : role;
-}
-
-function readAlternatives(text, readOne) {
-  const parts = text.split(/[,;]| or | veya /i).map(tidyLine);
-  const readings = parts.filter(Boolean).map(readOne);
-  const values = readings.map(({ value }) => value);
-  return readings.find(({ error }) => error) ?? { value: values.length > 0 ? values : null };
-}
-
-/** Thousands of members share a few dozen cities and sizes, so each spelling is judged once. */
-function oncePerText(judge) {
-  const verdicts = new Map();
-  return (text) => {
-    if (!verdicts.has(text)) verdicts.set(text, Boolean(text) && judge(text));
-    return verdicts.get(text);
-  };
-}
-
-const choiceFilter = (label, options, valueOf, prefix) => ({
-  label,
-  prefix,
-  options,
-  read: (text) =>
-    readAlternatives(text, (key) =>
-      Object.hasOwn(options, key) ? { value: key } : { error: 'Choose from the list.' },
-    ),
-  write: (keys) => keys.join(','),
-  show: (keys) => keys.map((key) => options[key]).join(' or '),
-  test: (keys, clock) => (member) => keys.includes(valueOf(member, clock)),
-});
-
-function measurementFilter(field) {
-  const { label, shortLabel: prefix = label, kind, options } = MEASUREMENTS[field];
-  if (options) return choiceFilter(label, options, (member) => member[field], prefix);
-  if (kind === 'size') {
-    return {
-      label,
-      prefix,
-      read: (text) => readAlternatives(text, (size) => readMeasurement(field, size)),
-      write: (sizes) => sizes.join(' or '),
-      test(sizes) {
-        const wanted = sizes.flatMap(sizesCoveredBy);
-        const fits = oncePerText((stated) => sizesCoveredBy(stated).some((size) => wanted.includes(size)));
-        return (member) => fits(member[field]);
-      },
-    };
-  }
-  return {
-    label,
-    prefix,
-    read: (text, units) => readMeasurementRange(field, text, units),
-    write: (range) => showRange(range, (end) => showMeasurement(field, end, range.units)),
-    test: (range) => (member) => isInRange(range, member[field]),
-  };
-}
-
-const ageFilter = {
-  label: 'Age',
-  prefix: 'Age',
-  read: readAgeRange,
-  write: (range) => showRange(range),
-  test: (range, clock) => (member) =>
-    Boolean(member.birthDate) && isInRange(range, ageOn(member.birthDate, clock.today)),
-};
-
-// From the start of a word, or Muş would find Gümüşhane.
-const asWords = (place) => ` ${foldName(place).replace(/[ /,.()-]+/g, ' ')}`;
-
-const cityFilter = {
-  label: 'City',
-  read: (text) => readAlternatives(text, (value) => ({ value })),
-  write: (cities) => cities.join(' or '),
-  test(cities) {
-    const isWanted = oncePerText((city) => cities.some((wanted) => asWords(city).includes(asWords(wanted).trimEnd())));
-    return (member) => isWanted(member.address.city);
-  },
-};
+import { ACCOUNT_KINDS, accountKindOf, GENDERS } from '../member.js';
+import { SKILLS, SPOKEN_LANGUAGES, TALENTS } from '../talents.js';
+import { ageFilter, choiceFilter, cityFilter, freeFilter, listFilter, measurementFilter } from './filterKinds.js';
 
 const isFilterable = (field) => !MEASUREMENTS[field].isDiscreet && MEASUREMENTS[field].kind !== 'text';
 
-/**
- * Each filter can `read(text, units)` a value, `write(value)` it as text that reads back the same in any units,
- * and make a `test(value, { now, today })` for members. One with `options` holds any number of their keys.
- */
-export const ROSTER_FILTERS = {
-  gender: choiceFilter('Gender', GENDERS, ({ gender }) => gender),
+const FILTERS = {
+  gender: choiceFilter(saying('roster.filter.gender'), GENDERS, ({ gender }) => gender),
+  talents: listFilter('talents', TALENTS, { needsAll: false }),
   age: ageFilter,
   ...Object.fromEntries(MEASUREMENT_FIELDS.filter(isFilterable).map((field) => [field, measurementFilter(field)])),
+  spokenLanguages: listFilter('spokenLanguages', SPOKEN_LANGUAGES, { needsAll: true }),
+  skills: listFilter('skills', SKILLS, { needsAll: true }),
   city: cityFilter,
-  freshness: choiceFilter('Sizes', FRESHNESS_STATES, (member, { now }) => freshnessOf(member, now)),
-  account: choiceFilter('Only these accounts', ACCOUNT_KINDS, accountKindOf),
+  freeOn: freeFilter,
+  freshness: choiceFilter(saying('roster.filter.freshness'), FRESHNESS_STATES, (member, { now }) =>
+    freshnessOf(member, now),
+  ),
+  account: choiceFilter(saying('roster.filter.account'), ACCOUNT_KINDS, accountKindOf),
 };
 
 const forEachFilter = (make) =>
-  Object.fromEntries(Object.entries(ROSTER_FILTERS).map(([name, filter]) => [name, make(filter, name)]));
+  Object.fromEntries(Object.entries(FILTERS).map(([name, filter]) => [name, make(filter, name)]));
+
+/**
+ * Each filter has a `label()`, and can `read(text, units)` a value, `write(value)` it as text that reads back the same
+ * in any units, and `show(value)` it in words. `judge(value, clock)` gives a function that says of a member: fits,
+ * near, missing, busy or far; and `test(value, clock)` one that says only whether they fit. Where a member can be near,
+ * `showOwn(member, value, clock)` words what they have. `clock` is `{ now, today, commitments }`.
+ */
+export const ROSTER_FILTERS = forEachFilter((filter) => ({
+  ...filter,
+  test(value, clock) {
+    const judge = filter.judge(value, clock);
+    return (member) => judge(member) === 'fits';
+  },
+}));
+
 const inputOf = ({ read }, units) => optionalLine().pipe(optionalInput((text) => read(text, units)));
 
 /** Gives every filter's value, null for one that is not set. */
@@ -126,10 +55,7 @@ export const writeRosterFilters = (filters) =>
 
 /** The filters that are set, as `{ name, words }`. */
 export function describeRosterFilters(filters) {
-  return Object.entries(ROSTER_FILTERS)
+  return Object.entries(FILTERS)
     .filter(([name]) => filters[name])
-    .map(([name, { prefix, write, show = write }]) => ({
-      name,
-      words: prefix ? `${prefix} ${show(filters[name])}` : show(filters[name]),
-    }));
+    .map(([name, { show }]) => ({ name, words: show(filters[name]) }));
 }

@@ -1,16 +1,14 @@
+import { t } from '../language.js';
 import { MEASUREMENTS } from '../measurements/catalogue.js';
-import { plainSymbols } from '../measurements/quantity.js';
+import { plainSymbols, splitQuantity } from '../measurements/quantity.js';
 import { readMeasurement } from '../measurements/read.js';
 import { hasUnits, showMeasurement } from '../measurements/show.js';
 import { roundToParts } from '../measurements/units.js';
 
-const FROM = '>=?|≥|min(?:imum|[.])?|from|over|above|(?:tall|old)er than|at least|en az';
-const UP_TO = '<=?|≤|ma(?:x|ks)(?:imum|[.])?|up to|under|below|(?:short|young)er than|at most|en fazla|en cok';
-const AND_UP = '[+]|(?:and|or) (?:more|up|over|above|taller|older)|(?:ve )?(?:uzeri|ustu)';
-const AND_DOWN = '(?:and|or) (?:less|under|below|shorter|younger)|(?:ve )?alti';
-
-/** Patterns for the words that leave one end of a range open. */
-export const OPEN_END_WORDS = { before: `${FROM}|${UP_TO}`, after: `${AND_UP}|${AND_DOWN}` };
+const FROM = />=?|≥|min(?:imum|[.])?|from|over|above|(?:tall|old)er than|at least|en az/.source;
+const UP_TO = /<=?|≤|ma(?:x|ks)(?:imum|[.])?|up to|under|below|(?:short|young)er than|at most|en fazla|en cok/.source;
+const AND_UP = /[+]|(?:and|or) (?:more|up|over|above|taller|older)|(?:ve )?(?:uzeri|ustu)/.source;
+const AND_DOWN = /(?:and|or) (?:less|under|below|shorter|younger)|(?:ve )?alti/.source;
 
 const AT_LEAST = new RegExp(`^(?:${FROM}) ?(.+)$|^(.+?) ?(?:${AND_UP})( \\D+)?$`);
 const AT_MOST = new RegExp(`^(?:${UP_TO}) ?(.+)$|^(.+?) ?(?:${AND_DOWN})$`);
@@ -53,7 +51,8 @@ function lastShownAlike(field, value, step) {
 /** Reads "175-180", "1,75+", `up to 5'11"` or one value as `{ min, max, units }`. Both ends count; an open one is null. */
 export function readMeasurementRange(field, text, preferredUnits) {
   const { value: range, error } = readRange(text, (end) => readMeasurement(field, end, preferredUnits));
-  if (error) return { error: error.replace('one number', 'a number or a range') };
+  const isQuantity = (end) => !end || splitQuantity(end);
+  if (error) return { error: splitRange(plainSymbols(text)).every(isQuantity) ? error : t('roster.refusal.range') };
   const names = (pattern) => splitRange(plainSymbols(text)).some((end) => pattern.test(end));
   const isImperial = hasUnits(field) && (names(IMPERIAL) || (preferredUnits === 'imperial' && !names(METRIC)));
   if (!isImperial) return { value: { ...range, units: 'metric' } };
@@ -64,24 +63,36 @@ export function readMeasurementRange(field, text, preferredUnits) {
 
 export function readAgeRange(text) {
   // Unlike a length, an age that must be "under 18" ends at 17.
-  const inclusive = plainSymbols(text).replace(
-    YOUNGER_THAN,
-    (_, english, turkish) => `up to ${(english ?? turkish) - 1}`,
-  );
+  const inclusive = plainSymbols(text).replace(YOUNGER_THAN, (_, english, turkish) => `≤${(english ?? turkish) - 1}`);
   return readRange(inclusive, (end) => {
     const [, years] = /^(\d\d?) ?(?:years?(?: old)?|y\/?o|yas\w*)?$/.exec(end) ?? [];
-    return years ? { value: Number(years) } : { error: 'Enter an age or a range, such as 20-25 or 18+.' };
+    return years ? { value: Number(years) } : { error: t('roster.refusal.age') };
   });
 }
 
-/** In words that read back as the same range. */
-export function showRange({ min, max }, showEnd = String) {
-  if (max === null) return `from ${showEnd(min)}`;
-  if (min === null) return `up to ${showEnd(max)}`;
+/** "44+" or "max 38" as `{ min, max }`; null for anything else. */
+export function readOpenRange(text) {
+  const ends = splitRange(plainSymbols(text));
+  if (!/^\d\d$/.test(ends.join('')) || !ends.includes('')) return null;
+  const [min, max] = ends.map((end) => Number(end) || null);
+  return (min ?? max) && { min, max };
+}
+
+function showBothEnds({ min, max }, showEnd) {
   const [from, to] = [showEnd(min), showEnd(max)];
   return from === to ? to : `${from.replace(' cm', '')}–${to}`;
 }
 
-export function isInRange({ min, max }, value) {
-  return value != null && value >= (min ?? -Infinity) && value <= (max ?? Infinity);
+/** As text that reads back as the same range, and is the same in every language. */
+export function writeRange({ min, max }, showEnd = String) {
+  if (max === null) return `${showEnd(min)}+`;
+  return min === null ? `≤ ${showEnd(max)}` : showBothEnds({ min, max }, showEnd);
 }
+
+export function showRange({ min, max }, showEnd = String) {
+  if (max === null) return t('roster.range.from', { value: showEnd(min) });
+  return min === null ? t('roster.range.upTo', { value: showEnd(max) }) : showBothEnds({ min, max }, showEnd);
+}
+
+/** How far a value is outside a range: 0 inside it. */
+export const distanceFrom = ({ min, max }, value) => Math.max(0, (min ?? value) - value, value - (max ?? value));

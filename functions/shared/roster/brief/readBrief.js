@@ -1,0 +1,53 @@
+import { LIMITS } from '../../limits.js';
+import { gatherAmounts } from './amounts.js';
+import { isSomeone, splitClauses } from './clauses.js';
+import { gatherColors, readColors } from './colors.js';
+import { gatherDays, readJobDays } from './dates.js';
+import { settleDemands } from './demands.js';
+import { settleAmounts } from './labels.js';
+import { readMeasures } from './measures.js';
+import { splitRoles } from './roles.js';
+import { readTokens } from './tokens.js';
+import { readGenders, readTraits } from './traits.js';
+
+const GATHERERS = [gatherDays, gatherAmounts, gatherColors, settleAmounts];
+const READERS = [readGenders, readMeasures, readColors, readTraits, readJobDays];
+const NO_BRIEF = { filters: {}, marks: [], roles: [] };
+
+/** "Can Erkek" and "Aydın Kumral" are people. "Kumral erkek" is a brief, since every word of it describes someone. */
+function couldBeName(text, tokens, marks) {
+  const mostWords = tokens.every(({ isWord, hasCapital }) => hasCapital || !isWord) ? 5 : 3;
+  if (/[\d,:\n]/.test(text.trim()) || text.trim().split(/ +/).length > mostWords) return false;
+  const isMarked = (token) => marks.some(({ start, end }) => token.start >= start && token.end <= end);
+  const isAllRead = tokens.every(
+    (token) => isMarked(token) || token.person || token.filler || token.looks || token.label,
+  );
+  return !isAllRead || !tokens.some((token) => isSomeone(token) || token.part || token.label);
+}
+
+/**
+ * Turns a client's words, in Turkish or English, into `{ filters, marks, roles }`. `marks` are the `{ start, end }` of
+ * what was understood. A brief for several people has a `{ filters, marks }` for each in `roles`, and `filters` holds
+ * only what they share. `cities` are those that members live in. What could be meant two ways is left unread: the
+ * booker sees a missing filter, but would trust a wrong one.
+ */
+export function readBrief(text, { cities, today }) {
+  const { tokens, isTurkish } = readTokens(text.slice(0, LIMITS.noteLength), cities);
+  const style = {
+    today,
+    isTurkish,
+    isImperial: tokens.some(({ unit }, place) => unit === 'ft' && tokens[place - 1]?.number),
+    hasChild: tokens.some(({ child }) => child),
+    paysTravel: tokens.some(({ travel }) => travel),
+  };
+  const clauses = splitClauses(tokens).map((clause) =>
+    GATHERERS.reduce((gathered, gatherMore) => gatherMore(gathered, style), clause),
+  );
+  const demands = clauses.flatMap((clause) => READERS.flatMap((read) => read(clause, style)));
+  const { shared, roles } = splitRoles(
+    demands.sort((a, b) => a.start - b.start),
+    clauses,
+  );
+  const brief = { ...settleDemands(shared), roles: roles.map((own) => settleDemands([...shared, ...own])) };
+  return roles.length === 0 && couldBeName(text, tokens, brief.marks) ? NO_BRIEF : brief;
+}

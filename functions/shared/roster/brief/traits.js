@@ -1,0 +1,57 @@
+import { phraseAround, stanceOn } from './clauses.js';
+import { skip } from './tokens.js';
+
+const isAmongAlternatives = (clause, place) =>
+  [clause[place - 1], clause[place + 1]].some((token) => token?.link === 'or' || token?.link === 'slash');
+
+/** A city is where people must live, unless it is only where the job is, or part of a name: "Ankara Caddesi". */
+function isHome(clause, place, { paysTravel }) {
+  const [token, next] = [clause[place], clause[place + 1]];
+  const phrase = phraseAround(clause, place);
+  if (phrase.some(({ bystander }) => bystander)) return false;
+  if (token.isAblative || phrase.some(({ residence }) => residence)) return true;
+  const previous = clause[skip(clause, place - 1, -1, ({ link }) => link === 'slash')];
+  const isInName = [previous, next].some((other) => other?.isUnknown && other.hasCapital);
+  return !paysTravel && !isInName && !phrase.some(({ job, day }) => job || day);
+}
+
+/** Each filter that single words ask for, with the choice that the token at `place` makes, if any. */
+const TRAITS = {
+  city: (clause, place, style) => clause[place].city && isHome(clause, place, style) && clause[place].city,
+  talents: (clause, place) => clause[place].talent,
+  // These two filters ask for all their choices, so "English or German" cannot be one.
+  skills: (clause, place) => !isAmongAlternatives(clause, place) && clause[place].skill,
+  spokenLanguages(clause, place) {
+    const { language, nationalLanguage } = clause[place];
+    const isSpoken = nationalLanguage && phraseAround(clause, place).some(({ speaking }) => speaking);
+    return !isAmongAlternatives(clause, place) && (language ?? (isSpoken && nationalLanguage));
+  },
+};
+
+/** The demands for a city, a kind of work, a skill or a language. */
+export function readTraits(clause, style) {
+  return clause.flatMap(({ start, end }, place) =>
+    Object.entries(TRAITS).flatMap(([name, choose]) => {
+      const choice = choose(clause, place, style);
+      const stance = choice && stanceOn(clause, place, place);
+      if (stance !== 'wanted' && stance !== 'wished') return [];
+      return [{ name, choices: [choice], isWish: stance === 'wished', start, end }];
+    }),
+  );
+}
+
+function labelsHeight(clause, place) {
+  const beside = [place - 1, skip(clause, place + 1, 1, ({ colon, before }) => colon || before)];
+  return clause[place].label && beside.some((other) => clause[other]?.amount?.numbers[0] >= 100);
+}
+
+/** The genders that a clause names, or only hints at, as "womenswear" does. */
+export function readGenders(clause) {
+  return clause.flatMap(({ gender, genderHint, start, end }, place) => {
+    if (!(gender || genderHint) || (gender && clause[place + 1]?.bystander) || labelsHeight(clause, place)) return [];
+    const stance = stanceOn(clause, place, place);
+    if (stance === 'refused') return [];
+    const isDoubted = stance === 'unclear' || stance === 'doubted';
+    return [{ name: 'gender', choices: (gender ?? genderHint).split(' '), isHint: !gender, isDoubted, start, end }];
+  });
+}

@@ -1,0 +1,91 @@
+import { fieldNamedBy, isSomeone } from './clauses.js';
+import { BRIEF_SCALES, isMeasure } from './scales.js';
+import { skip } from './tokens.js';
+
+const describesSomeone = (token) =>
+  isSomeone(token) || token.looks || token.choices || token.part || token.feature || token.hairStyle || token.city;
+
+/** Whether a word beside a bare number leaves it to be about a person. "Room 180" and "150 ürün" do not. */
+function isHarmless(clause, place, usedLabels) {
+  const token = clause[place];
+  if (!token?.isWord || describesSomeone(token)) return !token?.label || usedLabels.has(place);
+  const field = fieldNamedBy(token);
+  if (field) return field === 'heightCm' || usedLabels.has(place);
+  return !token.isUnknown && !token.job && !token.travel && !token.month && token.text !== 'no';
+}
+
+function guessHeight({ numbers, unit, isUnitGuessed }, bound, { hasChild, isCalmBefore, isCalmAfter, hasSomeone }) {
+  const [min, max] = [Math.min(...numbers), Math.max(...numbers)];
+  if (unit === 'ft') return isCalmAfter || (hasSomeone && min % 12 !== 0);
+  if (unit === 'cm' && min < 145) return hasChild && !isUnitGuessed && isCalmBefore && isCalmAfter;
+  if (unit === 'cm') return max <= 215 && (hasSomeone ? isCalmBefore || isCalmAfter : isCalmBefore && isCalmAfter);
+  const isUsual = min === max && !bound ? min >= 155 && min < 200 : min >= 150 && min < 200 && max - min <= 30;
+  return !unit && isUsual && isCalmAfter && (isCalmBefore || (hasSomeone && (Boolean(bound) || min < max)));
+}
+
+function guessAge({ numbers, unit, isRange }, bound, { isCalmBefore, isCalmAfter, subject, isBeforeSomeone }) {
+  const [min, max] = [numbers[0], numbers.at(-1)];
+  if (!isCalmAfter) return false;
+  if (unit === 'decade') return subject && max <= 60;
+  if (unit === 'years') return min >= 16 ? isCalmBefore : subject?.child && !bound;
+  if (unit) return false;
+  if (min === max && /^(least|over|under)$/.test(bound) && (min === 18 || min === 21)) return isCalmBefore;
+  // Otherwise it could be a head count, a clothing size or a shoe.
+  if (!subject || isBeforeSomeone || max > 80) return false;
+  if (min < 17) return isRange && subject.child && (subject.gender !== 'female' || (min % 2) + (max % 2) > 0);
+  if (min === max) return /^(least|over|most|under)$/.test(bound) && (min <= 30 || min % 5 === 0);
+  return isRange && (min < 32 ? max - min >= 3 : min % 5 === 0 && max % 5 === 0);
+}
+
+/** Only the sample sizes go without saying: "38-40" is a shoe as often. */
+const guessSize = ({ numbers, unit }, { hasSomeone, isCalmBefore, isCalmAfter, isBeforeSomeone }) =>
+  !unit &&
+  /^(32,)?(34,36|36,38|34,36,38)$/.test(numbers) &&
+  hasSomeone &&
+  isCalmBefore &&
+  isCalmAfter &&
+  !isBeforeSomeone;
+
+const isHarmlessAfter = (clause, last, usedLabels) => {
+  const after = skip(clause, last + 1, 1, ({ between }) => between);
+  return (
+    isHarmless(clause, after, usedLabels) ||
+    clause[after].not ||
+    Boolean(clause[after].labelBefore && clause[after + 1]?.amount)
+  );
+};
+
+/** The filter that an amount with no label can only be for, if there is one: "women 175-180", "18+", "UK 8-10". */
+export function guessField(clause, { amount, bound, first, last }, { usedLabels, hasChild }) {
+  if (amount.isGirths) return 'girths';
+  if (amount.labels) return null;
+  const isPassed = (token) => !describesSomeone(token) && (token.filler || token.between || token.colon || token.wish);
+  const before = skip(clause, first - 1, -1, (token) => isPassed(token) || (token.not && Boolean(bound)));
+  const subject = clause[skip(clause, before, -1, (token) => isPassed(token) || (!token.isWord && token.text))];
+  const context = {
+    hasChild,
+    hasSomeone: clause.some((token) => describesSomeone(token) || isMeasure(fieldNamedBy(token))),
+    isCalmBefore: isHarmless(clause, before, usedLabels),
+    isCalmAfter: isHarmlessAfter(clause, last, usedLabels),
+    subject: subject && (isSomeone(subject) || subject.everyone) && subject,
+    isBeforeSomeone: clause[last + 1] && isSomeone(clause[skip(clause, last + 1, 1, ({ between }) => between)] ?? {}),
+  };
+  const couldBeShoe = clause.some(({ label }, place) => label === 'shoeSize' && !usedLabels.has(place));
+  if (amount.country) return context.isCalmBefore && !couldBeShoe ? 'size' : null;
+  if (amount.unit === 'fit') return context.isCalmBefore && amount.numbers[0] >= 38 ? 'suitSize' : null;
+  if (guessHeight(amount, bound, context)) return 'heightCm';
+  if (!couldBeShoe && guessSize(amount, context)) return 'size';
+  return guessAge(amount, bound, context) ? 'age' : null;
+}
+
+/** The filter of a neighbour that an amount adds to: "en az 20, en fazla 30 yaşında", "size 36 (38 is fine too)". */
+export function inheritField(clause, measure, neighbours, { usedLabels }) {
+  const { amount, bound, stance, first, last } = measure;
+  const addsTo = (other) =>
+    (bound && other.bound) ||
+    stance === 'wished' ||
+    other.stance !== 'wanted' ||
+    clause[other.first < first ? first - 1 : last + 1].link === 'or';
+  const isFollowed = (other) => isMeasure(other?.name) && BRIEF_SCALES[other.name].takes(amount) && addsTo(other);
+  return isHarmlessAfter(clause, last, usedLabels) ? neighbours.find(isFollowed)?.name : null;
+}

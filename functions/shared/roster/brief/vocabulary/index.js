@@ -1,0 +1,120 @@
+import { foldName } from '../../../names.js';
+import { ENGLISH } from './english.js';
+import { CITIES_THAT_NEED_A_CAPITAL, CITY_NAMES } from './places.js';
+import { TURKISH } from './turkish.js';
+
+/*
+ * A table gives each kind of word its spellings: `person: 'model, models'` sets `token.person`, and
+ * `unit: { cm: 'cm, cms' }` sets `token.unit` to 'cm'. A word can be of several kinds, and the longest phrase wins.
+ * `beden+` also takes Turkish noun endings, `yüzebil*` any ending, and `*masın` any beginning.
+ *
+ * label, labelBefore, labelAfter   what a number beside it measures; weight, garment, other… keep it from the filters
+ * before, after, than              what leaves a range open: "min 175", "175 üstü", "175'ten uzun"
+ * gender, genderHint, bystander    a hint counts only where no gender is named; "male photographer" names none
+ * color, part, hair                a colour needs its part ("yeşil göz"), unless it can only be hair ("sarışın")
+ * not, notAfter                    turn the demand beside them round; further off they cast doubt on it
+ * doubt, doubtAfter, indifferent   leave the demand beside them unread: "instead of", "too short", "fark etmez"
+ * aside, dye                       leave their whole phrase unread, or its colours: "last time", "blonde wig"
+ * wish, wishAfter                  make it a preference
+ * feature                          takes a negation for itself: "no tattoos"
+ * job, deadline, residence, travel tell the day of the job from other dates, and a home from a location
+ * filler, looks, person            may stand between the parts of a demand
+ * nothing                          phrases that only look like a demand: "hi guys"
+ */
+const SYMBOLS = {
+  label: { other: '€, $, £, ₺, %' },
+  unit: { ft: "'", in: '"' },
+  fraction: { 0.25: '1/4', 0.5: '1/2', 0.75: '3/4' },
+  before: { least: '≥, > =', most: '≤, < =', over: '>', under: '<', about: '~, ≈' },
+  after: { least: '+', vague: '±, +/-, +-' },
+  link: { dash: '-, ~, …', slash: '/', and: '&' },
+  colon: ':, =, →',
+  bracket: { open: '(, [', close: '), ]' },
+  stop: '., ;, !, ?, •, ·, |',
+};
+
+const NOUN_ENDINGS =
+  /^(?:l[ae]r|l[iu]k?|n?[dt][ae]n?|[nsy]?[iu]n?|[ny]?[ae]|[iu]?[mn][iu]z|y?l[ae]|[dt][iu]r|ki){0,4}$/;
+
+function fits(spelling, word) {
+  if (spelling === word || spelling.length === 1) return spelling === word;
+  if (spelling.startsWith('*')) return word.endsWith(spelling.slice(1));
+  const [stem, mark] = [spelling.slice(0, -1), spelling.at(-1)];
+  return word.startsWith(stem) && (mark === '*' || (mark === '+' && NOUN_ENDINGS.test(word.slice(stem.length))));
+}
+
+function entriesOf(table, language) {
+  return Object.entries(table).flatMap(([kind, words]) =>
+    (typeof words === 'string' ? [[true, words]] : Object.entries(words)).flatMap(([meaning, spellings]) =>
+      spellings.split(/,\s+/).map((spelling) => ({
+        kind,
+        meaning,
+        language,
+        words: foldName(spelling).split(' '),
+      })),
+    ),
+  );
+}
+
+const shelfOf = (word) => (word.startsWith('*') ? '*' : word.slice(0, 2));
+
+function shelve(entries) {
+  const shelves = new Map();
+  for (const entry of entries) {
+    const shelf = shelfOf(entry.words[0]);
+    shelves.set(shelf, [...(shelves.get(shelf) ?? []), entry]);
+  }
+  return shelves;
+}
+
+function cityEntries(names) {
+  const endings = ['', 'da', 'de', 'ta', 'te', 'dan', 'den', 'tan', 'ten', 'daki', 'deki'];
+  const spell = (name) => endings.map((ending) => name + ending).join(', ');
+  return entriesOf({ city: Object.fromEntries(names.map((name) => [name, spell(name)])) });
+}
+
+// Built at the first brief, so that it costs nothing at start-up.
+let standardShelves;
+
+/** How many pieces from `start` spell the entry, or 0. A hyphen may stand for a space: "year-old". */
+function lengthOfMatch({ words }, pieces, start) {
+  let place = start;
+  for (const word of words) {
+    if (place > start && word !== '-' && pieces[place]?.text === '-' && pieces[place].isJoined) place += 1;
+    const piece = pieces[place];
+    if (!piece || !fits(word, /\w'/.test(word) ? `${piece.text}'${piece.ending}` : piece.text)) return 0;
+    place += 1;
+  }
+  return place - start;
+}
+
+/** Gives `lookUp(pieces, start)`: the entries of the longest phrase there, and its `length`. */
+export function openVocabulary(cities) {
+  standardShelves ??= shelve([
+    ...entriesOf({ ...SYMBOLS, needsCapital: CITIES_THAT_NEED_A_CAPITAL }),
+    ...cityEntries(CITY_NAMES),
+    ...entriesOf(ENGLISH, 'en'),
+    ...entriesOf(TURKISH, 'tr'),
+  ]);
+  const ownShelves = shelve(cityEntries(cities.filter((city) => /^[a-z][a-z ]{2,}$/.test(foldName(city)))));
+
+  function longestIn(entries = [], pieces, start) {
+    const matches = entries.map((entry) => ({ entry, length: lengthOfMatch(entry, pieces, start) }));
+    // "Boyun" is a neck before it is "boy" with an ending, and "women's" is not "women".
+    function rank({ entry: { words }, length }) {
+      const isWhole = words.at(-1).replace(/\b[+*]$|\b'.+/, '') === pieces[start + length - 1]?.text;
+      return length && length * 4 + isWhole + /\w'/.test(words[0]);
+    }
+    const best = Math.max(1, ...matches.map(rank));
+    const found = matches.filter((match) => rank(match) === best);
+    return found.length > 0 && { entries: found.map(({ entry }) => entry), length: found[0].length };
+  }
+  return (pieces, start) => {
+    const shelf = shelfOf(pieces[start].text);
+    return (
+      longestIn(standardShelves.get(shelf), pieces, start) ||
+      longestIn(ownShelves.get(shelf), pieces, start) ||
+      longestIn(standardShelves.get('*'), pieces, start) || { entries: [], length: 1 }
+    );
+  };
+}

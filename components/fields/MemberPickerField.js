@@ -1,12 +1,22 @@
 import { useMemo, useState } from 'react';
 import { useController } from 'react-hook-form';
+import { isBookable } from '../../functions/shared/freshness.js';
+import { isMinor } from '../../functions/shared/guardian.js';
+import { t } from '../../functions/shared/language.js';
+import { summariseSizes } from '../../functions/shared/measurements/show.js';
 import { searchRoster } from '../../functions/shared/roster/search.js';
-import { countOf } from '../../functions/shared/text.js';
+import { useCommitments } from '../../src/hooks/useCommitments';
 import { useMemberLookup } from '../../src/hooks/useMemberLookup';
 import { useRoster } from '../../src/hooks/useRoster';
+import { useUnits } from '../../src/hooks/useUnits';
+import { localDay } from '../../utils/dates';
+import { joinFacts } from '../../utils/words';
+import { Avatar } from '../Avatar';
+import { BusyNote } from '../BusyNote';
 import { Button } from '../Button';
 import { CheckRow } from '../CheckRow';
 import { LiveList } from '../LiveList';
+import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { ChoiceButton } from './ChoiceButton';
@@ -15,84 +25,112 @@ import { Input } from './Input';
 
 const NAMED = 6;
 
-const countPeople = (count) => countOf(count, 'person', 'people');
+const countPeople = (count) => t('common.people', { count });
 
 function namePeople(ids, findMember) {
-  const names = ids.slice(0, NAMED).flatMap((id) => findMember(id)?.fullName ?? []);
-  const unnamed = ids.length - names.length;
-  return names.length > 0 && names.join(', ') + (unnamed > 0 ? ` and ${unnamed} more` : '');
+  const named = ids.slice(0, NAMED).flatMap((id) => findMember(id)?.fullName ?? []);
+  const [names, more] = [named.join(', '), ids.length - named.length];
+  return names && more > 0 ? t('roster.picker.andMore', { names, more }) : names;
 }
 
-/** A form field holding an array of member ids, chosen by search in a sheet. */
-export function MemberPickerField({ name, label, hint }) {
+/**
+ * A form field holding an array of member ids, chosen by search in a sheet.
+ * With `days` it shows who is busy on them, apart from on the shoots `exceptShootIds`.
+ */
+export function MemberPickerField({ name, label, hint, days, exceptShootIds }) {
   const {
     field: { ref, value: ids, onChange },
     fieldState,
   } = useController({ name });
   const [isOpen, setIsOpen] = useState(false);
   const hints = [namePeople(ids, useMemberLookup(ids.slice(0, NAMED))), hint].filter(Boolean);
+  const sheet = { title: label, ids, onChange, days, exceptShootIds };
   return (
     <FieldFrame ref={ref} label={label} hint={hints.join('\n')} error={fieldState.error?.message}>
       <ChoiceButton
         label={label}
         shown={ids.length > 0 && countPeople(ids.length)}
-        placeholder="Choose people"
+        placeholder={t('roster.picker.choose')}
         icon="people-outline"
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <PickerSheet title={label} ids={ids} onChange={onChange} onClose={() => setIsOpen(false)} />}
+      {isOpen && <PickerSheet {...sheet} onClose={() => setIsOpen(false)} />}
     </FieldFrame>
   );
 }
 
-function PickerSheet({ title, ids, onChange, onClose }) {
+/** Until the diary is known, an unmarked name must not pass for a free one. */
+function DiaryState({ diary: { data, error, retry } }) {
+  if (error)
+    return <Notice message={t('roster.busy.unchecked')} action={{ label: t('common.tryAgain'), onPress: retry }} />;
+  return !data && <Text variant="hint">{t('roster.busy.checking')}</Text>;
+}
+
+function PickerSheet({ title, ids, onChange, days, exceptShootIds, onClose }) {
   const roster = useRoster();
+  const diary = useCommitments(days, exceptShootIds);
+  const [units] = useUnits();
   const [search, setSearch] = useState('');
   // Fixed when the sheet opens, so a row does not jump from under the finger.
   const [listedFirst] = useState(() => new Set(ids));
   const candidates = useMemo(
     () =>
       (roster.data ?? [])
-        .filter(({ id, role, status }) => listedFirst.has(id) || (role === 'member' && status === 'active'))
+        .filter((member) => listedFirst.has(member.id) || isBookable(member))
         .sort((a, b) => listedFirst.has(b.id) - listedFirst.has(a.id)),
     [roster.data, listedFirst],
   );
 
-  const found = searchRoster(candidates, { name: search, filters: {} });
+  const found = searchRoster(candidates, { name: search }).exact;
   const chosen = new Set(ids);
   const unchosen = found.map(({ id }) => id).filter((id) => !chosen.has(id));
   const chooseAll = unchosen.length > 1 && (
     <Button
       variant="link"
-      label={`Choose all ${countPeople(found.length)}`}
+      label={t('roster.picker.all', { people: countPeople(found.length) })}
       onPress={() => onChange([...ids, ...unchosen])}
     />
   );
-  const chooseNone = ids.length > 1 && <Button variant="link" label="Choose nobody" onPress={() => onChange([])} />;
+  const chooseNone = ids.length > 1 && (
+    <Button variant="link" label={t('roster.picker.none')} onPress={() => onChange([])} />
+  );
 
   return (
-    <Sheet title={title} onClose={onClose} doneLabel={`Done, ${countPeople(ids.length)}`} isTall>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      doneLabel={t('roster.picker.done', { people: countPeople(ids.length) })}
+      isTall
+    >
       <Input
-        label="Search by name"
+        label={t('roster.picker.search')}
         hidesLabel
-        placeholder="Search by name"
+        placeholder={t('roster.picker.search')}
         kind="search"
         value={search}
         onChangeText={setSearch}
       />
+      {days?.length > 0 && <DiaryState diary={diary} />}
       <LiveList
         live={roster}
         scrollKey={search}
         arrange={() => found}
-        header={roster.isWhole ? chooseAll || chooseNone : <Text variant="hint">Loading the rest of the members…</Text>}
-        empty={{ icon: 'search-outline', title: 'Nobody found', message: 'Only active members can be chosen.' }}
-        renderRow={({ id, fullName, address }) => (
+        header={roster.isWhole ? chooseAll || chooseNone : <Text variant="hint">{t('roster.picker.loading')}</Text>}
+        empty={{ icon: 'search-outline', title: t('roster.nobody.title'), message: t('roster.picker.onlyActive') }}
+        renderRow={(member) => (
           <CheckRow
-            title={fullName}
-            subtitle={address.city}
-            isChecked={chosen.has(id)}
-            onChange={(isOn) => onChange(isOn ? [...ids, id] : ids.filter((other) => other !== id))}
-          />
+            leading={<Avatar member={member} size={44} />}
+            title={member.fullName}
+            subtitle={joinFacts(
+              isMinor(member, localDay()) && t('roster.minor'),
+              summariseSizes(member, units),
+              member.address?.city,
+            )}
+            isChecked={chosen.has(member.id)}
+            onChange={(isOn) => onChange(isOn ? [...ids, member.id] : ids.filter((other) => other !== member.id))}
+          >
+            <BusyNote commitments={diary.data?.get(member.id)} />
+          </CheckRow>
         )}
       />
     </Sheet>

@@ -1,5 +1,9 @@
 import { RosterFiltersScreen } from '../../screens/staff/roster/RosterFiltersScreen';
+import { SendShortlistScreen } from '../../screens/staff/shortlist/SendShortlistScreen';
 
 export default {
-  staff: { RosterFilters: { path: 'member-filters', screen: () => RosterFiltersScreen } },
+  staff: {
+    RosterFilters: { path: 'member-filters', screen: () => RosterFiltersScreen },
+    SendShortlist: { path: 'shortlist', screen: () => SendShortlistScreen },
+  },
 };

@@ -1,4 +1,5 @@
 import { applyChanges, STAMP_LEAD_MS, unpackEntries } from '../../functions/shared/roster/entries.js';
+import { callAsStaff } from './actions';
 import { documentSource, listSource, where } from './sources';
 
 /** Until the server has made an index, everyone counts as changed. */
@@ -90,3 +91,7 @@ function followRoster(onData, onError) {
  * up the screen on top.
  */
 export const ROSTER = { key: 'roster', listen: followRoster };
+
+/** Gives a file for `shareServerFile`. `format` is 'xlsx' or 'csv'. */
+export const exportRoster = (members, format) =>
+  callAsStaff('exportRoster', { memberIds: members.map(({ id }) => id), format });

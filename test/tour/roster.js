@@ -1,7 +1,16 @@
-const BRIEF = 'gender=female&heightCm=175-180&size=36&shoeSize=38-40&age=18-35&city=%C4%B0stanbul';
+import { shiftDay, showDay } from '../../functions/shared/days.js';
+import { inLanguage, t } from '../../functions/shared/language.js';
 
-export default () => [
-  { name: 'roster', role: 'staff', path: '', sees: 'Can Demir' },
-  { name: 'roster-filtered', role: 'staff', path: `?${BRIEF}`, sees: 'Height 175–180 cm' },
-  { name: 'roster-filters', role: 'staff', path: `member-filters?${BRIEF}`, sees: 'Gender' },
-];
+export default function stopsOf({ members, member, today }) {
+  const freeOn = shiftDay(today, 16);
+  const day = inLanguage('tr', () => showDay(freeOn));
+  const brief = `Selam, ${day} için katalog çekimimiz var. 175-180 boy, 36 beden kadın model arıyoruz. Bütçe 15.000 TL.`;
+  const search = new URLSearchParams({ gender: 'female', heightCm: '175-180', size: '36', freeOn, brief });
+  const ids = members.slice(0, 6).map(({ id }) => id);
+  return [
+    { name: 'roster', role: 'staff', path: '', sees: 'Can Demir' },
+    { name: 'roster-filtered', role: 'staff', path: `?${search}`, sees: t('roster.busy.otherOption') },
+    { name: 'roster-filters', role: 'staff', path: `member-filters?${search}`, sees: t('roster.filter.gender') },
+    { name: 'shortlist', role: 'staff', path: `shortlist?ids=${ids}`, sees: member.fullName },
+  ];
+}

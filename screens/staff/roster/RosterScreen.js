@@ -1,66 +1,95 @@
-import { useDeferredValue, useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
-import { LiveList } from '../../../components/LiveList';
+import { useMemo } from 'react';
+import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
-import { readRosterFilters, writeRosterFilters } from '../../../functions/shared/roster/filters.js';
-import { searchRoster } from '../../../functions/shared/roster/search.js';
-import { useNow } from '../../../src/hooks/useNow';
-import { useRoster } from '../../../src/hooks/useRoster';
-import { localDay } from '../../../utils/dates';
+import { t } from '../../../functions/shared/language.js';
+import { ShortlistBar } from '../shortlist/ShortlistBar';
+import { ShortlistTools } from '../shortlist/ShortlistTools';
+import { useShortlist } from '../shortlist/useShortlist';
 import { BriefCard } from './BriefCard';
-import { RosterRow } from './RosterRow';
+import { FilterChips } from './FilterChips';
+import { RosterList } from './RosterList';
 import { RosterSearchBar } from './RosterSearchBar';
 import { RosterSummary } from './RosterSummary';
-import { useBrief } from './useBrief';
+import { useRosterSearch } from './useRosterSearch';
 
-const NOBODY = { icon: 'search-outline', title: 'Nobody found', message: 'Check the spelling, or remove a filter.' };
-const NOBODY_YET = { icon: 'hourglass-outline', message: 'Nobody so far.' };
-
-/** The filters are the route's parameters, so a link can carry a brief. */
-export function RosterScreen({ navigation, route }) {
-  const roster = useRoster();
-  const now = useNow();
-  const [search, setSearch] = useState('');
-  const name = useDeferredValue(search);
-  const filters = useMemo(() => readRosterFilters(route.params), [route.params]);
-  const found = useMemo(
-    () => searchRoster(roster.data ?? [], { name, filters }, { now, today: localDay(now) }),
-    [roster.data, name, filters, now],
+function Results({ navigation, search, shortlist }) {
+  const { roster, found, filters } = search;
+  const groups = useMemo(
+    () => [
+      { members: found.exact },
+      { title: t('roster.near.title'), members: found.near, nearTo: filters },
+      { title: t('roster.busy.title'), members: found.busy },
+      { title: t('roster.outside'), members: found.outside },
+    ],
+    [found, filters],
   );
-  const brief = useBrief(roster.isWhole && found.length === 0 ? name : '', roster.data);
-
-  const setFilters = (next) => navigation.setParams(writeRosterFilters(next));
-  function startOver(next) {
-    Keyboard.dismiss();
-    setSearch('');
-    setFilters(next);
-  }
-  const applyBrief = () => brief && startOver(brief.filters);
-  function openFilters() {
-    // A name left in the box would show fewer members than the filters' button promises.
-    setSearch('');
-    navigation.navigate('RosterFilters', writeRosterFilters(filters));
-  }
-
-  const add = { icon: 'person-add', label: 'New account', onPress: () => navigation.navigate('NewAccount') };
+  const nobody = {
+    icon: 'search-outline',
+    title: t('roster.nobody.title'),
+    message: t('roster.nobody.hint'),
+    action: { label: t('roster.filters.showEveryone'), onPress: search.showEveryone },
+  };
+  const startImport = { label: t('roster.tools.import'), onPress: () => navigation.navigate('ImportMembers') };
+  const isNewAgency = roster.isWhole && !roster.data.some(({ role }) => role === 'member');
+  const chips = <FilterChips search={search} />;
   return (
-    <Page title="Members" action={add} scrolls={false}>
-      <RosterSearchBar value={search} onChange={setSearch} onSubmit={applyBrief} onOpenFilters={openFilters} />
-      {brief ? (
-        <BriefCard brief={brief} onApply={applyBrief} />
+    <>
+      {/* While the diary cannot be read, the filter that waits for it can still be removed. */}
+      {!search.live.data && chips}
+      <RosterList
+        live={search.live}
+        groups={groups}
+        clock={search.clock}
+        shortlist={shortlist}
+        scrollKey={JSON.stringify([search.name, filters])}
+        empty={roster.isWhole ? nobody : { icon: 'hourglass-outline', message: t('roster.nobody.soFar') }}
+        header={
+          <>
+            {chips}
+            <RosterSummary search={search} shortlist={shortlist} />
+            {isNewAgency && <Notice icon="people-outline" message={t('roster.nobody.yet')} action={startImport} />}
+          </>
+        }
+      />
+    </>
+  );
+}
+
+export function RosterScreen({ navigation, route }) {
+  const search = useRosterSearch(navigation, route.params);
+  const { roster, pastedBrief, clock } = search;
+  const shortlist = useShortlist(roster.data);
+  const applyRole = (role) => search.applyBrief(pastedBrief, role);
+
+  const page = {
+    title: t('roster.title'),
+    action: { icon: 'person-add', label: t('roster.newAccount'), onPress: () => navigation.navigate('NewAccount') },
+    footer: shortlist.members.length > 0 && !pastedBrief && (
+      <ShortlistBar shortlist={shortlist} days={search.filters.freeOn ?? search.brief?.roles[0].filters.freeOn} />
+    ),
+    scrolls: false,
+  };
+  if (shortlist.isOpen) {
+    const { members } = shortlist;
+    const tools = <ShortlistTools members={members} />;
+    return (
+      <Page {...page} title={t('shortlist.title')}>
+        <RosterList live={roster} groups={[{ members }]} clock={clock} shortlist={shortlist} header={tools} />
+      </Page>
+    );
+  }
+  return (
+    <Page {...page}>
+      <RosterSearchBar
+        value={search.typed}
+        onChange={search.setTyped}
+        onSubmit={() => pastedBrief?.roles.length === 1 && applyRole(0)}
+        onOpenFilters={search.openFilters}
+      />
+      {pastedBrief ? (
+        <BriefCard brief={pastedBrief} onApply={applyRole} />
       ) : (
-        <LiveList
-          live={roster}
-          arrange={() => found}
-          scrollKey={JSON.stringify([name, filters])}
-          header={<RosterSummary roster={roster} found={found} filters={filters} now={now} onFilter={setFilters} />}
-          empty={
-            roster.isWhole
-              ? { ...NOBODY, action: { label: 'Show everyone', onPress: () => startOver({}) } }
-              : NOBODY_YET
-          }
-          renderRow={(member) => <RosterRow member={member} now={now} />}
-        />
+        <Results navigation={navigation} search={search} shortlist={shortlist} />
       )}
     </Page>
   );

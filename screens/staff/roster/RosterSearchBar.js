@@ -1,27 +1,38 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Input } from '../../../components/fields/Input';
 import { IconButton } from '../../../components/IconButton';
 import { space } from '../../../components/theme';
-import { LIMITS } from '../../../functions/shared/limits.js';
+import { t } from '../../../functions/shared/language.js';
+
+const LINE_HEIGHT = 22;
+const MARGIN = 13;
+
+// A one-line box would turn a pasted brief's line breaks into spaces, and "Kilo: 50-58" would run into "Yaş".
+// React Native for web knows only `blurOnSubmit`.
+const KEEPS_LINES = { multiline: true, submitBehavior: 'blurAndSubmit', blurOnSubmit: true };
 
 export function RosterSearchBar({ value, onChange, onSubmit, onOpenFilters }) {
+  const height = LINE_HEIGHT * useWindowDimensions().fontScale + 2 * MARGIN;
   return (
     <View style={styles.bar}>
       <View style={styles.box}>
         <Input
-          label="Search by name, or paste a brief"
+          label={t('roster.search.label')}
           hidesLabel
-          placeholder="Name, or paste a brief"
+          placeholder={t('roster.search.placeholder')}
           kind="search"
           returnKeyType="search"
-          maxLength={LIMITS.messageLength}
+          {...KEEPS_LINES}
+          style={[styles.input, { height }]}
           value={value}
           onChangeText={onChange}
           onSubmitEditing={onSubmit}
         />
       </View>
-      {Boolean(value) && <IconButton icon="close" label="Clear search" tone="hint" onPress={() => onChange('')} />}
-      <IconButton icon="options" label="Filters" onPress={onOpenFilters} />
+      {Boolean(value) && (
+        <IconButton icon="close" label={t('roster.search.clear')} tone="hint" onPress={() => onChange('')} />
+      )}
+      <IconButton icon="options" label={t('roster.filters.title')} onPress={onOpenFilters} />
     </View>
   );
 }
@@ -30,4 +41,5 @@ const styles = StyleSheet.create({
   // The last icon lines up with the header's.
   bar: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
   box: { flex: 1, marginRight: space.xs },
+  input: { lineHeight: LINE_HEIGHT, paddingTop: MARGIN, paddingBottom: MARGIN },
 });

@@ -1,64 +1,69 @@
-import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Spread } from '../../../components/Spread';
-import { Tag, TagRow } from '../../../components/Tag';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
+import { space } from '../../../components/theme';
 import { useIsOffline } from '../../../contexts/ConnectionContext';
-import { useToast } from '../../../contexts/ToastContext';
 import { isBookable } from '../../../functions/shared/freshness.js';
-import { describeRosterFilters } from '../../../functions/shared/roster/filters.js';
-import { countOf } from '../../../functions/shared/text.js';
-import { shareTextAsFile } from '../../../src/device/share';
-import { localDay } from '../../../utils/dates';
-import { rosterCsv } from '../../../utils/rosterCsv';
+import { t } from '../../../functions/shared/language.js';
 import { joinFacts } from '../../../utils/words';
 import { AskStaleNotice } from '../freshness/AskStaleNotice';
+import { useIsGrid } from './RosterList';
+import { RosterToolsSheet } from './RosterToolsSheet';
 
-const shareAsCsv = async (members) =>
-  shareTextAsFile({ text: rosterCsv(members), type: 'text/csv', name: `members-${localDay()}.csv` });
+export const countFound = (count, filters) =>
+  filters.account ? t('roster.count.accounts', { count }) : t('roster.count.members', { count });
 
-/** The filters in force and what they found. Until the whole roster is here, it offers no count, export or asking. */
-export function RosterSummary({ roster: { isWhole, error }, found, filters, now, onFilter }) {
-  const showToast = useToast();
-  const isCutShort = useIsOffline() || error;
-  const inForce = describeRosterFilters(filters);
+/** How many were found, and what can be done with them all. Until the whole roster is here, it gives no count. */
+export function RosterSummary({ search: { roster, found, filters, isFiltered, clock }, shortlist }) {
+  const [isGrid, setIsGrid] = useIsGrid();
+  const [areToolsOpen, setAreToolsOpen] = useState(false);
+  const isCutShort = useIsOffline() || roster.error;
 
-  const members = filters.account ? found : found.filter(isBookable);
-  const others = found.length - members.length;
+  const members = filters.account ? found.exact : found.exact.filter(isBookable);
+  const others = found.exact.length - members.length;
+  const counted = countFound(members.length, filters);
   const count = joinFacts(
-    countOf(members.length, filters.account ? 'account' : 'member'),
-    others > 0 && countOf(others, 'other account'),
+    isFiltered && !filters.account ? t('roster.count.fitting', { count: members.length }) : counted,
+    others > 0 && t('roster.count.others', { count: others }),
   );
-  const unfinished = isCutShort ? 'Only some of the members have loaded' : 'Loading the rest…';
-  const exportCsv = () =>
-    shareAsCsv(members).catch(() => showToast('The list could not be shared.', { tone: 'danger' }));
+  const unfinished = isCutShort ? t('roster.count.cutShort') : t('roster.count.loading');
 
   return (
     <View>
-      <TagRow>
-        {inForce.map(({ name, words }) => (
-          <Tag
-            key={name}
-            isOn
-            icon="close"
-            label={words}
-            aria-label={`Remove filter: ${words}`}
-            onPress={() => onFilter({ ...filters, [name]: null })}
+      <View style={styles.line}>
+        <View role="status" style={styles.words}>
+          <Text variant={isFiltered ? 'heading' : 'body'}>{roster.isWhole ? count : unfinished}</Text>
+          {found.busy.length > 0 && <Text variant="hint">{t('roster.count.busy', { count: found.busy.length })}</Text>}
+        </View>
+        {isFiltered && (
+          <IconButton
+            icon="checkmark-done"
+            label={t('shortlist.tickAll')}
+            disabled={!roster.isWhole || members.length === 0}
+            onPress={() => shortlist.add(members)}
           />
-        ))}
-        {inForce.length > 1 && <Tag label="Clear all" onPress={() => onFilter({})} />}
-      </TagRow>
-      <Spread>
-        <Text role="status">{isWhole ? count : unfinished}</Text>
-        <Button
-          compact
-          variant="link"
-          label="Export CSV"
-          disabled={!isWhole || members.length === 0}
-          onPress={exportCsv}
+        )}
+        <IconButton
+          icon={isGrid ? 'list' : 'grid-outline'}
+          label={isGrid ? t('roster.view.list') : t('roster.view.grid')}
+          onPress={() => setIsGrid(!isGrid)}
         />
-      </Spread>
-      {isWhole && <AskStaleNotice members={members} now={now} />}
+        <IconButton icon="ellipsis-horizontal" label={t('roster.tools.title')} onPress={() => setAreToolsOpen(true)} />
+      </View>
+      {roster.isWhole && <AskStaleNotice members={members} now={clock.now} />}
+      {areToolsOpen && (
+        <RosterToolsSheet
+          members={roster.isWhole ? members : []}
+          note={roster.isWhole ? t('roster.tools.exportHint', { counted }) : unfinished}
+          onClose={() => setAreToolsOpen(false)}
+        />
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, marginRight: space.xs },
+});

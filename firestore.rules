@@ -243,6 +243,10 @@ service cloud.firestore {
       allow get: if isStaff();
     }
 
+    match /imports/{id} {
+      allow read: if isStaff();
+    }
+
     match /rosterParts/{id} {
       allow read: if isStaff();
     }

@@ -9,6 +9,7 @@ import { resumeErasures } from './deletion/erasure.js';
 import deletion from './deletion/index.js';
 import events from './events/index.js';
 import freshness from './freshness/index.js';
+import importing from './importing/index.js';
 import mail from './mail/index.js';
 import { runMail } from './mail/mailRun.js';
 import measurements from './measurements/index.js';
@@ -26,10 +27,11 @@ import support from './support/index.js';
 const SWEEP_MS = 2 * 60 * 1000;
 const TURN_WAIT_MS = 20 * 1000;
 
-/** Each area may offer `memberActions`, `staffActions`, `sweepSteps`, `letters` and `memberData`. */
+/** Each area may offer `memberActions`, `staffActions`, `sweepSteps`, `letters`, `memberData` and `memberFollowers`. */
 const AREAS = [
   allowances,
   accounts,
+  importing,
   profile,
   measurements,
   payments,
@@ -54,6 +56,14 @@ export const memberData = AREAS.flatMap((area) => area.memberData ?? []);
 
 export const answerMember = routeActions(memberActions, { staffOnly: false, memberData });
 export const answerStaff = routeActions(staffActions, { staffOnly: true, memberData });
+
+const MEMBER_FOLLOWERS = AREAS.flatMap((area) => area.memberFollowers ?? []);
+
+/** One trigger tells every area of an update to a member. It may come twice, or late. */
+export function tellFollowers({ id, params: { memberId }, data: { before, after } }) {
+  const change = { id, at: after.updateTime, memberId, before: before.data(), after: after.data() };
+  return attemptEach(MEMBER_FOLLOWERS, (follow) => follow(change));
+}
 
 const letters = Object.assign({}, ...AREAS.map((area) => area.letters));
 

@@ -1,12 +1,12 @@
 // eslint-disable-next-line import/order -- Its options must be set before any area defines a function.
 import { secrets } from './core/startUp.js';
-import { onDocumentCreated } from 'firebase-functions/firestore';
+import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
 import { onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { answerMember, answerStaff, runSweep, sendQueuedMail } from './areas.js';
+import { answerMember, answerStaff, runSweep, sendQueuedMail, tellFollowers } from './areas.js';
 
 export const memberAction = onCall(answerMember);
-export const staffAction = onCall({ timeoutSeconds: 300, secrets }, answerStaff);
+export const staffAction = onCall({ timeoutSeconds: 300, memory: '1GiB', secrets }, answerStaff);
 export const sweep = onSchedule(
   { schedule: 'every 5 minutes', timeoutSeconds: 290, maxInstances: 1, concurrency: 1, secrets },
   () => runSweep(new Date()),
@@ -14,10 +14,11 @@ export const sweep = onSchedule(
 export const sendOutbox = onDocumentCreated({ document: 'mailBells/{id}', timeoutSeconds: 290, secrets }, ({ data }) =>
   Promise.all([data.ref.delete(), sendQueuedMail(new Date())]),
 );
+export const followMember = onDocumentUpdated({ document: 'members/{memberId}', retry: true }, tellFollowers);
 
 // An area's named exports are its triggers and HTTP endpoints.
+export * from './importing/index.js';
 export * from './mail/index.js';
-export * from './measurements/index.js';
 export * from './media/index.js';
 export * from './payments/index.js';
 export * from './support/index.js';

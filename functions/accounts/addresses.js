@@ -25,7 +25,7 @@ function tellOldAddress(writer, { memberId, address, use, now }) {
   queueMail(writer, { key, memberIds: [memberId], letter: 'addressChanged', facts: { address, use }, now });
 }
 
-/** Follows each update of a member, since members write their own contact address. */
+/** Members write their own contact address, so only the trigger sees it change. */
 export async function followContactAddress({ at, memberId, before, after }) {
   if (before.email === after.email || !hasJoined(before)) return;
   await db.runTransaction(async (transaction) => {

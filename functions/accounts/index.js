@@ -1,6 +1,6 @@
 import { bookkeeping, keyedRecord } from '../core/memberData.js';
 import { deactivateAccount, reactivateAccount } from './accountStatus.js';
-import { addressChanged, changeSignInEmail } from './addresses.js';
+import { addressChanged, changeSignInEmail, followContactAddress } from './addresses.js';
 import { changeRole } from './changeRole.js';
 import { expirePasswords, invitation, inviteMembers, reissuePassword } from './invitations.js';
 import { createAccount } from './openAccount.js';
@@ -19,5 +19,6 @@ export default {
   },
   sweepSteps: [acceptResetPasswords, expirePasswords],
   letters: { invitation, addressChanged },
+  memberFollowers: [followContactAddress],
   memberData: [bookkeeping(keyedRecord('credentials'))],
 };

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { readEmail } from './email.js';
-import { requiredChoice, requiredInput, requiredLine } from './fields.js';
+import { requiredChoice, requiredInput } from './fields.js';
 import { AGENCY_LANGUAGE, LANGUAGE_CODES, saying } from './language.js';
-import { LIMITS } from './limits.js';
 import { ROLES } from './member.js';
+import { nameField } from './names.js';
 import { tidyLine } from './text.js';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -17,7 +17,7 @@ export const accountLanguage = z.enum(LANGUAGE_CODES).default(AGENCY_LANGUAGE);
 export const emailSchema = z.object({ email });
 export const signInSchema = z.object({ email, password: enteredPassword });
 export const newAccountSchema = z.object({
-  fullName: requiredLine(LIMITS.nameLength),
+  fullName: nameField,
   email,
   role: requiredChoice(ROLES),
   language: accountLanguage,

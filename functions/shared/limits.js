@@ -18,4 +18,5 @@ export const LIMITS = {
   scheduleLines: 12,
   photoLinks: 6,
   installments: 60,
+  importRows: 5000,
 };

@@ -5,6 +5,7 @@ import { ChangeRoleScreen } from '../../screens/staff/accounts/ChangeRoleScreen'
 import { ChangeSignInEmailScreen } from '../../screens/staff/accounts/ChangeSignInEmailScreen';
 import { InvitationsScreen } from '../../screens/staff/accounts/InvitationsScreen';
 import { NewAccountScreen } from '../../screens/staff/accounts/NewAccountScreen';
+import { ImportMembersScreen } from '../../screens/staff/importing/ImportMembersScreen';
 
 export default {
   both: {
@@ -13,6 +14,7 @@ export default {
   },
   staff: {
     NewAccount: { path: 'new-account', screen: () => NewAccountScreen },
+    ImportMembers: { path: 'import', screen: () => ImportMembersScreen },
     Invitations: { path: 'invitations', screen: () => InvitationsScreen },
     Account: { path: 'members/:memberId/account', screen: () => AccountScreen },
     ChangeSignInEmail: { path: 'members/:memberId/sign-in-email', screen: () => ChangeSignInEmailScreen },

@@ -38,7 +38,8 @@ describe('the functions folder, deployed alone', () => {
     assert.deepEqual(JSON.parse(stdout), [
       'card',
       'deliverMail',
-      'logMeasurements',
+      'followMember',
+      'importMembers',
       'media',
       'memberAction',
       'receiveSupportMessage',

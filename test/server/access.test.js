@@ -61,6 +61,8 @@ const TABLE = {
   ),
   'threads/UID/messages/message': { get: OWNER_AND_STAFF, list: OWNER_AND_STAFF },
   'shoots/UID': { get: ['staff'], list: ['staff'] },
+  'imports/job': { get: ['staff'], list: ['staff'] },
+  'imports/job/parts/part': {},
   'rosterIndex/head': { get: ['staff'] },
   'rosterParts/0': { get: ['staff'], list: ['staff'] },
   'staffNotes/UID': { get: ['staff'] },

@@ -7,7 +7,9 @@ import { runSweep, staffActions } from '../../functions/areas.js';
 import { routeActions } from '../../functions/core/router.js';
 import { HOUR_MS } from '../../functions/shared/days.js';
 import { findSessionEnding } from '../../functions/shared/member.js';
+import migrationSteps from '../../scripts/migration/accounts.js';
 import { auth, db, readAll, readRecord } from '../support/database.js';
+import { loadFirstRelease } from '../support/firstRelease.js';
 import { callAction, callAuth, idTokenOf } from '../support/http.js';
 import { latestTemporaryPassword, mailTo, setMailOutage } from '../support/mailbox.js';
 import { actAs, addMembers, addPerson, addStaff } from '../support/people.js';
@@ -313,5 +315,16 @@ describe('accounts', () => {
     await runSweep(new Date());
     assert.equal(await invitationOf(member), 'none');
     assert.deepEqual([await mailTo(member.email), await mailTo(ACCOUNT.email)], [[], []]);
+  });
+
+  test('the migration tells an open invitation from one that ran out, and can be repeated', async () => {
+    const { invited, member } = await loadFirstRelease();
+    await db.doc('members/late').set({ mustChangePassword: true });
+    for (const step of [...migrationSteps, ...migrationSteps]) await step(new Date());
+    assert.deepEqual(await Promise.all([invited, { id: 'late' }, member].map(invitationOf)), [
+      'sent',
+      'expired',
+      undefined,
+    ]);
   });
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { tellFollowers } from '../../functions/areas.js';
 import { Timestamp } from '../../functions/core/admin.js';
-import { logMeasurements } from '../../functions/measurements/index.js';
 import { db, readAll, readRecord } from '../support/database.js';
 import { actAs, addMembers, addStaff } from '../support/people.js';
 import { bornYearsAgo } from '../support/sizes.js';
@@ -10,7 +10,7 @@ import { eventually } from '../support/stack.js';
 const logOf = (member) => readAll(`members/${member.id}/measurementLog`);
 
 const deliver = (member, id, time, before, after) =>
-  logMeasurements.run({
+  tellFollowers({
     id,
     params: { memberId: member.id },
     data: { before: { data: () => before }, after: { data: () => after, updateTime: Timestamp.fromMillis(time) } },

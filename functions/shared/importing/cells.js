@@ -1,0 +1,88 @@
+// From a row's cells to one text for each field, and from such a text to what the forms' parsers take.
+import { t } from '../language.js';
+import { MEASUREMENTS } from '../measurements/catalogue.js';
+import { GENDERS } from '../member.js';
+import { foldName } from '../names.js';
+import { WORK_LISTS } from '../talents.js';
+import { looksLikeDate } from './birthDates.js';
+import { inEachLanguage, JOINT_COLUMNS, spellingsOf, wordsOf } from './columns.js';
+import { CHOICES, NOTHING, QUALIFIERS } from './vocabulary.js';
+
+const WORDED_FIELDS = ['fullName', 'guardianName', 'line', 'district', 'city'];
+const ROUNDED_NUMBER = /^\+?\d([.,]\d+)?e\+\d+$/i;
+/** What 9,05010E+11 becomes when the sheet is saved again. */
+const ROUNDED_PHONE = /^90\d{4}0{6}$/;
+const FORMULA_ERROR = /^#(#+|[\p{L}/\d]+[!?]|N\/A|YOK)$/u;
+/** Tried in turn, since a comma may also be a decimal one. */
+const JOINT_BREAKS = [/\s*[-–—/\\|*×·;]\s*|\s*x\s*(?=\d)/i, /,? (?=[\dL])/, /[,.]/];
+
+export const isNothing = (text) => !text || (text.length < 20 && NOTHING.test(foldName(text)));
+
+/** An Excel set to a Western language saves ş, ğ and ı in a CSV as question marks. */
+const hasLostLetters = (field, text) =>
+  text.includes('\ufffd') || (WORDED_FIELDS.includes(field) && text.includes('?'));
+
+/** What a spreadsheet program did to this cell, as a sentence, or null. */
+export function findDamage(field, text) {
+  if (FORMULA_ERROR.test(text)) return t('importing.problem.formulaError');
+  if (ROUNDED_NUMBER.test(text) || ROUNDED_PHONE.test(text)) return t('importing.problem.rounded');
+  if (hasLostLetters(field, text)) return t('importing.problem.lostLetters');
+  const isSize = field in JOINT_COLUMNS || (field in MEASUREMENTS && MEASUREMENTS[field].kind !== 'text');
+  return isSize && looksLikeDate(text) ? t('importing.problem.becameDate') : null;
+}
+
+/** `{ field: text }` for the parts of a joint cell. Any other cell, and one that cannot be parted, stays whole. */
+export function splitJointCell(column, text) {
+  const fields = JOINT_COLUMNS[column];
+  if (!fields || findDamage(column, text)) return { [column]: text };
+  const parts = JOINT_BREAKS.map((mark) => text.split(mark)).find(({ length }) => length === fields.length);
+  if (parts) return Object.fromEntries(fields.map((field, place) => [field, parts[place]]));
+  // A city or a waist makes sense alone. One or two girths of three could be any of them.
+  return { [fields.length === 2 ? fields[0] : column]: text };
+}
+
+/** The unit in a column's heading goes beside each bare number, so that the text is whole wherever it is shown. */
+function withUnit(field, text, unit) {
+  const isBare = /^[A-Z]/.test(unit) ? /^\d[\d.,/½ -]*[a-z]{0,3}$/i : /^[\d.,/½¼¾ ]+$/;
+  return unit && field in MEASUREMENTS && isBare.test(text) ? `${text} ${unit}` : text;
+}
+
+/** `{ field: text }` for the cells that say something. */
+export function textsOfRow(cells, columns) {
+  const entries = columns.flatMap(({ field, unit }, place) => {
+    if (!field || isNothing(cells[place])) return [];
+    return Object.entries(splitJointCell(field, cells[place])).map(([part, text]) => [
+      part,
+      withUnit(part, text, unit),
+    ]);
+  });
+  const { lastName, ...texts } = Object.fromEntries(entries);
+  if (lastName && texts.fullName && !foldName(texts.fullName).endsWith(` ${foldName(lastName)}`)) {
+    texts.fullName += ` ${lastName}`;
+  }
+  // A child seldom has an address of their own.
+  if (texts.guardianEmail) texts.email ??= texts.guardianEmail;
+  return texts;
+}
+
+/** `{ key: label }` if the field holds keys from a list. */
+export const optionsOf = (field) =>
+  field === 'gender' ? GENDERS : (WORK_LISTS[field] ?? MEASUREMENTS[field]?.options);
+
+const spell = (text) => wordsOf(text).join('');
+const spellingsByField = {};
+
+function listSpellings(field) {
+  const options = optionsOf(field);
+  const everyday = Object.entries(CHOICES[field] ?? {}).flatMap(([key, list]) =>
+    spellingsOf(list).map((text) => [key, text]),
+  );
+  const own = [...Object.keys(options).map((key) => [key, key]), ...inEachLanguage(() => Object.entries(options))];
+  return new Map([...everyday, ...own].map(([key, text]) => [spell(text), key]));
+}
+
+/** The key that `text` names in either language, if any. */
+export function findOption(field, text) {
+  const spellings = (spellingsByField[field] ??= listSpellings(field));
+  return spellings.get(spell(text)) ?? spellings.get(spell(foldName(text).replace(/\(.*/, '').replace(QUALIFIERS, '')));
+}

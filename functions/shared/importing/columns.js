@@ -1,0 +1,112 @@
+// The fields that a column can fill, and which of them a heading means.
+import { inLanguage, labelsOf, LANGUAGE_CODES } from '../language.js';
+import { MEASUREMENTS, perMeasurement } from '../measurements/catalogue.js';
+import { foldName } from '../names.js';
+import { PLATFORM_NAMES } from '../socials.js';
+import { AFTER_PLATFORM, FILLERS, HEADING_UNITS, HEADINGS, NOT_THEIRS, VAGUE_HEADINGS } from './vocabulary.js';
+
+const LONGEST_HEADING = 120;
+
+/** Columns whose one cell holds several fields, as in 84-60-89. */
+export const JOINT_COLUMNS = {
+  girths: ['chestCm', 'waistCm', 'hipsCm'],
+  heightAndWeight: ['heightCm', 'weightKg'],
+  jeans: ['jeansWaist', 'jeansLength'],
+  hairAndEyes: ['hairColor', 'eyeColor'],
+  cityAndDistrict: ['city', 'district'],
+};
+
+const labelled = (...fields) => labelsOf('importing.field', fields);
+
+/** `{ field: label }`, in the order that a select shows them. */
+export const nameFields = () => ({
+  ...labelled('fullName', 'lastName', 'email', 'signInEmail', 'phone', 'birthDate', 'gender'),
+  ...labelled('city', 'district', 'line', 'postcode'),
+  ...perMeasurement((field) => MEASUREMENTS[field].label),
+  ...labelled(...Object.keys(JOINT_COLUMNS), 'talents', 'spokenLanguages', 'skills', 'showreelUrl'),
+  ...PLATFORM_NAMES,
+  ...labelled('guardianName', 'guardianPhone', 'guardianEmail'),
+});
+
+export const spellingsOf = (list = '') => list.split(/,\s+/).filter(Boolean);
+export const wordsOf = (text) => foldName(text).match(/[a-z]+|\d+/g) ?? [];
+export const inEachLanguage = (compose) => LANGUAGE_CODES.flatMap((code) => inLanguage(code, compose));
+
+// Not grammar, only the same cut on both sides: adresiniz, adresi and adres all give "adre".
+const stemOf = (word) => word.replace(/n[iu][nz]$/, '').replace(/[ius]+$/, '');
+const keyOf = (words) => words.map(stemOf).join('');
+const unitOfWord = (word) => Object.keys(HEADING_UNITS).find((unit) => HEADING_UNITS[unit].includes(word));
+
+export const isUnit = (text) => wordsOf(text).every(unitOfWord);
+
+function listHeadings() {
+  const spelled = Object.entries(HEADINGS).flatMap(([field, list]) => spellingsOf(list).map((text) => [field, text]));
+  const social = Object.keys(PLATFORM_NAMES).flatMap((platform) =>
+    spellingsOf(AFTER_PLATFORM).map((ending) => [platform, `${platform} ${ending}`]),
+  );
+  const own = inEachLanguage(() => [
+    ...Object.entries(perMeasurement((field) => MEASUREMENTS[field].shortLabel)),
+    ...Object.entries(nameFields()),
+  ]);
+  return {
+    fields: new Map([...spelled, ...social, ...own].map(([field, text]) => [keyOf(wordsOf(text)), field])),
+    fillers: new Set(wordsOf(FILLERS).map(stemOf)),
+  };
+}
+
+let headings;
+
+function lookUp(text) {
+  const { fields, fillers } = (headings ??= listHeadings());
+  const words = wordsOf(text);
+  const withoutUnits = words.filter((word) => !unitOfWord(word) && !/\d/.test(word));
+  const bare = withoutUnits.filter((word) => !fillers.has(stemOf(word)));
+  return [words, withoutUnits, bare].map((some) => fields.get(keyOf(some))).find(Boolean);
+}
+
+function guessLoosely(heading) {
+  const withoutAside = heading.replace(/[([][^)\]]*[)\]]/g, ' ');
+  const apart = heading.replace(/([a-zçğıöşü])(?=[A-ZÇĞİÖŞÜ])/g, '$1 ');
+  const isVague = (field) => spellingsOf(VAGUE_HEADINGS[field]).map(foldName).includes(foldName(heading));
+  // "Boy / Height" says one thing twice.
+  const [first, ...others] = withoutAside.split(/[/|]| - /).map(lookUp);
+  if (first && others.every((field) => field === first)) return first;
+  return lookUp(withoutAside) ?? lookUp(apart) ?? Object.keys(VAGUE_HEADINGS).find(isVague);
+}
+
+/** The field that a heading names, or null. */
+export function fieldOfHeading(heading) {
+  if (!heading || heading.length > LONGEST_HEADING || /\S@\S/.test(heading) || NOT_THEIRS.test(foldName(heading)))
+    return null;
+  return lookUp(heading) ?? guessLoosely(heading) ?? null;
+}
+
+function unitOfHeading(heading) {
+  const units = wordsOf(heading).map(unitOfWord);
+  // In "Weight in kg", "in" is no unit.
+  const unit = units.find((found) => found && found !== 'in') ?? units.find(Boolean);
+  return unit && unit !== 'usual' ? unit : null;
+}
+
+const doubtOf = ({ heading, unit }) => (unit ? 1 : 0) + (lookUp(heading) ? 0 : 2);
+
+/** Gives `[{ heading, field, unit }]`. Of several columns for one field, the plainest gets it. */
+export function guessColumns(headingCells) {
+  const columns = headingCells.map((heading) => ({
+    heading,
+    field: fieldOfHeading(heading),
+    unit: unitOfHeading(heading),
+  }));
+  return columns.map((column) => {
+    const rivals = columns.filter(({ field }) => field === column.field);
+    const [plainest] = column.field ? rivals.sort((one, other) => doubtOf(one) - doubtOf(other)) : [];
+    return column === plainest ? column : { ...column, field: null };
+  });
+}
+
+/** The same columns with the one at `place` filling `field`, which any other gives up. */
+export const assignColumn = (columns, place, field) =>
+  columns.map((column, order) => {
+    if (order === place) return { ...column, field };
+    return column.field === field ? { ...column, field: null } : column;
+  });

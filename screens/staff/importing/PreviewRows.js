@@ -1,0 +1,61 @@
+import { Button } from '../../../components/Button';
+import { CheckRow } from '../../../components/CheckRow';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { showDay } from '../../../functions/shared/days.js';
+import { nameFields } from '../../../functions/shared/importing/columns.js';
+import { mayLeaveOut, showPlace, suggestedTexts } from '../../../functions/shared/importing/preview.js';
+import { signInOf } from '../../../functions/shared/importing/register.js';
+import { t } from '../../../functions/shared/language.js';
+import { summariseSizes } from '../../../functions/shared/measurements/show.js';
+
+/** A row as Kulis understood it, or what stands in its way. */
+export function PreviewRow({ row, onPress }) {
+  const { member, texts, problems, standing } = row;
+  const facts = [
+    member.birthDate && showDay(member.birthDate, { year: true }),
+    summariseSizes(member, 'metric'),
+  ].filter(Boolean);
+  const labels = standing === 'problem' && nameFields();
+  return (
+    <Row
+      title={member.fullName ?? t('importing.noName')}
+      subtitle={[showPlace(row), signInOf(member)].filter(Boolean).join(' · ')}
+      onPress={onPress}
+    >
+      {standing === 'problem'
+        ? problems.map(({ field, message, isQuestion }) => (
+            <Text key={field} variant="hint" tone={isQuestion ? 'accent' : 'danger'} numberOfLines={6}>
+              {mayLeaveOut({ field })
+                ? t('importing.cellProblem', { label: labels[field], text: texts[field] ?? '', message })
+                : message}
+            </Text>
+          ))
+        : facts.length > 0 && <Text variant="hint">{facts.join(' · ')}</Text>}
+    </Row>
+  );
+}
+
+/** Settles many of the problem `rows` at once. */
+export function ProblemTools({ preview, rows }) {
+  const mends = rows.map((row) => [row.id, { texts: suggestedTexts(row) }]).filter(([, { texts }]) => texts);
+  return (
+    <>
+      {mends.length > 0 && (
+        <Button
+          compact
+          label={t('importing.useSuggestions', { count: mends.length })}
+          onPress={() => preview.mendRows(mends)}
+        />
+      )}
+      {(preview.dropsProblemCells || rows.some(({ problems }) => problems.some(mayLeaveOut))) && (
+        <CheckRow
+          title={t('importing.dropCells')}
+          subtitle={t('importing.dropCellsHint')}
+          isChecked={preview.dropsProblemCells}
+          onChange={preview.setDropsProblemCells}
+        />
+      )}
+    </>
+  );
+}

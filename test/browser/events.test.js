@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { shiftDay } from '../../functions/shared/days.js';
-import { readAll } from '../support/database.js';
+import { db, readAll } from '../support/database.js';
+import { changeEvent } from '../support/events.js';
 import { actAs, addMembers, addPerson, addStaff } from '../support/people.js';
 import { EVENT_DAY, sampleEvent } from '../support/sampleEvent.js';
 import { expect, test } from './support/test.js';
@@ -56,7 +57,9 @@ test('acceptance 9: an invited member confirms, and staff see it live', async ({
   await expect(phone.button(/Denim casting/)).toContainText('Cancelled');
 });
 
-test("an edit keeps answers, and a colleague's change and invitation", async ({ openPhone }) => {
+test("an edit that crosses a colleague's is refused once, and then keeps both and the answers", async ({
+  openPhone,
+}) => {
   const staff = await addStaff();
   const [ipek, can, nil, mert] = await addMembers(
     ['İpek Işık', 'Can Demir', 'Nil Ünal', 'Mert Aydın'].map((fullName) => ({ fullName })),
@@ -65,14 +68,20 @@ test("an edit keeps answers, and a colleague's change and invitation", async ({ 
   const desk = await openPhone(staff);
   await desk.visit(`/events/${id}`);
   await desk.tap('Edit or invite');
-  await desk.fill({ 'Start time': '15:00' });
+  await desk.fill({ 'Start time': '15:00', Notes: 'Bring heels' });
   await toggleGuests(desk, /Can Demir/, /Mert Aydın/);
 
   await actAs(ipek, 'answerInvitation', { eventId: id, rsvp: 'confirmed' });
-  await actAs(staff, 'saveEvent', sampleEvent({ id, venue: 'Hall B', invite: [nil.id] }));
-  await expect(desk.field('Venue')).toHaveValue('Hall B');
+  await changeEvent(staff, { id }, { venue: 'Hall B', notes: 'Side door', invite: [nil.id] });
   await desk.tap('Save');
   await desk.sees('Withdraw 1 invitation?');
+  await desk.answer('Withdraw');
+  for (const words of [/^Someone else saved/, 'Side door']) await desk.sees(words);
+  await expect(desk.field('Venue')).toHaveValue('Hall B');
+  await expect(desk.field('Notes')).toHaveValue('Bring heels');
+  expect(await readAll('events')).toMatchObject([{ notes: 'Side door', startTime: '14:00' }]);
+
+  await desk.tap('Save');
   await desk.answer('Withdraw');
   await desk.sees('Saved');
 
@@ -81,6 +90,7 @@ test("an edit keeps answers, and a colleague's change and invitation", async ({ 
     [ipek.id]: 'confirmed',
     [can.id]: 'pending',
     [nil.id]: 'pending',
+    [mert.id]: 'withdrawn',
   });
   expect(await readAll('events')).toMatchObject([{ venue: 'Hall B', startTime: '15:00' }]);
 });
@@ -97,7 +107,7 @@ test('abroad, an event keeps its own time, and a downloaded entry says when it i
   const day = EVENT_DAY.replaceAll('-', '');
   expect(await download(phone, 'Add to calendar')).toContain(`DTSTART:${day}T110000Z`);
 
-  await actAs(staff, 'saveEvent', sampleEvent({ id, startTime: '15:30', invite: [member.id] }));
+  await changeEvent(staff, { id }, { startTime: '15:30', invite: [member.id] });
   await phone.sees('The entry in your calendar is out of date.');
   expect(await download(phone, 'Update entry')).toContain(`DTSTART:${day}T123000Z`);
   await phone.seesNo('The entry in your calendar is out of date.');
@@ -136,4 +146,38 @@ test('Home shows the first three invitations, and leads to the rest', async ({ o
   await phone.sees('You have declined');
   await phone.tap('Back');
   await expect(phone.button(/^Round 4/)).toContainText('Declined');
+});
+
+test('a guest sees old beside new until she answers again, and loses "Next event" when withdrawn', async ({
+  openPhone,
+}) => {
+  const [staff, member] = await Promise.all([addStaff(), addPerson()]);
+  const event = await actAs(staff, 'saveEvent', sampleEvent({ date: '2098-03-25', invite: [member.id] }));
+  await actAs(member, 'answerInvitation', { eventId: event.id, rsvp: 'confirmed' });
+  await changeEvent(staff, event, { date: '2098-03-28', notes: 'Bring your passport' });
+  await changeEvent(staff, event, { venue: 'Hall B' });
+  const phone = await openPhone(member);
+  await phone.tap(/^Next event: Denim casting.*Changed/);
+  await phone.sees('Friday 28 March 2098, 14:00');
+  await phone.sees('was Tuesday 25 March 2098, 14:00');
+  await phone.sees('was Atölye Bomonti, İstanbul');
+  await phone.sees('Bring your passport');
+  await phone.tap('Confirm');
+  await phone.seesNo(/^was /);
+
+  await changeEvent(staff, event, { uninvite: [member.id] });
+  await phone.sees('The agency has withdrawn your invitation.');
+  await actAs(staff, 'saveEvent', sampleEvent({ title: 'Open day', date: '2098-04-01' }));
+  await phone.tap('Back');
+  await expect(phone.text(/^Next event:/)).toHaveText(['Next event: Open day']);
+});
+
+test('an event of an unknown status and type is neither on nor cancelled', async ({ openPhone }) => {
+  const { id } = await actAs(await addStaff(), 'saveEvent', sampleEvent());
+  await db.doc(`events/${id}`).update({ status: 'postponed', type: 'gala' });
+  const phone = await openPhone(await addPerson());
+  await phone.visit('/work?part=events');
+  await phone.tap(/^Denim casting.*Unknown/);
+  await phone.sees(/^Update the app or ask the agency/);
+  await phone.seesNo(/cancelled/i);
 });

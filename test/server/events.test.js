@@ -4,19 +4,26 @@ import { before, beforeEach, describe, test } from 'node:test';
 import { collection, doc, getDoc, getDocs, query, updateDoc, where } from 'firebase/firestore';
 import { answerInvitation } from '../../functions/events/answerInvitation.js';
 import { shiftDay } from '../../functions/shared/days.js';
+import { inLanguage } from '../../functions/shared/language.js';
+import { wordNotice } from '../../functions/shared/notices/index.js';
+import migrationSteps from '../../scripts/migration/events.js';
 import { db, readAll, readRecord } from '../support/database.js';
+import { changeEvent } from '../support/events.js';
+import { loadFirstRelease } from '../support/firstRelease.js';
 import { mailTo } from '../support/mailbox.js';
 import { actAs, addMembers } from '../support/people.js';
 import { assertFails, assertSucceeds, firestoreOf } from '../support/rules.js';
 import { EVENT_DAY, sampleEvent } from '../support/sampleEvent.js';
 import { eventually, resetAgency } from '../support/stack.js';
 
-const INVITED = 'You are invited to an event';
+const INVITED = 'eventInvited';
+const AGREED = { date: '2098-03-25' };
 const PAST_DAY = shiftDay(EVENT_DAY, -20);
 
 let staff, ipek, can, nil;
 
-const save = async (changes) => (await actAs(staff, 'saveEvent', sampleEvent(changes))).id;
+const save = async ({ id, ...changes }) =>
+  (await (id ? changeEvent(staff, { id }, changes) : actAs(staff, 'saveEvent', sampleEvent(changes)))).id;
 const answer = (member, eventId, rsvp = 'confirmed') => actAs(member, 'answerInvitation', { eventId, rsvp });
 
 async function answersTo(id) {
@@ -24,12 +31,10 @@ async function answersTo(id) {
   return Object.fromEntries(invitations.map(({ memberId, rsvp }) => [memberId, rsvp]));
 }
 
-async function newsFor({ id }) {
-  return (await readAll('notifications'))
-    .filter(({ memberId }) => memberId === id)
-    .map(({ title }) => title)
-    .sort();
-}
+const noticesFor = async ({ id }) =>
+  (await readAll('notifications')).filter(({ memberId }) => memberId === id).sort((a, b) => a.createdAt - b.createdAt);
+const newsFor = async (member) => (await noticesFor(member)).map(({ type }) => type);
+const lastWordsTo = async (member) => wordNotice((await noticesFor(member)).at(-1));
 
 describe('events', () => {
   before(resetAgency);
@@ -73,13 +78,13 @@ describe('events', () => {
   });
 
   test('a repeated request makes one event, one notification and one mail', async () => {
-    const request = { requestId: randomUUID(), invite: [ipek.id, ipek.id] };
+    const request = { ...AGREED, requestId: randomUUID(), invite: [ipek.id, ipek.id] };
     assert.equal(await save(request), await save(request));
     assert.deepEqual(await newsFor(ipek), [INVITED]);
     await eventually(async () =>
       assert.deepEqual(
         (await mailTo(ipek.email)).map(({ subject }) => subject),
-        [INVITED],
+        ['You are invited to an event: Tuesday 25 March 2098, 14:00'],
       ),
     );
   });
@@ -114,11 +119,67 @@ describe('events', () => {
     assert.deepEqual(await newsFor(ipek), [INVITED]);
 
     await save({ id, startTime: '15:00', invite: [nil.id], uninvite: [can.id] });
-    assert.deepEqual(await answersTo(id), { [ipek.id]: 'confirmed', [nil.id]: 'pending' });
+    assert.deepEqual(await answersTo(id), { [ipek.id]: 'confirmed', [nil.id]: 'pending', [can.id]: 'withdrawn' });
     assert.equal((await readRecord(`invitations/${id}_${ipek.id}`)).event.startTime, '15:00');
-    assert.deepEqual(await newsFor(ipek), ['An event has a new time or place', INVITED]);
-    assert.deepEqual(await newsFor(can), ['An invitation was withdrawn', INVITED]);
+    assert.deepEqual(await newsFor(ipek), [INVITED, 'eventMoved']);
+    assert.deepEqual(await newsFor(can), [INVITED, 'eventWithdrawn']);
     assert.deepEqual(await newsFor(nil), [INVITED]);
+  });
+
+  test('a move shows old beside new, and later news still names the day that each guest agreed to', async () => {
+    const id = await save({ ...AGREED, invite: [ipek.id, can.id, nil.id] });
+    await save({ id, date: '2098-03-28', venue: 'Hall B' });
+    const moved = 'Friday 28 March 2098, 14:00 (was Tuesday 25 March 2098, 14:00)';
+    assert.deepEqual(await lastWordsTo(ipek), {
+      title: `An event has a new time or place: ${moved}`,
+      body: 'Denim casting · Hall B, İstanbul (was Atölye Bomonti, İstanbul)',
+    });
+
+    await actAs(can, 'answerInvitation', { eventId: id, rsvp: 'confirmed', revision: 2 });
+    // This answer was given before the move reached her screen.
+    await actAs(ipek, 'answerInvitation', { eventId: id, rsvp: 'confirmed', revision: 1 });
+    await save({ id, uninvite: [nil.id] });
+    await actAs(staff, 'cancelEvent', { id });
+    assert.equal((await lastWordsTo(nil)).title, `An invitation was withdrawn: ${moved}`);
+    assert.equal((await lastWordsTo(ipek)).title, `An event was cancelled: ${moved}`);
+    const notice = (await noticesFor(can)).at(-1);
+    assert.equal(inLanguage('tr', () => wordNotice(notice)).title, 'Etkinlik iptal edildi: 28 Mart 2098 Cuma, 14:00');
+  });
+
+  test('a move that is undone, a new end and another zone each say what changed', async () => {
+    const id = await save({ ...AGREED, invite: [ipek.id] });
+    await save({ id, startTime: '15:00' });
+    await save({ id, startTime: '14:00' });
+    assert.match((await lastWordsTo(ipek)).title, /25 March 2098, 14:00 \(was 15:00\)$/);
+    await save({ id, endTime: '19:00' });
+    assert.match((await lastWordsTo(ipek)).body, /Ends .*19:00 \(was .*17:00\)$/);
+    await save({ id, timeZone: 'Europe/Rome' });
+    assert.match((await lastWordsTo(ipek)).title, /14:00 Milan time$/);
+  });
+
+  test('new notes reach the guests, and are not a move', async () => {
+    const id = await save({ invite: [ipek.id] });
+    await save({ id, notes: ' Bring your passport\r\n' });
+    assert.equal((await readRecord(`invitations/${id}_${ipek.id}`)).event.notes, 'Bring your passport');
+    assert.deepEqual(await newsFor(ipek), [INVITED, 'eventNotes']);
+  });
+
+  test('a withdrawn guest cannot answer and hears no more, until invited again', async () => {
+    const id = await save({ invite: [ipek.id] });
+    await answer(ipek, id);
+    await save({ id, uninvite: [ipek.id] });
+    await assert.rejects(answer(ipek, id), /not invited/);
+    await save({ id, venue: 'Hall B', uninvite: [ipek.id] });
+    await save({ id, invite: [ipek.id] });
+    assert.deepEqual(await answersTo(id), { [ipek.id]: 'pending' });
+    assert.deepEqual(await newsFor(ipek), [INVITED, 'eventWithdrawn', INVITED]);
+  });
+
+  test("a save that began before a colleague's is refused, and erases nothing", async () => {
+    const id = await save({});
+    await save({ id, revision: 1, notes: 'Side door' });
+    await assert.rejects(save({ id, revision: 1, notes: 'Heels' }), ({ details }) => details.reason === 'stale');
+    assert.equal((await readRecord(`events/${id}`)).notes, 'Side door');
   });
 
   test('answers sent during an edit are all kept', async () => {
@@ -133,7 +194,7 @@ describe('events', () => {
     await db.doc(`members/${can.id}`).update({ erasing: true });
     await actAs(staff, 'cancelEvent', { id });
     await actAs(staff, 'cancelEvent', { id });
-    assert.deepEqual(await newsFor(ipek), ['An event was cancelled', INVITED]);
+    assert.deepEqual(await newsFor(ipek), [INVITED, 'eventCancelled']);
     assert.deepEqual(await newsFor(can), [INVITED]);
     await assert.rejects(answer(ipek, id), /cancelled/);
     await assert.rejects(save({ id }), /cancelled/);
@@ -151,4 +212,25 @@ describe('events', () => {
     await assertFails(updateDoc(invitationOf(ipek), { rsvp: 'confirmed' }));
     await assertSucceeds(getDoc(invitationOf(nil, firestoreOf(nil))));
   });
+});
+
+test("the first release's events can be edited, with their answers and withdrawals kept", async () => {
+  await resetAgency();
+  const { staff: booker, eventId: id } = await loadFirstRelease();
+  const [dropped] = await addMembers([{}]);
+  const withdrawal = { memberId: dropped.id, target: { screen: 'Event', id } };
+  await db.doc(`notifications/event-withdrawn-${randomUUID()}_${dropped.id}`).set(withdrawal);
+  const answers = { ...(await answersTo(id)), [dropped.id]: 'withdrawn' };
+
+  for (const step of migrationSteps) await step(new Date());
+  await changeEvent(booker, { id }, { startTime: '15:00', notes: 'Side door' });
+  for (const step of migrationSteps) await step(new Date());
+
+  assert.deepEqual(await answersTo(id), answers);
+  for (const { event, seen } of (await readAll('invitations')).filter(({ eventId }) => eventId === id)) {
+    assert.deepEqual(
+      [seen.startTime, event.startTime, event.notes, event.revision],
+      ['14:00', '15:00', 'Side door', 2],
+    );
+  }
 });

@@ -16,6 +16,7 @@ import { showMoment } from '../../../utils/dates';
 import { joinFacts } from '../../../utils/words';
 import { EventSummary } from '../../events/EventSummary';
 import { RSVP_TONES } from '../../events/wording';
+import { NotJoinedNotice } from '../accounts/inviting';
 
 const ANSWER_ORDER = ['confirmed', 'pending', 'declined'];
 const ANSWERS = labelsOf('events.staff.rsvp', ANSWER_ORDER);
@@ -24,7 +25,8 @@ export function StaffEventScreen({ navigation, route }) {
   const { id } = route.params;
   const invitations = useLive(guestListSource(id));
   const guests = invitations.data?.filter((invitation) => !isWithdrawn(invitation));
-  const findMember = useMemberLookup(guests?.map(({ memberId }) => memberId));
+  const guestIds = guests?.map(({ memberId }) => memberId) ?? [];
+  const findMember = useMemberLookup(guestIds);
   const now = useNow();
   const placeOf = ({ rsvp, memberId }) => `${ANSWER_ORDER.indexOf(rsvp)}${findMember(memberId)?.sortKey ?? ''}`;
 
@@ -64,6 +66,9 @@ export function StaffEventScreen({ navigation, route }) {
                     </ButtonRow>
                   )}
                 </EventSummary>
+                {event.status === 'scheduled' && event.startsAt > now && (
+                  <NotJoinedNotice members={guestIds.map(findMember)} />
+                )}
                 {guests?.length > 0 && <AnswerTotals guests={guests} />}
               </>
             }

@@ -16,6 +16,7 @@ import { showDay } from '../../../utils/dates';
 import { joinFacts } from '../../../utils/words';
 import { ShootRow } from '../../shoots/ShootRow';
 import { showCallTime } from '../../shoots/wording';
+import { AnswerLine } from '../shoots/answers';
 import { useFollowUps } from './useFollowUps';
 
 const ROWS = { absences: PersonRow, unanswered: PersonRow, options: OptionRow, photos: PhotolessRow };
@@ -71,7 +72,7 @@ function PersonRow({ record: booking }) {
         badge={null}
         trailing={false}
       >
-        <Text variant="hint">{booking.reason}</Text>
+        <AnswerLine booking={booking} />
       </ShootRow>
     </WithAction>
   );

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { followRemoval } from '../../../screens/calendar/followEntry';
 import { endSignIn } from '../../../src/firebase/auth';
 import { CALENDAR_ENTRIES } from '../../../src/storage/calendarEntries';
@@ -20,7 +20,7 @@ async function openEvent() {
   const { id } = await backend.actAs(staff, 'saveEvent', sampleEvent());
   await openApp(member);
   await visit(`events/${id}`);
-  return { id, staff, member, change: (changes) => backend.actAs(staff, 'saveEvent', sampleEvent({ id, ...changes })) };
+  return { id, staff, member, change: (changes) => backend.changeEvent(staff, { id }, changes) };
 }
 
 async function addToCalendar() {
@@ -78,7 +78,7 @@ test('an entry outlives the session, and follows again after the next sign-in', 
   const ownAlarms = (phoneCalendar.items[0].alarms = [{ relativeOffset: -30 }]);
   await signOut();
   const written = { key: `events/${id}`, startsAt: Date.parse(utc('11:00')) };
-  await expect(followRemoval(written, member.id)).rejects.toMatchObject({ code: 'permission-denied' });
+  await expect(followRemoval(written, member.id, written.key)).rejects.toMatchObject({ code: 'permission-denied' });
 
   await change({ startTime: '15:30' });
   await openApp(member);
@@ -126,4 +126,53 @@ test("a shoot's entry follows a new call, a cancellation, its return, and leavin
   await holds(dentist, { title: expect.not.stringMatching(/Cancelled/), alarms: [REMINDER] });
   await backend.changeShoot(staff, shoot, { memberIds: [] });
   await holds(dentist);
+});
+
+test('one unreadable calendar neither stops an entry nor loses one', async () => {
+  phoneCalendar.unreadableIds = ['office'];
+  const { change } = await openEvent();
+  await addToCalendar();
+  await change({ startTime: '15:30' });
+  await holds({ calendarId: 'personal', startDate: utc('12:30') });
+
+  phoneCalendar.unreadableIds = ['personal'];
+  await change({ startTime: '16:00' });
+  await sees(OUT_OF_DATE);
+  phoneCalendar.unreadableIds = [];
+  await tap('Update entry');
+  await holds({ calendarId: 'personal', startDate: utc('13:00') });
+});
+
+test('a withdrawn invitation leaves the calendar', async () => {
+  const { member, change } = await openEvent();
+  await change({ invite: [member.id] });
+  await addToCalendar();
+  await change({ uninvite: [member.id] });
+  await holds();
+});
+
+test('an option with no time is a whole day, and then runs from the pickup to the end', async () => {
+  const [staff, member] = [await backend.addStaff(), await backend.addPerson()];
+  const shoot = await backend.addShoot(staff, {
+    status: 'option',
+    date: EVENT_DAY,
+    callTime: '',
+    memberIds: [member.id],
+  });
+  await openApp(member);
+  await visit(`shoots/${shoot.id}`);
+  await addToCalendar();
+  const onAndroid = Platform.OS === 'android' && { startDate: utc('00:00'), timeZone: 'UTC' };
+  await holds({ title: 'Option: Spring knitwear lookbook', allDay: true, alarms: [], ...onAndroid });
+
+  const schedule = [{ time: '06:00', label: 'Pickup' }];
+  await backend.changeShoot(staff, shoot, { status: 'confirmed', callTime: '09:00', endTime: '17:00', schedule });
+  await holds({
+    title: 'Shoot: Spring knitwear lookbook',
+    allDay: false,
+    startDate: utc('03:00'),
+    endDate: utc('14:00'),
+    timeZone: 'Europe/Istanbul',
+    alarms: [REMINDER],
+  });
 });

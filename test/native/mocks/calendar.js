@@ -13,6 +13,7 @@ beforeEach(() => {
     requests: 0,
     hasAccount: true,
     items: [],
+    unreadableIds: [],
   });
 });
 
@@ -56,6 +57,7 @@ class ExpoCalendar {
   async listEvents(from, to) {
     requireAccess();
     requireDates(from, to);
+    if (phoneCalendar.unreadableIds.includes(this.id)) throw new Error('Cursor returned by query is null');
     if (phoneCalendar.isSearching) throw new Error('Two threads are using one date parser');
     phoneCalendar.isSearching = true;
     await new Promise(setImmediate);
@@ -89,7 +91,11 @@ export const nativeCalendar = {
     return [
       new ExpoCalendar('holidays', false, { isVisible: true, isPrimary: false }),
       ...(phoneCalendar.hasAccount
-        ? [new ExpoCalendar('old account', true, { isVisible: false, isPrimary: true }), personalCalendar()]
+        ? [
+            new ExpoCalendar('old account', true, { isVisible: false, isPrimary: true }),
+            new ExpoCalendar('office', true, { isVisible: true, isPrimary: false }),
+            personalCalendar(),
+          ]
         : []),
     ];
   },

@@ -1,4 +1,8 @@
-const { AndroidConfig, withAndroidStyles, withMainActivity } = require('expo/config-plugins');
+const { existsSync, readFileSync } = require('node:fs');
+const path = require('node:path');
+const { parseEnv } = require('node:util');
+const { AndroidConfig, withAndroidStyles, withEntitlementsPlist, withMainActivity } = require('expo/config-plugins');
+const { version } = require('./package.json');
 
 const SETTING_NAMES = {
   projectId: 'KULIS_FIREBASE_PROJECT_ID',
@@ -20,6 +24,70 @@ const UNUSED_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
   'WRITE_EXTERNAL_STORAGE',
 ];
+
+const CALENDAR_PURPOSE = {
+  en: 'Kulis adds your shoots and events to your calendar, and updates them when they change.',
+  tr: 'Kulis, çekim ve etkinliklerinizi takviminize ekler, değiştiklerinde günceller.',
+};
+/** What iOS says when it asks. It ends an app that reaches for one of these without it. */
+const PURPOSES = {
+  NSCalendarsUsageDescription: CALENDAR_PURPOSE,
+  NSCalendarsFullAccessUsageDescription: CALENDAR_PURPOSE,
+  NSCameraUsageDescription: {
+    en: 'Kulis uses the camera when you take a polaroid or another photo to upload.',
+    tr: 'Kulis, polaroid ya da yüklenecek başka bir fotoğraf çekebilmeniz için kamerayı kullanır.',
+  },
+  NSPhotoLibraryUsageDescription: {
+    en: 'Kulis opens your photos so that you can choose one to upload.',
+    tr: 'Kulis, yükleyeceğiniz fotoğrafı seçebilmeniz için fotoğraflarınızı açar.',
+  },
+  NSPhotoLibraryAddUsageDescription: {
+    en: 'Kulis adds a picture to your photos when you share it and choose Save Image.',
+    tr: 'Kulis, paylaşırken kaydetmeyi seçtiğiniz görseli fotoğraflarınıza ekler.',
+  },
+};
+const LANGUAGES = Object.keys(CALENDAR_PURPOSE);
+
+const purposesIn = (language) =>
+  Object.fromEntries(Object.entries(PURPOSES).map(([key, words]) => [key, words[language]]));
+
+/** Apple's names for what the agency stores. All of it is tied to the member, and none is used for tracking. */
+const COLLECTED_DATA = [
+  'Name',
+  'EmailAddress',
+  'PhoneNumber',
+  'PhysicalAddress',
+  'OtherUserContactInfo',
+  'Health',
+  'Fitness',
+  'OtherFinancialInfo',
+  'PurchaseHistory',
+  'PhotosorVideos',
+  'CustomerSupport',
+  'OtherUserContent',
+  'UserID',
+  'OtherDataTypes',
+];
+
+const describeCollected = (name) => ({
+  NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${name}`,
+  NSPrivacyCollectedDataTypeLinked: true,
+  NSPrivacyCollectedDataTypeTracking: false,
+  NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+});
+
+/** `expo export` reads this config once before it loads .env. */
+function readEnvironment() {
+  const file = path.join(__dirname, '.env');
+  const isRead = existsSync(file) && !process.env.EXPO_NO_DOTENV;
+  return { ...(isRead && parseEnv(readFileSync(file, 'utf8'))), ...process.env };
+}
+
+/** The stores take only a number higher than the last. Build 3 of version 2.1.0 is 2010003. */
+function readBuildNumber({ KULIS_BUILD: build = '1' }) {
+  if (!/^[1-9]\d?$/.test(build)) throw new Error('KULIS_BUILD must be a whole number from 1 to 99.');
+  return [...version.split('.'), build].reduce((number, part) => number * 100 + parseInt(part, 10), 0);
+}
 
 function readSettings(env) {
   const missing = Object.values(SETTING_NAMES).filter((name) => !env[name]);
@@ -50,53 +118,61 @@ const withoutReplayedLink = (config) =>
     return { ...mod, modResults: { ...mod.modResults, contents } };
   });
 
+/** expo-notifications always asks for it, and then only a profile with push enabled can sign the app. */
+const withoutPushEntitlement = (config) =>
+  withEntitlementsPlist(config, (mod) => {
+    const { 'aps-environment': unused, ...modResults } = mod.modResults;
+    return { ...mod, modResults };
+  });
+
 module.exports = () => {
-  const { appId, ...settings } = readSettings(process.env);
+  const env = readEnvironment();
+  const { appId, ...settings } = readSettings(env);
+  const buildNumber = readBuildNumber(env);
+  const hasPush = Boolean(env.KULIS_PUSH_ADAPTER) && !env.KULIS_PUSH_ADAPTER.endsWith('adapters/noPush.js');
   return {
     name: 'Kulis',
     slug: 'kulis',
     scheme: 'kulis',
-    version: require('./package.json').version,
+    version,
     orientation: 'portrait',
     userInterfaceStyle: 'dark',
     backgroundColor: BLACK,
     icon: './assets/icon.png',
     ios: {
       bundleIdentifier: appId,
+      buildNumber: String(buildNumber),
+      privacyManifests: {
+        NSPrivacyTracking: false,
+        NSPrivacyCollectedDataTypes: [...COLLECTED_DATA, ...(hasPush ? ['DeviceID'] : [])].map(describeCollected),
+      },
       config: { usesNonExemptEncryption: false },
-      // Only a build wired to another backend, such as the emulators, may use plain HTTP, and only nearby.
       infoPlist: {
+        ...purposesIn('en'),
+        // Only a build wired to another backend, such as the emulators, may use plain HTTP, and only nearby.
         NSAppTransportSecurity: {
           NSAllowsArbitraryLoads: false,
-          NSAllowsLocalNetworking: Boolean(process.env.KULIS_BACKEND_ADAPTER),
+          NSAllowsLocalNetworking: Boolean(env.KULIS_BACKEND_ADAPTER),
         },
       },
     },
     android: {
       package: appId,
+      versionCode: buildNumber,
       allowBackup: false,
       adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BLACK },
       blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
     },
     web: { favicon: './assets/favicon.png', lang: 'en', themeColor: BLACK },
+    locales: Object.fromEntries(LANGUAGES.map((language) => [language, { ios: purposesIn(language) }])),
     plugins: [
+      // First, because a plugin has the last word over those after it.
+      ...(hasPush ? [] : [withoutPushEntitlement]),
+      ['expo-localization', { supportedLocales: LANGUAGES }],
       ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BLACK }],
-      ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
-      [
-        'expo-image-picker',
-        {
-          photosPermission: 'Kulis opens your photos so that you can choose one to upload.',
-          cameraPermission: false,
-          microphonePermission: false,
-        },
-      ],
-      [
-        'expo-calendar',
-        {
-          calendarPermission: 'Kulis adds your shoots and events to your calendar, and updates them when they change.',
-          remindersPermission: false,
-        },
-      ],
+      ['expo-build-properties', { android: { usesCleartextTraffic: false }, ios: { enableSceneSupport: true } }],
+      ['expo-image-picker', { microphonePermission: false }],
+      ['expo-calendar', { remindersPermission: false }],
       // Android draws only an icon's outline, and the app's own would be a plain disc.
       ['expo-notifications', { icon: './assets/notification.png', color: GOLD, defaultChannel: 'agency' }],
       '@config-plugins/react-native-blob-util',

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useIsOffline } from '../contexts/ConnectionContext';
 import { useToast } from '../contexts/ToastContext';
 import { PDF_TYPE } from '../functions/shared/files.js';
@@ -16,6 +17,9 @@ import { PdfView } from './viewer/PdfView';
 export function FileViewerPage({ title, fileKey, fileName, footer, children }) {
   const file = useMediaFile(fileKey);
   const showToast = useToast();
+  const navigation = useNavigation();
+  // From iOS 26 a swipe anywhere goes back, and dragging a zoomed page is such a swipe.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
   const share = () =>
     shareFile({ ...file.data, name: fileName }).catch(() => showToast(t('files.shareFailed'), { tone: 'danger' }));
   const action = file.data && { icon: 'share-outline', label: t('common.share'), onPress: share };

@@ -2,24 +2,21 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { before, describe, test } from 'node:test';
-import { OUTPUT, runExpo } from '../support/webBuild.js';
-import { releaseEnvironment } from './settings.js';
+import { copyForRelease } from './settings.js';
 
-const RELEASE = path.join(OUTPUT, 'release');
+const release = copyForRelease();
 const BARE_SCREEN_BYTES = 3.8e6;
 const DEV_TRACES = ['demo-kulis', 'Pera Model Ajans', 'ipek.isik', 'selin.aksoy', '127.0.0.1:', 'firestoreSocket'];
 
 function filesOf(platform, ending) {
-  const folder = path.join(RELEASE, '_expo/static/js', platform);
+  const folder = path.join(release.folder, 'dist/_expo/static/js', platform);
   const files = readdirSync(folder).filter((file) => file.endsWith(ending));
   assert.ok(files.length > 0, `no ${ending} for ${platform}`);
   return files.map((file) => path.join(folder, file));
 }
 
 describe('release bundles made from .env.example', () => {
-  before(() =>
-    runExpo(['export', '--source-maps', '--output-dir', RELEASE], { env: releaseEnvironment('.env.example') }),
-  );
+  before(() => release.expo('export --source-maps'));
 
   for (const [platform, ending] of Object.entries({ ios: '.hbc', android: '.hbc', web: '.js' })) {
     test(`${platform} holds nothing from dev/ or test/, no emulator address and no login`, () => {

@@ -61,7 +61,7 @@ function PlanForm({ memberId, dues: { owed, installments }, navigation }) {
         label={t('payments.plan.total')}
         hint={t('payments.plan.balanceIs', { amount: showAmount(owed) })}
       />
-      <TextField name="count" label={t('payments.plan.count')} inputMode="numeric" />
+      <TextField name="count" label={t('payments.plan.count')} kind="number" inputMode="numeric" />
       <DayField name="firstDueDate" label={t('payments.plan.firstDueDate')} />
       <PlanPreview schema={schema} />
       {hasPlan && <Button variant="danger" label={t('payments.plan.end')} onPress={end.submit} isBusy={end.isBusy} />}

@@ -5,6 +5,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import Pdf from 'react-native-pdf';
+import { ScreenStackItem } from 'react-native-screens';
 import functionMediaStore from '../../../adapters/functionMediaStore';
 import localMediaStore from '../../../dev/adapters/localMediaStore';
 import { adoptFile, readAsBlob } from '../../../src/device/files';
@@ -69,6 +70,7 @@ test('staff upload a PDF setcard; the member views it, shares it and keeps it un
   await tap('Upload setcard');
   await sees('Setcard saved');
   const temporaryUri = (await shownPdf()).props.source.uri;
+  expect(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.fullScreenSwipeEnabled).toBe(false);
   expect([filesIn(Paths.document), filesIn(Paths.cache)]).toEqual([[], [temporaryUri]]);
   dropAllReads();
   await waitFor(() => expect(filesIn(Paths.cache)).toEqual([]));

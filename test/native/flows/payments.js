@@ -57,6 +57,11 @@ test('the result of 3D Secure comes from the server, however the browser closes'
   await tap(/₺1,500.00 outstanding/);
   await tap('Pay by card');
   await type('Amount', '500');
+  // An iOS number pad has no return key, and gets a bar with this one.
+  expect(screen.getByLabelText('Amount').props).toMatchObject({
+    inputMode: 'decimal',
+    inputAccessoryViewButtonLabel: 'Done',
+  });
 
   const closedEarly = await tapToBank('Pay ₺500.00');
   await act(async () => closedEarly.close());

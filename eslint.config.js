@@ -50,10 +50,9 @@ const zones = [
   },
   { target: MEMBER_SCREENS, from: 'screens/staff', message: "A member's screen never imports a staff one." },
   {
-    target: 'screens/calendar',
-    from: 'screens',
-    except: ['./calendar'],
-    message: 'Shoots and events use the calendar, which knows neither.',
+    target: ['screens/shoots', 'screens/events'],
+    from: 'screens/calendar',
+    message: 'The calendar shows shoots and events, and neither knows it.',
   },
   { target: 'functions', from: APP, message: 'functions/ is deployed alone.' },
   {

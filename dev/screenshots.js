@@ -61,6 +61,11 @@ async function main() {
       .first()
       .waitFor({ timeout: LOAD_MS })
       .catch(() => console.warn(`${stop.name} never showed ${stop.sees}`));
+    await phone.page
+      .getByRole('progressbar')
+      .first()
+      .waitFor({ state: 'hidden', timeout: LOAD_MS })
+      .catch(() => console.warn(`${stop.name} is still loading`));
     await phone.page.waitForTimeout(SETTLE_MS);
     await phone.page.evaluate(enlargeText, Number(options.text));
     await phone.page.screenshot({ path: file });

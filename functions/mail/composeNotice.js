@@ -3,7 +3,7 @@ import { dayAt } from '../core/time.js';
 import { isMinor } from '../shared/guardian.js';
 import { t } from '../shared/language.js';
 import { isUninvited } from '../shared/member.js';
-import { wordNotice } from '../shared/notices/index.js';
+import { titleOf } from '../shared/notices/index.js';
 import { linkTo } from './links.js';
 
 export const signed = (...paragraphs) => `${[...paragraphs, agencyName()].join('\n\n')}\n`;
@@ -11,7 +11,7 @@ export const signed = (...paragraphs) => `${[...paragraphs, agencyName()].join('
 /** A notification's title as a mail, with a link to its screen. A minor's guardian gets a copy. */
 export function composeNotice(member, facts, now, ...paragraphs) {
   if (member.status === 'inactive' || isUninvited(member)) return null;
-  const { title } = wordNotice(facts);
+  const title = titleOf(facts);
   const guardian = isMinor(member, dayAt(now)) && member.guardian?.email;
   const link = linkTo(facts.target, facts.aboutMemberId);
   const text = signed(title, ...paragraphs, t('mail.openForDetails', { link }));

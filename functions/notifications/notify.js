@@ -12,17 +12,10 @@ const mailKey = (topic, targetId) => [topic, targetId].filter(Boolean).join('_')
  */
 export function notify(
   writer,
-  { id, memberIds, type, values = {}, targetId = null, mailAbout = targetId, aboutMemberId = null, now, ...worded },
+  { id, memberIds, type, values = {}, targetId = null, mailAbout = targetId, aboutMemberId = null, now },
 ) {
-  const {
-    kind,
-    screen,
-    mailTopic,
-    letter = 'notice',
-  } = type ? NOTICE_TYPES[type] : { kind: worded.kind, mailTopic: worded.mail && id };
-  const notice = type
-    ? { type, values, target: { screen, id: targetId }, aboutMemberId }
-    : { title: worded.title, body: worded.body ?? '', target: worded.target, aboutMemberId };
+  const { kind, screen, mailTopic, letter = 'notice' } = NOTICE_TYPES[type];
+  const notice = { type, values, target: { screen, id: targetId }, aboutMemberId };
   // For a phone whose release does not know this type.
   const storedWords = inLanguage(AGENCY_LANGUAGE, () => wordNotice(notice));
   for (const memberId of memberIds) {

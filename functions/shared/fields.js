@@ -21,7 +21,7 @@ export function requiredInput(read, whenEmpty = saying('input.needed')) {
   return z
     .string({ error: whenEmpty })
     .transform((text, context) =>
-      acceptReading(isBlank(text) ? { error: whenEmpty.call?.() ?? whenEmpty } : readWhole(read, text), context),
+      acceptReading(isBlank(text) ? { error: whenEmpty() } : readWhole(read, text), context),
     );
 }
 

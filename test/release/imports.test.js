@@ -7,8 +7,8 @@ import { ESLint } from 'eslint';
 const FORBIDDEN = {
   navigation: ['./App', './adapters/noPush'],
   screens: ['./navigation/covering', './functions/core/settings.js', './dev/install.js', 'firebase/auth'],
-  'screens/shoots': ['./screens/staff/agency/AgencyScreen'],
-  'screens/calendar': ['./screens/shoots/ShootScreen', './screens/events/EventScreen'],
+  'screens/shoots': ['./screens/staff/agency/AgencyScreen', './screens/calendar/CalendarFollower'],
+  'screens/events': ['./screens/calendar/CalendarFollower'],
   components: ['./screens/perks/PerkScreen', '@adapter/media'],
   'src/hooks': ['./components/theme'],
   contexts: ['./src/hooks/useNow'],

@@ -32,11 +32,12 @@ const TITLE_FACTS = ['day', 'oldDay', 'lastDay', 'time', 'oldTime', 'timeZone', 
 export const titleFactsOf = (values) =>
   Object.fromEntries(Object.entries(values).filter(([name]) => TITLE_FACTS.includes(name)));
 
+export const titleOf = ({ type, values = {} }) => NOTICE_TYPES[type].title(titleFactsOf(values));
+
 /** `{ title, body }` in the reader's language. */
 export function wordNotice({ type, values = {}, title, body }) {
   try {
-    const words = NOTICE_TYPES[type];
-    return { title: words.title(titleFactsOf(values)), body: words.body?.(values) ?? '' };
+    return { title: titleOf({ type, values }), body: NOTICE_TYPES[type].body?.(values) ?? '' };
   } catch {
     // Another release stored it, with a type or facts that this one does not know.
     return { title, body };

@@ -9,7 +9,7 @@ import { Segments } from '../../../components/Segments';
 import { MINUTE_MS } from '../../../functions/shared/days.js';
 import { labelOf, labelsOf, t } from '../../../functions/shared/language.js';
 import { mailProblemOf } from '../../../functions/shared/member.js';
-import { wordNotice } from '../../../functions/shared/notices/index.js';
+import { NOTICE_TYPES, titleOf } from '../../../functions/shared/notices/index.js';
 import { sendTestMail, unreachedMembersSource, waitingMailSource } from '../../../src/firebase/mail';
 import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
 import { usePagedLive } from '../../../src/hooks/usePagedLive';
@@ -62,7 +62,7 @@ function WaitingMail() {
         <MemberRow
           id={memberId}
           fullName={findMember(memberId)?.fullName}
-          facts={[wordNotice(facts).title, labelOf(CAUSES, cause), showMoment(queuedAt)]}
+          facts={[facts.type in NOTICE_TYPES && titleOf(facts), labelOf(CAUSES, cause), showMoment(queuedAt)]}
         />
       )}
     />

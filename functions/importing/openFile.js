@@ -46,6 +46,7 @@ function textOfCell(cell) {
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(?=[=+\-@\d])/, '')
     .replace(/^\d(?:[.,](\d+))?e\+?(\d\d?)$/i, expandExponent)
+    .replace(/^\d{1,3}(,\d{3}){2,}$/, (grouped) => grouped.replaceAll(',', ''))
     .replace(/^(\d\d+)[.,]00?$/, '$1');
 }
 
@@ -76,7 +77,7 @@ function measureGrid(xml) {
   return lastRow + height * width;
 }
 
-/** The workbook's XML parts, without its pictures. None is unpacked past the size that it declares. */
+/** The workbook's `[name, xml]` parts, without its pictures. None is unpacked past the size that it declares. */
 function unpackWithinLimits(bytes) {
   let unpackedBytes = 0;
   const parts = unzipSync(bytes, {
@@ -88,14 +89,16 @@ function unpackWithinLimits(bytes) {
     },
   });
   if (!parts['xl/workbook.xml']) throw refuseFile('otherType');
-  const gridCells = Object.values(parts).reduce((sum, part) => sum + measureGrid(strFromU8(part)), 0);
-  if (gridCells > MOST_GRID_CELLS) throw refuseFile('tooMuch');
-  return parts;
+  const texts = Object.entries(parts).map(([name, part]) => [name, strFromU8(part)]);
+  if (texts.reduce((sum, [, xml]) => sum + measureGrid(xml), 0) > MOST_GRID_CELLS) throw refuseFile('tooMuch');
+  return texts;
 }
 
 async function openWorkbook(bytes) {
   const keep = limitLines();
-  const sheets = await readWorkbook(zipSync(unpackWithinLimits(bytes), { level: 0 }));
+  // Marked as text, or the reader would give #REF! as an empty cell and nobody would hear of it.
+  const parts = unpackWithinLimits(bytes).map(([name, xml]) => [name, strToU8(xml.replaceAll(' t="e"', ' t="str"'))]);
+  const sheets = await readWorkbook(zipSync(Object.fromEntries(parts), { level: 0 }));
   return sheets.map(({ sheet: name, data }) => {
     const lines = [];
     data.forEach((row, place) => keep(lines, place + 1, row));

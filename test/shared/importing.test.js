@@ -126,6 +126,7 @@ describe('reading a spreadsheet', () => {
         { Tel: '9,05010000101E+11', Bel: '6E+01' },
         { phone: '+905010000101', waistCm: 60 },
       ],
+      [{ Tel: '5,010,000,101' }, { phone: '+905010000101' }],
       [{ 'Shoe (US)': '8', 'Shoe (EU)': '39.0' }, { shoeSize: 39 }],
       [{ GSM: '905010000101', Beden: '-', Dövme: 'Yok' }, { phone: '+905010000101' }],
       [{ Diller: 'İngilizce (iyi), Almanca ve Türkçe' }, { spokenLanguages: ['turkish', 'english', 'german'] }],
@@ -185,6 +186,12 @@ describe('reading a spreadsheet', () => {
     const { rows } = await readRosterFile(withSecondSheet((xml) => xml));
     assert.equal(rows.length, 8);
     assert.match(rows[4].problems[0].message, /twice \(Liste, Row 4\)/);
+  });
+
+  test("a workbook's error cell is a named problem, and a line of totals is nobody", async () => {
+    const broken = (xml) => xml.replace(/<c r="H4".*?<\/c>/, '<c r="H4" t="e"><v>#REF!</v></c>');
+    assert.match((await readRosterFile(withSecondSheet(broken))).rows[4].problems[1].message, /Excel error/);
+    assert.equal((await read('No;Ad;Boy;Bel', '1;Ece;178;60', 'TOPLAM;;178;60')).rows.length, 1);
   });
 
   test('a file that cannot be taken is refused with what to do', async () => {

@@ -16,11 +16,11 @@ export function dateOrderOf({ columns, lines, isMonthFirst }) {
   return { ...found, isMonthFirst: isMonthFirst ?? found.isMonthFirst };
 }
 
-function isAboutNobody(texts) {
+function isAboutNobody(texts, cells) {
   const said = Object.values(texts);
   if (said.length === 0) return true;
   if (said.some((text) => text.includes('@'))) return false;
-  return said.some((text) => TOTAL.test(foldName(text))) || (said.length === 1 && CAPTION.test(foldName(said[0])));
+  return cells.some((cell) => TOTAL.test(foldName(cell))) || (said.length === 1 && CAPTION.test(foldName(said[0])));
 }
 
 /** The rows of the sheets in use, unread: `[{ id, sheetName, line, texts, dateOrder }]`. */
@@ -28,14 +28,10 @@ export function listRows(sheets) {
   return sheets.flatMap((sheet, place) => {
     if (!sheet.isUsed) return [];
     const shared = { sheetName: sheets.length > 1 ? sheet.name : null, dateOrder: dateOrderOf(sheet) };
-    return sheet.lines
-      .map(({ number, cells }) => ({
-        ...shared,
-        id: `${place}:${number}`,
-        line: number,
-        texts: textsOfRow(cells, sheet.columns),
-      }))
-      .filter(({ texts }) => !isAboutNobody(texts));
+    return sheet.lines.flatMap(({ number, cells }) => {
+      const texts = textsOfRow(cells, sheet.columns);
+      return isAboutNobody(texts, cells) ? [] : { ...shared, id: `${place}:${number}`, line: number, texts };
+    });
   });
 }
 

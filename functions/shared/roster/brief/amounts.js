@@ -61,7 +61,7 @@ function readOne(tokens, start) {
   const written = isUnitOf(number, tokens[place], tokens[place + 1]) ? tokens[place].unit : undefined;
   const length = place - start + (written ? 1 : 0);
   // "1.75" and even "1,75 cm" are metres.
-  const isMetres = number > 1 && number < 2.3 && !Number.isInteger(number) && [undefined, 'm', 'cm'].includes(written);
+  const isMetres = number > 1 && number < 2.3 && !Number.isInteger(number) && written !== 'years';
   if (isMetres) return { length, amount: { numbers: [Math.round(number * 100)], unit: 'cm', isUnitGuessed: !written } };
   const isDecade = number % 10 === 0 && /^(s|l[iu]|l[ae]r[iu]n\w*)$/.test(token.ending);
   return { length, amount: { numbers: [number], unit: isDecade ? 'decade' : written } };

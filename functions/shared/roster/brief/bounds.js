@@ -2,6 +2,8 @@ import { skip } from './tokens.js';
 
 /** "25 and under" takes in 25. */
 const INCLUSIVE = { over: 'least', under: 'most' };
+/** A bounding word this far off is about something else. */
+const REACH = 5;
 
 /** The word after a demand that leaves it open: "175+", "18 or older", "175 cm'den uzun", "boy 175 en az". */
 function findBoundAfter(clause, last) {
@@ -16,10 +18,11 @@ function findBoundAfter(clause, last) {
   const isCompared = clause.slice(last, place).some(({ isAblative }) => isAblative);
   const isSum = token.text === '+' && !token.isJoined && (next?.amount || next?.isUnknown || next?.choices);
   const canTrail = previous.link || (/^(least|most)$/.test(token.before) && token.text !== 'from');
-  const bound = (!isSum && token.after) || (isCompared && token.than) || (canTrail && token.before);
+  const bound =
+    (!isSum && token.after) || ((isCompared || previous.text === 'daha') && token.than) || (canTrail && token.before);
   if (!bound || (next?.count && token.before)) return null;
   if (!previous.link && token.before && next?.isUnknown) return { place, bound: 'vague' };
-  return { place, bound: (previous.link && INCLUSIVE[bound]) || bound };
+  return { place, bound: (clause[last + 1].link && INCLUSIVE[bound]) || bound };
 }
 
 function findBoundBefore(clause, first) {
@@ -52,4 +55,21 @@ export function findExtent(clause, place, labelPlace, taken) {
   places.forEach((other) => taken.add(other));
   const bound = found.some((other) => other.bound === 'vague') ? 'vague' : leading?.bound;
   return { bound, first: Math.min(first, ...places), last: Math.max(last, ...places) };
+}
+
+/** Whether a lone number has a bound that was not understood, as in "175'in biraz üzeri", and so is not exact. */
+export function hasUnreadBound(clause, { first, last }, taken) {
+  const isOver = (token) => token.amount || token.isComma || token.label || token.part || token.feature;
+  const [start, end] = [
+    skip(clause, first - 1, -1, (token) => !isOver(token)),
+    skip(clause, last + 1, 1, (token) => !isOver(token)),
+  ];
+  const isUnread = (token, place) => {
+    if (taken.has(place) || place <= Math.max(start, first - REACH) || place >= Math.min(end, last + REACH))
+      return false;
+    const bound = token.before ?? token.after ?? (place > last && !token.hairStyle && !token.looks && token.than);
+    return Boolean(bound) && bound !== 'about' && token.text !== 'from' && token.text !== '+';
+  };
+  const isDangling = clause[last + 1]?.link === 'dash' && clause[last + 1].isJoined && !clause[last + 2];
+  return isDangling || clause[last].isAblative || clause.some(isUnread);
 }

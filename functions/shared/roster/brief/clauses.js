@@ -36,17 +36,26 @@ export function phraseAround(clause, place) {
   return clause.slice(before + 1, after);
 }
 
+function describePair(clause, labelPlace, place) {
+  const afterLabel = clause[skip(clause, labelPlace + 1, 1, ({ filler, between }) => filler || between)];
+  return {
+    ...{ label: clause[labelPlace], value: clause[place], place, leads: labelPlace < place },
+    gap: clause.slice(Math.min(labelPlace, place) + 1, Math.max(labelPlace, place)),
+    hasColon: Boolean(afterLabel?.colon),
+  };
+}
+
 /**
- * Gives values their labels, as a Map of places. Each can pair only with its neighbour, so "beden 36 ayakkabı 39" and
- * "36 beden 39 numara" both come out right: the pairs that `weigh(labelPlace, valuePlace)` most in all are taken.
+ * Gives values their labels, as a Map of places. Each can pair only with a neighbour, and the pairs that `weigh` most
+ * in all are taken, so "beden 36 ayakkabı 39" and "36 beden 39 numara" both come out right.
  */
 export function pairUp(clause, { isLabel, isValue, weigh }) {
-  const places = [...clause.keys()].filter((place) => isLabel(clause[place]) || isValue(clause[place]));
+  const places = [...clause.keys()].filter((place) => isLabel(clause[place], place) || isValue(clause[place]));
   const none = { total: 0, pairs: [] };
   let [beforeLast, last] = [none, none];
   places.slice(1).forEach((place, index) => {
     const [label, value] = isValue(clause[place]) ? [places[index], place] : [place, places[index]];
-    const weight = isValue(clause[value]) && !isValue(clause[label]) ? weigh(label, value) : 0;
+    const weight = isValue(clause[value]) && !isValue(clause[label]) ? weigh(describePair(clause, label, value)) : 0;
     const paired = { total: beforeLast.total + weight, pairs: [...beforeLast.pairs, [value, label]] };
     [beforeLast, last] = [last, weight > 0 && paired.total > last.total ? paired : last];
   });
@@ -71,6 +80,9 @@ function stanceOnSide(clause, start, step) {
     if (token.link && token.link !== 'dash' && beyond?.feature) {
       isBeside &&= token.link !== 'and';
       place += step;
+    } else if (step < 0 && token.isWord && token.link && beyond && isOtherSubject(beyond) && !beyond.amount) {
+      // "Avoid dark hair and anyone under 25".
+      return phraseAround(clause, place).some((other) => other.not && other.end <= token.start) ? 'doubted' : null;
     } else if (isOtherSubject(token)) break;
     else isBeside &&= Boolean(isTransparent(token) || token.link === 'dash');
   }

@@ -35,22 +35,16 @@ function readColorList(tokens, start) {
 /** Makes one token, with its `choices`, of "blonde or light brown". */
 export const gatherColors = (clause) => [readColor, readColorList].reduce(gather, clause);
 
-function weighPair(clause, partPlace, place) {
-  const leads = partPlace < place;
-  const gap = clause.slice(Math.min(partPlace, place) + 1, Math.max(partPlace, place));
-  const hasColon = clause[partPlace + 1]?.colon;
-  const joins = (token) =>
-    token.hairStyle ||
-    token.shade ||
-    (leads
-      ? token.filler || token.colon || token.wish || token.not || token.link || (hasColon && token.isComma)
-      : token.isJoined && token.link === 'dash');
-  const { part, text } = clause[partPlace];
+function weighPair({ label: { part, text }, value, leads, gap, hasColon }) {
+  const mayFollowPart = (token) =>
+    token.filler || token.colon || token.wish || token.not || token.link || (hasColon && token.isComma);
+  const joins = (token) => token.hairStyle || token.shade || (leads ? mayFollowPart(token) : isChoiceLink(token));
   // "Saçlı" and "eyed" only ever follow their colour.
-  const isOnItsSide = leads ? !/(l[iu]|ed)$/.test(text) : !hasColon;
-  if (!isOnItsSide || !gap.every(joins) || !canBe(part, clause[place]) || (part === 'eyeColor' && clause[place].isHair))
-    return 0;
-  return 10 + (hasColon ? 5 : 0) - gap.length + (leads ? 0 : 0.5);
+  const isOnItsSide = leads
+    ? !/(l[iu]|ed)$/.test(text)
+    : !hasColon && !['and', 'or', 'slash'].includes(gap.at(-1)?.link);
+  const isPossible = isOnItsSide && gap.every(joins) && canBe(part, value) && !(part === 'eyeColor' && value.isHair);
+  return isPossible ? 10 + (hasColon ? 5 : 0) - gap.length + (leads ? 0 : 0.5) : 0;
 }
 
 /** Lists that only commas part, as in "blue, green or hazel eyes", each `{ part, choices, first, last, hasComma }`. */
@@ -74,6 +68,16 @@ function joinAcrossCommas(clause, lists) {
   }, []);
 }
 
+/** In "hair: not blonde, not red" and "saç siyah olsun, kahve de olur", the second colour is of hair too. */
+function inheritPart(clause, list, previous) {
+  if (list.part || list.isHair || !previous || clause[list.last + 1]?.isUnknown || clause[list.last + 1]?.label)
+    return list;
+  const gap = clause.slice(previous.last + 1, list.first);
+  const part = previous.part ?? (previous.isHair && 'hairColor');
+  const carriesOn = part && canBe(part, list) && !gap.some((token) => token.isUnknown || token.amount);
+  return carriesOn ? { ...list, part } : list;
+}
+
 /** "Honey or brown hair" with "honey" unknown would leave out people whom the client asked for. */
 function hasUnreadChoice(clause, { first, last }) {
   const isOr = (token) => ['or', 'slash', 'range'].includes(token?.link);
@@ -90,14 +94,15 @@ export function readColors(clause) {
   const pairs = pairUp(clause, {
     isLabel: ({ part }) => part,
     isValue: ({ choices }) => choices,
-    weigh: (part, place) => weighPair(clause, part, place),
+    weigh: weighPair,
   });
   const lists = clause.flatMap(({ choices, isHair, isClosed }, place) => {
     const partPlace = pairs.get(place) ?? place;
     const [first, last] = [Math.min(place, partPlace), Math.max(place, partPlace)];
     return choices ? [{ part: clause[partPlace].part, choices, isHair, isClosed, first, last }] : [];
   });
-  return joinAcrossCommas(clause, lists).flatMap((list) => {
+  return joinAcrossCommas(clause, lists).flatMap((joined, place, all) => {
+    const list = inheritPart(clause, joined, all[place - 1]);
     const { part = list.isHair ? 'hairColor' : 'other', choices, first, last, hasComma } = list;
     const stance = stanceOn(clause, first, last);
     const isRefusal = stance === 'refused';

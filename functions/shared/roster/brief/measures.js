@@ -1,7 +1,7 @@
-import { findExtent } from './bounds.js';
+import { findExtent, hasUnreadBound } from './bounds.js';
 import { fieldNamedBy, spanOfDemand, stanceOn } from './clauses.js';
-import { GIRTH_FILTERS, pairAmounts } from './labels.js';
-import { BRIEF_SCALES, isMeasure } from './scales.js';
+import { pairAmounts } from './labels.js';
+import { BRIEF_SCALES, GIRTH_FILTERS, isMeasure } from './scales.js';
 import { guessField, inheritField } from './unlabelled.js';
 
 const OPPOSITES = { over: 'most', under: 'least' };
@@ -43,6 +43,8 @@ export function readMeasures(clause, style) {
   return measures.flatMap((measure, place) => {
     const name = measure.name ?? inheritField(clause, measure, [measures[place - 1], measures[place + 1]], context);
     if (name === 'girths') return girthDemandsOf(clause, measure, style);
+    const isLone = !measure.bound && measure.amount.numbers.length === 1;
+    if (isLone && hasUnreadBound(clause, measure, taken)) return [];
     return isMeasure(name) ? demandOf(clause, { ...measure, name }, style) : [];
   });
 }

@@ -4,13 +4,14 @@ import { isSomeone, splitClauses } from './clauses.js';
 import { gatherColors, readColors } from './colors.js';
 import { gatherDays, readJobDays } from './dates.js';
 import { settleDemands } from './demands.js';
-import { settleAmounts } from './labels.js';
+import { gatherLabels } from './labels.js';
 import { readMeasures } from './measures.js';
+import { gatherNeighbours } from './neighbours.js';
 import { splitRoles } from './roles.js';
 import { readTokens } from './tokens.js';
 import { readGenders, readTraits } from './traits.js';
 
-const GATHERERS = [gatherDays, gatherAmounts, gatherColors, settleAmounts];
+const GATHERERS = [gatherDays, gatherAmounts, gatherColors, gatherLabels, gatherNeighbours];
 const READERS = [readGenders, readMeasures, readColors, readTraits, readJobDays];
 const NO_BRIEF = { filters: {}, marks: [], roles: [] };
 

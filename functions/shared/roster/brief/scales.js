@@ -1,6 +1,8 @@
 import { euSizeOf } from '../../measurements/charts.js';
 import { CM_PER_INCH } from '../../measurements/units.js';
 
+export const GIRTH_FILTERS = ['chestCm', 'waistCm', 'hipsCm'];
+
 /** Nobody is exactly 90-60-90, so a single stated length takes in this much on either side. */
 const LEEWAY_CM = 2;
 

@@ -78,6 +78,9 @@ export function skip(tokens, start, step, skipped) {
   return place;
 }
 
+/** The Turkish ending that means "than" or "from". "Beden" only looks as if it had it. */
+const ABLATIVE = /^(?!beden$).*[dt][ae]n$/;
+
 const onlyLanguageOf = ({ entries }) =>
   entries.every(({ language }) => language === entries[0].language) && entries[0]?.language;
 
@@ -90,7 +93,7 @@ export function readTokens(text, cities) {
   const phrases = gather(splitPieces(text), (pieces, start) => {
     const { entries, length } = lookUp(pieces, start);
     const { end, ending, text: lastWord } = pieces[start + length - 1];
-    return { ...pieces[start], end, ending, isAblative: /[dt][ae]n$/.test(lastWord + ending), entries, length };
+    return { ...pieces[start], end, ending, isAblative: ABLATIVE.test(lastWord + ending), entries, length };
   });
   const countIn = (language) => phrases.filter((phrase) => onlyLanguageOf(phrase) === language).length;
   const isTurkish = countIn('tr') + (text.match(/[ğışĞŞ]/g)?.length ?? 0) >= countIn('en');

@@ -35,10 +35,10 @@ export const TURKISH = {
   fraction: { 0.5: 'buçuk' },
   country: { EU: 'avrupa', UK: 'ingiliz', US: 'amerikan, abd', FR: 'fransız', IT: 'italyan' },
   before: {
-    least: 'en az, enaz, asgari, minumum, minimun, alt sınır+, en kısa, en küçük',
-    most: 'en fazla, en çok, maks, maksimum, azami, üst sınır+, en uzun, en büyük',
+    least: 'en az, enaz, asgari, minumum, minimun, alt sınır+, alt limit+, en aşağı, en düşük, en kısa, en küçük',
+    most: 'en fazla, en çok, maks, maksimum, azami, üst sınır+, üst limit+, en yüksek, en uzun, en büyük',
     about: 'yaklaşık, ortalama, takriben, aşağı yukarı',
-    vague: 'sınır+',
+    vague: 'sınır+, limit+',
   },
   after: {
     least: 'doldurmuş, dolduran, itibaren, alt sınır',
@@ -63,7 +63,7 @@ export const TURKISH = {
   genderHint: {
     female: `kadın giyim+, bayan giyim+, kadın koleksiyon+, hostes+, anne, anneanne, babaanne, nine, teyze, gelin, gelinlik,
       aktris`,
-    male: 'erkek giyim+, erkek koleksiyon+, baba, dede, amca, damat, damatlık',
+    male: 'erkek giyim+, erkek koleksiyon+, host, hostlar+, baba, dede, amca, damat, damatlık',
     'female male': 'host hostes+, host ve hostes+, host / hostes+, hostes ve host+, hostes / host, çift, aile',
   },
   person: `model+, manken+, oyuncu+, aday+, arkadaş+, eleman+, personel+, figüran+, yüz, yüzler, biri, birisi, birini,

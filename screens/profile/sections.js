@@ -1,3 +1,4 @@
+import { ChoicesField } from '../../components/fields/Choices';
 import { DayField } from '../../components/fields/DayField';
 import { SelectField } from '../../components/fields/SelectField';
 import { TextField } from '../../components/fields/TextField';
@@ -9,7 +10,6 @@ import { showPhone } from '../../functions/shared/phone.js';
 import { addressSchema, contactSchema, handlesSchema, personalSchema } from '../../functions/shared/profile.js';
 import { PLATFORM_NAMES } from '../../functions/shared/socials.js';
 import { knownKeys, WORK_LISTS, workSchema } from '../../functions/shared/talents.js';
-import { ChoicesField } from './ChoicesField';
 
 const named = (name) => ({ name, label: t(`profile.field.${name}`) });
 const mapValues = (table, valueOf) => Object.fromEntries(Object.keys(table).map((name) => [name, valueOf(name)]));

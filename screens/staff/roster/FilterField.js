@@ -1,13 +1,10 @@
-import { useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Choices } from '../../../components/fields/Choices';
 import { DayPicker } from '../../../components/fields/DayPicker';
 import { FieldFrame } from '../../../components/fields/FieldFrame';
 import { TextField } from '../../../components/fields/TextField';
 import { IconButton } from '../../../components/IconButton';
-import { useBringIntoView } from '../../../components/pageScroll';
-import { Tag, TagRow } from '../../../components/Tag';
-import { Text } from '../../../components/Text';
 import { space } from '../../../components/theme';
 import { t } from '../../../functions/shared/language.js';
 import { ROSTER_FILTERS } from '../../../functions/shared/roster/filters.js';
@@ -23,7 +20,7 @@ export function FilterField({ name, units }) {
   const { fontScale } = useWindowDimensions();
   const { options } = ROSTER_FILTERS[name];
   const label = ROSTER_FILTERS[name].label();
-  if (options) return <ChoicesField name={name} label={label} options={options} />;
+  if (options) return <OptionsField name={name} label={label} options={options} />;
   if (name === 'freeOn') return <DaysField name={name} label={label} />;
   const example = examplesIn(units)[name];
   return (
@@ -38,28 +35,12 @@ export function FilterField({ name, units }) {
   );
 }
 
-function ChoicesField({ name, label, options }) {
+/** Like every filter in this form, its value is text. */
+function OptionsField({ name, ...choices }) {
   const { ref, value, onChange } = useController({ name }).field;
-  const group = useRef(null);
-  const bringIntoView = useBringIntoView();
-  useImperativeHandle(ref, () => ({ focus: () => bringIntoView(group.current) }));
-  const chosen = value.split(',').filter(Boolean);
-  const toggle = (key) => (chosen.includes(key) ? chosen.filter((other) => other !== key) : [...chosen, key]);
   return (
-    <View ref={group} role="group" aria-label={label} style={styles.whole}>
-      <Text variant="label">{label}</Text>
-      <TagRow>
-        {Object.entries(options).map(([key, option]) => (
-          <Tag
-            key={key}
-            role="checkbox"
-            aria-checked={chosen.includes(key)}
-            isOn={chosen.includes(key)}
-            label={option}
-            onPress={() => onChange(toggle(key).join())}
-          />
-        ))}
-      </TagRow>
+    <View style={styles.whole}>
+      <Choices ref={ref} value={value.split(',')} onChange={(keys) => onChange(keys.join())} {...choices} />
     </View>
   );
 }

@@ -1,16 +1,20 @@
+import { useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { Tag, TagRow } from '../../components/Tag';
-import { Text } from '../../components/Text';
 import { knownKeys } from '../../functions/shared/talents.js';
+import { useBringIntoView } from '../pageScroll';
+import { Tag, TagRow } from '../Tag';
+import { Text } from '../Text';
 
-/** Any number of `options`, as the field `name` of the form around it. Its value is their keys. */
-export function ChoicesField({ name, label, options }) {
-  const { value, onChange } = useController({ name }).field;
+/** Any number of `options`; `value` is their keys. A form's `ref` scrolls to them. */
+export function Choices({ ref, label, options, value, onChange }) {
+  const group = useRef(null);
+  const bringIntoView = useBringIntoView();
+  useImperativeHandle(ref, () => ({ focus: () => bringIntoView(group.current) }));
   const toggle = (key) =>
     onChange(value.includes(key) ? value.filter((other) => other !== key) : knownKeys(options, [...value, key]));
   return (
-    <View>
+    <View ref={group} collapsable={false}>
       <Text variant="label" aria-hidden>
         {label}
       </Text>
@@ -29,4 +33,10 @@ export function ChoicesField({ name, label, options }) {
       </TagRow>
     </View>
   );
+}
+
+/** `Choices` bound to the field `name` of the form around it. */
+export function ChoicesField({ name, ...choices }) {
+  const { ref, value, onChange } = useController({ name }).field;
+  return <Choices ref={ref} value={value} onChange={onChange} {...choices} />;
 }

@@ -2,7 +2,11 @@ import { PREVIEW_SIZES, refuseUnreadablePicture } from '../shared/files.js';
 
 /** A 48-megapixel camera's, with room to spare. A small file can claim far more than the function's memory holds. */
 const MOST_PIXELS = 52_000_000;
-const ENCODING = { webp: { quality: 60, smartSubsample: true }, jpeg: { quality: 66, mozjpeg: true } };
+const ENCODING = {
+  webp: { quality: 60, smartSubsample: true },
+  // Not progressive, so that any PDF writer can embed it as it is.
+  jpeg: { quality: 66, trellisQuantisation: true, overshootDeringing: true, quantisationTable: 3 },
+};
 
 async function shrink(picture, { side, bytes, format }) {
   const { data, info } = await picture

@@ -12,11 +12,6 @@ export default {
     title: { en: 'Profile photo', tr: 'Profil fotoğrafı' },
     change: { en: 'Change photo', tr: 'Fotoğrafı değiştir' },
     remove: { en: 'Remove photo', tr: 'Fotoğrafı kaldır' },
-    removeQuestion: { en: 'Remove the photo?', tr: 'Fotoğraf kaldırılsın mı?' },
-    removeConsequence: {
-      en: 'A polaroid or the initials will show until another is added.',
-      tr: 'Yenisi eklenene kadar yerinde bir polaroid ya da baş harfler görünür.',
-    },
     saved: { en: 'Photo saved', tr: 'Fotoğraf kaydedildi' },
     removed: { en: 'Photo removed', tr: 'Fotoğraf kaldırıldı' },
   },
@@ -173,6 +168,8 @@ export default {
   },
   file: {
     title: { en: 'Member', tr: 'Üye' },
+    call: { en: 'Call the member', tr: 'Üyeyi ara' },
+    callGuardian: { en: 'Call the guardian', tr: 'Veliyi ara' },
     withAgency: { en: 'With the agency', tr: 'Ajans işlemleri' },
     contracts: { en: 'Contracts and offers', tr: 'Sözleşmeler ve teklifler' },
     payments: { en: 'Payments', tr: 'Ödemeler' },

@@ -3,8 +3,11 @@ import { Loaded } from '../../../components/Loaded';
 import { Page } from '../../../components/Page';
 import { Row } from '../../../components/Row';
 import { SectionTitle } from '../../../components/SectionTitle';
+import { isMinor } from '../../../functions/shared/guardian.js';
 import { t } from '../../../functions/shared/language.js';
+import { useOpenLink } from '../../../src/hooks/useOpenLink';
 import { useProfile } from '../../../src/hooks/useProfile';
+import { localDay } from '../../../utils/dates';
 import { MeasurementsSection } from '../../measurements/MeasurementsSection';
 import { PolaroidsSection } from '../../polaroids/PolaroidsSection';
 import { ProfileHeading } from '../../profile/ProfileHeading';
@@ -15,16 +18,25 @@ import { StaffNoteSection } from '../notes/StaffNote';
 import { SetcardRow } from '../setcard/SetcardRow';
 import { ComingDays } from '../shoots/ComingDays';
 
+/** About a child, the agency calls the guardian. */
+function callAction(member, openInApp) {
+  const guardianPhone = isMinor(member, localDay()) && member.guardian?.phone;
+  const phone = guardianPhone || member.phone;
+  const label = guardianPhone ? t('profile.file.callGuardian') : t('profile.file.call');
+  return Boolean(phone) && { icon: 'call-outline', label, onPress: () => openInApp(`tel:${phone}`) };
+}
+
 export function MemberFileScreen({ navigation, route }) {
   const memberId = route.params.id;
   const profile = useProfile(memberId);
+  const { openInApp } = useOpenLink();
   const open = (name) => () => navigation.navigate(name, { memberId });
   return (
     <Page title={t('profile.file.title')}>
       <Loaded live={profile}>
         {(member) => (
           <>
-            <ProfileHeading profile={profile}>
+            <ProfileHeading profile={profile} action={callAction(member, openInApp)}>
               {accountBadge(member) && <Badge {...accountBadge(member)} />}
             </ProfileHeading>
             {member.role === 'member' && (

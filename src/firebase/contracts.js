@@ -1,6 +1,6 @@
-import { limit, orderBy, where } from 'firebase/firestore';
+import { limit, orderBy } from 'firebase/firestore';
 import { callAsStaff } from './actions';
-import { documentSource, listSource } from './sources';
+import { documentSource, listSource, where } from './sources';
 
 // These records are the way to a document that was saved for offline use.
 const KEPT = { pinned: true };

@@ -1,6 +1,6 @@
-import { limit, orderBy, where } from 'firebase/firestore';
+import { limit, orderBy } from 'firebase/firestore';
 import { callAsStaff } from './actions';
-import { listSource } from './sources';
+import { listSource, where } from './sources';
 
 export const waitingMailSource = (count) =>
   listSource('outbox', `first=${count}`, [where('isBulk', '==', false), orderBy('dueAt'), limit(count)]);

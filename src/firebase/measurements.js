@@ -1,6 +1,6 @@
-import { limit, orderBy, where } from 'firebase/firestore';
+import { limit, orderBy } from 'firebase/firestore';
 import { callAsStaff } from './actions';
-import { documentSource, listSource } from './sources';
+import { documentSource, listSource, where } from './sources';
 
 const logOf = (memberId) => `members/${encodeURIComponent(memberId)}/measurementLog`;
 const NEWEST_FIRST = orderBy('at', 'desc');

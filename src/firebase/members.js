@@ -1,8 +1,8 @@
-import { doc, documentId, serverTimestamp, updateDoc, where } from 'firebase/firestore';
+import { doc, documentId, serverTimestamp, updateDoc } from 'firebase/firestore';
 import { buildProfileUpdate } from '../../functions/shared/profile.js';
 import { callAsStaff } from './actions';
 import { firebase } from './client';
-import { documentSource, listSource } from './sources';
+import { documentSource, listSource, where } from './sources';
 
 export const memberSource = (memberId) => documentSource('members', memberId, { pinned: true });
 

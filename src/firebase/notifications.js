@@ -1,6 +1,6 @@
-import { limit, orderBy, where } from 'firebase/firestore';
+import { limit, orderBy } from 'firebase/firestore';
 import { callAsMember } from './actions';
-import { listSource } from './sources';
+import { listSource, where } from './sources';
 
 /** The unread count stops here, so Home costs the same however many pile up. */
 export const MOST_UNREAD_COUNTED = 9;

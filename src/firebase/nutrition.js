@@ -1,7 +1,7 @@
-import { limit, orderBy, where } from 'firebase/firestore';
+import { limit, orderBy } from 'firebase/firestore';
 import { MAX_RECOMMENDATIONS } from '../../functions/shared/nutrition.js';
 import { callAsStaff } from './actions';
-import { documentSource, listSource } from './sources';
+import { documentSource, listSource, where } from './sources';
 
 export const recommendationSource = (id) => documentSource('nutrition', id);
 

@@ -1,6 +1,6 @@
-import { limit, orderBy, where } from 'firebase/firestore';
+import { limit, orderBy } from 'firebase/firestore';
 import { callAsMember, callAsStaff } from './actions';
-import { documentSource, listSource } from './sources';
+import { documentSource, listSource, where } from './sources';
 
 const RECORDING_ACTIONS = { charge: 'recordCharge', payment: 'recordPayment', adjustment: 'recordAdjustment' };
 

@@ -6,7 +6,6 @@ import {
   limit,
   orderBy,
   serverTimestamp,
-  where,
   writeBatch,
 } from 'firebase/firestore';
 import { allowancePath, requireAllowance } from '../../functions/shared/allowances.js';
@@ -15,7 +14,7 @@ import { Refusal } from '../../functions/shared/refusal.js';
 import { threadOccasion } from '../../functions/shared/support.js';
 import { callAsStaff } from './actions';
 import { firebase } from './client';
-import { documentSource, listSource } from './sources';
+import { documentSource, listSource, where } from './sources';
 
 const latestThreads = (name, constraints, count) =>
   listSource('threads', `${name}&first=${count}`, [...constraints, orderBy('updatedAt', 'desc'), limit(count)]);

@@ -7,9 +7,8 @@ import { t } from '../functions/shared/language.js';
 import { shareFile } from '../src/device/share';
 import { useMediaFile } from '../src/hooks/useMediaFile';
 import { EmptyState } from './EmptyState';
-import { Loaded } from './Loaded';
+import { Loaded, Spinner } from './Loaded';
 import { Page } from './Page';
-import { Spinner } from './Spinner';
 import { ImageView } from './viewer/ImageView';
 import { PdfView } from './viewer/PdfView';
 

@@ -1,10 +1,13 @@
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useIsOffline } from '../contexts/ConnectionContext';
 import { t } from '../functions/shared/language.js';
+import { useLive } from '../src/hooks/useLive';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 import { CopyAge } from './OfflineBanner';
 import { Page } from './Page';
-import { Spinner } from './Spinner';
+import { colors, space } from './theme';
 
 /**
  * The states of a live read: loading, offline with no copy, failed and gone. With data it calls `children(data)`.
@@ -54,3 +57,30 @@ export function LoadedPage({ title, live, missing, children }) {
     </Page>
   );
 }
+
+export function Spinner() {
+  return (
+    <ActivityIndicator
+      aria-label={t('kit.reading.loading')}
+      size="large"
+      color={colors.accent}
+      style={styles.spinner}
+    />
+  );
+}
+
+/** Calls `children(record)` with the record as first read, so that nothing which happens to it takes the typing away. */
+export function FirstRead({ title, source, children }) {
+  const [record, setRecord] = useState(null);
+  const live = useLive(!record && source);
+  if (live.data && !record) setRecord(live.data);
+  return (
+    <LoadedPage title={title} live={record ? { data: record } : live}>
+      {children}
+    </LoadedPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { flexGrow: 1, padding: space.lg },
+});

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { splitNote } from '../functions/shared/shoots/notes.js';
-import { useOpenLink } from '../src/hooks/useOpenLink';
+import { useOpenLink } from '../src/hooks/handOver';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { space } from './theme';

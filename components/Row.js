@@ -24,6 +24,14 @@ export function Row({ icon, leading, title, subtitle, badge, trailing, onPress, 
   );
 }
 
+/** A row that is on or off. */
+export function CheckRow({ isChecked, onChange, ...row }) {
+  const box = (
+    <Icon name={isChecked ? 'checkbox' : 'square-outline'} tone={row.disabled ? 'idle' : 'accent'} size={24} />
+  );
+  return <Row role="checkbox" aria-checked={isChecked} onPress={() => onChange(!isChecked)} trailing={box} {...row} />;
+}
+
 const styles = StyleSheet.create({
   row: {
     minHeight: 48,

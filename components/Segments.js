@@ -1,10 +1,11 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Tag, TagRow } from './Tag';
 import { Text } from './Text';
-import { colors, radius, space } from './theme';
+import { colors, radius } from './theme';
 import { Touchable } from './Touchable';
 
 /** One `Tab` for each of `options`, which maps a value to its label. */
-export function TabChoices({ Tab, options, value, onChange }) {
+function TabChoices({ Tab, options, value, onChange }) {
   return Object.entries(options).map(([option, label]) => (
     <Tab
       key={option}
@@ -45,6 +46,15 @@ function Segment({ label, isOn, ...control }) {
   );
 }
 
+/** Filters for a list that already sits under `Segments`, whose props it takes. */
+export function Chips({ label, ...choices }) {
+  return (
+    <TagRow role="tablist" aria-label={label}>
+      <TabChoices Tab={Tag} {...choices} />
+    </TagRow>
+  );
+}
+
 const styles = StyleSheet.create({
   track: { backgroundColor: colors.surface, borderRadius: radius.pill, overflow: 'hidden' },
   fill: { flexGrow: 1, flexDirection: 'row' },
@@ -52,7 +62,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: 3,
     borderRadius: radius.pill,
     borderWidth: 4,
     borderColor: colors.surface,

@@ -1,5 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
+import { useController } from 'react-hook-form';
 import { Platform, StyleSheet } from 'react-native';
 import { labelOf, t } from '../../functions/shared/language.js';
 import { Sheet } from '../Sheet';
@@ -47,6 +48,15 @@ export function Select({ ref, label, hint, error, options, emptyLabel, value, on
       )}
     </FieldFrame>
   );
+}
+
+/** A `Select` bound to the field `name` of the form around it. */
+export function SelectField({ name, ...props }) {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ name });
+  return <Select ref={ref} value={value} onChange={onChange} error={fieldState.error?.message} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
+import { echoAmount } from '../../functions/shared/amount.js';
 import { Input } from './Input';
 
 /** An `Input` bound to the field `name` of the form around it. */
@@ -18,4 +19,9 @@ export function TextField({ name, ...props }) {
       {...props}
     />
   );
+}
+
+/** Lira, shown back as understood: "2.000" is two thousand to some and two to others. */
+export function AmountField({ name, ...props }) {
+  return <TextField name={name} kind="number" suffix={echoAmount(useWatch({ name })) ?? '₺'} {...props} />;
 }

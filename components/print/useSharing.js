@@ -5,10 +5,10 @@ import { useToast } from '../../contexts/ToastContext';
 import { currentLanguage, inLanguage, showList, t } from '../../functions/shared/language.js';
 import { shareAsPdf } from '../../src/device/print';
 import { agencyContactSource } from '../../src/firebase/agency';
+import { useShareText } from '../../src/hooks/handOver';
 import { useLive } from '../../src/hooks/useLive';
 import { usePictureFetch } from '../../src/hooks/useMediaFile';
 import { usePreference } from '../../src/hooks/usePreference';
-import { useShareText } from '../../src/hooks/useShareText';
 import { settings } from '../../utils/settings';
 import { listAgencyContacts, printDocument } from './template';
 

@@ -1,6 +1,6 @@
 import { EmptyState } from '../../components/EmptyState';
+import { Spinner } from '../../components/Loaded';
 import { Page } from '../../components/Page';
-import { Spinner } from '../../components/Spinner';
 import { useIsOffline } from '../../contexts/ConnectionContext';
 import { useSession } from '../../contexts/SessionContext';
 import { t } from '../../functions/shared/language.js';

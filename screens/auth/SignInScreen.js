@@ -11,7 +11,7 @@ import { space } from '../../components/theme';
 import { useSession } from '../../contexts/SessionContext';
 import { signInSchema } from '../../functions/shared/accounts.js';
 import { t } from '../../functions/shared/language.js';
-import { useOpenLink } from '../../src/hooks/useOpenLink';
+import { useOpenLink } from '../../src/hooks/handOver';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { settings } from '../../utils/settings';
 

@@ -1,5 +1,5 @@
-import { Chips } from '../../components/Chips';
 import { LiveList } from '../../components/LiveList';
+import { Chips } from '../../components/Segments';
 import { keepUpcoming } from '../../functions/shared/events.js';
 import { labelsOf, t } from '../../functions/shared/language.js';
 import { startedEventsSource } from '../../src/firebase/events';

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { SelectField } from '../../components/fields/SelectField';
+import { SelectField } from '../../components/fields/Select';
 import { FormPage } from '../../components/FormPage';
 import { LoadedPage } from '../../components/Loaded';
 import { SectionTitle } from '../../components/SectionTitle';

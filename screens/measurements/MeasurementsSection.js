@@ -6,7 +6,7 @@ import { t } from '../../functions/shared/language.js';
 import { HEADLINE_SIZES } from '../../functions/shared/measurements/catalogue.js';
 import { describeMeasurement } from '../../functions/shared/measurements/show.js';
 import { hasAnyKeySize } from '../../functions/shared/measurements/wearer.js';
-import { useUnits } from '../../src/hooks/useUnits';
+import { useUnits } from '../../src/hooks/usePreference';
 import { describeConfirmation } from './confirmation';
 import { SizeTiles } from './SizeTiles';
 

@@ -24,8 +24,8 @@ import { t } from '../../functions/shared/language.js';
 import { clientViewOf } from '../../functions/shared/measurements/clientView.js';
 import { hasAnyKeySize } from '../../functions/shared/measurements/wearer.js';
 import { useNow } from '../../src/hooks/useNow';
+import { useUnits } from '../../src/hooks/usePreference';
 import { useProfile } from '../../src/hooks/useProfile';
-import { useUnits } from '../../src/hooks/useUnits';
 import { localDay } from '../../utils/dates';
 import { SizeLines } from './SizeLines';
 

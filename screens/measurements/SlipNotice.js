@@ -4,7 +4,7 @@ import { Notice } from '../../components/Notice';
 import { space } from '../../components/theme';
 import { t } from '../../functions/shared/language.js';
 import { showMeasurement } from '../../functions/shared/measurements/show.js';
-import { useUnits } from '../../src/hooks/useUnits';
+import { useUnits } from '../../src/hooks/usePreference';
 
 /** Asks about a likely slip. One tap takes the suggestion or a choice, and a `value` within limits can always be kept. */
 export function SlipNotice({ field, problem: { question, suggestion, choices, error }, entry, value }) {

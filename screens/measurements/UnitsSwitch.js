@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Segments } from '../../components/Segments';
 import { t } from '../../functions/shared/language.js';
 import { SCALES, showUnit, UNIT_SYSTEMS } from '../../functions/shared/measurements/units.js';
-import { useUnits } from '../../src/hooks/useUnits';
+import { useUnits } from '../../src/hooks/usePreference';
 
 const symbolsOf = ({ metric, imperial }) => ({ metric: showUnit(metric), imperial: showUnit(imperial) });
 

@@ -1,11 +1,11 @@
-import { CheckRow } from '../../components/CheckRow';
+import { CheckRow } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { showDay } from '../../functions/shared/days.js';
 import { datedAt } from '../../functions/shared/freshness.js';
 import { t } from '../../functions/shared/language.js';
 import { showKeySizes } from '../../functions/shared/measurements/show.js';
 import { findMissingKeySizes, hasAnyKeySize, measurementLabel } from '../../functions/shared/measurements/wearer.js';
-import { useUnits } from '../../src/hooks/useUnits';
+import { useUnits } from '../../src/hooks/usePreference';
 import { localDay, nameNearDay } from '../../utils/dates';
 
 /** Who a stored 'member' or 'staff' is to the reader, as the last part of a key in the catalogue. */

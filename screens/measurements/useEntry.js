@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { measurementEntry } from '../../functions/shared/measurements/entries.js';
-import { useUnits } from '../../src/hooks/useUnits';
+import { useUnits } from '../../src/hooks/usePreference';
 
 const hasSameTexts = (one, other) => [0, 1].every((box) => (one.texts[box] ?? '') === (other.texts[box] ?? ''));
 

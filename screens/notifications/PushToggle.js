@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { CheckRow } from '../../components/CheckRow';
 import { Notice } from '../../components/Notice';
+import { CheckRow } from '../../components/Row';
 import { t } from '../../functions/shared/language.js';
 import { Refusal } from '../../functions/shared/refusal.js';
 import { askToShowBanners, openBannerSettings } from '../../src/device/banners';

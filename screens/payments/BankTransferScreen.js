@@ -9,7 +9,7 @@ import { useSession } from '../../contexts/SessionContext';
 import { showIban } from '../../functions/shared/iban.js';
 import { t } from '../../functions/shared/language.js';
 import { bankDetailsSource } from '../../src/firebase/payments';
-import { useCopy } from '../../src/hooks/useCopy';
+import { useCopy } from '../../src/hooks/handOver';
 import { useLive } from '../../src/hooks/useLive';
 
 export function BankTransferScreen() {

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { AmountField } from '../../components/fields/AmountField';
+import { AmountField } from '../../components/fields/TextField';
 import { FormPage } from '../../components/FormPage';
 import { LoadedPage } from '../../components/Loaded';
 import { Page } from '../../components/Page';

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { labelOf, t } from '../../functions/shared/language.js';
 import { PERK_GROUPS } from '../../functions/shared/perks.js';
 import { perkSource } from '../../src/firebase/perks';
-import { useCopy } from '../../src/hooks/useCopy';
+import { useCopy } from '../../src/hooks/handOver';
 import { useLive } from '../../src/hooks/useLive';
 import { useNow } from '../../src/hooks/useNow';
 import { showDay } from '../../utils/dates';

@@ -12,7 +12,7 @@ import { GENDERS } from '../../functions/shared/member.js';
 import { showPhone } from '../../functions/shared/phone.js';
 import { isKnownPlatform, PLATFORM_NAMES, profileLinkOf } from '../../functions/shared/socials.js';
 import { labelsFor, WORK_LISTS } from '../../functions/shared/talents.js';
-import { useOpenLink } from '../../src/hooks/useOpenLink';
+import { useOpenLink } from '../../src/hooks/handOver';
 import { localDay, showDay } from '../../utils/dates';
 
 /** A profile as its member sees it, or as staff do when `memberId` is given. */

@@ -1,6 +1,6 @@
 import { ChoicesField } from '../../components/fields/Choices';
 import { DayField } from '../../components/fields/DayField';
-import { SelectField } from '../../components/fields/SelectField';
+import { SelectField } from '../../components/fields/Select';
 import { TextField } from '../../components/fields/TextField';
 import { Text } from '../../components/Text';
 import { guardianFormSchema, guardianOf } from '../../functions/shared/guardian.js';

@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { useConfirm } from '../../contexts/DialogContext';
 import { useSession } from '../../contexts/SessionContext';
 import { t } from '../../functions/shared/language.js';
-import { useOpenLink } from '../../src/hooks/useOpenLink';
+import { useOpenLink } from '../../src/hooks/handOver';
 import { settings } from '../../utils/settings';
 import { DeleteAccountRow, DownloadDataRow } from '../deletion/rows';
 import { UnitsSwitch } from '../measurements/UnitsSwitch';

@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { CheckRow } from '../../components/CheckRow';
 import { EmptyState } from '../../components/EmptyState';
 import { TextField } from '../../components/fields/TextField';
 import { FormPage } from '../../components/FormPage';
 import { LoadedPage } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { Row } from '../../components/Row';
+import { CheckRow, Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useSession } from '../../contexts/SessionContext';
 import { t } from '../../functions/shared/language.js';

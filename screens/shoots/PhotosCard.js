@@ -10,9 +10,8 @@ import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { t } from '../../functions/shared/language.js';
 import { isCalledOff } from '../../functions/shared/shoots/terms.js';
-import { useCopy } from '../../src/hooks/useCopy';
+import { useCopy, useOpenLink } from '../../src/hooks/handOver';
 import { useNow } from '../../src/hooks/useNow';
-import { useOpenLink } from '../../src/hooks/useOpenLink';
 import { CardTop } from './CallHeadline';
 import { showEmbargo } from './wording';
 

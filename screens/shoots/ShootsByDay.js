@@ -1,5 +1,5 @@
-import { Chips } from '../../components/Chips';
 import { LiveList } from '../../components/LiveList';
+import { Chips } from '../../components/Segments';
 import { labelsOf, t } from '../../functions/shared/language.js';
 import { byCall } from '../../functions/shared/shoots/bookings.js';
 import { callTermsOf } from '../../functions/shared/shoots/terms.js';

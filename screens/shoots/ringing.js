@@ -1,7 +1,7 @@
 import { Button } from '../../components/Button';
 import { agencyContactSource } from '../../src/firebase/agency';
+import { useOpenLink } from '../../src/hooks/handOver';
 import { useLive } from '../../src/hooks/useLive';
-import { useOpenLink } from '../../src/hooks/useOpenLink';
 
 /** The number on which the agency can be rung, if staff have set one. Once read, it stays on the phone. */
 export function useAgencyPhone(isWanted = true) {

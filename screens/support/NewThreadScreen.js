@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import * as z from 'zod';
 import { Button } from '../../components/Button';
-import { SelectField } from '../../components/fields/SelectField';
+import { SelectField } from '../../components/fields/Select';
 import { TextField } from '../../components/fields/TextField';
 import { FormPage } from '../../components/FormPage';
 import { useSession } from '../../contexts/SessionContext';

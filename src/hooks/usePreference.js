@@ -7,3 +7,6 @@ export function usePreference(name, initial) {
   const json = useSyncExternalStore(watchPreferences, () => JSON.stringify(readPreference(name) ?? initial));
   return [useMemo(() => JSON.parse(json), [json]), useCallback((value) => writePreference(name, value), [name])];
 }
+
+/** Gives `[units, setUnits]`: 'metric' or 'imperial', remembered on this phone. */
+export const useUnits = () => usePreference('units', 'metric');

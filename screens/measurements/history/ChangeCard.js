@@ -8,7 +8,7 @@ import { t } from '../../../functions/shared/language.js';
 import { MEASUREMENT_FIELDS } from '../../../functions/shared/measurements/catalogue.js';
 import { showMeasurementChange } from '../../../functions/shared/measurements/history.js';
 import { measurementLabel } from '../../../functions/shared/measurements/wearer.js';
-import { useUnits } from '../../../src/hooks/useUnits';
+import { useUnits } from '../../../src/hooks/usePreference';
 import { localDay } from '../../../utils/dates';
 import { actorOf } from '../confirmation';
 

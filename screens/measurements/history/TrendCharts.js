@@ -6,7 +6,7 @@ import { colors, space } from '../../../components/theme';
 import { t } from '../../../functions/shared/language.js';
 import { showMeasurement } from '../../../functions/shared/measurements/show.js';
 import { measurementLabel } from '../../../functions/shared/measurements/wearer.js';
-import { useUnits } from '../../../src/hooks/useUnits';
+import { useUnits } from '../../../src/hooks/usePreference';
 
 const [WIDTH, HEIGHT, MARGIN] = [180, 44, 5];
 // The scale spans at least this share of the value, so a small change looks small.

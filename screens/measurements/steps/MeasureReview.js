@@ -3,7 +3,7 @@ import { Text } from '../../../components/Text';
 import { t } from '../../../functions/shared/language.js';
 import { MEASUREMENTS } from '../../../functions/shared/measurements/catalogue.js';
 import { describeMeasurement, showMeasurement } from '../../../functions/shared/measurements/show.js';
-import { useUnits } from '../../../src/hooks/useUnits';
+import { useUnits } from '../../../src/hooks/usePreference';
 import { ConfirmSizesRow } from '../confirmation';
 import { SizeTiles } from '../SizeTiles';
 

@@ -3,7 +3,7 @@ import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '../../../components/Card';
 import { DayField } from '../../../components/fields/DayField';
-import { SelectField } from '../../../components/fields/SelectField';
+import { SelectField } from '../../../components/fields/Select';
 import { Text } from '../../../components/Text';
 import { t } from '../../../functions/shared/language.js';
 import { isMeasuredAsChild, sizeChartOf } from '../../../functions/shared/measurements/wearer.js';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { ConfirmPasswordField } from '../../../components/fields/ConfirmPasswordField';
-import { SelectField } from '../../../components/fields/SelectField';
+import { SelectField } from '../../../components/fields/Select';
 import { FormPage } from '../../../components/FormPage';
 import { LoadedPage } from '../../../components/Loaded';
 import { Text } from '../../../components/Text';

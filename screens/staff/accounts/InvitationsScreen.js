@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
-import { CheckRow } from '../../../components/CheckRow';
-import { Chips } from '../../../components/Chips';
 import { Input } from '../../../components/fields/Input';
 import { LiveList } from '../../../components/LiveList';
 import { Page } from '../../../components/Page';
+import { CheckRow } from '../../../components/Row';
+import { Chips } from '../../../components/Segments';
 import { t } from '../../../functions/shared/language.js';
 import { accountKindOf, isInvitable } from '../../../functions/shared/member.js';
 import { foldName } from '../../../functions/shared/names.js';

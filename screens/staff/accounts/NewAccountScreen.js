@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { ConfirmPasswordField } from '../../../components/fields/ConfirmPasswordField';
-import { SelectField } from '../../../components/fields/SelectField';
+import { SelectField } from '../../../components/fields/Select';
 import { TextField } from '../../../components/fields/TextField';
 import { FormPage } from '../../../components/FormPage';
 import { nameLanguages } from '../../../components/LanguageSwitch';

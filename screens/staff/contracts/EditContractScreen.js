@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { DayField } from '../../../components/fields/DayField';
 import { FileField } from '../../../components/fields/FileField';
 import { TextField } from '../../../components/fields/TextField';
-import { FirstRead } from '../../../components/FirstRead';
+import { FirstRead } from '../../../components/Loaded';
 import { MergingFormPage } from '../../../components/MergingFormPage';
 import { WhoseRecord } from '../../../components/WhoseRecord';
 import { contractSchema } from '../../../functions/shared/contracts.js';

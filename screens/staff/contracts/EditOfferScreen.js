@@ -1,10 +1,8 @@
 import { useWatch } from 'react-hook-form';
-import { AmountField } from '../../../components/fields/AmountField';
 import { DayField } from '../../../components/fields/DayField';
-import { SelectField } from '../../../components/fields/SelectField';
-import { TextField } from '../../../components/fields/TextField';
-import { FirstRead } from '../../../components/FirstRead';
-import { LoadedPage } from '../../../components/Loaded';
+import { SelectField } from '../../../components/fields/Select';
+import { AmountField, TextField } from '../../../components/fields/TextField';
+import { FirstRead, LoadedPage } from '../../../components/Loaded';
 import { MergingFormPage } from '../../../components/MergingFormPage';
 import { WhoseRecord } from '../../../components/WhoseRecord';
 import { toKurus, typeAmount } from '../../../functions/shared/amount.js';

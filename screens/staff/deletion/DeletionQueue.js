@@ -4,9 +4,9 @@ import { Row } from '../../../components/Row';
 import { DELETION_DAYS } from '../../../functions/shared/deletion.js';
 import { t } from '../../../functions/shared/language.js';
 import { deletionQueueSource } from '../../../src/firebase/deletionRequests';
-import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
 import { useNow } from '../../../src/hooks/useNow';
 import { usePagedLive } from '../../../src/hooks/usePagedLive';
+import { useMemberLookup } from '../../../src/hooks/useRoster';
 import { deletionBadge, useDuesSummary } from './RequestCard';
 
 export function DeletionQueue() {

@@ -1,9 +1,8 @@
 import { Fragment } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { CheckRow } from '../../../components/CheckRow';
 import { Select } from '../../../components/fields/Select';
 import { Notice } from '../../../components/Notice';
-import { Row } from '../../../components/Row';
+import { CheckRow, Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { space } from '../../../components/theme';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
-import { CheckRow } from '../../../components/CheckRow';
-import { Chips } from '../../../components/Chips';
 import { Select } from '../../../components/fields/Select';
 import { nameLanguages } from '../../../components/LanguageSwitch';
 import { LiveList } from '../../../components/LiveList';
+import { Spinner } from '../../../components/Loaded';
 import { Page } from '../../../components/Page';
-import { Spinner } from '../../../components/Spinner';
+import { CheckRow } from '../../../components/Row';
+import { Chips } from '../../../components/Segments';
 import { MINUTE_MS } from '../../../functions/shared/days.js';
 import { AGENCY_LANGUAGE, t } from '../../../functions/shared/language.js';
 import { startImport } from '../../../src/firebase/imports';

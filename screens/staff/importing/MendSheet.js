@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { CheckRow } from '../../../components/CheckRow';
 import { Input } from '../../../components/fields/Input';
+import { CheckRow } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Tag, TagRow } from '../../../components/Tag';
 import { space } from '../../../components/theme';

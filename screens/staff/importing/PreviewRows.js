@@ -1,6 +1,5 @@
 import { Button } from '../../../components/Button';
-import { CheckRow } from '../../../components/CheckRow';
-import { Row } from '../../../components/Row';
+import { CheckRow, Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { showDay } from '../../../functions/shared/days.js';
 import { nameFields } from '../../../functions/shared/importing/columns.js';

@@ -1,6 +1,6 @@
-import { SelectField } from '../../../components/fields/SelectField';
+import { SelectField } from '../../../components/fields/Select';
 import { TextField } from '../../../components/fields/TextField';
-import { FirstRead } from '../../../components/FirstRead';
+import { FirstRead } from '../../../components/Loaded';
 import { MergingFormPage } from '../../../components/MergingFormPage';
 import { RemoveButton } from '../../../components/RemoveButton';
 import { WhoseRecord } from '../../../components/WhoseRecord';

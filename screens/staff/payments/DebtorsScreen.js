@@ -6,9 +6,9 @@ import { showLira } from '../../../functions/shared/amount.js';
 import { summariseDues } from '../../../functions/shared/dues.js';
 import { t } from '../../../functions/shared/language.js';
 import { debtorsSource } from '../../../src/firebase/payments';
-import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
 import { useNow } from '../../../src/hooks/useNow';
 import { usePagedLive } from '../../../src/hooks/usePagedLive';
+import { useMemberLookup } from '../../../src/hooks/useRoster';
 import { DueLines } from '../../payments/dues';
 
 export function DebtorsScreen({ navigation }) {

@@ -1,9 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { AmountField } from '../../../components/fields/AmountField';
 import { DayField } from '../../../components/fields/DayField';
-import { TextField } from '../../../components/fields/TextField';
+import { AmountField, TextField } from '../../../components/fields/TextField';
 import { FormPage } from '../../../components/FormPage';
 import { LoadedPage } from '../../../components/Loaded';
 import { Notice } from '../../../components/Notice';

@@ -1,8 +1,7 @@
 import { useWatch } from 'react-hook-form';
-import { AmountField } from '../../../components/fields/AmountField';
 import { DayField } from '../../../components/fields/DayField';
-import { SelectField } from '../../../components/fields/SelectField';
-import { TextField } from '../../../components/fields/TextField';
+import { SelectField } from '../../../components/fields/Select';
+import { AmountField, TextField } from '../../../components/fields/TextField';
 import { FormPage } from '../../../components/FormPage';
 import { WhoseRecord } from '../../../components/WhoseRecord';
 import { echoAmount, toKurus, typeAmount } from '../../../functions/shared/amount.js';

@@ -1,7 +1,7 @@
 import { DayField } from '../../../components/fields/DayField';
-import { SelectField } from '../../../components/fields/SelectField';
+import { SelectField } from '../../../components/fields/Select';
 import { TextField } from '../../../components/fields/TextField';
-import { FirstRead } from '../../../components/FirstRead';
+import { FirstRead } from '../../../components/Loaded';
 import { MergingFormPage } from '../../../components/MergingFormPage';
 import { labelOf, labelsOf, t } from '../../../functions/shared/language.js';
 import { PERK_GROUPS, perkSchema } from '../../../functions/shared/perks.js';

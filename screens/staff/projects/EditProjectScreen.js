@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { DayField } from '../../../components/fields/DayField';
 import { MemberPickerField } from '../../../components/fields/MemberPickerField';
 import { TextField } from '../../../components/fields/TextField';
-import { FirstRead } from '../../../components/FirstRead';
+import { FirstRead } from '../../../components/Loaded';
 import { MergingFormPage } from '../../../components/MergingFormPage';
 import { labelsOf, t } from '../../../functions/shared/language.js';
 import { draftOfProject } from '../../../functions/shared/shoots/draft.js';
 import { projectSchema } from '../../../functions/shared/shoots/schemas.js';
 import { projectSource, saveProject } from '../../../src/firebase/projects';
-import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
 import { useMergingEditor } from '../../../src/hooks/useMergingEditor';
+import { useMemberLookup } from '../../../src/hooks/useRoster';
 import { showDay } from '../../../utils/dates';
 
 const NEW_PROJECT = { title: '', client: '', role: '', startDate: '', listedIds: [] };

@@ -5,7 +5,7 @@ import { Row } from '../../../components/Row';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { isMinor } from '../../../functions/shared/guardian.js';
 import { t } from '../../../functions/shared/language.js';
-import { useOpenLink } from '../../../src/hooks/useOpenLink';
+import { useOpenLink } from '../../../src/hooks/handOver';
 import { useProfile } from '../../../src/hooks/useProfile';
 import { localDay } from '../../../utils/dates';
 import { MeasurementsSection } from '../../measurements/MeasurementsSection';

@@ -14,7 +14,7 @@ import { isMinor } from '../../../functions/shared/guardian.js';
 import { t } from '../../../functions/shared/language.js';
 import { bindSizes, showKeySizes, summariseSizes } from '../../../functions/shared/measurements/show.js';
 import { explainNearMatch } from '../../../functions/shared/roster/search.js';
-import { useUnits } from '../../../src/hooks/useUnits';
+import { useUnits } from '../../../src/hooks/usePreference';
 import { showAgo } from '../../../utils/dates';
 import { joinFacts } from '../../../utils/words';
 import { accountBadge } from '../accounts/accountBadge';

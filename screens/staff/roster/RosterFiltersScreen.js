@@ -15,8 +15,8 @@ import {
 } from '../../../functions/shared/roster/filters.js';
 import { searchRoster } from '../../../functions/shared/roster/search.js';
 import { useLeaveGuard } from '../../../src/hooks/useLeaveGuard';
+import { useUnits } from '../../../src/hooks/usePreference';
 import { useRoster } from '../../../src/hooks/useRoster';
-import { useUnits } from '../../../src/hooks/useUnits';
 import { BriefAtHand } from './BriefCard';
 import { FilterField } from './FilterField';
 import { countFound } from './RosterSummary';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { Card } from '../../../components/Card';
-import { CheckRow } from '../../../components/CheckRow';
 import { LoadedPage } from '../../../components/Loaded';
 import { Notice } from '../../../components/Notice';
 import { CopyAge } from '../../../components/OfflineBanner';
 import { Page } from '../../../components/Page';
 import { ShareButtons, ShareLanguage } from '../../../components/print/ShareControls';
 import { useSharing } from '../../../components/print/useSharing';
+import { CheckRow } from '../../../components/Row';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Tag, TagRow } from '../../../components/Tag';
 import { Text } from '../../../components/Text';

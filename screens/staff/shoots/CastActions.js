@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button, ButtonRow } from '../../../components/Button';
-import { CheckRow } from '../../../components/CheckRow';
 import { IconButton } from '../../../components/IconButton';
+import { CheckRow } from '../../../components/Row';
 import { Spread } from '../../../components/Spread';
 import { Text } from '../../../components/Text';
 import { t } from '../../../functions/shared/language.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { FirstRead } from '../../../components/FirstRead';
+import { FirstRead } from '../../../components/Loaded';
 import { MergingFormPage } from '../../../components/MergingFormPage';
 import { readDay } from '../../../functions/shared/days.js';
 import { t } from '../../../functions/shared/language.js';

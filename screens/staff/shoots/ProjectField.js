@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { SelectField } from '../../../components/fields/SelectField';
+import { SelectField } from '../../../components/fields/Select';
 import { TextField } from '../../../components/fields/TextField';
 import { t } from '../../../functions/shared/language.js';
 import { projectSource, projectsSource } from '../../../src/firebase/projects';

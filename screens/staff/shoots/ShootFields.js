@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { DayField } from '../../../components/fields/DayField';
 import { MemberPickerField } from '../../../components/fields/MemberPickerField';
-import { SelectField } from '../../../components/fields/SelectField';
+import { SelectField } from '../../../components/fields/Select';
 import { TextField } from '../../../components/fields/TextField';
 import { Notice } from '../../../components/Notice';
 import { SectionTitle } from '../../../components/SectionTitle';
@@ -10,7 +10,7 @@ import { t } from '../../../functions/shared/language.js';
 import { LIMITS } from '../../../functions/shared/limits.js';
 import { CAST_STATUSES } from '../../../functions/shared/shoots/schemas.js';
 import { SHOOT_KINDS, SHOOT_STATUSES } from '../../../functions/shared/shoots/terms.js';
-import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
+import { useMemberLookup } from '../../../src/hooks/useRoster';
 import { NotJoinedNotice } from '../accounts/inviting';
 import { Cell, Cells, FieldRows } from './FieldRows';
 import { shootField } from './fieldWords';

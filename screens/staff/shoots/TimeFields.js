@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { DayField } from '../../../components/fields/DayField';
-import { SelectField } from '../../../components/fields/SelectField';
+import { SelectField } from '../../../components/fields/Select';
 import { TextField } from '../../../components/fields/TextField';
 import { Notice } from '../../../components/Notice';
 import { readClock } from '../../../functions/shared/clock.js';
@@ -12,7 +12,7 @@ import { datesOfDraft, readDraftTimes, shiftTimes } from '../../../functions/sha
 import { placeEnd, placeSchedule, shiftOfOwnCall } from '../../../functions/shared/shoots/schedule.js';
 import { nameDayShift } from '../../../functions/shared/shoots/timeline.js';
 import { zoneChoices } from '../../../functions/shared/timeZones.js';
-import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
+import { useMemberLookup } from '../../../src/hooks/useRoster';
 import { localDay } from '../../../utils/dates';
 import { settings } from '../../../utils/settings';
 import { joinFacts } from '../../../utils/words';

@@ -2,7 +2,7 @@ import { showDay } from '../../../functions/shared/days.js';
 import { labelsOf } from '../../../functions/shared/language.js';
 import { EMPTY_SHOOT_DRAFT } from '../../../functions/shared/shoots/draft.js';
 import { nameShootDay, showTerm } from '../../../functions/shared/shoots/terms.js';
-import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
+import { useMemberLookup } from '../../../src/hooks/useRoster';
 
 /** What the editor calls each field of a draft. */
 export const SHOOT_LABELS = labelsOf('shoots.field', Object.keys(EMPTY_SHOOT_DRAFT));

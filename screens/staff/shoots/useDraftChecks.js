@@ -9,7 +9,7 @@ import {
 } from '../../../functions/shared/shoots/draft.js';
 import { daysOf, hasStarted } from '../../../functions/shared/shoots/schedule.js';
 import { isOn, showTerm } from '../../../functions/shared/shoots/terms.js';
-import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
+import { useMemberLookup } from '../../../src/hooks/useRoster';
 import { joinFacts } from '../../../utils/words';
 import { listClashes, useClashes } from './useClashes';
 

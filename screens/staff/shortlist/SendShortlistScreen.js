@@ -18,7 +18,7 @@ import { bindSizes, showKeySizes } from '../../../functions/shared/measurements/
 import { tidyLine } from '../../../functions/shared/text.js';
 import { membersByIdSource } from '../../../src/firebase/members';
 import { useLive } from '../../../src/hooks/useLive';
-import { useUnits } from '../../../src/hooks/useUnits';
+import { useUnits } from '../../../src/hooks/usePreference';
 import { localDay } from '../../../utils/dates';
 import { ShortlistChecks } from './ShortlistChecks';
 import { shortlistPaper, shortlistText } from './shortlistPaper';

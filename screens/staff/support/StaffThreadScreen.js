@@ -1,7 +1,7 @@
 import { Button } from '../../../components/Button';
 import { t } from '../../../functions/shared/language.js';
 import { closeThread, replyToThread } from '../../../src/firebase/threads';
-import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
+import { useMemberLookup } from '../../../src/hooks/useRoster';
 import { useSubmit } from '../../../src/hooks/useSubmit';
 import { firstNameOf } from '../../../utils/words';
 import { ThreadPage, useThread } from '../../support/ThreadPage';

@@ -4,8 +4,8 @@ import { Page } from '../../../components/Page';
 import { Row } from '../../../components/Row';
 import { t } from '../../../functions/shared/language.js';
 import { closedThreadsSource, ongoingThreadsSource } from '../../../src/firebase/threads';
-import { useMemberLookup } from '../../../src/hooks/useMemberLookup';
 import { usePagedLive } from '../../../src/hooks/usePagedLive';
+import { useMemberLookup } from '../../../src/hooks/useRoster';
 import { ThreadRow } from '../../support/ThreadRow';
 
 export function SupportInbox() {

@@ -1,6 +1,6 @@
 // From a file's bytes to its tables, as `[{ name, lines: [{ number, cells }] }]` with every cell as text.
 import chardet from 'chardet';
-import { strFromU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
 import { MEGABYTE } from '../shared/files.js';

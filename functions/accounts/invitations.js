@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import * as logger from 'firebase-functions/logger';
 import * as z from 'zod';
 import { auth, db, FieldValue } from '../core/admin.js';
@@ -76,7 +77,8 @@ function endInvitation(memberId, isSent) {
 export const invitation = {
   async compose(member, facts, now) {
     if (member.invitation === 'queued' && member.status !== 'inactive') {
-      return { to: [member.signInEmail], ...(await issueTemporaryPassword(member, now)) };
+      // Each attempt voids the last one's password, so a mailbox must not drop it as a second copy.
+      return { to: [member.signInEmail], mailId: randomUUID(), ...(await issueTemporaryPassword(member, now)) };
     }
     await endInvitation(member.id, false);
     return null;

@@ -60,6 +60,9 @@ export const finishPasswordChange = {
 export async function acceptResetPasswords(now, pageToken) {
   const page = await auth.listUsers(USERS_PER_PAGE, pageToken);
   const isRecent = (user) => user.metadata.lastSignInTime && validAfterOf(user) * 1000 > now.getTime() - DAY_MS;
-  await attemptEach(page.users.filter(isRecent), acceptNewPassword);
+  const recent = page.users.filter(isRecent);
+  const known = recent.length > 0 ? await db.getAll(...recent.map(({ uid }) => credentialsRef(uid))) : [];
+  const moved = recent.filter((user, place) => validAfterOf(user) > known[place].get('validAfter'));
+  await attemptEach(moved, acceptNewPassword);
   if (page.pageToken) await acceptResetPasswords(now, page.pageToken);
 }

@@ -18,7 +18,7 @@ async function sendToEach(send, { to, ...mail }, { mailId, served = [] }) {
   for (const [place, address] of [...new Set(to)].entries()) {
     if (served.includes(address)) continue;
     try {
-      await send({ ...mail, to: address, mailId: `${mailId}.${place}` });
+      await send({ ...mail, to: address, mailId: `${mail.mailId ?? mailId}.${place}` });
       outcomes.push({ address });
     } catch (error) {
       logger.warn('A mail was not delivered', { code: error.code, status: error.responseCode });

@@ -69,6 +69,11 @@ const WHOLE_LIBRARY = {
   regex: '^(date-fns|@expo/vector-icons|libphonenumber-js)$',
   message: 'Import the one part you need: Metro bundles the rest too.',
 };
+const SERVER_ONLY_FILTER = {
+  regex: '^firebase/firestore$',
+  importNames: ['where'],
+  message: 'Take it from ./sources, so that saved lists apply it too.',
+};
 const CATALOGUES = 'functions/shared/words/*.js';
 /** Words that people type, which a reader looks up. Nobody is shown them. */
 const VOCABULARIES = ['**/vocabulary/*.js', '**/vocabulary.js'];
@@ -142,7 +147,7 @@ module.exports = defineConfig([
   },
   { files: START_UP, rules: forbid(FIREBASE, WHOLE_LIBRARY) },
   { files: filesIn(LAYERS), rules: forbid(FIREBASE, ADAPTER, WHOLE_LIBRARY) },
-  { files: filesIn(['src/firebase']), rules: forbid(ADAPTER, WHOLE_LIBRARY) },
+  { files: filesIn(['src/firebase']), rules: forbid(ADAPTER, WHOLE_LIBRARY, SERVER_ONLY_FILTER) },
   {
     files: filesIn(['functions/shared']),
     rules: forbid({ regex: '^(@?firebase|react|expo|node:)', message: 'Shared rules load anywhere.' }, WHOLE_LIBRARY),

@@ -1,3 +1,4 @@
+// eslint-disable-next-line no-restricted-imports -- this file wraps `where`
 import { collection, doc, onSnapshot, query, Timestamp, where as whereOnServer } from 'firebase/firestore';
 import { firebase } from './client';
 

@@ -9,20 +9,24 @@ import { html } from './template';
 // The class names the number of pictures: the fewer there are, the more room the sizes get.
 const STYLE = `
   .pictures { display: grid; grid-auto-flow: column; grid-auto-columns: minmax(0, 1fr); gap: 8px; margin-bottom: 14px; }
-  .pictures figure { position: relative; padding-top: 133.3%; border-radius: 10px; overflow: hidden; background: var(--wash); }
-  .pictures img { position: absolute; top: 0; width: 100%; height: 100%; object-fit: contain; }
-  .card .facts { grid-template-columns: repeat(6, minmax(0, 1fr)); gap: 8px 10px; }
-  .card .facts + .facts { margin-top: 10px; padding-top: 10px; border-top: 1px solid var(--rule); }
+  .pictures figure { position: relative; padding-top: 133.3%; border-radius: 10px; background: var(--wash); }
+  .pictures img { position: absolute; top: 0; width: 100%; height: 100%; border-radius: 10px; object-fit: contain; }
+  .card { --columns: 3; --air: 14px; --large: 30px; }
+  .card .facts { grid-template-columns: repeat(var(--columns), minmax(0, 1fr)); gap: var(--air) 10px; }
+  .card .facts + .facts { margin-top: var(--air); padding-top: var(--air); border-top: 1px solid var(--rule); }
   .card .value { font-weight: bold; }
-  .card .key .value { font-size: 21px; }
+  .card .key .value { font-size: var(--large); }
   .card .further dd { display: inline; }
-  .card .facts.about { display: flex; flex-wrap: wrap; gap: 8px 28px; overflow-wrap: anywhere; }
+  .card .about { display: flex; flex-wrap: wrap; column-gap: 28px; overflow-wrap: anywhere; }
+  .card .braSize { grid-column: span 2; }
+  .with-0 { --air: 22px; --large: 38px; font-size: 16px; }
+  .with-1 { --columns: 2; --large: 26px; display: grid; grid-template-columns: 58% minmax(0, 1fr); gap: 22px; }
+  .with-1 figure { padding: 0; background: none; }
+  .with-1 .pictures img { position: static; height: auto; max-height: 660px; }
+  .with-2, .with-5 { --columns: 6; --air: 9px; --large: 21px; }
+  .with-3 .further, .with-4 .further { --columns: 6; }
   .with-5 .pictures { grid-auto-flow: row; grid-template-columns: repeat(4, minmax(0, 1fr)); }
   .with-5 figure:first-child { grid-area: span 2 / span 2; padding-top: 0; }
-  .with-1 { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 20px; align-items: start; }
-  .with-0 .key, .with-1 .facts, .with-3 .key, .with-4 .key { grid-template-columns: repeat(3, minmax(0, 1fr)); row-gap: 14px; }
-  .with-0 .key .value, .with-3 .key .value, .with-4 .key .value { font-size: 32px; }
-  .with-0 .further dd, .with-1 .further dd { display: block; }
 `;
 
 /** "24 years old · Model, Actor". */
@@ -43,7 +47,7 @@ export function describeCardDates({ confirmedAt }, pictures = []) {
   const times = pictures.map(({ takenAt }) => takenAt).filter(Boolean);
   const days = times.length > 0 && [...new Set([Math.min(...times), Math.max(...times)].map(dayOf))].join(' – ');
   return [
-    confirmedAt ? t('print.card.confirmed', { day: dayOf(confirmedAt) }) : t('print.card.unconfirmed'),
+    confirmedAt ? t('print.card.confirmed', { day: dayOf(confirmedAt) }) : t('print.card.missing.sizes'),
     days && t('print.card.polaroids', { days }),
     t('print.card.sizeSystem'),
   ]
@@ -53,7 +57,7 @@ export function describeCardDates({ confirmedAt }, pictures = []) {
 
 function factList(className, facts) {
   const item = ({ field, label, shown, beside }) => html`
-    <div>
+    <div class="${field}">
       <dt>${label}</dt>
       <dd class="value">${field === 'showreel' ? html`<a href="${shown}">${new URL(shown).hostname}</a>` : shown}</dd>
       <dd class="muted">${bindSizes(beside)}</dd>

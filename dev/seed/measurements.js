@@ -39,7 +39,7 @@ export default async function seed({ staff, member }) {
   }
   await actAs(staff, 'editMember', {
     memberId: member.id,
-    changes: { ...WARDROBE, weightKg: 57.5, marks: 'Pierced ears' },
+    changes: { ...WARDROBE, weightKg: 57.5, marks: 'Kulakları delik' },
   });
   await actAs(staff, 'askForFresh', { topic: 'sizes', memberIds: [member.id] });
 }

@@ -96,6 +96,9 @@ export function MeasurementField({ editor, field, isAlone = false, onSubmitEditi
           </View>
         ))}
       </View>
+      {boxes.includes('in') && (isAlone || isPair) && !problem && (
+        <Text variant="hint">{t('measurements.form.inchParts')}</Text>
+      )}
       {isPair && Boolean(problem?.error) && (
         <Text variant="hint" tone="danger" role="alert">
           {problem.error}

@@ -29,6 +29,11 @@ import { useProfile } from '../../src/hooks/useProfile';
 import { localDay } from '../../utils/dates';
 import { SizeLines } from './SizeLines';
 
+const WHERE_TO_REFRESH = [
+  { topic: 'sizes', screen: 'EditMeasurements' },
+  { topic: 'polaroids', screen: 'Polaroids' },
+];
+
 export function SizeCardScreen({ navigation, route }) {
   const memberId = route.params?.memberId;
   const profile = useProfile(memberId);
@@ -53,13 +58,10 @@ export function SizeCardScreen({ navigation, route }) {
 
 function SharePage({ profile, memberId }) {
   const member = profile.data;
-  const navigation = useNavigation();
   const sharing = useSharing();
   const now = useNow();
   const [units] = useUnits();
   const view = sharing.inChosenLanguage(() => clientViewOf(member, localDay(now), units));
-  const link = (label, screen) => ({ label, onPress: () => navigation.navigate(screen, { memberId }) });
-  const sizes = freshnessOf(member, now);
 
   const composePdf = (pictures) => ({
     title: t('print.card.fileName', { name: view.name }),
@@ -78,24 +80,26 @@ function SharePage({ profile, memberId }) {
       <CopyAge live={profile} />
       <ShareLanguage />
       <NoContactNotice sharing={sharing} />
-      {sizes !== 'fresh' && (
-        <Notice
-          icon="time-outline"
-          message={sizes === 'stale' ? t('freshness.stale.sizes') : t('print.card.unconfirmed')}
-          action={link(t('print.card.checkSizes'), 'EditMeasurements')}
-        />
-      )}
-      {freshnessOf(member, now, 'polaroids') === 'missing' && (
-        <Notice
-          icon="camera-outline"
-          message={t('print.card.noPolaroids')}
-          action={link(t('print.card.addPolaroids'), 'Polaroids')}
-        />
-      )}
+      <CardGaps member={member} memberId={memberId} now={now} />
       <Text variant="hint">{t('print.card.privacy')}</Text>
       <Preview view={view} sharing={sharing} />
     </Page>
   );
+}
+
+function CardGaps({ member, memberId, now }) {
+  const navigation = useNavigation();
+  return WHERE_TO_REFRESH.map(({ topic, screen }) => {
+    const state = freshnessOf(member, now, topic);
+    if (state === 'fresh') return null;
+    return (
+      <Notice
+        key={topic}
+        message={state === 'stale' ? t(`freshness.stale.${topic}`) : t(`print.card.missing.${topic}`)}
+        action={{ label: t(`print.card.refresh.${topic}`), onPress: () => navigation.navigate(screen, { memberId }) }}
+      />
+    );
+  });
 }
 
 function Preview({ view, sharing: { agency, inChosenLanguage } }) {

@@ -1,12 +1,20 @@
 import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import * as z from 'zod';
 import { KEY_MEASUREMENTS, MEASUREMENT_GROUPS, perMeasurement } from '../../functions/shared/measurements/catalogue.js';
-import { measurementFormSchema, reviewMeasurements } from '../../functions/shared/measurements/entries.js';
+import { reviewMeasurements } from '../../functions/shared/measurements/entries.js';
 import { findMissingKeySizes, isAskedOf } from '../../functions/shared/measurements/wearer.js';
+import { personalSchema } from '../../functions/shared/profile.js';
 import { useEditor } from '../../src/hooks/useEditor';
 
 const UNTOUCHED = { ...perMeasurement(() => null), confirmsSizes: null };
 const TOP_TO_BOTTOM = Object.values(MEASUREMENT_GROUPS).flat();
+
+/** `reviewMeasurements` judges the entries. A stored birth date is not judged, since its field may not be on screen. */
+function schemaFor(member) {
+  const newDay = z.string().transform((day) => (day === member.birthDate ? '' : day));
+  return z.looseObject({ birthDate: newDay.pipe(personalSchema.shape.birthDate) });
+}
 
 const pickWearer = (source, empty) =>
   Object.fromEntries(['sizeChart', 'gender', 'birthDate'].map((field) => [field, source[field] || empty]));
@@ -23,7 +31,7 @@ export function useMeasurementEditor(profile, { checked = [], startAt } = {}) {
   const [attention, setAttention] = useState({ field: startAt });
 
   const editor = useEditor({
-    schema: measurementFormSchema,
+    schema: schemaFor(member),
     values: { ...UNTOUCHED, ...pickWearer(member, '') },
     save({ changed: { confirmsSizes: ticked, ...changed }, resent }) {
       const isNews = ([field, value]) => resent.includes(field) || value !== (member[field] ?? null);

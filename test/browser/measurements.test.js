@@ -149,3 +149,14 @@ test('what staff record shows in the history for both, with weight only after a 
     await viewer.sees('57 kg → 58 kg');
   }
 });
+
+test('values from a later release show neutrally, block no save and survive it', async ({ openPhone }) => {
+  const later = { gender: 'later', sizeChart: 'later', hairColor: 'later', confirmedBy: 'later' };
+  const { member, phone } = await openProfile(openPhone, { ...confirmedSizes(new Date()), ...later });
+  await phone.sees('Confirmed today');
+  await phone.tap('Edit measurements');
+  await phone.fill({ Waist: '61' });
+  await phone.tap('Save');
+  await phone.sees('Saved');
+  expect(await stored(member)).toMatchObject({ ...later, waistCm: 61 });
+});

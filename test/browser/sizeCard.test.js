@@ -1,3 +1,4 @@
+import { SKILLS, SPOKEN_LANGUAGES } from '../../functions/shared/talents.js';
 import { db } from '../support/database.js';
 import { actAs, addPerson, addStaff } from '../support/people.js';
 import { addPictures, newFileKey } from '../support/sampleFiles.js';
@@ -7,13 +8,13 @@ import { expect, test } from './support/test.js';
 
 const SLOTS = ['face', 'half', 'full', 'hairUp', 'side'];
 const CLIPBOARD = { permissions: ['clipboard-read', 'clipboard-write'] };
-const CONTACT = { phone: '+902120000000', whatsapp: '+905320000000', email: 'booking@example.com' };
+const CONTACT = { phone: '+902122340000', whatsapp: '+905320000000', email: 'booking@example.com' };
 const MEMBER = {
   ...{ fullName: 'Şükrü <b>Işık</b>', gender: 'male', hairColor: 'brown', eyeColor: 'hazel' },
   ...{ heightCm: 188, chestCm: 100.5, waistCm: 79, hipsCm: 96, size: '50', shoeSize: 43.5, suitSize: '50/52' },
   ...{ inseamCm: 88, outseamCm: 114, neckCm: 39, shoulderCm: 46, sleeveCm: 91, headCm: 58, braSize: '90A' },
-  ...{ jeansWaist: 31, jeansLength: 34, talents: ['model', 'actor'], spokenLanguages: ['turkish', 'english'] },
-  ...{ skills: ['riding', 'swimming'], showreelUrl: 'https://vimeo.com/123' },
+  ...{ jeansWaist: 31, jeansLength: 34, talents: ['model', 'actor'], spokenLanguages: Object.keys(SPOKEN_LANGUAGES) },
+  ...{ skills: Object.keys(SKILLS), showreelUrl: 'https://vimeo.com/123' },
   measuredAt: new Date('2024-03-02T10:00:00Z'),
 };
 const PRIVATE = {
@@ -34,7 +35,7 @@ test("the card has the sizes and the agency's contact, nothing private, and is o
   openPhone,
 }, testInfo) => {
   const member = await addPerson({ ...MEMBER, ...PRIVATE });
-  await actAs(await addStaff(), 'saveAgencyContact', CONTACT);
+  await actAs(await addStaff(), 'saveAgencyContact', { changes: CONTACT });
   const phone = await openPhone(member, CLIPBOARD);
   await phone.tapTab('Profile');
   await phone.tap('Share size card');
@@ -56,7 +57,7 @@ test("the card has the sizes and the agency's contact, nothing private, and is o
       `6'2"`,
       '≈ UK 40 · US 40',
       'Sizes confirmed 2 March 2024',
-      '+90 212 000 00 00',
+      '+90 212 234 00 00',
       CONTACT.email,
     ])
       expect(words).toContain(fact);
@@ -121,7 +122,10 @@ test('a PDF whose photos are slow shows its progress and can be cancelled', asyn
 
 test('a card that was opened once can be shared with no signal', async ({ openPhone }) => {
   const member = await addPerson(KEY_SIZES);
-  await Promise.all([addPictures(member.id, ['face']), actAs(await addStaff(), 'saveAgencyContact', CONTACT)]);
+  await Promise.all([
+    addPictures(member.id, ['face']),
+    actAs(await addStaff(), 'saveAgencyContact', { changes: CONTACT }),
+  ]);
   const phone = await openPhone(member);
   await phone.visit('/measurements/card');
   await phone.sees(CONTACT.email);

@@ -1,10 +1,7 @@
 // An entry is what was typed for one measurement: `{ texts, units, isKept }`, with one text a box.
 // An untouched field has none, so that no change of units can reach its stored value.
-import * as z from 'zod';
-import { acceptReading, optionalChoice } from '../fields.js';
 import { showNumber } from '../language.js';
-import { personalSchema } from '../profile.js';
-import { MEASUREMENT_FIELDS, MEASUREMENTS, perMeasurement, SIZE_CHARTS } from './catalogue.js';
+import { MEASUREMENT_FIELDS, MEASUREMENTS } from './catalogue.js';
 import { readMeasurement } from './read.js';
 import { amountsOf, showMeasurement } from './show.js';
 import { findSlips } from './slips.js';
@@ -25,16 +22,6 @@ export function readMeasurementEntry(field, { texts: [first = '', inches = ''], 
   if (!feet || !inches.trim()) return readMeasurement(field, first, units, member);
   return readMeasurement(field, feet[1] ? `${feet[1]}'${inches}` : `${inches} in`, units);
 }
-
-export const measurementFormSchema = z.object({
-  ...perMeasurement((field) =>
-    z.any().transform((entry, context) => entry && acceptReading(readMeasurementEntry(field, entry), context)),
-  ),
-  sizeChart: optionalChoice(SIZE_CHARTS),
-  confirmsSizes: z.boolean().nullable(),
-  gender: personalSchema.shape.gender,
-  birthDate: personalSchema.shape.birthDate,
-});
 
 /**
  * The `values` that the entries give, and by field the `problems` to settle before saving:

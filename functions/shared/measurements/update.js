@@ -19,7 +19,7 @@ export function buildSizesUpdate(changes, { by, serverTime, confirmsSizes }) {
 /** The server's side of what the security rules ask of a member's own save. */
 export function checkSizesUpdate(member, changes, { confirmsSizes }) {
   const after = { ...member, ...changes };
-  const field = MEASUREMENT_FIELDS.find((name) => changes[name] && !mayHold(after, name));
-  if (field) throw new Refusal(t('measurements.error.adultsOnly'), { field });
+  const isForbidden = (field) => changes[field] && !mayHold(after, field);
+  if (MEASUREMENT_FIELDS.some(isForbidden)) throw new Refusal(t('measurements.error.adultsOnly'));
   if (confirmsSizes && findMissingKeySizes(after).length > 0) throw new Refusal(t('measurements.error.incomplete'));
 }

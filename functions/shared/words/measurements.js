@@ -159,11 +159,11 @@ export default {
     },
     jeansWaist: {
       en: 'The W number on the label of jeans that fit well, such as 27.',
-      tr: 'Size tam olan kotun etiketindeki W numarasını yazın: 27 gibi.',
+      tr: 'Üzerinize tam olan kotun etiketindeki W numarasını yazın: 27 gibi.',
     },
     jeansLength: {
       en: 'The L number on the label of jeans that fit well, such as 32.',
-      tr: 'Size tam olan kotun etiketindeki L numarasını yazın: 32 gibi.',
+      tr: 'Üzerinize tam olan kotun etiketindeki L numarasını yazın: 32 gibi.',
     },
     suitSize: { en: 'The Turkish or EU jacket size, such as 50.', tr: 'TR/EU ceket bedenini yazın: 50 gibi.' },
     braSize: {
@@ -279,6 +279,10 @@ export default {
     },
     example: { en: 'e.g. {{example}}', tr: 'ör. {{example}}' },
     lastTime: { en: 'last time {{value}}', tr: 'önceki {{value}}' },
+    inchParts: {
+      en: 'Type ¼, ½ and ¾ as decimals, such as 9.5.',
+      tr: 'Buçuk ve çeyrekleri ondalıklı yazın: 9,5 gibi.',
+    },
     showWeight: { en: 'Show weight', tr: 'Kiloyu göster' },
     hideWeight: { en: 'Hide weight', tr: 'Kiloyu gizle' },
     ownPrivacy: {
@@ -334,6 +338,6 @@ export default {
     },
     removed: { en: 'removed', tr: 'silindi' },
     trend: { en: '{{label}} over time: {{values}}', tr: '{{label}}, eskiden yeniye: {{values}}' },
-    from: { en: 'from {{value}}', tr: 'ilk ölçü {{value}}' },
+    from: { en: 'from {{value}}', tr: 'başlangıç {{value}}' },
   },
 };

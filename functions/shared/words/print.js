@@ -29,20 +29,24 @@ export default {
       en: 'Only what is on this card is shared: no weight, birth date, address or phone.',
       tr: 'Yalnızca bu karttakiler paylaşılır. Kilo, doğum tarihi, adres ve kişisel telefon kartta yer almaz.',
     },
-    noPolaroids: {
-      en: 'Clients ask for polaroids with the sizes.',
-      tr: 'Müşteriler ölçülerle birlikte polaroid de ister.',
+    missing: {
+      sizes: { en: 'Sizes not yet confirmed.', tr: 'Ölçüler henüz kontrol edilmedi.' },
+      polaroids: {
+        en: 'Clients ask for face, half-length and full-length polaroids.',
+        tr: 'Müşteriler yüz, yarım boy ve tam boy polaroid ister.',
+      },
     },
-    addPolaroids: { en: 'Add polaroids', tr: 'Polaroid ekle' },
-    checkSizes: { en: 'Check them', tr: 'Kontrol et' },
+    refresh: {
+      sizes: { en: 'Check them', tr: 'Kontrol et' },
+      polaroids: { en: 'Take them', tr: 'Polaroid çek' },
+    },
     age: { en: { one: '{{count}} year old', other: '{{count}} years old' }, tr: '{{count}} yaş' },
     ability: {
       languages: { en: 'Languages', tr: 'Diller' },
-      skills: { en: 'Skills', tr: 'Beceriler' },
+      skills: { en: 'Skills', tr: 'Yetenekler' },
       showreel: { en: 'Showreel', tr: 'Tanıtım videosu' },
     },
     confirmed: { en: 'Sizes confirmed {{day}}.', tr: 'Son ölçü kontrolü: {{day}}.' },
-    unconfirmed: { en: 'Sizes not yet confirmed.', tr: 'Ölçüler henüz kontrol edilmedi.' },
     polaroids: { en: 'Polaroids taken {{days}}.', tr: 'Polaroid tarihi: {{days}}.' },
     sizeSystem: {
       en: 'Sizes are Turkish/EU; equivalents vary by brand.',

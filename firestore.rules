@@ -209,7 +209,8 @@ service cloud.firestore {
         return (edited == changed || confirmsSizes(data))
           && (details == edited
             || (data.measuredBy == 'member' && hasValidMeasurements(data, measurements.difference(changed))))
-          && (data.get('braSize', null) == null || !isYoungerThan(18, data.get('birthDate', null)))
+          && (!changed.hasAny(['braSize', 'birthDate']) || data.get('braSize', null) == null
+            || !isYoungerThan(18, data.get('birthDate', null)))
           && data.updatedAt == request.time
           && (details.hasOnly(['updatedAt']) || hasValidDetails(data, details));
       }

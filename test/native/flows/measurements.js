@@ -61,8 +61,10 @@ test("a number pad is enough for another country's shoe size", async () => {
   expect(await backend.readRecord(`members/${member.id}`)).toMatchObject({ shoeSize: 44, suitSize: '50' });
 });
 
-test('the size card goes to the share sheet as a named PDF, and a failure is told', async () => {
-  await openApp(await backend.addPerson({ heightCm: 178 }));
+test('the size card goes to the share sheet as a named PDF with its polaroids, and a failure is told', async () => {
+  const member = await backend.addPerson({ heightCm: 178, showreelUrl: 'https://vimeo.com/123' });
+  await backend.addPictures(member.id, ['face', 'full']);
+  await openApp(member);
   await visit('measurements/card');
   printToFileAsync.mockRejectedValueOnce(new Error('No space left'));
   await tap('Share PDF');
@@ -75,7 +77,19 @@ test('the size card goes to the share sheet as a named PDF, and a failure is tol
   });
   await tap('Share PDF');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [{ html }] = printToFileAsync.mock.lastCall;
+  expect(html.match(/src="data:image\/jpeg;base64,/g)).toHaveLength(2);
+  expect(html).toContain('>vimeo.com</a>');
   const [uri, { mimeType }] = shareAsync.mock.lastCall;
   expect([decodeURI(uri).split('/').at(-1), mimeType]).toEqual(['İpek Işık size card.pdf', 'application/pdf']);
   await waitFor(() => expect(printed.exists).toBe(false));
+});
+
+test('a request for polaroids shows on Home, and leads to them', async () => {
+  const member = await backend.addPerson();
+  await backend.actAs(await backend.addStaff(), 'askForFresh', { topic: 'polaroids', memberIds: [member.id] });
+  await openApp(member);
+  await sees('Still to take: Face, Half length, Full length.');
+  await tap('Take polaroids');
+  await sees('Hair up');
 });

@@ -28,11 +28,3 @@ export const hasBrokenCharacter = (text) => /[\ud800-\udfff]/.test(text.replace(
 export function lowerAscii(text) {
   return text.replace(/[İı]/g, 'i').toLowerCase();
 }
-
-export function groupThousands(whole) {
-  return String(whole).replace(/\B(?=(\d{3})+$)/g, ',');
-}
-
-export function countOf(count, noun, plural = `${noun}s`) {
-  return `${groupThousands(count)} ${count === 1 ? noun : plural}`;
-}

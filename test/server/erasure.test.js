@@ -1,23 +1,23 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { seedAgency } from '../../dev/seed/index.js';
-import { runSweep } from '../../functions/areas.js';
-import { ERASURE_STEPS } from '../../functions/deletion/erasure.js';
+import { memberData, runSweep } from '../../functions/areas.js';
+import { queueMail } from '../../functions/mail/outbox.js';
 import { logMeasurementChange } from '../../functions/measurements/measurementLog.js';
 import { DAY_MS } from '../../functions/shared/days.js';
 import { receiveMessage } from '../../functions/support/receiveMessage.js';
 import { db, readRecord } from '../support/database.js';
 import { askForDeletion } from '../support/deletion.js';
-import { findTraces, readEverything } from '../support/everything.js';
+import { findTraces, readEverything, readOnceQuiet } from '../support/everything.js';
 import { deliverWebhook, webhookFor } from '../support/gateway.js';
 import { mailTo } from '../support/mailbox.js';
 import { actAs } from '../support/people.js';
 import { addFile } from '../support/sampleFiles.js';
-import { eventually, resetAgency } from '../support/stack.js';
+import { resetAgency } from '../support/stack.js';
 
-const EVERY_KIND = `auth balances contracts credentials deletionRequests files files/chunks installmentPlans invitations
-  ledger members members/measurementLog notifications nutrition offers outbox projects shootAcks shoots freshnessRequests
-  sweeps threads threads/messages`.split(/\s+/);
+const EVERY_KIND = `allowances auth balances bookings contracts credentials daysOff deletionRequests files files/chunks
+  files/previews freshnessRequests installmentPlans invitations ledger members members/measurementLog notifications
+  nutrition offers outbox projects rosterIndex shoots staffNotes sweeps threads threads/messages`.split(/\s+/);
 
 const kindOf = (path) => path.replace(/\/[^/]+(\/|$)/g, '$1');
 
@@ -28,25 +28,14 @@ async function addRareRecords({ staff, member, members }) {
   await actAs(staff, 'rejectDeletion', { id: await askForDeletion(member), reason: `${member.fullName} stays.` });
 
   const batch = db.batch();
-  const unsent = { subject: 'A new shoot', attempts: 1, dueAt: new Date(Date.now() + DAY_MS) };
-  batch.set(db.doc('outbox/own'), { ...unsent, memberIds: [member.id] });
-  batch.set(db.doc('outbox/shared'), { ...unsent, memberIds: [member.id, members[1].id] });
+  const unsent = { key: 'unsent', letter: 'notice', now: new Date(Date.now() + DAY_MS) };
+  queueMail(batch, { ...unsent, memberIds: [member.id, members[1].id] });
+  queueMail(batch, { ...unsent, memberIds: [staff.id], facts: { aboutMemberId: member.id } });
   batch.set(db.doc('sweeps/paused'), { resumeAfter: member.id });
   // More than one commit erases.
   for (let count = 0; count < 120; count += 1) batch.set(db.collection('notifications').doc(), { memberId: member.id });
   await batch.commit();
   return payment.id;
-}
-
-function readOnceQuiet() {
-  return eventually(async () => {
-    const everything = await readEverything();
-    const ofKind = (kind) => Object.keys(everything).filter((path) => kindOf(path) === kind);
-    assert.deepEqual(ofKind('outbox'), ['outbox/own', 'outbox/shared']);
-    assert.ok(ofKind('threads').every((path) => everything[path].announcedAt));
-    assert.deepEqual(await readEverything(), everything);
-    return everything;
-  });
 }
 
 async function prepareErasure() {
@@ -70,7 +59,7 @@ async function arriveLate({ staff, member, threadId, paymentId }) {
   assert.equal(await deliverWebhook(await webhookFor(paymentId, { state: 'succeeded' })), 200);
   const isGone = /being erased|no longer exists/;
   await assert.rejects(addFile(memberId, 'photo'), isGone);
-  await assert.rejects(actAs(staff, 'replyToThread', { threadId, text: 'Goodbye' }), isGone);
+  await assert.rejects(actAs(staff, 'replyToThread', { threadId, lastSeenId: threadId, text: 'Goodbye' }), isGone);
 }
 
 async function assertErased({ member, id, before }) {
@@ -85,6 +74,7 @@ async function assertErased({ member, id, before }) {
   const theirs = findTraces(before, member);
   for (const [path, data] of Object.entries(before)) {
     const others = data.memberIds?.filter((memberId) => memberId !== member.id);
+    if (path.startsWith('roster')) continue;
     if (!theirs.includes(path)) assert.deepEqual(after[path], data);
     else if (others?.length > 0) assert.deepEqual(after[path].memberIds, others);
   }
@@ -93,13 +83,48 @@ async function assertErased({ member, id, before }) {
 }
 
 async function cutOffAfter(stepCount, erase) {
-  ERASURE_STEPS.splice(stepCount, 0, () => Promise.reject(new Error('Cut off')));
-  await assert.rejects(erase, /Cut off/).finally(() => ERASURE_STEPS.splice(stepCount, 1));
+  memberData.splice(stepCount, 0, { erase: () => Promise.reject(new Error('Cut off')) });
+  await assert.rejects(erase, /Cut off/).finally(() => memberData.splice(stepCount, 1));
+}
+
+/** What keeps Kulis running, and says nothing of a person that the rest does not. */
+const BOOKKEEPING = /^(allowances|auth|credentials|files|outbox|rosterIndex|sweeps)/;
+
+async function assertExported({ staff, member, members, before }) {
+  const [own, formal] = [
+    await actAs(member, 'exportOwnData'),
+    await actAs(staff, 'exportMemberData', { memberId: member.id }),
+  ];
+  const { staffNotes, ...shared } = formal.records;
+  assert.equal(staffNotes.length, 1);
+  assert.deepEqual(own.records, shared);
+
+  const json = JSON.stringify(formal);
+  const theirs = findTraces(before, member);
+  assert.deepEqual(
+    theirs.filter(
+      (path) => !BOOKKEEPING.test(path) && !before[path].aboutMemberId && !json.includes(path.split('/').at(-1)),
+    ),
+    [],
+  );
+  assert.deepEqual(
+    own.fileKeys.sort(),
+    theirs
+      .filter((path) => kindOf(path) === 'files')
+      .map((path) => before[path].key)
+      .sort(),
+  );
+  assert.deepEqual(
+    members.slice(1).filter(({ id }) => json.includes(id)),
+    [],
+  );
+  assert.match(own.records.profile[0].createdAt, /^\d{4}-.+Z$/);
 }
 
 describe('erasing a member who has data of every kind', () => {
-  test("leaves no trace of them and changes no one else's data, whatever arrives late", async () => {
+  test("removes what the export held, leaves no trace and changes no one else's data, whatever arrives late", async () => {
     const erasure = await prepareErasure();
+    await assertExported(erasure);
     const complete = () => actAs(erasure.staff, 'completeDeletion', { id: erasure.id });
     await complete();
     await arriveLate(erasure);
@@ -119,7 +144,7 @@ describe('erasing a member who has data of every kind', () => {
     await assert.rejects(actAs(staff, 'reactivateAccount', { memberId: member.id }), /being erased/);
     assert.deepEqual(await readEverything(), marked);
 
-    for (let stepCount = 1; stepCount <= ERASURE_STEPS.length; stepCount += 1) {
+    for (let stepCount = 1; stepCount <= memberData.length; stepCount += 1) {
       await cutOffAfter(stepCount, () => runSweep(now));
       assert.equal((await readRecord(`deletionRequests/${id}`)).status, 'pending');
     }

@@ -1,5 +1,7 @@
+import assert from 'node:assert/strict';
 import { unpackEntries } from '../../functions/shared/roster/entries.js';
 import { auth, db } from './database.js';
+import { eventually } from './stack.js';
 
 /** `listDocuments` also gives a missing document that still has subcollections. */
 async function readUnder(parent) {
@@ -13,6 +15,21 @@ async function readUnder(parent) {
 export async function readEverything() {
   const { users } = await auth.listUsers();
   return Object.fromEntries([...(await readUnder(db)), ...users.map((user) => [`auth/${user.uid}`, user.toJSON()])]);
+}
+
+/** Everything, once the triggers and the mail that is due have finished. */
+export function readOnceQuiet() {
+  const isUnderWay = ([path, data]) =>
+    path.startsWith('mailBells/') ||
+    (path === 'sweeps/mail' && data.heldUntil > 0) ||
+    (path.startsWith('outbox/') && data.dueAt.toDate() <= new Date()) ||
+    (path.startsWith('threads/') && data.status === 'open' && !data.announcedAt);
+  return eventually(async () => {
+    const everything = await readEverything();
+    assert.deepEqual(Object.entries(everything).filter(isUnderWay), []);
+    assert.deepEqual(await readEverything(), everything);
+    return everything;
+  }, 90 * 1000);
 }
 
 /** The paths of `everything` that name `member`, in the path itself or anywhere in the data. */

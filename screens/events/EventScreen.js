@@ -19,9 +19,10 @@ export function EventScreen({ route }) {
     <Page title={t('events.title')}>
       <Loaded live={useOwnEvent(route.params.id, uid)}>
         {(event) => (
-          <EventSummary event={event}>
+          <>
+            <EventSummary event={event} />
             {isWithdrawn(event) ? <Notice message={t('events.withdrawn')} /> : <Attendance event={event} />}
-          </EventSummary>
+          </>
         )}
       </Loaded>
     </Page>

@@ -12,8 +12,8 @@ import { t } from '../../functions/shared/language.js';
 import { showZone } from '../../functions/shared/timeZones.js';
 import { eventBadge, showEventEnd, showEventStart } from './wording';
 
-/** What differs from the terms that a guest has `seen` shows beside them. `children` go between place and notes. */
-export function EventSummary({ event, children }) {
+/** What differs from the terms that a guest has `seen` shows beside them. */
+export function EventSummary({ event }) {
   const { seen = event, venue, city, notes } = event;
   const badge = eventBadge(event);
   const hasNewPlace = seen.venue !== venue || seen.city !== city;
@@ -33,7 +33,6 @@ export function EventSummary({ event, children }) {
       <Row icon="location-outline" title={venue} subtitle={city}>
         <Former words={hasNewPlace && `${seen.venue}, ${seen.city}`} />
       </Row>
-      {children}
       {Boolean(notes) && (
         <Card title={t('events.field.notes')}>
           <NoteLines note={notes} />

@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
+import { Former } from '../../components/Former';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { space } from '../../components/theme';
-import { showList, t } from '../../functions/shared/language.js';
+import { colors, space } from '../../components/theme';
+import { t } from '../../functions/shared/language.js';
 import { answeredTogether, answerStateOf, canRunLate } from '../../functions/shared/shoots/bookings.js';
 import { callTermsOf, isCalledOff, isOn } from '../../functions/shared/shoots/terms.js';
 import { answerBookings } from '../../src/firebase/bookings';
 import { useSubmit } from '../../src/hooks/useSubmit';
-import { showDay } from '../../utils/dates';
+import { joinFacts } from '../../utils/words';
 import { RunningLateButton } from './RunningLate';
-import { showCallTime } from './wording';
+import { listChanges, nameUnusualDay, showCallTime, showPickup, showWeekday } from './wording';
 
 export const useAnswer = (bookings, answer) =>
   useSubmit(() => answerBookings(bookings, answer), { success: t('callSheet.answer.sent') });
@@ -45,12 +46,8 @@ export function CallAnswer({ booking, upcoming, now }) {
     return (
       <>
         <KnownAnswer booking={booking} />
-        {isOn(shoot) && (
-          <ButtonRow>
-            <Button compact {...declining} />
-            {late}
-          </ButtonRow>
-        )}
+        {late}
+        {isOn(shoot) && <Button compact variant="link" {...declining} />}
       </>
     );
   }
@@ -58,7 +55,7 @@ export function CallAnswer({ booking, upcoming, now }) {
     shoot.status === 'option' ? t('callSheet.answer.holding', { count: days.length }) : t('callSheet.answer.coming');
   return (
     <>
-      {days.length > 1 && <Text>{t('callSheet.answer.covers', { days: showList(days.map(showDayAndCall)) })}</Text>}
+      {days.length > 1 && <CoveredDays bookings={days.filter((day) => day !== booking)} />}
       <ButtonRow>
         {isOn(shoot) && <Button {...declining} disabled={answer.isBusy} />}
         <Button variant="primary" label={isOn(shoot) ? yes : t('callSheet.answer.cancelled')} {...agreeing} />
@@ -69,9 +66,31 @@ export function CallAnswer({ booking, upcoming, now }) {
   );
 }
 
-function showDayAndCall({ shoot, memberId }) {
-  const { date, callTime } = callTermsOf(shoot, memberId);
-  return callTime && isOn(shoot) ? `${showDay(date)} (${showCallTime(shoot, memberId)})` : showDay(date);
+/** An answer agrees to the terms of each of these days, so each shows them, with whatever has changed. */
+function CoveredDays({ bookings }) {
+  return (
+    <View style={styles.covered}>
+      <Text variant="label">{t('callSheet.answer.covers')}</Text>
+      {bookings.map((booking) => {
+        const { id, shoot, memberId } = booking;
+        // They all have the status that the card already shows.
+        const changes = listChanges(booking).filter(({ field }) => field !== 'status');
+        return (
+          <View key={id} accessible>
+            <Text variant="strong">
+              {joinFacts(showWeekday(callTermsOf(shoot, memberId).date), showCallTime(shoot, memberId))}
+            </Text>
+            <Text variant="hint">{joinFacts(nameUnusualDay(shoot), shoot.location, showPickup(shoot, memberId))}</Text>
+            {changes.map(({ field, label, from, to }) => (
+              <Text key={field} variant="hint" tone="accent">
+                {label}: {to} <Former words={from} />
+              </Text>
+            ))}
+          </View>
+        );
+      })}
+    </View>
+  );
 }
 
 /** Tells the member what the agency has heard from them, if that settles anything. */
@@ -88,5 +107,6 @@ export function KnownAnswer({ booking }) {
 }
 
 const styles = StyleSheet.create({
+  covered: { gap: space.xs, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.divider },
   known: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

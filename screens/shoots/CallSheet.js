@@ -18,11 +18,13 @@ import { RingButton, useAgencyPhone } from './ringing';
 import { ScheduleCard } from './ScheduleCard';
 import { useTicks } from './useTicks';
 
+const keepNumberWhole = (text) => text.replace(/(\d) (?=\d)/g, '$1\u00a0');
+
 /**
  * The cards under the call time, with the fields in `news` marked. Staff see them with no `memberId`, and with their
- * `photoAction`. A member's `calendarButton` joins the other buttons, and `children` follow those.
+ * `photoAction`. `children` come after all that is about this day.
  */
-export function CallSheet({ shoot, memberId, news = [], calendarButton, photoAction, children }) {
+export function CallSheet({ shoot, memberId, news = [], calendarButton, calendarNotice, photoAction, children }) {
   const navigation = useNavigation();
   const { openInApp } = useOpenLink();
   const isOver = shoot.closesAt <= useNow();
@@ -38,7 +40,7 @@ export function CallSheet({ shoot, memberId, news = [], calendarButton, photoAct
         <NoteLines note={directions} variant="hint" />
         {contacts.filter(Boolean).map((contact) => (
           <Text key={contact} variant="hint" selectable>
-            {contact}
+            {keepNumberWhole(contact)}
           </Text>
         ))}
       </Row>
@@ -57,12 +59,13 @@ export function CallSheet({ shoot, memberId, news = [], calendarButton, photoAct
           {agencyPhone && <RingButton label={t('callSheet.ringAgency')} phone={agencyPhone} />}
         </ButtonRow>
       )}
-      {children}
+      {calendarNotice}
       <ScheduleCard shoot={shoot} memberId={memberId} />
       {['prepNotes', 'costumeNotes'].map((field) => (
         <NotesCard key={field} shoot={shoot} field={field} mark={markOf(field)} hasTicks={Boolean(memberId)} />
       ))}
       {!isOver && photos}
+      {children}
       <Row
         icon="briefcase-outline"
         title={t('projects.title')}

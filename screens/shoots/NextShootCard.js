@@ -102,7 +102,7 @@ function LeadingShoot({ booking, now }) {
         <CallHeadline
           shoot={shoot}
           memberId={memberId}
-          caption={joinFacts(nameUnusualDay(shoot) ?? lead, showCallDay(shoot, memberId, now))}
+          caption={joinFacts(shoot.kind === 'shoot' ? lead : nameUnusualDay(shoot), showCallDay(shoot, memberId, now))}
           badge={shootBadge(shoot, booking)}
         >
           <Text variant="hint">{joinFacts(shoot.location || t('callSheet.noPlace'), showPickup(shoot, memberId))}</Text>

@@ -46,8 +46,7 @@ export function ShootScreen({ navigation, route }) {
   };
   const missing = { title: t('callSheet.off.notBooked'), message: t('callSheet.off.notBookedHint'), action: seeShoots };
   return (
-    // Another day of the job opens in this same screen, and must start at its top.
-    <Page key={route.params.id} title={nameShootDay(shoot ?? { kind: 'shoot' })} action={live.data?.isCast && share}>
+    <Page title={nameShootDay(shoot ?? { kind: 'shoot' })} action={live.data?.isCast && share}>
       <Loaded live={live} missing={missing}>
         {(booking) =>
           booking.isCast ? (
@@ -97,8 +96,13 @@ function OwnCallSheet({ booking, upcoming }) {
   return (
     <>
       <CallCard booking={booking} upcoming={upcoming} news={news} />
-      <CallSheet shoot={shoot} memberId={memberId} news={news} calendarButton={calendarButton}>
-        <CalendarNotice calendar={calendar} />
+      <CallSheet
+        shoot={shoot}
+        memberId={memberId}
+        news={news}
+        calendarButton={calendarButton}
+        calendarNotice={<CalendarNotice calendar={calendar} />}
+      >
         {otherDays.length > 0 && <SectionTitle title={t('callSheet.jobDays')} />}
         {otherDays.map((day) => (
           <DayRow key={day.id} booking={day} />

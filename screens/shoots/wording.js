@@ -22,8 +22,11 @@ export const showWeekday = (day) => showDay(day, { weekday: true });
 
 export const iconOf = ({ kind }) => KIND_ICONS[kind] ?? 'camera-outline';
 
-/** "Fitting" or "Shoot · Day 2 of 3"; nothing for a shoot of one day. */
-export const nameUnusualDay = (shoot) => (shoot.kind !== 'shoot' || shoot.dayNumber ? nameShootDay(shoot) : null);
+/** "Fitting" or "Day 2 of 3"; nothing for a shoot of one day. */
+export function nameUnusualDay(shoot) {
+  if (shoot.kind !== 'shoot') return nameShootDay(shoot);
+  return shoot.dayNumber ? t('callSheet.dayOf', { number: shoot.dayNumber, total: shoot.dayCount }) : null;
+}
 
 export const statusBadge = ({ status }) => ({
   label: labelOf(BOOKING_STATUSES, status),

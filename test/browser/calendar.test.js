@@ -118,6 +118,6 @@ test('staff mark days for a member, who can make them free again', async ({ open
   await phone.tap(/Unavailable · marked by the agency.*Still expected/);
   await phone.tap('Remove');
   await phone.answer('Remove');
-  await phone.sees('These days are free again');
+  await phone.sees('Days off removed');
   expect(await readAll('daysOff')).toEqual([]);
 });

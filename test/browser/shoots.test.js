@@ -98,7 +98,7 @@ test('a phone in New York shows, shares and files an Istanbul call in Istanbul t
   await phone.sees('Istanbul time');
   await phone.tap('See the booking');
   for (const words of ['Your call · Saturday 15 March 2098', '09:00', 'Istanbul time']) await phone.sees(words);
-  await phone.sees('Pickup 06:00 · until about 17:00');
+  await phone.sees('Pickup 06:00 · Until about 17:00');
 
   const map = new URL(await addressOpenedBy(phone, phone.button('Directions')));
   expect(map.searchParams.get('q')).toBe('Işık & Gölge #4');
@@ -121,7 +121,9 @@ test('days booked together take one answer, and a no to one of them cancels noth
   const phone = await openPhone(member);
   await phone.tap('See the booking');
   await phone.sees('Shoot · Day 1 of 3');
-  await phone.sees(/^One answer covers 15 March 2098 \(09:00\), 16 March .* and 17 March/);
+  await changeShoot(staff, days[2], { location: 'Pier 2' });
+  await phone.sees('Sunday 16 March 2098 · 09:00');
+  await phone.sees('Place: Pier 2 was Studio 4, Maslak');
   await phone.tap("I'll hold the days");
   await phone.sees('The agency knows you are holding the day');
   expect(await answers()).toEqual(['yes', 'yes', 'yes']);
@@ -139,7 +141,7 @@ test('days booked together take one answer, and a no to one of them cancels noth
   await phone.sees('The agency knows you are holding the day');
 
   for (const day of days) await setStatus(staff, day, [member], 'released');
-  await phone.tap('Back');
+  await phone.visit('/');
   await phone.sees(/^Saturday 15 March 2098, .* and Monday 17 March/);
   await expect(phone.text('Option released')).toHaveCount(1);
   await phone.seesNo(/no longer booked/i);
@@ -168,7 +170,7 @@ test("running late is told from Home, and with no signal the agency's phone is a
   await phone.tap('Tell the agency');
   await phone.sees('The agency knows you will be 20 minutes late');
   await phone.tap('Open call sheet');
-  await phone.sees(/^Agency: .*501 234 56 00$/);
+  await phone.sees(/^Agency: .*501\s234\s56\s00$/);
   await phone.tap('Running late');
   await phone.tap("I'll be on time after all");
   await phone.sees(ANSWERED);
@@ -239,7 +241,7 @@ test('a shoot that wrapped at 10:00 gives the lead of Home to the one at 19:00',
   const { date } = await addShoot(staff, { callTime: '06:00', endTime: '10:00', memberIds: [member.id] });
   await addShoot(staff, { callTime: '19:00', memberIds: [member.id] });
   const phone = await openPhone(member);
-  await isSaved(phone, '19:00');
+  await phone.sees('06:00');
   await phone.goOffline();
   for (const [clock, lead] of Object.entries({ '09:59': '06:00', '10:01': '19:00' })) {
     await phone.page.clock.setFixedTime(instantOf(date, clock));

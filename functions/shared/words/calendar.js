@@ -48,8 +48,8 @@ export default {
     clashBadge: { en: 'Still expected', tr: 'İşiniz var' },
     saveAndDecline: { en: 'Save and continue', tr: 'Kaydet ve devam et' },
     saved: { en: 'Marked as unavailable', tr: 'Müsait değil olarak işaretlendi' },
-    removeQuestion: { en: 'Make these days free again?', tr: 'Bu günler yeniden müsait görünsün mü?' },
-    removed: { en: 'These days are free again', tr: 'Bu günler yeniden müsait' },
+    removeQuestion: { en: 'Remove these days off?', tr: 'Bu günlerin işareti kaldırılsın mı?' },
+    removed: { en: 'Days off removed', tr: 'İşaret kaldırıldı' },
   },
   entry: {
     add: { en: 'Add to calendar', tr: 'Takvime ekle' },

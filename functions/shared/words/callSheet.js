@@ -5,7 +5,8 @@ export default {
   generalCall: { en: 'General call', tr: 'Genel set saati' },
   call: { en: 'Call', tr: 'Set saati' },
   end: { en: 'Expected end', tr: 'Tahmini bitiş' },
-  until: { en: 'until about {{time}}', tr: 'tahmini bitiş {{time}}' },
+  until: { en: 'Until about {{time}}', tr: 'Tahmini bitiş {{time}}' },
+  dayOf: { en: 'Day {{number}} of {{total}}', tr: 'Gün {{number}}/{{total}}' },
   noTime: { en: 'Time to be confirmed', tr: 'Saati belli değil' },
   noPlace: { en: 'Place to be confirmed', tr: 'Yeri belli değil' },
   dayBefore: { en: 'day before', tr: 'önceki gün' },
@@ -54,7 +55,7 @@ export default {
     cancelled: { en: "Got it, it's cancelled", tr: 'Tamam, iptali gördüm' },
     removed: { en: "Got it, I won't go", tr: 'Tamam, gitmiyorum' },
     released: { en: 'Got it', tr: 'Tamam, gördüm' },
-    covers: { en: 'One answer covers {{days}}.', tr: 'Yanıtınız şu günlerin hepsi için geçerli: {{days}}.' },
+    covers: { en: 'Your answer also covers', tr: 'Yanıtınız şunlar için de geçerli' },
     sent: { en: 'The agency has your answer', tr: 'Yanıtınız ajansa iletildi' },
     declined: { en: "You told the agency you can't make it.", tr: 'Gelemeyeceğinizi ajansa bildirdiniz.' },
     stands: {

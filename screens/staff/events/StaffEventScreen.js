@@ -54,18 +54,17 @@ export function StaffEventScreen({ navigation, route }) {
             }}
             header={
               <>
-                <EventSummary event={event}>
-                  {event.status === 'scheduled' && (
-                    <ButtonRow minWidth={130}>
-                      {event.endsAt > now && <CancelEventButton id={id} />}
-                      <Button
-                        variant="primary"
-                        label={t('events.staff.editOrInvite')}
-                        onPress={() => navigation.navigate('EditEvent', { id })}
-                      />
-                    </ButtonRow>
-                  )}
-                </EventSummary>
+                <EventSummary event={event} />
+                {event.status === 'scheduled' && (
+                  <ButtonRow minWidth={150}>
+                    {event.endsAt > now && <CancelEventButton id={id} />}
+                    <Button
+                      variant="primary"
+                      label={t('events.staff.editOrInvite')}
+                      onPress={() => navigation.navigate('EditEvent', { id })}
+                    />
+                  </ButtonRow>
+                )}
                 {event.status === 'scheduled' && event.startsAt > now && (
                   <NotJoinedNotice members={guestIds.map(findMember)} />
                 )}

@@ -60,17 +60,17 @@ function noticesOf(revision, now) {
   ].filter(Boolean);
 }
 
-/** Sends `[{ type, about: booking, ...values }]`. A member's days with the same news are one notice. */
+/** Sends `[{ type, about: booking, ...values }]`. A member's days with the same news are one notice, unless one had moved. */
 export function tellMembers(transaction, notices, { occasion, now }) {
   const groups = new Map();
   for (const notice of notices.sort((a, b) => byCall(a.about, b.about))) {
-    const key = `${notice.type} ${notice.about.memberId}`;
+    const key = `${notice.type} ${notice.about.memberId} ${notice.oldDay}`;
     groups.set(key, [...(groups.get(key) ?? []), notice]);
   }
   for (const group of groups.values()) {
     const [{ type, about, ...values }] = group;
     notify(transaction, {
-      id: `${type}_${occasion}`,
+      id: [type, occasion, values.oldDay].filter(Boolean).join('_'),
       memberIds: [about.memberId],
       type,
       values: { ...factsOf(...group.map((notice) => notice.about)), ...values },

@@ -1,8 +1,8 @@
 import { addPhotoLink } from './addPhotoLink.js';
 import { answerBookings, markNewsSeen, reportLate } from './answers.js';
+import { cancelShoot, deleteShoot } from './callOff.js';
 import { anyonesDaysOff, ownDaysOff } from './daysOff.js';
 import { deleteProject } from './deleteProject.js';
-import { deleteShoot } from './deleteShoot.js';
 import { jobNews } from './jobNews.js';
 import { memberData } from './memberData.js';
 import { remindCast, remindOnTheEve } from './reminders.js';
@@ -16,6 +16,7 @@ export default {
     saveProject,
     deleteProject,
     saveShoot,
+    cancelShoot,
     deleteShoot,
     setCastStatus,
     addPhotoLink,

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { db } from '../core/admin.js';
 import { spendAllowance } from '../core/allowance.js';
 import { attemptEach } from '../core/attemptEach.js';
-import { keepWritable, recordOf, requireRecord } from '../core/records.js';
+import { keepWritable, recordsOf, requireRecord } from '../core/records.js';
 import { runOnce } from '../core/runOnce.js';
 import { MINUTE_MS, shiftDay } from '../shared/days.js';
 import { recordId, requestId } from '../shared/fields.js';
@@ -47,21 +47,27 @@ export const remindCast = {
     }),
 };
 
-async function remindOfDay(transaction, ref, now) {
-  const booking = withDates(recordOf(await transaction.get(ref)));
-  // It may have moved or been called off since the query.
-  if (!booking?.remindAt || booking.remindAt > now) return;
-  const { shoot, memberId } = booking;
+const firstInstantOf = ({ shoot, memberId }) => spanOf(shoot, memberId).startsAt;
+
+/** All of a member's bookings on one day fall due together, and only the first of them is named. */
+async function remindOfDay(transaction, { memberId, remindAt }, now) {
+  const sameDay = db.collection('bookings').where('memberId', '==', memberId).where('remindAt', '==', remindAt);
+  const bookings = withDates(recordsOf(await transaction.get(sameDay)));
   const [isWritable] = await keepWritable([memberId], transaction);
-  transaction.update(ref, { remindAt: null });
-  if (!isWritable || booking.answer === 'no' || spanOf(shoot, memberId).startsAt <= now) return;
-  const { time, dayShift } = firstTimeOf(shoot, memberId);
-  const notice = { type: 'eveOfShoot', about: booking, day: shiftDay(shoot.date, dayShift), time };
-  tellMembers(transaction, [notice], { occasion: shoot.id, now });
+  bookings.forEach(({ shootId }) => transaction.update(bookingRef(shootId, memberId), { remindAt: null }));
+  const [about] = bookings
+    .filter(({ answer }) => answer !== 'no')
+    .sort((a, b) => firstInstantOf(a) - firstInstantOf(b));
+  if (!isWritable || !about || firstInstantOf(about) <= now) return;
+  const { time, dayShift } = firstTimeOf(about.shoot, memberId);
+  const notice = { type: 'eveOfShoot', about, day: shiftDay(about.shoot.date, dayShift), time };
+  tellMembers(transaction, [notice], { occasion: about.shootId, now });
 }
 
 /** The evening before a confirmed day, with the member's first time on it. */
 export async function remindOnTheEve(now) {
-  const due = await db.collection('bookings').where('remindAt', '<=', now).limit(EVE_REMINDERS_A_SWEEP).select().get();
-  await attemptEach(due.docs, ({ ref }) => db.runTransaction((transaction) => remindOfDay(transaction, ref, now)));
+  const due = db.collection('bookings').where('remindAt', '<=', now).select('memberId', 'remindAt');
+  await attemptEach(recordsOf(await due.limit(EVE_REMINDERS_A_SWEEP).get()), (booking) =>
+    db.runTransaction((transaction) => remindOfDay(transaction, booking, now)),
+  );
 }

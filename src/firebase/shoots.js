@@ -42,5 +42,6 @@ export const shootsWithoutPhotosSource = () =>
   ]);
 
 export const saveShoot = (shoot) => callAsStaff('saveShoot', shoot);
+export const cancelShoot = (request) => callAsStaff('cancelShoot', request);
 export const deleteShoot = (id, requestId) => callAsStaff('deleteShoot', { id, requestId });
 export const addPhotoLink = (link) => callAsStaff('addPhotoLink', link);

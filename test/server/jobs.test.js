@@ -58,6 +58,16 @@ describe('a job of three days', () => {
     assert.deepEqual([await statusesOf(can), (await titlesOf(can)).length], [['option', 'option', 'option'], 1]);
   });
 
+  test('is cancelled in one notice, but a day that had moved is named with the one that was agreed', async () => {
+    await answer(can, await changeShoot(staff, days[2], { date: '2098-03-20' }));
+    await actAs(staff, 'cancelShoot', { id: days[0].id, wholeJob: true });
+    assert.deepEqual((await titlesOf(can)).slice(2), ['Your shoot on 12 March – 20 March (3 days) is cancelled']);
+    assert.deepEqual((await titlesOf(ipek)).slice(2).sort(), [
+      'Your shoot on 12 March – 13 March (2 days) is cancelled',
+      'Your shoot on 14 March (moved to 20 March) is cancelled',
+    ]);
+  });
+
   test('numbers its shoot days, without a fitting or a cancelled day', async () => {
     const { jobId, projectId, memberIds } = days[0];
     days.unshift(await addShoot(staff, { jobId, projectId, memberIds, kind: 'fitting', date: '2098-03-10' }));

@@ -182,6 +182,7 @@ describe('shoots', () => {
     const [nil] = await addMembers([{}]);
     const schedule = [{ time: '06:00', label: 'Pickup' }];
     await answer(nil, await change({ schedule, memberIds: [ipek.id, can.id, nil.id] }), 'no');
+    await addShoot(staff, { date: shoot.date, callTime: '19:00', memberIds: [ipek.id] });
     const remindersOf = async (member) => (await newsOf(member)).filter((title) => title.startsWith('Reminder'));
     await remindOnTheEve(new Date('2098-03-14T18:59+03:00'));
     assert.deepEqual(await remindersOf(ipek), []);

@@ -60,6 +60,7 @@ describe('who is busy', () => {
 
 describe('clashes', () => {
   const night = { date: EVE, callTime: '14:00', endTime: '23:30' };
+  const ownNight = { jobId: 'film', callTime: '18:00', endTime: '04:00' };
   const early = { callTime: '06:00' };
   for (const [name, shoot, other, expected] of [
     ['the same day, before a time is known', { callTime: null }, { memberIds: ['can', 'nil'] }, ['can shoot']],
@@ -74,6 +75,7 @@ describe('clashes', () => {
       { date: EVE, callTime: '22:00', schedule: lines({ '22:30': 'On set' }) },
       [],
     ],
+    ['two nights in a row of one job', ownNight, { ...ownNight, date: EVE }, []],
     ['two ordinary days in a row', {}, { date: EVE, endTime: '17:00' }, []],
     ['a shoot that is being cancelled', { status: 'cancelled' }, {}, []],
   ]) {

@@ -29,8 +29,10 @@ const MOVES = {
   addPickup: ({ staff, shoot }) => changeShoot(staff, shoot, { schedule: [{ time: '05:30', label: 'Pickup' }] }),
   editNotes: ({ staff, shoot, time }) => changeShoot(staff, shoot, { prepNotes: `Eat before ${time}` }),
   recast: ({ staff, shoot, people, date }) => changeShoot(staff, shoot, { memberIds: idsOf(people), date }),
-  cancelOrRevive: ({ staff, shoot }) =>
-    changeShoot(staff, shoot, { status: shoot.status === 'cancelled' ? 'confirmed' : 'cancelled' }),
+  cancelOrRevive: ({ staff, shoot, isOn }) =>
+    shoot.status === 'cancelled'
+      ? changeShoot(staff, shoot, { status: 'confirmed' })
+      : actAs(staff, 'cancelShoot', { id: shoot.id, wholeJob: isOn }),
   setStatus: ({ staff, shoot, people, status, isOn }) =>
     shoot.status !== 'cancelled' && setStatus(staff, shoot, people, status, { wholeJob: isOn }),
   remove: ({ staff, shoot }) => actAs(staff, 'deleteShoot', { id: shoot.id }),

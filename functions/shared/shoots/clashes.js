@@ -68,8 +68,10 @@ export function findClashes(shoot, diary) {
     return commitments.flatMap(([range, commitment]) => {
       if (commitment.memberId !== memberId) return [];
       const day = days.find(isWithin(range));
-      if (day) return { ...commitment, day };
       const other = diary.shoots.find(({ id }) => id === commitment.id);
+      // Two nights in a row of one job share a day by design.
+      const isOwnJob = Boolean(shoot.jobId) && other?.jobId === shoot.jobId && other.date !== shoot.date;
+      if (day && !isOwnJob) return { ...commitment, day };
       return other && leavesNoRest(shoot, other, memberId) ? { ...commitment, type: 'rest', day: other.date } : [];
     });
   });

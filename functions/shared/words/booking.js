@@ -187,14 +187,18 @@ export default {
     added: { en: 'Link added', tr: 'Bağlantı eklendi' },
   },
   cancel: {
-    action: { en: 'Cancel shoot', tr: 'İptal et' },
-    title: { en: 'Cancel this shoot?', tr: 'İşin bu günü iptal edilsin mi?' },
-    message: {
-      en: 'The cast is told, and you can see who has acknowledged it. Any other days of the job stay on.',
-      tr: 'Kadroya haber verilir, kimin gördüğünü buradan izlersiniz. İşin başka günleri varsa onlar değişmez.',
-    },
-    done: { en: 'Shoot cancelled', tr: 'İptal kadroya bildirildi' },
+    day: { en: 'Cancel shoot', tr: 'Günü iptal et' },
+    job: { en: 'Cancel all {{total}} coming days', tr: 'Kalan {{total}} günü iptal et' },
   },
+  cancelQuestion: {
+    day: { en: "Cancel this day's shoot?", tr: 'İşin bu günü iptal edilsin mi?' },
+    job: { en: 'Cancel the rest of this job?', tr: 'İşin kalan bütün günleri iptal edilsin mi?' },
+  },
+  cancelEffect: {
+    en: 'The cast is told, and you can see who has acknowledged it.',
+    tr: 'Kadroya haber verilir, kimin gördüğünü buradan izlersiniz.',
+  },
+  cancelled: { en: 'Shoot cancelled', tr: 'İptal edildi' },
   delete: {
     action: { en: 'Delete shoot', tr: 'Kaydı sil' },
     title: { en: 'Delete this shoot?', tr: 'Bu kayıt silinsin mi?' },

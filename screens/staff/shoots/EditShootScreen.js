@@ -4,6 +4,7 @@ import { FirstRead } from '../../../components/Loaded';
 import { MergingFormPage } from '../../../components/MergingFormPage';
 import { readDay } from '../../../functions/shared/days.js';
 import { t } from '../../../functions/shared/language.js';
+import { LIMITS } from '../../../functions/shared/limits.js';
 import { listDays } from '../../../functions/shared/shoots/daysOff.js';
 import {
   draftOfFitting,
@@ -26,7 +27,8 @@ const newDraft = (fields) => ({ ...EMPTY_SHOOT_DRAFT, timeZone: settings.timeZon
 /** A shortlist hands over its people as `cast`, with the brief's days. */
 function draftOfParams({ status = 'confirmed', cast, date, lastDate }) {
   const [first = '', ...more] = date ? listDays(readDay(date).value, readDay(lastDate).value) : [];
-  const moreDays = more.map((day) => ({ date: day }));
+  // One day past the limit is enough for the form to say that there are too many.
+  const moreDays = more.slice(0, LIMITS.jobDays).map((day) => ({ date: day }));
   return newDraft({ status, date: first, moreDays, memberIds: cast ? cast.split(',') : [] });
 }
 
@@ -78,7 +80,7 @@ function ShootForm({ title, start }) {
     leave: ({ id }) => (id === start.id ? navigation.goBack() : navigation.replace('Shoot', { id })),
   });
   const { control, formState } = editing.editor.form;
-  const checks = useDraftChecks(control, editing.stored, requestIds);
+  const checks = useDraftChecks(control, { stored: editing.stored, jobId: start.jobId, requestIds });
   const showField = useShownField(editing.merge);
   // A refused text box takes the focus, and so comes into view. These choices cannot.
   const hasErrorAtTop = ['date', 'moreDays', 'memberIds'].some((field) => formState.errors[field]);

@@ -9,7 +9,7 @@ import { Text } from '../../../components/Text';
 import { t } from '../../../functions/shared/language.js';
 import { LIMITS } from '../../../functions/shared/limits.js';
 import { CAST_STATUSES } from '../../../functions/shared/shoots/schemas.js';
-import { SHOOT_KINDS, SHOOT_STATUSES } from '../../../functions/shared/shoots/terms.js';
+import { isOn, SHOOT_KINDS, SHOOT_STATUSES } from '../../../functions/shared/shoots/terms.js';
 import { useMemberLookup } from '../../../src/hooks/useRoster';
 import { NotJoinedNotice } from '../accounts/inviting';
 import { Cell, Cells, FieldRows } from './FieldRows';
@@ -52,7 +52,7 @@ export function ShootFields({ start, stored, checks }) {
 
 function KindAndStatus({ stored }) {
   const status = useWatch({ name: 'status' });
-  const isEveryones = stored?.memberIds.length > 1 && status !== stored.status;
+  const isEveryones = stored?.memberIds.length > 1 && isOn(stored) && status !== stored.status;
   return (
     <Cells>
       <Cell width={125} isWide>

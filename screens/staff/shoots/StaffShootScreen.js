@@ -49,7 +49,7 @@ function ShootPage({ id }) {
             <JobDays shoot={shoot} days={cast.days} />
             <SectionTitle title={t('booking.section.details')} />
             <CallSheet shoot={shoot} photoAction={shoot.photoLinks.length < LIMITS.photoLinks && addLink} />
-            <ShootActions shoot={shoot} />
+            <ShootActions shoot={shoot} comingDays={cast.comingDays} />
           </>
         )}
       </Loaded>

@@ -35,10 +35,10 @@ function doubtsAboutMove(stored, shoot) {
  * What the form's shoot would run into, and the `question` to put before it is saved, if any. `stored` is the shoot as
  * saved. `requestIds` are the saves sent so far: one whose answer was lost may have made these very days.
  */
-export function useDraftChecks(control, stored, requestIds) {
+export function useDraftChecks(control, { stored, jobId, requestIds }) {
   const typed = useWatch({ control, name: WATCHED });
   const shoot = readDraftTimes(Object.fromEntries(WATCHED.map((field, place) => [field, typed[place]])));
-  const shoots = datesOfDraft(shoot).map((date) => ({ ...shoot, date }));
+  const shoots = datesOfDraft(shoot).map((date) => ({ ...shoot, date, jobId }));
   const sentIds = requestIds.flatMap((id) => [id, ...shoots.map(({ date }) => idOfFurtherDay(id, date))]);
   const ownIds = stored ? [stored.id, ...sentIds] : sentIds;
   const findMember = useMemberLookup(shoot.memberIds);

@@ -6,6 +6,11 @@ import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { fontSize, space } from './theme';
 
+const LETTER_WIDTH = 9;
+
+/** On a narrow phone the buttons stack, rather than break a long word. */
+const widthToFit = (words) => Math.max(110, ...words.split(' ').map(({ length }) => length * LETTER_WIDTH + 24));
+
 export function DialogHost() {
   const question = useCurrentQuestion();
   if (!question) return null;
@@ -18,7 +23,7 @@ export function DialogHost() {
         </Text>
         {Boolean(message) && <Text>{message}</Text>}
       </ScrollView>
-      <ButtonRow>
+      <ButtonRow minWidth={widthToFit(`${cancelLabel} ${confirmLabel}`)}>
         <Button label={cancelLabel} onPress={() => answer(false)} />
         <Button variant={isDestructive ? 'danger' : 'primary'} label={confirmLabel} onPress={() => answer(true)} />
       </ButtonRow>

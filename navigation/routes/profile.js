@@ -1,8 +1,9 @@
-import { PolaroidScreen, PolaroidsScreen } from '../../screens/polaroids/PolaroidsScreen';
+import { PolaroidsScreen } from '../../screens/polaroids/PolaroidsScreen';
+import { PolaroidViewerScreen } from '../../screens/polaroids/PolaroidViewerScreen';
 import { EditSectionScreen } from '../../screens/profile/EditSectionScreen';
 import { SetcardScreen } from '../../screens/setcard/SetcardScreen';
 import { EditAgencyContactScreen } from '../../screens/staff/agency/EditAgencyContactScreen';
-import { EditStaffNoteScreen } from '../../screens/staff/notes/StaffNote';
+import { EditStaffNoteScreen } from '../../screens/staff/notes/EditStaffNoteScreen';
 import { MemberFileScreen } from '../../screens/staff/roster/MemberFileScreen';
 import { MemberSetcardScreen } from '../../screens/staff/setcard/MemberSetcardScreen';
 
@@ -13,7 +14,7 @@ export default {
       screen: () => EditSectionScreen,
     },
     Polaroids: { path: 'polaroids', screen: () => PolaroidsScreen },
-    Polaroid: { path: 'polaroids/:slot(face|half|full|hairUp|side)', screen: () => PolaroidScreen },
+    Polaroid: { path: 'polaroids/:slot(face|half|full|hairUp|side)', screen: () => PolaroidViewerScreen },
   },
   member: { Setcard: { path: 'setcard', screen: () => SetcardScreen } },
   staff: {

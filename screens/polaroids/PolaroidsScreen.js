@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button, ButtonRow } from '../../components/Button';
-import { FileViewerPage } from '../../components/FileViewerPage';
 import { LoadedPage } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
@@ -15,15 +14,11 @@ import { t } from '../../functions/shared/language.js';
 import { POLAROID_SLOTS, slotToTakeNext } from '../../functions/shared/polaroids.js';
 import { useNow } from '../../src/hooks/useNow';
 import { useProfile } from '../../src/hooks/useProfile';
-import { localDay, showDay } from '../../utils/dates';
-import { joinFacts } from '../../utils/words';
+import { describeDate } from './dating';
 import { frameLook, SlotPicture } from './SlotPicture';
 import { usePolaroids } from './usePolaroids';
 
 const SLOTS = Object.keys(POLAROID_SLOTS);
-
-const describeDate = (polaroid) =>
-  polaroid ? t('polaroids.takenOn', { day: showDay(localDay(polaroid.takenAt)) }) : t('polaroids.notTaken');
 
 export function PolaroidsScreen({ route }) {
   const { memberId, slot } = route.params ?? {};
@@ -128,22 +123,6 @@ function SlotStrip({ member, replacements, chosen, onChoose }) {
         </Touchable>
       ))}
     </View>
-  );
-}
-
-/** One polaroid at full size. */
-export function PolaroidScreen({ route }) {
-  const { memberId, slot } = route.params;
-  const { data: member, ...read } = useProfile(memberId);
-  const title = POLAROID_SLOTS[slot];
-  return (
-    <LoadedPage title={title} live={{ ...read, data: member && (member.polaroids?.[slot] ?? null) }}>
-      {(polaroid) => (
-        <FileViewerPage title={title} fileKey={polaroid.key} fileName={`${member.fullName} - ${title}`}>
-          <Text centered>{joinFacts(member.fullName, describeDate(polaroid))}</Text>
-        </FileViewerPage>
-      )}
-    </LoadedPage>
   );
 }
 

@@ -9,22 +9,13 @@ import { Touchable } from '../../components/Touchable';
 import { t } from '../../functions/shared/language.js';
 import { POLAROID_SLOTS, polaroidsOf } from '../../functions/shared/polaroids.js';
 import { useNow } from '../../src/hooks/useNow';
-import { localDay, showAgo } from '../../utils/dates';
+import { describeAge } from './dating';
 import { frameLook, SlotPicture } from './SlotPicture';
 
 const SMALL_SLOTS = [
   ['half', 'full'],
   ['hairUp', 'side'],
 ];
-
-/** A set is as old as its oldest picture. */
-function describeAge(polaroids, now) {
-  const times = polaroids.map(({ takenAt }) => takenAt);
-  const [oldest, newest] = [Math.min(...times), Math.max(...times)];
-  if (localDay(oldest) === localDay(now)) return t('polaroids.takenToday');
-  const ago = showAgo(oldest, now);
-  return ago === showAgo(newest, now) ? t('polaroids.takenAgo', { ago }) : t('polaroids.oldestAgo', { ago });
-}
 
 /** The five slots as their member sees them, or as staff do when `memberId` is given. */
 export function PolaroidsSection({ member, memberId }) {

@@ -32,7 +32,7 @@ export function usePolaroids(profile) {
     side: useSlot(profile, 'side'),
   };
   const unsaved = Object.values(slots).filter((slot) => slot.unsaved);
-  const isAllOnItsWay = unsaved.length > 0 && unsaved.every(({ delivery }) => delivery === 'onItsWay');
-  useLeaveGuard(unsaved.length > 0, isAllOnItsWay && 'onItsWay');
+  // A picture that leaving would lose matters more than one that goes on by itself.
+  useLeaveGuard(unsaved.length > 0, unsaved.every(({ delivery }) => delivery) && unsaved[0]?.delivery);
   return slots;
 }

@@ -41,3 +41,9 @@ export function saveOwnProfile(memberId, changes, { confirmsSizes = false } = {}
 export function saveMemberAsStaff(memberId, changes, { confirmsSizes = false } = {}) {
   return callAsStaff('editMember', { memberId, changes, confirmsSizes });
 }
+
+export const attachSetcard = (input) => callAsStaff('attachSetcard', input);
+
+export const staffNoteSource = (memberId) => documentSource('staffNotes', memberId);
+
+export const saveStaffNote = (input) => callAsStaff('saveStaffNote', input);

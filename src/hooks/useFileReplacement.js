@@ -5,9 +5,8 @@ import { useToast } from '../../contexts/ToastContext';
 import { t } from '../../functions/shared/language.js';
 import { discardFile } from '../device/files';
 import { describeFailure } from '../firebase/failures';
-import { useFileRemoval } from './useFileRemoval';
 import { useSubmit } from './useSubmit';
-import { UPLOAD_PATIENCE_MS, useUpload } from './useUpload';
+import { UPLOAD_PATIENCE_MS, useFileRemoval, useUpload } from './useUpload';
 
 /**
  * For a file that a member has one of. `choose(options)` picks the next, uploads it to `place` and calls

@@ -27,3 +27,9 @@ export function useUpload() {
     return key;
   };
 }
+
+/** Gives `removeFile(key)`, for a file that its record no longer shows. If the request is lost, the store's sweep finds it. */
+export function useFileRemoval() {
+  const { mediaStore } = useAdapters();
+  return (key) => void mediaStore.remove(key).catch(() => {});
+}

@@ -8,9 +8,8 @@ import { WhoseRecord } from '../../../components/WhoseRecord';
 import { contractSchema } from '../../../functions/shared/contracts.js';
 import { labelsOf, saying, t } from '../../../functions/shared/language.js';
 import { contractSource, saveContract } from '../../../src/firebase/contracts';
-import { useFileRemoval } from '../../../src/hooks/useFileRemoval';
 import { useMergingEditor } from '../../../src/hooks/useMergingEditor';
-import { UPLOAD_PATIENCE_MS, useUpload } from '../../../src/hooks/useUpload';
+import { UPLOAD_PATIENCE_MS, useFileRemoval, useUpload } from '../../../src/hooks/useUpload';
 import { showDay } from '../../../utils/dates';
 
 const FIELDS = ['title', 'startDate', 'endDate', 'feeTerms', 'documentKey'];

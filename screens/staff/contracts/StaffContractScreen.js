@@ -3,8 +3,8 @@ import { Button, ButtonRow } from '../../../components/Button';
 import { RemoveButton } from '../../../components/RemoveButton';
 import { t } from '../../../functions/shared/language.js';
 import { removeContract, terminateContract } from '../../../src/firebase/contracts';
-import { useFileRemoval } from '../../../src/hooks/useFileRemoval';
 import { useSubmit } from '../../../src/hooks/useSubmit';
+import { useFileRemoval } from '../../../src/hooks/useUpload';
 import { ContractScreen } from '../../contracts/ContractScreen';
 
 export const StaffContractScreen = (screen) => <ContractScreen {...screen} Tools={ContractTools} />;

@@ -14,7 +14,7 @@ import { ProfileHeading } from '../../profile/ProfileHeading';
 import { ProfileSections } from '../../profile/ProfileSections';
 import { accountBadge } from '../accounts/accountBadge';
 import { AskForFresh } from '../freshness/AskForFresh';
-import { StaffNoteSection } from '../notes/StaffNote';
+import { StaffNoteSection } from '../notes/StaffNoteSection';
 import { SetcardRow } from '../setcard/SetcardRow';
 import { ComingDays } from '../shoots/ComingDays';
 

@@ -6,7 +6,7 @@ import { MEGABYTE } from '../../../functions/shared/files.js';
 import { t } from '../../../functions/shared/language.js';
 import { LIMITS } from '../../../functions/shared/limits.js';
 import { pickDocument } from '../../../src/device/picker';
-import { attachSetcard } from '../../../src/firebase/memberFile';
+import { attachSetcard } from '../../../src/firebase/members';
 import { useFileReplacement } from '../../../src/hooks/useFileReplacement';
 import { useProfile } from '../../../src/hooks/useProfile';
 import { joinFacts } from '../../../utils/words';

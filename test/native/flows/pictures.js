@@ -71,8 +71,7 @@ test('a polaroid needs the camera allowed and a readable picture, is never cropp
   expect(filesIn(Paths.document)).toContainEqual(expect.stringMatching(/polaroid\/.*\.jpg$/));
 
   await tap('Back');
-  await tap('Remove polaroid');
-  await tap('Remove');
+  await Promise.all([tap('Remove polaroid'), tap('Remove')]);
   await sees('Polaroid removed');
   await waitFor(() => expect(filesIn(Paths.document)).toEqual([]));
 });

@@ -89,16 +89,16 @@ export function placeRows(rows, accounts, { dropsProblemCells = false } = {}) {
     }
     firstRows.set(same ?? row.member, row);
     if (!same) register.add(row.member);
-    return { isKnown: Boolean(same) };
+    return { knownAs: same?.fullName };
   }
 
   return rows.map((read) => {
     if (read.isLeftOut) return { ...read, standing: 'leftOut' };
     const row = dropsProblemCells ? withoutProblemCells(read) : read;
-    const { problem, isKnown } = NEEDED_FIELDS.every((field) => row.member[field]) ? findClash(row) : {};
+    const { problem, knownAs } = NEEDED_FIELDS.every((field) => row.member[field]) ? findClash(row) : {};
     const problems = problem ? [problem, ...row.problems] : row.problems;
     if (problems.length > 0) return { ...row, problems, standing: 'problem' };
-    return { ...row, standing: isKnown ? 'known' : 'new' };
+    return { ...row, knownAs, standing: knownAs ? 'known' : 'new' };
   });
 }
 

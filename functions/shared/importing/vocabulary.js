@@ -82,7 +82,7 @@ export const HEADING_UNITS = {
 };
 
 const COLORS = {
-  brown: 'kahve, kahverengi, kumral, kestane, brunette, chestnut',
+  brown: 'kahve, kahverengi, kumral, brunette, chestnut',
   black: 'siyah, kara',
   grey: 'gri, kır, kırlaşmış, gray',
 };

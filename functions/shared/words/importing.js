@@ -30,7 +30,7 @@ export default {
   standing: {
     problem: { en: 'With a problem ({{count}})', tr: 'Sorunlu ({{count}})' },
     new: { en: 'New ({{count}})', tr: 'Yeni ({{count}})' },
-    known: { en: 'Already here ({{count}})', tr: 'Zaten kayıtlı ({{count}})' },
+    known: { en: 'Already here ({{count}})', tr: 'Kayıtlı ({{count}})' },
     leftOut: { en: 'Left out ({{count}})', tr: 'Aktarılmayacak ({{count}})' },
   },
   language: { en: 'Language of their invitations', tr: 'Davet dili' },
@@ -39,7 +39,7 @@ export default {
     en: 'Otherwise only what is empty is filled in. Names and email addresses never change.',
     tr: 'İşaretlemezseniz yalnızca boş alanlar doldurulur. Ad ve e-posta hiçbir zaman değişmez.',
   },
-  cellProblem: { en: '{{label}} “{{text}}”: {{message}}', tr: '{{label}} “{{text}}”: {{message}}' },
+  knownAs: { en: 'Here as {{name}}', tr: 'Kayıtlı adı: {{name}}' },
   useSuggestions: { en: 'Use the suggestions ({{count}})', tr: 'Önerileri uygula ({{count}})' },
   dropCells: { en: 'Leave out the cells with a problem', tr: 'Sorunlu hücreleri boş bırak' },
   dropCellsHint: { en: 'The rest of each row is imported.', tr: 'Bu kişilerin diğer bilgileri aktarılır.' },

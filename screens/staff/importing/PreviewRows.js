@@ -1,6 +1,8 @@
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CheckRow, Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
+import { space } from '../../../components/theme';
 import { showDay } from '../../../functions/shared/days.js';
 import { nameFields } from '../../../functions/shared/importing/columns.js';
 import { mayLeaveOut, showPlace, suggestedTexts } from '../../../functions/shared/importing/preview.js';
@@ -10,29 +12,41 @@ import { summariseSizes } from '../../../functions/shared/measurements/show.js';
 
 /** A row as Kulis understood it, or what stands in its way. */
 export function PreviewRow({ row, onPress }) {
-  const { member, texts, problems, standing } = row;
+  const { member, knownAs } = row;
   const facts = [
+    knownAs && knownAs !== member.fullName && t('importing.knownAs', { name: knownAs }),
     member.birthDate && showDay(member.birthDate, { year: true }),
     summariseSizes(member, 'metric'),
   ].filter(Boolean);
-  const labels = standing === 'problem' && nameFields();
   return (
     <Row
       title={member.fullName ?? t('importing.noName')}
       subtitle={[showPlace(row), signInOf(member)].filter(Boolean).join(' · ')}
       onPress={onPress}
     >
-      {standing === 'problem'
-        ? problems.map(({ field, message, isQuestion }) => (
-            <Text key={field} variant="hint" tone={isQuestion ? 'accent' : 'danger'} numberOfLines={6}>
-              {mayLeaveOut({ field })
-                ? t('importing.cellProblem', { label: labels[field], text: texts[field] ?? '', message })
-                : message}
-            </Text>
-          ))
-        : facts.length > 0 && <Text variant="hint">{facts.join(' · ')}</Text>}
+      {row.standing === 'problem' ? (
+        <Problems row={row} />
+      ) : (
+        facts.length > 0 && <Text variant="hint">{facts.join(' · ')}</Text>
+      )}
     </Row>
   );
+}
+
+function Problems({ row: { problems, texts } }) {
+  const labels = nameFields();
+  return problems.map(({ field, message, isQuestion }) => (
+    <View key={field} style={styles.problem}>
+      {Boolean(texts[field]) && (
+        <Text numberOfLines={2}>
+          {labels[field]}: {texts[field]}
+        </Text>
+      )}
+      <Text variant="hint" tone={isQuestion ? 'accent' : 'danger'} numberOfLines={8}>
+        {message}
+      </Text>
+    </View>
+  ));
 }
 
 /** Settles many of the problem `rows` at once. */
@@ -58,3 +72,7 @@ export function ProblemTools({ preview, rows }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  problem: { marginTop: space.xs },
+});

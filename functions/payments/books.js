@@ -1,7 +1,7 @@
 import { db } from '../core/admin.js';
 import { recordsOf } from '../core/records.js';
 import { endOfDay } from '../core/time.js';
-import { notify } from '../notifications/notify.js';
+import { notify, withdrawMail } from '../notifications/notify.js';
 import { toKurus, toLira } from '../shared/amount.js';
 import { findNextDue, NO_DUE_DATE, workOutDues } from '../shared/dues.js';
 
@@ -40,6 +40,8 @@ export const withEntry = (books, entry, now) => ({
   entries: [...books.entries, { ...entry, postedAt: now }],
 });
 
+const firstUnpaid = (items = []) => items.find(({ paid }) => !paid)?.no;
+
 export function writeBooks(transaction, { memberId, pendingPaymentId, plan, entries }, now) {
   const dues = workOutDues(entries, plan);
   // With the instant at which each day ends for the agency, a phone anywhere can tell what is overdue.
@@ -59,6 +61,9 @@ export function writeBooks(transaction, { memberId, pendingPaymentId, plan, entr
   const total = toLira(dues.installments.reduce((sum, { amount }) => sum + toKurus(amount), 0));
   if (plan) transaction.set(planRef(memberId), { ...plan, total, items: dues.installments });
   else transaction.delete(planRef(memberId));
+  if (!plan || firstUnpaid(plan.items) !== firstUnpaid(dues.installments)) {
+    withdrawMail(transaction, { mailTopic: 'installment', memberIds: [memberId] });
+  }
 }
 
 /** Adds one of staff's entries to the ledger, and tells the member. */

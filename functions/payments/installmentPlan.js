@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { db } from '../core/admin.js';
 import { requireMember } from '../core/records.js';
 import { runOnce } from '../core/runOnce.js';
-import { notify } from '../notifications/notify.js';
+import { notify, withdrawMail } from '../notifications/notify.js';
 import { toLira } from '../shared/amount.js';
 import { splitInstallments } from '../shared/dues.js';
 import { recordId, requestId } from '../shared/fields.js';
@@ -39,6 +39,7 @@ export const endInstallmentPlan = {
       const books = await readBooks(transaction, memberId);
       if (!books.plan) return;
       writeBooks(transaction, { ...books, plan: null }, now);
+      withdrawMail(transaction, { mailTopic: 'plan', memberIds: [memberId] });
       notify(transaction, { id: `plan_${books.plan.planId}_ended`, memberIds: [memberId], type: 'planEnded', now });
     }),
 };

@@ -35,6 +35,7 @@ async function referToStaff(transaction, { id, memberId, failure, amount, charge
     memberIds: await listStaffIds(),
     type: 'cardNeedsChecking',
     values: { id, failure, amount, charged, providerRef },
+    mailAbout: id,
     aboutMemberId: memberId,
     now,
   });

@@ -23,7 +23,11 @@ export function PerksScreen() {
 export function PerkList({ status = 'active', emptyAction }) {
   const navigation = useNavigation();
   const now = useNow();
-  const empty = { title: t(`perks.${status}.empty`), message: t(`perks.${status}.emptyMessage`), action: emptyAction };
+  const empty = {
+    title: t(`perks.list.${status}.empty`),
+    message: t(`perks.list.${status}.emptyMessage`),
+    action: emptyAction,
+  };
   return (
     <LiveList
       live={usePagedLive((count) => perksSource(status, count))}

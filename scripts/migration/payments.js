@@ -35,17 +35,18 @@ function reworkBalances() {
   });
 }
 
-/** A scholarship was applied if an adjustment of its very amount followed its acceptance, and still stands. */
+/** A scholarship was applied if an adjustment of its amount, or called one, followed its acceptance, and still stands. */
 function markAppliedScholarships() {
   return rewrite('offers', async ({ id, memberId, kind, status, amount, respondedAt, ...offer }, transaction) => {
     if (kind !== 'scholarship' || status !== 'accepted' || 'confirmedAt' in offer || offer.voidedAt) return undefined;
     const { entries } = await readBooks(transaction, memberId);
     const adjustment = entries
-      .filter((entry) => entry.type === 'adjustment' && entry.amount === amount && !('offerId' in entry))
+      .filter((entry) => entry.type === 'adjustment' && !('offerId' in entry))
+      .filter((entry) => entry.amount === amount || /burs(?!a)|scholarship/i.test(entry.description))
       .find((entry) => entry.createdAt > respondedAt && !entries.some(({ reverses }) => reverses === entry.id));
     if (!adjustment) return undefined;
     transaction.update(db.doc(`ledger/${adjustment.id}`), { offerId: id });
-    return { confirmedAt: adjustment.createdAt, appliedAmount: amount };
+    return { confirmedAt: adjustment.createdAt, appliedAmount: adjustment.amount };
   });
 }
 

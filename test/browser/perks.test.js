@@ -37,7 +37,7 @@ test('staff add, edit and remove a perk, and a member copies its code', async ({
 
   await desk.tap(/^Pilates/);
   await desk.tap('Edit');
-  await desk.tap('Clear last valid day');
+  await desk.tap('Clear Last valid day');
   await desk.tap('Save');
   await phone.seesNo('Valid until 31 May 2090');
 

@@ -16,7 +16,8 @@ import { booksInMemory, CHECKED_AT, historiesOf, playHistory, standingOf } from 
 import { addDebt, noticesLike, readDues } from '../support/payments.js';
 import { actAs, addMembers } from '../support/people.js';
 import { assertFails, assertSucceeds, firestoreOf } from '../support/rules.js';
-import { resetAgency } from '../support/stack.js';
+import { eventually, resetAgency } from '../support/stack.js';
+import { withoutTriggers } from '../support/triggers.js';
 
 const RECORDERS = { charge: 'recordCharge', payment: 'recordPayment', adjustment: 'recordAdjustment' };
 const BANK = { bankName: 'Örnek Bankası', holder: 'Pera Model Ajans', iban: 'tr33 0006 1005 1978 6457 8413 26' };
@@ -151,6 +152,18 @@ describe('the ledger', () => {
     await transfer('900');
     assert.deepEqual(await remindersBy('2027-04-12T09:00', '2027-04-16T09:00'), [soon, late]);
     assert.deepEqual(await remindersBy('2027-05-13T09:00'), [soon, late, '₺500.00 is due on 15 May 2027.']);
+  });
+
+  test('a reminder that is still queued is not mailed once its installment is paid', async () => {
+    const queued = async () => (await readAll('outbox')).filter(({ id }) => id.includes('installment')).length;
+    await eventually(async () => assert.deepEqual(await readAll('outbox'), []));
+    await withoutTriggers(async () => {
+      await remindOfInstallments(new Date('2027-03-17'));
+      await transfer('499');
+      assert.equal(await queued(), 1);
+      await transfer('1');
+      assert.equal(await queued(), 0);
+    });
   });
 
   test('nothing is recorded for, or sent to, a member who is being erased', async () => {

@@ -23,7 +23,7 @@ export default {
   planEnded: { ...OF_BALANCE, title: saying('payments.notice.planEnded'), body: saying('payments.notice.sameBalance') },
   installmentReminder: {
     ...OF_BALANCE,
-    mailTopic: 'plan',
+    mailTopic: 'installment',
     title: ({ status }) => t(`payments.notice.installment.${status}.title`),
     body: ({ status, amount, day }) =>
       t(`payments.notice.installment.${status}.body`, { amount: showLira(amount), day: showDay(day, { year: true }) }),

@@ -61,7 +61,7 @@ export default {
     openDocument: { en: 'Open document', tr: 'Belgeyi aç' },
     replaceDocument: { en: 'Replace the document (optional)', tr: 'Belgeyi değiştir (isteğe bağlı)' },
     documentReplaced: { en: 'Replaced', tr: 'Değiştirildi' },
-    offerRenewal: { en: 'Offer a renewal', tr: 'Yenileme teklif et' },
+    offerRenewal: { en: 'Offer a renewal', tr: 'Yenileme öner' },
     terminate: {
       label: { en: 'Terminate', tr: 'Feshet' },
       question: { en: 'Terminate this contract?', tr: 'Sözleşme feshedilsin mi?' },

@@ -8,20 +8,22 @@ export default {
     service: { en: 'Services', tr: 'Hizmetler' },
     partner: { en: 'Partner perks', tr: 'Anlaşmalı yerler' },
   },
-  active: {
-    label: { en: 'Current', tr: 'Güncel' },
-    empty: { en: 'No perks right now', tr: 'Şu an ayrıcalık yok' },
-    emptyMessage: {
-      en: "The agency's services and partner perks appear here once added.",
-      tr: 'Ajansın hizmetleri ve anlaşmalı yerlerdeki fırsatlar burada görünür.',
+  list: {
+    active: {
+      label: { en: 'Current', tr: 'Güncel' },
+      empty: { en: 'No perks right now', tr: 'Şu an ayrıcalık yok' },
+      emptyMessage: {
+        en: "The agency's services and partner perks appear here once added.",
+        tr: 'Ajansın hizmetleri ve anlaşmalı yerlerdeki fırsatlar burada görünür.',
+      },
     },
-  },
-  expired: {
-    label: { en: 'Expired', tr: 'Süresi dolan' },
-    empty: { en: 'No expired perks', tr: 'Süresi dolan ayrıcalık yok' },
-    emptyMessage: {
-      en: "After its last day, a perk leaves the members' list for this one.",
-      tr: 'Son günü geçen ayrıcalıklar üyelerin listesinden buraya taşınır.',
+    expired: {
+      label: { en: 'Expired', tr: 'Süresi dolan' },
+      empty: { en: 'No expired perks', tr: 'Süresi dolan ayrıcalık yok' },
+      emptyMessage: {
+        en: "After its last day, a perk leaves the members' list for this one.",
+        tr: 'Son günü geçen ayrıcalıklar üyelerin listesinden buraya taşınır.',
+      },
     },
   },
   expiredBadge: { en: 'Expired', tr: 'Süresi doldu' },

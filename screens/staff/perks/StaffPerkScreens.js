@@ -13,8 +13,8 @@ export function StaffPerksScreen({ navigation }) {
   const add = () => navigation.navigate('EditPerk');
   const action = { icon: 'add', label: t('perks.new'), onPress: add };
   const parts = {
-    current: { label: t('perks.active.label'), List: PerkList, action },
-    expired: { label: t('perks.expired.label'), List: ExpiredPerkList, action },
+    current: { label: t('perks.list.active.label'), List: PerkList, action },
+    expired: { label: t('perks.list.expired.label'), List: ExpiredPerkList, action },
   };
   const emptyAction = { label: t('perks.add'), onPress: add };
   return <SegmentedPage title={t('perks.title')} parts={parts} listProps={{ emptyAction }} />;

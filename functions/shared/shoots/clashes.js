@@ -5,7 +5,7 @@ import { isWithin } from './daysOff.js';
 import { callOf, daysOf, workingHoursOf } from './schedule.js';
 import { isCalledOff, statusOf } from './terms.js';
 
-export const REST_HOURS = 8;
+const REST_HOURS = 8;
 
 const FIRMEST_FIRST = ['shoot', 'dayOff', 'event', 'option'];
 

@@ -177,6 +177,7 @@ export default {
     },
   },
   photo: {
+    title: { en: 'Photo link', tr: 'Fotoğraf bağlantısı' },
     paste: { en: 'Paste the copied link', tr: 'Kopyalanan bağlantıyı yapıştır' },
     nothingCopied: {
       en: 'No link has been copied. Copy it first, or type it here.',

@@ -21,7 +21,10 @@ export default {
     show: { en: 'show', tr: 'Defile' },
     other: { en: 'job', tr: 'İş' },
   },
-  numberedDay: { en: '{{kind}} · Day {{number}} of {{total}}', tr: '{{kind}} · Gün {{number}}/{{total}}' },
+  numberedDay: {
+    en: '{{kind}} · Day {{number}} of {{total}}',
+    tr: '{{kind}} · {{number}}. gün ({{number}}/{{total}})',
+  },
   toBeConfirmed: { en: 'To be confirmed', tr: 'Henüz belli değil' },
   lineRemoved: { en: 'Removed', tr: 'Kaldırıldı' },
   field: {

@@ -27,7 +27,7 @@ export function AddPhotoLinkScreen({ route }) {
   }
 
   return (
-    <FormPage title={t('booking.add.photoLinks')} editor={editor}>
+    <FormPage title={t('booking.photo.title')} editor={editor}>
       <Button icon="clipboard-outline" label={t('booking.photo.paste')} onPress={paste} />
       <TextField name="url" label={t('booking.photo.link')} kind="link" />
       <TextField name="label" label={t('booking.photo.name')} placeholder={t('booking.optional')} />

@@ -29,6 +29,7 @@ export function CastRow({ booking, member, clash, isTicked, onTick }) {
   const { shoot, memberId, isCast } = booking;
   const { fullName: name = '…', phone } = member ?? {};
   const facts = isCast && joinFacts(callOf(shoot, memberId).time, member && showKeySizes(member, units));
+  const account = member && accountBadge(member);
   const photo = <Portrait member={member ?? { fullName: name }} style={styles.photo} />;
   return (
     <View style={[styles.row, isTicked && styles.ticked]}>
@@ -49,7 +50,7 @@ export function CastRow({ booking, member, clash, isTicked, onTick }) {
         <View style={styles.heading}>
           <Text variant="strong">{name}</Text>
           <Badge {...statusBadge(shoot)} />
-          {member && <Badge {...accountBadge(member)} />}
+          {account && <Badge {...account} />}
         </View>
         {Boolean(facts) && <Text variant="hint">{facts}</Text>}
         {isOpen && <AnswerLine booking={booking} />}

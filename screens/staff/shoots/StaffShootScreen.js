@@ -35,6 +35,10 @@ function ShootPage({ id }) {
   const cast = useCast(id, live.data);
   const open = (route) => () => navigation.navigate(route, { id });
   const addLink = <Button compact icon="add" label={t('booking.add.photoLinks')} onPress={open('AddPhotoLink')} />;
+  const hasRoomForLink = live.data?.photoLinks.length < LIMITS.photoLinks;
+  const details = <CallSheet shoot={live.data} photoAction={hasRoomForLink && addLink} />;
+  // Once a shoot is over, the booker comes for its photos, which lead the details.
+  const isOver = live.data?.closesAt <= useNow();
   return (
     <Page
       title={nameShootDay(live.data ?? { kind: 'shoot' })}
@@ -45,10 +49,11 @@ function ShootPage({ id }) {
         {(shoot) => (
           <>
             <Summary shoot={shoot} bookings={cast.bookings.data} isLeading={cast.ticked.length === 0} />
+            {isOver && details}
             <CastSection shoot={shoot} cast={cast} />
             <JobDays shoot={shoot} days={cast.days} />
-            <SectionTitle title={t('booking.section.details')} />
-            <CallSheet shoot={shoot} photoAction={shoot.photoLinks.length < LIMITS.photoLinks && addLink} />
+            {!isOver && <SectionTitle title={t('booking.section.details')} />}
+            {!isOver && details}
             <ShootActions shoot={shoot} comingDays={cast.comingDays} />
           </>
         )}

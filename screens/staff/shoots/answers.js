@@ -1,4 +1,5 @@
 // Where a cast's answers stand, as staff read it.
+import { Fragment } from 'react';
 import { Text } from '../../../components/Text';
 import { t } from '../../../functions/shared/language.js';
 import { answerStateOf, tallyAnswers } from '../../../functions/shared/shoots/bookings.js';
@@ -37,14 +38,23 @@ export function AnswerLine({ booking }) {
   );
 }
 
+const keepWithNumber = (words) => words.replace(/(\d) /, '$1\u00a0');
+
 /** "2 coming · 1 can't make it". Without the `bookings` that need attention, it gives only the size of the cast. */
 export function AnswerTally({ shoot, bookings }) {
-  const tally = bookings ? tallyAnswers(shoot, bookings) : {};
-  const counts = Object.entries(tally).map(([state, total]) => total > 0 && t(`booking.tally.${state}`, { total }));
+  const counted = Object.entries(bookings ? tallyAnswers(shoot, bookings) : {}).filter(([, total]) => total > 0);
   const count = shoot.memberIds.length;
   return (
-    <Text variant="hint" tone={TONES[Object.keys(TONES).find((state) => tally[state])]}>
-      {joinFacts(...counts) || (count > 0 ? t('common.people', { count }) : t('booking.nobodyCast'))}
+    <Text variant="hint">
+      {counted.length === 0 && (count > 0 ? t('common.people', { count }) : t('booking.nobodyCast'))}
+      {counted.map(([state, total], place) => (
+        <Fragment key={state}>
+          {place > 0 && ' · '}
+          <Text variant="hint" tone={TONES[state]}>
+            {keepWithNumber(t(`booking.tally.${state}`, { total }))}
+          </Text>
+        </Fragment>
+      ))}
     </Text>
   );
 }

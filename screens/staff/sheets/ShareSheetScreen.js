@@ -4,7 +4,7 @@ import { LoadedPage } from '../../../components/Loaded';
 import { Notice } from '../../../components/Notice';
 import { CopyAge } from '../../../components/OfflineBanner';
 import { Page } from '../../../components/Page';
-import { ShareButtons, ShareLanguage } from '../../../components/print/ShareControls';
+import { NoContactNotice, ShareButtons, ShareLanguage } from '../../../components/print/ShareControls';
 import { useSharing } from '../../../components/print/useSharing';
 import { CheckRow } from '../../../components/Row';
 import { SectionTitle } from '../../../components/SectionTitle';
@@ -89,6 +89,7 @@ function SheetPage({ kind, live, client, cast, declinedIds, choices: { withPhone
         isChecked={withPhones}
         onChange={(isChecked) => onChoose({ withPhones: isChecked })}
       />
+      <NoContactNotice sharing={sharing} />
       {absent.length > 0 && <Notice message={t('sheets.declined', { names: showNames(absent) })} />}
       {kind === 'sizes' && stale.length > 0 && (
         <Notice

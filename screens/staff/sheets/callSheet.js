@@ -13,7 +13,7 @@ const STYLE = `
   .facts .lead dd { font-size: 20px; font-weight: bold; line-height: 1.2; }
   .clock { width: 64px; font-weight: bold; }
   .call td { color: var(--bronze); font-weight: bold; }
-  .number { width: 28px; }
+  .number { width: 28px; vertical-align: middle; }
 `;
 
 const nameField = (field) => t(`shoots.field.${field}`);

@@ -1,5 +1,5 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { html } from '../../../components/print/template';
+import { MINUTE_MS } from '../../../functions/shared/days.js';
 import { freshnessOf } from '../../../functions/shared/freshness.js';
 import { t } from '../../../functions/shared/language.js';
 import { clientViewOf } from '../../../functions/shared/measurements/clientView.js';
@@ -30,10 +30,11 @@ export function describeCast({ shoot, members, withPhones, now }) {
 
 export const printMarks = (marks) => marks.map((mark) => html` <span class="mark">${mark}</span>`);
 
-/** A sheet as `useSharing` prints it. It says when it was made, since a later one may replace it. */
+/** A sheet as `useSharing` prints it. It says when it was made, on the shoot's clock: a later one may replace it. */
 export function sheetDocument({ shoot, now }, { name, body, note, style }) {
   const day = showDay(shoot.date, { weekday: true, year: true });
-  const asOf = t('sheets.asOf', { day: showDay(localDay(now), { year: true }), time: lightFormat(now, 'HH:mm') });
+  const [madeOn, madeAt] = new Date(now + shoot.utcOffset * MINUTE_MS).toISOString().split('T');
+  const asOf = t('sheets.asOf', { day: showDay(madeOn, { year: true }), time: madeAt.slice(0, 5) });
   const subheading = joinFacts(name, day, nameUnusualDay(shoot), statusBadge(shoot).label);
   return {
     title: `${name} ${shoot.date} ${shoot.projectTitle}`,

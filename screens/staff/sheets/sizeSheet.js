@@ -14,8 +14,9 @@ const STYLE = `
   table { table-layout: fixed; }
   tbody { break-inside: avoid; page-break-inside: avoid; border-bottom: 1px solid var(--rule); }
   td { border: 0; padding-bottom: 0; }
-  td b { font-size: 13px; }
-  .portrait { width: 52px; padding-bottom: 6px; }
+  td[rowspan] { padding-bottom: 6px; }
+  .mark { display: inline-block; white-space: normal; }
+  .portrait { width: 52px; }
   .portrait > * { display: block; width: 42px; height: 56px; border-radius: 4px; object-fit: cover;
     background: var(--wash); color: var(--bronze); line-height: 56px; text-align: center; }
   .person { width: 22%; }

@@ -1,5 +1,15 @@
+import { showList, t } from '../functions/shared/language.js';
+
+const MOST_NAMES = 5;
+
 /** Joins the facts that exist: "24 · İstanbul". */
 export const joinFacts = (...facts) => facts.filter((fact) => fact || fact === 0).join(' · ');
+
+/** A few members by name, and more by their number. */
+export const showNames = (members) =>
+  members.length > MOST_NAMES
+    ? t('common.people', { count: members.length })
+    : showList(members.map(({ fullName }) => fullName));
 
 export const firstNameOf = (fullName) => fullName.split(' ')[0];
 

@@ -1,11 +1,10 @@
 import { Notice } from '../../../components/Notice';
 import { useToast } from '../../../contexts/ToastContext';
-import { showList, t } from '../../../functions/shared/language.js';
+import { t } from '../../../functions/shared/language.js';
 import { accountKindOf, hasJoined, isInvitable, TEMPORARY_PASSWORD_HOURS } from '../../../functions/shared/member.js';
 import { inviteMembers } from '../../../src/firebase/accounts';
 import { useSubmit } from '../../../src/hooks/useSubmit';
-
-const MOST_NAMES = 5;
+import { showNames } from '../../../utils/words';
 
 /** Gives `reportMail({ mailed })`, which tells staff whether a temporary password went out. */
 export function useMailReport() {
@@ -44,7 +43,7 @@ export function NotJoinedNotice({ members }) {
   const invite = useInvite(uninvited);
   const count = absent.length;
   if (count === 0) return null;
-  const names = count > MOST_NAMES ? t('common.people', { count }) : showList(absent.map(({ fullName }) => fullName));
+  const names = showNames(absent);
   return (
     <Notice
       icon="eye-off-outline"

@@ -11,7 +11,7 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { Tag, TagRow } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { freshnessOf } from '../../../functions/shared/freshness.js';
-import { showList, t } from '../../../functions/shared/language.js';
+import { t } from '../../../functions/shared/language.js';
 import { answerStateOf } from '../../../functions/shared/shoots/bookings.js';
 import { castBookingsSource } from '../../../src/firebase/bookings';
 import { membersByIdSource } from '../../../src/firebase/members';
@@ -20,18 +20,13 @@ import { shootSource } from '../../../src/firebase/shoots';
 import { useLive } from '../../../src/hooks/useLive';
 import { useNow } from '../../../src/hooks/useNow';
 import { useRouteChoice } from '../../../src/hooks/useRouteChoice';
+import { showNames } from '../../../utils/words';
 import { useAskForFresh } from '../freshness/useAskForFresh';
 import { callSheet } from './callSheet';
 import { SHEET_TITLES } from './SheetButtons';
 import { sizeSheet } from './sizeSheet';
 
 const WRITERS = { call: callSheet, sizes: sizeSheet };
-const MOST_NAMED = 5;
-
-function showNames(members) {
-  const names = members.map(({ fullName }) => fullName);
-  return names.length > MOST_NAMED ? t('common.people', { count: names.length }) : showList(names);
-}
 
 export function ShareSheetScreen({ route }) {
   const [kind] = useRouteChoice('sheet', WRITERS);

@@ -79,8 +79,8 @@ export default {
   },
   shift: {
     offer: {
-      en: 'Move the schedule and end time with the call? {{label}}: {{from}} → {{to}}',
-      tr: 'Akış ve bitiş de set saatiyle birlikte kaysın mı? {{label}}: {{from}} → {{to}}',
+      en: 'Move the schedule and end time with the call?\n{{label}}: {{from}} → {{to}}',
+      tr: 'Akış ve bitiş de set saatiyle birlikte kaysın mı?\n{{label}}: {{from}} → {{to}}',
     },
     action: { en: 'Shift the schedule', tr: 'Akışı kaydır' },
   },
@@ -88,7 +88,7 @@ export default {
     title: { en: 'Leave the schedule as it is?', tr: 'Akış böyle kalsın mı?' },
     message: {
       en: 'The call has moved to {{time}}, which puts it on the other side of: {{lines}}.',
-      tr: 'Set saati {{time}} olunca şunların sırası değişiyor: {{lines}}.',
+      tr: 'Set saati {{time}} oldu, ama şunlar eski saatinde kaldı: {{lines}}.',
     },
   },
   past: {
@@ -146,6 +146,10 @@ export default {
     confirm: { en: 'Confirm', tr: 'Kesinleştir' },
     confirmAnyway: { en: 'Confirm them anyway?', tr: 'Yine de kesinleşsin mi?' },
     option: { en: 'Put on option', tr: 'Opsiyona al' },
+    offEveryDay: {
+      en: 'This is for all their coming days of this job. They are told at once.',
+      tr: 'Bu işte kalan bütün günleri için geçerlidir. Kendilerine hemen haber verilir.',
+    },
     toldAtOnce: { en: 'They are told at once.', tr: 'Kendilerine hemen haber verilir.' },
   },
   leave: {

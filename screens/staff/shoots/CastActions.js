@@ -49,7 +49,7 @@ export function CastActions({ shoot, cast }) {
             label={t(`booking.leave.${leaving}`)}
             confirm={{
               title: t(`booking.leaveQuestion.${leaving}`, { count }),
-              message: t('booking.cast.toldAtOnce'),
+              message: wholeJob && comingDays.length > 1 ? t('booking.cast.offEveryDay') : t('booking.cast.toldAtOnce'),
               confirmLabel: t(`booking.leave.${leaving}`),
               isDestructive: true,
             }}

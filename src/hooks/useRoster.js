@@ -1,12 +1,34 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo } from 'react';
+import { useAdapters } from '../../contexts/AdaptersContext';
+import { PREVIEWS_A_REQUEST } from '../../functions/shared/files.js';
+import { QUEUES } from '../device/downloadQueue';
+import { fileSource } from '../device/fileSource';
 import { membersByIdSource, MOST_BY_ID } from '../firebase/members';
 import { ROSTER, showRoster } from '../firebase/roster';
+import { watchRead } from '../storage/liveReads';
 import { useLive } from './useLive';
+
+/** Asks for the top screenful's thumbnails before their rows exist. The rows then find the same reads. */
+function useFirstPhotos(entries) {
+  const { mediaStore } = useAdapters();
+  const firstRows = entries && !entries.isWhole ? entries : null;
+  useEffect(() => {
+    const keys = firstRows?.slice(0, PREVIEWS_A_REQUEST).flatMap(({ photoKey }) => photoKey ?? []) ?? [];
+    const stops = keys.flatMap((key) => [
+      watchRead(fileSource(key, { size: 'thumbnail', mediaStore }), { keep: false }, () => {}),
+      QUEUES.thumbnail.markOnScreen(key),
+    ]);
+    return () => stops.forEach((stop) => stop());
+  }, [firstRows, mediaStore]);
+}
 
 /** Every account's roster entry. Until `isWhole`, a search, count or export must not pass `data` off as everyone. */
 export function useRoster(isWanted = true) {
-  const roster = useLive(isWanted && ROSTER);
+  const latest = useLive(isWanted && ROSTER);
+  useFirstPhotos(latest.data);
+  // A slow phone draws a list for a second. Deferred, that passes while the index and the photos are on their way.
+  const roster = useDeferredValue(latest);
   useFocusEffect(useCallback(() => (isWanted ? showRoster() : undefined), [isWanted]));
   return { ...roster, isWhole: Boolean(roster.data?.isWhole) };
 }

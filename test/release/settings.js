@@ -18,6 +18,7 @@ const plainEnvironment = () => ({
 /** The environment of someone who has loaded `exampleFile` and knows nothing of the emulators. */
 export const releaseEnvironment = (exampleFile) => ({
   ...plainEnvironment(),
+  EXPO_NO_DOTENV: '1',
   ...parseEnv(readFileSync(exampleFile, 'utf8')),
 });
 

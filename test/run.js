@@ -2,6 +2,7 @@
 // npm test -- SUITE [ARGS...]   one suite; ARGS go to its runner
 // npm test -- serve             keep a backend running, which single suites then reuse
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { startOwned, stopAndExit, supervise } from '../dev/stack.js';
 import { ROOT } from './emulators/environment.js';
@@ -45,33 +46,50 @@ const SUITES = {
   },
 };
 
-/** Each lane has a backend of its own, on its own ports. */
-const LANES = [['browser'], ['server', 'native'], ['lint', 'shared', 'release']];
+const BROWSER_SHARDS = 3;
+/** The longest first. Each lane takes the next, with a backend of its own on its own ports. */
+const JOBS = [
+  ['server'],
+  ['native'],
+  ...Array.from({ length: BROWSER_SHARDS }, (_, place) => ['browser', `--shard=${place + 1}/${BROWSER_SHARDS}`]),
+  ['release'],
+  ['lint'],
+  ['shared'],
+];
+const LANE_COUNT = Math.min(4, availableParallelism());
 const PORTS_PER_LANE = 20;
 
 async function runSuite({ needsBackend, prepare, command }, args) {
-  await Promise.all([prepare?.(), needsBackend && openTestBackend({ mayReuse: true })]);
+  await Promise.all([
+    process.env.KULIS_TEST_PREPARED || prepare?.(),
+    needsBackend && openTestBackend({ mayReuse: true }),
+  ]);
   return startOwned(command(args), { stdio: 'inherit' }).exitCode;
 }
 
-/** A suite's output is held until it ends, so that lanes do not print over each other. */
-async function runLane(names, lane) {
-  const env = { ...process.env, KULIS_TEST_PORT: ports.app + lane * PORTS_PER_LANE };
-  const verdicts = [];
-  for (const name of names) {
-    const [started, output] = [Date.now(), []];
-    const { child, exitCode } = startOwned([process.execPath, 'test/run.js', name], { env });
-    [child.stdout, child.stderr].forEach((stream) => stream.on('data', (chunk) => output.push(chunk)));
-    const verdict = (await exitCode) === 0 ? 'passed' : 'FAILED';
-    verdicts.push(`${verdict}  ${name} (${Math.round((Date.now() - started) / 1000)} s)`);
-    console.log(`\n=== ${name}\n${Buffer.concat(output)}`);
-  }
-  return verdicts;
+/** A job's output is held until it ends, so that lanes do not print over each other. */
+async function runJob(job, lane) {
+  const env = { ...process.env, KULIS_TEST_PORT: ports.app + lane * PORTS_PER_LANE, KULIS_TEST_PREPARED: '1' };
+  const [started, output] = [Date.now(), []];
+  const { child, exitCode } = startOwned([process.execPath, 'test/run.js', ...job], { env });
+  [child.stdout, child.stderr].forEach((stream) => stream.on('data', (chunk) => output.push(chunk)));
+  const verdict = (await exitCode) === 0 ? 'passed' : 'FAILED';
+  console.log(`\n=== ${job.join(' ')}\n${Buffer.concat(output)}`);
+  return `${verdict}  ${job.join(' ')} (${Math.round((Date.now() - started) / 1000)} s)`;
 }
 
 async function runEverything() {
-  console.log(`Running ${LANES.flat().join(', ')}. Each prints when it ends.`);
-  const verdicts = (await Promise.all(LANES.map(runLane))).flat();
+  console.log(`Running ${Object.keys(SUITES).join(', ')}. Each prints when it ends.`);
+  const prepared = Object.fromEntries(Object.entries(SUITES).map(([name, { prepare }]) => [name, prepare?.()]));
+  const [waiting, verdicts] = [[...JOBS], []];
+  async function runLane(_, lane) {
+    while (waiting.length > 0) {
+      const job = waiting.shift();
+      await prepared[job[0]];
+      verdicts.push(await runJob(job, lane));
+    }
+  }
+  await Promise.all(Array.from({ length: LANE_COUNT }, runLane));
   console.log(verdicts.join('\n'));
   return verdicts.every((verdict) => verdict.startsWith('passed')) ? 0 : 1;
 }

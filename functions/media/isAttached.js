@@ -9,14 +9,14 @@ async function isOnProfile({ key, memberId }, transaction) {
 const isIn =
   (records, field) =>
   async ({ key }, transaction) =>
-    !(await transaction.get(records.where(field, '==', key).select().limit(1))).empty;
+    !(await transaction.get(records().where(field, '==', key).select().limit(1))).empty;
 
 const IS_SHOWN = {
   photo: isOnProfile,
   polaroid: isOnProfile,
   setcard: isOnProfile,
-  contract: isIn(db.collection('contracts'), 'documentKey'),
-  support: isIn(db.collectionGroup('messages'), 'imageKey'),
+  contract: isIn(() => db.collection('contracts'), 'documentKey'),
+  support: isIn(() => db.collectionGroup('messages'), 'imageKey'),
 };
 
 /** Whether some record shows this finished file. */

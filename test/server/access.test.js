@@ -60,7 +60,7 @@ const TABLE = {
     { get: OWNER_AND_STAFF, list: ['staff'] },
   ),
   'threads/UID/messages/message': { get: OWNER_AND_STAFF, list: OWNER_AND_STAFF },
-  'shoots/UID': { get: ['staff'], list: ['staff'] },
+  ...rowsOf(['shoots', 'outbox'], { get: ['staff'], list: ['staff'] }),
   'imports/job': { get: ['staff'], list: ['staff'] },
   'imports/job/parts/part': {},
   'rosterIndex/head': { get: ['staff'] },
@@ -69,7 +69,7 @@ const TABLE = {
   'agency/contact': { get: ALL_ADMITTED },
   ...rowsOf(['notifications', 'allowances'], { get: ['owner'] }),
   ...rowsOf(['events', 'perks', 'bankInfo'], { get: ALL_ADMITTED, list: ALL_ADMITTED }),
-  ...rowsOf(['credentials', 'receipts', 'outbox', 'sweeps', 'files', 'files/UID/chunks', 'anythingElse'], {}),
+  ...rowsOf(['credentials', 'receipts', 'mailBells', 'sweeps', 'files', 'files/UID/chunks', 'anythingElse'], {}),
 };
 
 const personOf = (id) => CALLERS[id] && { id, role: CALLERS[id].claim ?? CALLERS[id].role };
@@ -145,7 +145,9 @@ describe('who may do what', () => {
     [staffActions, true],
   ]) {
     for (const action of Object.keys(actions)) {
-      const whileForced = action === 'finishPasswordChange' ? ['forcedChange', 'forcedChangeStaff'] : [];
+      const whileForced = ['beginPasswordChange', 'finishPasswordChange'].includes(action)
+        ? ['forcedChange', 'forcedChangeStaff']
+        : [];
       const allowed = staffOnly ? ['staff'] : ['owner', 'otherMember', 'staff', ...whileForced];
 
       test(`${action}: open to ${allowed.join(', ')}`, async () => {

@@ -5,6 +5,7 @@ import { seedAgency } from '../../../dev/seed/index.js';
 import { runSweep } from '../../../functions/areas.js';
 import { refreshRosterIndex } from '../../../functions/roster/rosterIndex.js';
 import { DAY_MS } from '../../../functions/shared/days.js';
+import { actAs } from '../../support/people.js';
 import { addFile, sampleImage } from '../../support/sampleFiles.js';
 import { resetAgency } from '../../support/stack.js';
 import { listAppQueries } from './appQueries.js';
@@ -63,6 +64,7 @@ describe('firestore.indexes.json', () => {
     server = await recordServerQueries(async () => {
       const { member } = await seedAgency();
       await addFile(member.id, 'support', sampleImage());
+      await actAs(member, 'exportOwnData');
       await refreshRosterIndex();
       await runSweep(new Date(Date.now() + 3 * DAY_MS));
     });

@@ -1,12 +1,14 @@
-import { drawLikeness } from '../../dev/seed/likeness.js';
+import { statSync } from 'node:fs';
 import { showDay } from '../../functions/shared/days.js';
 import { inLanguage } from '../../functions/shared/language.js';
 import { POLAROID_SLOTS } from '../../functions/shared/polaroids.js';
 import { db, readAll } from '../support/database.js';
 import { actAs, addMembers, addStaff } from '../support/people.js';
+import { noisyJpeg } from '../support/pictures.js';
 import { addPictures, newFileKey } from '../support/sampleFiles.js';
 import { addDaysOff, addShoot, dayFromToday } from '../support/shoots.js';
 import { bornYearsAgo, confirmedSizes, daysAgo } from '../support/sizes.js';
+import { catchPrint, countSheets } from './support/print.js';
 import { expect, test } from './support/test.js';
 
 const FITTING = {
@@ -19,27 +21,18 @@ const FITTING = {
   },
 };
 const PRIVATE = new RegExp(`57[.,]3|234 ?56 ?78|Lale|Bursa|[\\w-]{20}@example|${FITTING.birthDate.slice(0, 4)}`);
-const LOOK = { complexion: 'olive', hairstyle: 'long', top: '#1c1c1c', wall: '#d9d3c7' };
-
-const addPolaroids = (member, slots) =>
-  addPictures(member.id, slots, { draw: (pose) => drawLikeness(member, LOOK, pose) });
+/** On a phone, Paste is a tap of its own. */
+const PASTE_TAP = 1;
 
 async function openDesk(openPhone, staff, options) {
   await actAs(staff, 'saveAgencyContact', { changes: { phone: '0212 555 00 11', email: 'booking@example.com' } });
-  const desk = await openPhone(staff, { permissions: ['clipboard-read', 'clipboard-write'], ...options });
-  await desk.page.addInitScript(() => {
-    window.print = () => (window.top.printed = `<!doctype html>${document.documentElement.outerHTML}`);
-  });
-  return desk;
+  return openPhone(staff, { permissions: ['clipboard-read', 'clipboard-write'], ...options });
 }
 
-/** What was sent to the printer, as its words and as a PDF. */
-async function readPrinted(desk, path) {
-  const paper = await desk.page.context().newPage();
-  await paper.setContent(await (await desk.page.waitForFunction(() => window.printed)).jsonValue());
-  const pdf = await paper.pdf({ path, preferCSSPageSize: true });
-  const pages = pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
-  return { words: await paper.innerText('body'), bytes: pdf.length, pages };
+/** What `share()` sends to the printer, as its words and as a PDF at `path`. */
+async function readPrinted(desk, path, share) {
+  const paper = await catchPrint(desk, share);
+  return { words: await paper.innerText('body'), pages: await countSheets(paper, path), bytes: statSync(path).size };
 }
 
 /** Gives `takeTaps()`: how many times the screen was touched since it was last asked. */
@@ -61,7 +54,7 @@ test('a Turkish brief becomes a PDF of eight free people in 13 taps, and five ar
       .concat(FREE.map((fullName) => ({ fullName })))
       .map((fields) => ({ ...FITTING, ...fields })),
   );
-  for (const member of [optioned, ...others]) await addPolaroids(member, ['face']);
+  for (const member of [optioned, ...others]) await addPictures(member.id, ['face']);
   const staff = await addStaff();
   await addShoot(staff, { date, memberIds: [booked.id] });
   await addShoot(staff, { date, status: 'option', memberIds: [optioned.id] });
@@ -82,16 +75,14 @@ test('a Turkish brief becomes a PDF of eight free people in 13 taps, and five ar
   for (const name of FREE) await tick(name);
   await expect(desk.button(/Lara Kısa/)).toContainText('Boy 174 cm');
   await desk.tap('Müşteriye gönder');
-  await desk.tap('PDF paylaş');
-  const { words, pages } = await readPrinted(desk, testInfo.outputPath('eight.pdf'));
-  const PASTE_TAP = 1;
-  expect((await takeTaps()) + PASTE_TAP).toBeLessThanOrEqual(13);
+  const { words, pages } = await readPrinted(desk, testInfo.outputPath('eight.pdf'), () => desk.tap('PDF paylaş'));
+  expect((await takeTaps()) + PASTE_TAP).toBe(13);
   expect(pages).toBe(1 + 8);
   for (const fact of [...FREE, 'Basen', '+90 212 555 00 11']) expect(words).toContain(fact);
   expect(words).not.toMatch(PRIVATE);
   expect(words).not.toMatch(/Buse|Defne|Lara/);
 
-  await desk.page.bringToFront();
+  await desk.tap('Geri');
   for (const name of FREE.slice(0, 3)) await tick(name);
   await desk.tap('Opsiyonla');
   await expect(desk.field('İşin adı')).toBeFocused();
@@ -106,7 +97,7 @@ test('a Turkish brief becomes a PDF of eight free people in 13 taps, and five ar
       .map(({ id }) => id)
       .toSorted(),
   );
-  expect(await takeTaps()).toBeLessThanOrEqual(6);
+  expect(await takeTaps()).toBe(6);
 });
 
 test('a PDF of 30 warns first, shows progress, can be cancelled, and names whoever’s photo failed', async ({
@@ -126,7 +117,9 @@ test('a PDF of 30 warns first, shows progress, can be cancelled, and names whoev
       ...particular[place],
     })),
   );
-  for (const member of members.toSpliced(1, 1)) await addPolaroids(member, Object.keys(POLAROID_SLOTS));
+  // Every picture differs, since a PDF holds equal ones only once.
+  const draw = () => noisyJpeg(300, 400);
+  for (const { id } of members.toSpliced(1, 1)) await addPictures(id, Object.keys(POLAROID_SLOTS), { draw });
   await db.doc(`members/${members[3].id}`).update({ 'polaroids.side.key': newFileKey(members[3].id, 'polaroid') });
 
   const desk = await openDesk(openPhone, await addStaff());
@@ -143,16 +136,16 @@ test('a PDF of 30 warns first, shows progress, can be cancelled, and names whoev
   await desk.tap('Cancel');
   await desk.seesNo(/^Loading photos/);
   await desk.page.unrouteAll();
-  expect(await desk.page.evaluate(() => window.printed)).toBeUndefined();
+  await expect(desk.page.locator('iframe[title=Shortlist]')).toHaveCount(0);
 
   await desk.tap('Share PDF');
   await desk.sees('The PDF would lack photos of Derya Kayıp.');
-  await desk.answer('Share anyway');
-  const { words, bytes, pages } = await readPrinted(desk, testInfo.outputPath('thirty.pdf'));
+  const { words, bytes, pages } = await readPrinted(desk, testInfo.outputPath('thirty.pdf'), () =>
+    desk.answer('Share anyway'),
+  );
   expect(bytes).toBeLessThan(5e6);
   expect(pages).toBe(3 + 30);
 
-  await desk.page.bringToFront();
   await desk.text('Türkçe').click();
   await desk.tap('Share as text');
   await desk.sees(/^Copied/);
@@ -180,4 +173,7 @@ test('nobody is shown as free while the diary cannot be read', async ({ openPhon
   await desk.goOnline();
   await desk.sees('They fit, but are busy');
   await expect(desk.button(/İpek Işık/)).toContainText('Spring knitwear lookbook');
+  await desk.role('checkbox', 'Tick İpek Işık').click();
+  await desk.tap('Send to client');
+  await desk.sees('Busy on the job’s days: İpek Işık');
 });

@@ -51,7 +51,7 @@ test('what was understood is marked in the client’s own text', () => {
   ]);
   assert.match(
     inLanguage('tr', () => wordsOf(brief.filters)),
-    /^Kadın \| Boy en az 175 cm \| Saç: Sarı olmayan \| İstanbul \| 19 Ocak/,
+    /^Kadın \| Boy en az 175 cm \| Saç: Sarı hariç \| İstanbul \| 19 Ocak/,
   );
 });
 

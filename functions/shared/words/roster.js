@@ -64,7 +64,7 @@ export default {
     color: { en: '{{label}} {{value}}', tr: '{{label}}: {{value}}' },
     size: { en: 'Size {{value}}', tr: '{{value}} beden' },
     age: { en: 'Age {{value}}', tr: '{{value}} yaş' },
-    except: { en: 'not {{value}}', tr: '{{value}} olmayan' },
+    except: { en: 'not {{value}}', tr: '{{value}} hariç' },
     freeOn: { en: 'Free on {{days}}', tr: '{{days}} müsait' },
   },
   range: {
@@ -107,8 +107,8 @@ export default {
   },
   outside: { en: 'Outside the filters', tr: 'Filtrelere uymayanlar' },
   minor: { en: 'Under 18', tr: '18 yaş altı' },
-  confirmed: { en: 'Confirmed {{ago}}', tr: 'Onay: {{ago}}' },
-  staleSince: { en: '{{state}} · confirmed {{ago}}', tr: '{{state}} · onay: {{ago}}' },
+  confirmed: { en: 'Confirmed {{ago}}', tr: 'Son kontrol: {{ago}}' },
+  staleSince: { en: '{{state}} · confirmed {{ago}}', tr: '{{state}} · son kontrol: {{ago}}' },
   view: {
     grid: { en: 'Show as photos', tr: 'Fotoğraflarla göster' },
     list: { en: 'Show as a list', tr: 'Liste olarak göster' },
@@ -130,7 +130,7 @@ export default {
     },
     exportHint: {
       en: 'The file holds the {{counted}} found, with phones and emails. It is not for clients.',
-      tr: 'Dosyada, bulunan {{counted}} telefon ve e-postalarıyla yer alır. Müşteriye göndermeyin.',
+      tr: 'Dosyaya {{counted}} girer. İçinde telefon ve e-postalar da olduğu için müşteriye göndermeyin.',
     },
     import: { en: 'Import from a spreadsheet', tr: 'Tablodan üye aktar' },
     invitations: { en: 'Invitations', tr: 'Davetler' },

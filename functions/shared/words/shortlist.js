@@ -33,6 +33,7 @@ export default {
     hint: { en: 'Go back and tick some active members.', tr: 'Geri dönüp aktif üyelerden seçim yapın.' },
   },
   check: {
+    busy: { en: 'Busy on the job’s days: {{names}}', tr: 'İşin tarihinde dolu: {{names}}' },
     sizes: { en: 'Sizes not up to date: {{names}}', tr: 'Ölçüleri güncel değil: {{names}}' },
     noPhoto: { en: 'No photo: {{names}}', tr: 'Fotoğrafı yok: {{names}}' },
     oldPolaroids: { en: 'Old polaroids: {{names}}', tr: 'Polaroidleri eski: {{names}}' },

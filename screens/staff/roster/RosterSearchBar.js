@@ -4,8 +4,8 @@ import { IconButton } from '../../../components/IconButton';
 import { space } from '../../../components/theme';
 import { t } from '../../../functions/shared/language.js';
 
-const LINE_HEIGHT = 22;
-const MARGIN = 13;
+const LINE_HEIGHT = 24;
+const MARGIN = 12;
 
 // A one-line box would turn a pasted brief's line breaks into spaces, and "Kilo: 50-58" would run into "Yaş".
 // React Native for web knows only `blurOnSubmit`.

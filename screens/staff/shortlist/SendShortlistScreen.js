@@ -15,6 +15,7 @@ import { t } from '../../../functions/shared/language.js';
 import { LIMITS } from '../../../functions/shared/limits.js';
 import { clientViewOf } from '../../../functions/shared/measurements/clientView.js';
 import { bindSizes, showKeySizes } from '../../../functions/shared/measurements/show.js';
+import { readRosterFilters } from '../../../functions/shared/roster/filters.js';
 import { tidyLine } from '../../../functions/shared/text.js';
 import { membersByIdSource } from '../../../src/firebase/members';
 import { useLive } from '../../../src/hooks/useLive';
@@ -24,7 +25,7 @@ import { ShortlistChecks } from './ShortlistChecks';
 import { shortlistPaper, shortlistText } from './shortlistPaper';
 import { pickBookable } from './useShortlist';
 
-function SendPage({ navigation, members, leftOut }) {
+function SendPage({ navigation, route, members, leftOut }) {
   const sharing = useSharing();
   const [units] = useUnits();
   const [typedHeading, setTypedHeading] = useState('');
@@ -40,7 +41,7 @@ function SendPage({ navigation, members, leftOut }) {
   return (
     <Page title={t('shortlist.send')} footer={<ShareButtons sharing={sharing} onText={shareText} onPdf={sharePdf} />}>
       {leftOut > 0 && <Notice icon="person-remove-outline" message={t('shortlist.leftOut', { count: leftOut })} />}
-      <ShortlistChecks members={members} />
+      <ShortlistChecks members={members} filters={readRosterFilters(route.params)} />
       <NoContactNotice sharing={sharing} />
       <ShareLanguage />
       <Input
@@ -77,7 +78,7 @@ export function SendShortlistScreen({ navigation, route }) {
       live={{ ...live, data: members?.length === 0 ? null : members }}
       missing={{ icon: 'people-outline', title: t('shortlist.nobody.title'), message: t('shortlist.nobody.hint') }}
     >
-      {() => <SendPage navigation={navigation} members={members} leftOut={ids.length - members.length} />}
+      {() => <SendPage navigation={navigation} route={route} members={members} leftOut={ids.length - members.length} />}
     </LoadedPage>
   );
 }

@@ -8,6 +8,7 @@ import { useConfirm } from '../../../contexts/DialogContext';
 import { useToast } from '../../../contexts/ToastContext';
 import { t } from '../../../functions/shared/language.js';
 import { LIMITS } from '../../../functions/shared/limits.js';
+import { writeRosterFilters } from '../../../functions/shared/roster/filters.js';
 
 /** What can be done with the ticked. `days` is the job's `{ from, to }`, if it is known. */
 export function ShortlistBar({ shortlist: { members, isOpen, setIsOpen, clear }, days }) {
@@ -23,7 +24,7 @@ export function ShortlistBar({ shortlist: { members, isOpen, setIsOpen, clear },
   };
   const dates = days && { date: days.from, ...(days.to > days.from && { lastDate: days.to }) };
   const option = openUpTo(LIMITS.cast, 'option', 'EditShoot', { status: 'option', cast: ids, ...dates });
-  const send = openUpTo(LIMITS.shortlist, 'send', 'SendShortlist', { ids });
+  const send = openUpTo(LIMITS.shortlist, 'send', 'SendShortlist', { ids, ...writeRosterFilters({ freeOn: days }) });
 
   async function untickAll() {
     const question = { title: t('shortlist.untickQuestion'), confirmLabel: t('shortlist.untickAll') };

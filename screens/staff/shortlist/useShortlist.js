@@ -1,4 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { isBookable } from '../../../functions/shared/freshness.js';
 
 /** Those of `accounts` whose id is among `ids` and who can still be booked, in the order of `ids`. */
@@ -13,6 +15,17 @@ export function useShortlist(accounts) {
   const [isOpen, setIsOpen] = useState(false);
   const members = useMemo(() => pickBookable([...ids], accounts ?? []), [ids, accounts]);
   if (isOpen && members.length === 0) setIsOpen(false);
+
+  // On the first tab, Android's Back would otherwise leave the app.
+  const closeOnBack = useCallback(() => {
+    if (!isOpen || Platform.OS !== 'android') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIsOpen(false);
+      return true;
+    });
+    return () => listener.remove();
+  }, [isOpen]);
+  useFocusEffect(closeOnBack);
 
   const toggle = useCallback(
     (id) => setIds((ticked) => new Set(ticked.has(id) ? [...ticked].filter((other) => other !== id) : [...ticked, id])),

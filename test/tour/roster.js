@@ -11,6 +11,6 @@ export default function stopsOf({ members, member, today }) {
     { name: 'roster', role: 'staff', path: '', sees: 'Can Demir' },
     { name: 'roster-filtered', role: 'staff', path: `?${search}`, sees: t('roster.busy.otherOption') },
     { name: 'roster-filters', role: 'staff', path: `member-filters?${search}`, sees: t('roster.filter.gender') },
-    { name: 'shortlist', role: 'staff', path: `shortlist?ids=${ids}`, sees: member.fullName },
+    { name: 'shortlist', role: 'staff', path: `shortlist?ids=${ids}`, sees: `1. ${member.fullName}` },
   ];
 }

@@ -225,6 +225,10 @@ service cloud.firestore {
       match /measurementLog/{id} {
         allow read: if isOwner(uid) || isStaff();
       }
+
+      match /ownProjects/{id} {
+        allow read: if isOwner(uid);
+      }
     }
 
     match /freshnessRequests/{uid} {
@@ -264,8 +268,9 @@ service cloud.firestore {
       allow read: if isOwner(resource.data.memberId);
     }
 
+    // A project's list of members would show who has been released. Each has a copy without it in ownProjects.
     match /projects/{id} {
-      allow read: if isStaff() || (isAdmitted() && request.auth.uid in resource.data.memberIds);
+      allow read: if isStaff();
     }
 
     // A shoot holds everyone's status. A member's own copy of it is in their booking.

@@ -2,11 +2,10 @@ import { addPhotoLink } from './addPhotoLink.js';
 import { answerBookings, markNewsSeen, reportLate } from './answers.js';
 import { cancelShoot, deleteShoot } from './callOff.js';
 import { anyonesDaysOff, ownDaysOff } from './daysOff.js';
-import { deleteProject } from './deleteProject.js';
 import { jobNews } from './jobNews.js';
 import { memberData } from './memberData.js';
+import { deleteProject, saveProject } from './projects.js';
 import { remindCast, remindOnTheEve } from './reminders.js';
-import { saveProject } from './saveProject.js';
 import { saveShoot } from './saveShoot.js';
 import { setCastStatus } from './setCastStatus.js';
 

@@ -3,6 +3,7 @@ import { drain } from '../core/drain.js';
 import { ownedRecords } from '../core/memberData.js';
 import { recordsOf } from '../core/records.js';
 import { withCast, withFlags } from './cast.js';
+import { ownProjectRef } from './storeProject.js';
 
 const including = (collection, memberId) => db.collection(collection).where('memberIds', 'array-contains', memberId);
 
@@ -20,13 +21,13 @@ const casts = {
 
 const projects = {
   name: 'projects',
-  read: async (memberId) =>
-    recordsOf(await including('projects', memberId).select('title', 'client', 'role', 'startDate', 'endDate').get()),
+  read: async (memberId) => recordsOf(await db.collection(`members/${memberId}/ownProjects`).get()),
   erase(memberId) {
     const without = FieldValue.arrayRemove(memberId);
-    return drain(including('projects', memberId), (transaction, { ref }) =>
-      transaction.update(ref, { memberIds: without, listedIds: without, revision: FieldValue.increment(1) }),
-    );
+    return drain(including('projects', memberId), (transaction, { ref }) => {
+      transaction.update(ref, { memberIds: without, listedIds: without, revision: FieldValue.increment(1) });
+      transaction.delete(ownProjectRef(memberId, ref.id));
+    });
   },
 };
 

@@ -10,9 +10,9 @@ import { shootSchema } from '../shared/shoots/schemas.js';
 import { zoneChoices } from '../shared/timeZones.js';
 import { standingOf, withCast } from './cast.js';
 import { instantsOf } from './instants.js';
-import { projectNamed } from './projectMembers.js';
 import { readJob, requireJobOf } from './records.js';
 import { storeJob } from './storeJob.js';
+import { projectNamed } from './storeProject.js';
 
 /** Who is in a job, and who of them is confirmed on none of its days. */
 function castOfJob(days) {

@@ -8,9 +8,9 @@ import { Refusal } from '../shared/refusal.js';
 import { isCalledOff } from '../shared/shoots/terms.js';
 import { announce } from './announce.js';
 import { withFlags } from './cast.js';
-import { prepareRecast } from './projectMembers.js';
 import { readBookings, writeBooking } from './records.js';
 import { copyFor, reviseBooking } from './reviseBooking.js';
+import { prepareRecast } from './storeProject.js';
 
 /** All the copies of a job's call sheets must fit in one commit, which takes 10 MiB. */
 const MOST_JOB_BYTES = 7 * 1024 * 1024;

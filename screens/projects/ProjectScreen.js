@@ -24,7 +24,7 @@ export function ProjectScreen({ route }) {
   }
 
   return (
-    <LoadedPage title={t('projects.title')} live={useLive(projectSource(id))}>
+    <LoadedPage title={t('projects.title')} live={useLive(projectSource(id, uid))}>
       {(project) => (
         <Page title={t('projects.title')} scrolls={false}>
           <ProjectDetail

@@ -5,6 +5,7 @@ import { withCast, withFlags } from '../../functions/shoots/cast.js';
 import { instantsOf } from '../../functions/shoots/instants.js';
 import { bookingRef, withDates, writeBooking } from '../../functions/shoots/records.js';
 import { completeBooking, copyFor, firstBooking, WITHHELD } from '../../functions/shoots/reviseBooking.js';
+import { outlineOf, ownProjectRef } from '../../functions/shoots/storeProject.js';
 import { rewrite } from './rewrite.js';
 
 /** A format-1 shoot is a job of one day, whose whole cast has its status. */
@@ -53,4 +54,10 @@ function turnAcksIntoBookings(now) {
   });
 }
 
-export default [giveShootsTheirJobs, turnAcksIntoBookings];
+function copyProjectsToMembers() {
+  return rewrite('projects', (project, transaction) => {
+    for (const memberId of project.memberIds) transaction.set(ownProjectRef(memberId, project.id), outlineOf(project));
+  });
+}
+
+export default [giveShootsTheirJobs, turnAcksIntoBookings, copyProjectsToMembers];

@@ -1,15 +1,14 @@
 import { limit, orderBy } from 'firebase/firestore';
 import { callAsStaff } from './actions';
-import { documentSource, listSource, where } from './sources';
+import { documentSource, listSource } from './sources';
 
-export const projectSource = (id) => documentSource('projects', id);
+/** A member reads their own copies, which name nobody else. Staff pass no `memberId`, and get the agency's. */
+const pathOf = (memberId) => (memberId ? `members/${memberId}/ownProjects` : 'projects');
 
-/** Latest first. Staff pass no `memberId`, and get the whole agency's. */
-export function projectsSource(count, memberId) {
-  const own = memberId ? [where('memberIds', 'array-contains', memberId)] : [];
-  const latest = [orderBy('startDate', 'desc'), limit(count)];
-  return listSource('projects', `of=${memberId ?? 'all'}&first=${count}`, [...own, ...latest]);
-}
+export const projectSource = (id, memberId) => documentSource(pathOf(memberId), id);
+
+export const projectsSource = (count, memberId) =>
+  listSource(pathOf(memberId), `latest=${count}`, [orderBy('startDate', 'desc'), limit(count)]);
 
 export const saveProject = (project) => callAsStaff('saveProject', project);
 export const deleteProject = (id) => callAsStaff('deleteProject', { id });

@@ -9,7 +9,18 @@ import { addDaysOff, addProject, addShoot, bookingOf, changeShoot, dayFromToday 
 import { resetAgency } from '../support/stack.js';
 
 let staff, ipek, can, outsider, project, shoot;
-const membersOf = async ({ id }) => (await readRecord(`projects/${id}`)).memberIds;
+const ownPath = (member, { id } = project) => `members/${member.id}/ownProjects/${id}`;
+
+/** Also checks that they, and nobody else, hold a true copy of it. */
+async function membersOf({ id }) {
+  const { title, client, role, startDate, endDate, memberIds = [] } = (await readRecord(`projects/${id}`)) ?? {};
+  const copies = (await db.collectionGroup('ownProjects').get()).docs.filter((copy) => copy.id === id);
+  assert.deepEqual(
+    Object.fromEntries(copies.map((copy) => [copy.ref.parent.parent.id, copy.data()])),
+    Object.fromEntries(memberIds.map((memberId) => [memberId, { title, client, role, startDate, endDate }])),
+  );
+  return memberIds;
+}
 
 describe('projects and their casts', () => {
   before(resetAgency);
@@ -24,11 +35,12 @@ describe('projects and their casts', () => {
     });
   });
 
-  test('the cast and staff can read a project, someone outside it cannot, and nobody can write', async () => {
-    const [asCast, asStaff, asOutsider] = [can, staff, outsider].map((person) =>
-      doc(firestoreOf(person), `projects/${project.id}`),
-    );
-    await assertFails(getDoc(asOutsider));
+  test('the cast read a project without its members, someone outside it nothing, and nobody can write', async () => {
+    const [asCast, asStaff] = [doc(firestoreOf(can), ownPath(can)), doc(firestoreOf(staff), `projects/${project.id}`)];
+    await assertFails(getDoc(doc(firestoreOf(outsider), ownPath(can))));
+    await assertFails(getDoc(doc(asCast.firestore, ownPath(ipek))));
+    await assertFails(getDoc(doc(asCast.firestore, asStaff.path)));
+    assert.deepEqual(await membersOf(project), [ipek.id, can.id]);
     for (const ref of [asCast, asStaff]) {
       await assertSucceeds(getDoc(ref));
       await assertFails(updateDoc(ref, { title: 'Mine' }));
@@ -40,8 +52,8 @@ describe('projects and their casts', () => {
     const days = { date: '2098-03-15', moreDays: [{ date: '2098-03-17' }] };
     const named = await addShoot(staff, { projectId: '', newTitle: 'Denim', ...days, memberIds: [can.id] });
     const outline = async () => {
-      const { title, startDate, endDate, memberIds } = await readRecord(`projects/${named.projectId}`);
-      return [title, startDate, endDate, memberIds];
+      const { id, title, startDate, endDate } = await readRecord(`projects/${named.projectId}`);
+      return [title, startDate, endDate, await membersOf({ id })];
     };
     const corrected = await changeShoot(staff, named, { projectId: '', newTitle: 'Denim', date: '2098-03-14' });
     assert.equal(corrected.projectId, named.projectId);
@@ -83,7 +95,7 @@ describe('projects and their casts', () => {
     const told = (await readAll('notifications')).filter(({ type }) => type === 'bookingRemoved');
     assert.deepEqual(told.map(({ memberId }) => memberId).sort(), [ipek.id, can.id].sort());
     await actAs(staff, 'deleteProject', { id: project.id });
-    assert.equal(await readRecord(`projects/${project.id}`), null);
+    assert.deepEqual([await readRecord(`projects/${project.id}`), await membersOf(project)], [null, []]);
   });
 
   test('a cast of 200 is saved, and a project refuses its 201st person', async () => {
@@ -110,5 +122,6 @@ describe('projects and their casts', () => {
     for (const { erase } of [...memberData, ...memberData]) await erase(ipek.id);
     const left = JSON.stringify(await Promise.all(['projects', 'shoots', 'bookings', 'daysOff'].map(readAll)));
     assert.deepEqual([left.includes(ipek.id), left.includes(can.id)], [false, true]);
+    assert.deepEqual(await membersOf(project), [can.id]);
   });
 });

@@ -45,6 +45,17 @@ describe('shoots stored by the first release', () => {
     assert.deepEqual(await readAll('shootAcks'), []);
   });
 
+  test('leave each member their projects', async () => {
+    const projects = await readAll('projects');
+    assert.ok(projects.some(({ memberIds }) => memberIds.includes(agency.member.id)));
+    for (const { id, title, client, role, startDate, endDate, memberIds } of projects) {
+      for (const memberId of memberIds) {
+        const copy = await readRecord(`members/${memberId}/ownProjects/${id}`);
+        assert.deepEqual(copy, { id, title, client, role, startDate, endDate });
+      }
+    }
+  });
+
   test('are left alone by a second run, and by a save that changes nothing', async () => {
     const [shoots, ...rest] = await readStored();
     await migrateShoots();

@@ -1,9 +1,14 @@
+import * as z from 'zod';
 import { db } from '../core/admin.js';
-import { requireMembers, requireRecord } from '../core/records.js';
+import { recordOf, requireMembers, requireRecord } from '../core/records.js';
 import { nextRevision, SAVE_FIELDS } from '../core/revision.js';
 import { runOnce } from '../core/runOnce.js';
+import { recordId } from '../shared/fields.js';
+import { t } from '../shared/language.js';
+import { Refusal } from '../shared/refusal.js';
 import { projectSchema } from '../shared/shoots/schemas.js';
-import { membersOfProject, readCasts } from './projectMembers.js';
+import { shootsOfProject } from './records.js';
+import { membersOfProject, readCasts, storeProject } from './storeProject.js';
 
 async function listBookingRefs(projectId, transaction) {
   const { docs } = await transaction.get(db.collection('bookings').where('projectId', '==', projectId).select());
@@ -23,13 +28,25 @@ export const saveProject = {
       const bookingRefs = isRenamed ? await listBookingRefs(id, transaction) : [];
       await requireMembers(listedIds, transaction);
 
-      const ref = db.doc(`projects/${id ?? newId}`);
-      transaction.set(ref, { ...fields, revision, listedIds, memberIds: membersOfProject(listedIds, shoots) });
+      const saved = { id: id ?? newId, revision };
+      const memberIds = membersOfProject(listedIds, shoots);
+      storeProject(transaction, before, { ...fields, ...saved, listedIds, memberIds });
       if (isRenamed) {
         shoots.forEach((shoot) => transaction.update(db.doc(`shoots/${shoot.id}`), { projectTitle: fields.title }));
         bookingRefs.forEach((booking) => transaction.update(booking, { 'shoot.projectTitle': fields.title }));
       }
-      return { id: ref.id, revision };
+      return saved;
     });
   },
+};
+
+export const deleteProject = {
+  schema: z.object({ id: recordId }),
+  run: ({ input: { id } }) =>
+    db.runTransaction(async (transaction) => {
+      const project = recordOf(await transaction.get(db.doc(`projects/${id}`)));
+      const { empty } = await transaction.get(shootsOfProject(id).limit(1));
+      if (!empty) throw new Refusal(t('shoots.refusal.projectHasShoots'));
+      if (project) storeProject(transaction, project, null);
+    }),
 };

@@ -1,5 +1,5 @@
 // Only the native half of expo-web-browser is a stand-in: its JavaScript, which differs by platform, runs.
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import browser from 'expo-web-browser/build/ExpoWebBrowser';
 import { AppState, Linking, Platform } from 'react-native';
 import { finishAtBank } from '../../support/gateway.js';

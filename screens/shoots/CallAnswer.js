@@ -56,7 +56,7 @@ export function CallAnswer({ booking, upcoming, now }) {
   return (
     <>
       {days.length > 1 && <CoveredDays bookings={days.filter((day) => day !== booking)} />}
-      <ButtonRow>
+      <ButtonRow minWidth={118}>
         {isOn(shoot) && <Button {...declining} disabled={answer.isBusy} />}
         <Button variant="primary" label={isOn(shoot) ? yes : t('callSheet.answer.cancelled')} {...agreeing} />
       </ButtonRow>

@@ -340,3 +340,17 @@ test('new photos get a card on Home, and leaving the cast closes the shoot and i
   await phone.tapTab('Projects');
   await phone.sees('No projects yet');
 });
+
+test('an answer that a change overtakes on a slow line does not count for the new time', async ({ openPhone }) => {
+  const [staff, member] = await Promise.all([addStaff(), addPerson()]);
+  const shoot = await addShoot(staff, { memberIds: [member.id] });
+  const phone = await openPhone(member);
+  await phone.tap('See the booking');
+  const overtake = (route) => changeShoot(staff, shoot, { callTime: '06:30' }).then(() => route.continue());
+  await phone.page.route('**/memberAction', overtake, { times: 1 });
+  await phone.tap(COMING);
+  for (const words of [/^This shoot has just changed again/, '06:30', /^was 09:00/]) await phone.sees(words);
+  expect(await bookingOf(member, shoot)).toMatchObject({ answer: null, isWaiting: true });
+  await phone.tap(COMING);
+  await phone.sees(ANSWERED);
+});

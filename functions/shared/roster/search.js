@@ -44,11 +44,11 @@ export function searchRoster(accounts, { name = '', filters = {} }, clock) {
   const [exact, busy, nearByRank] = [[], [], []];
 
   function listFor(member) {
-    const count = { fits: 0, near: 0, missing: 0, busy: 0 };
+    const count = { near: 0, missing: 0, busy: 0 };
     for (const judge of judges) {
       const verdict = judge(member);
       if (verdict === 'far') return null;
-      count[verdict] += 1;
+      if (verdict !== 'fits') count[verdict] += 1;
     }
     const rank = count.near + count.missing * (MOST_NEAR_MISSES + 1);
     if (rank === 0) return count.busy ? busy : exact;

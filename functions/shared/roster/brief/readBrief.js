@@ -13,6 +13,9 @@ import { readGenders, readTraits } from './traits.js';
 
 const GATHERERS = [gatherDays, gatherAmounts, gatherColors, gatherLabels, gatherNeighbours];
 const READERS = [readGenders, readMeasures, readColors, readTraits, readJobDays];
+/** More than these is a pasted table, which would take seconds to read. */
+const MOST_NUMBERS = 200;
+const MOST_DEMANDS = 100;
 const NO_BRIEF = { filters: {}, marks: [], roles: [] };
 
 /** "Can Erkek" and "Aydın Kumral" are people. "Kumral erkek" is a brief, since every word of it describes someone. */
@@ -34,6 +37,7 @@ function couldBeName(text, tokens, marks) {
  */
 export function readBrief(text, { cities, today }) {
   const { tokens, isTurkish } = readTokens(text.slice(0, LIMITS.noteLength), cities);
+  if (tokens.filter(({ number }) => number !== undefined).length > MOST_NUMBERS) return NO_BRIEF;
   const style = {
     today,
     isTurkish,
@@ -45,6 +49,7 @@ export function readBrief(text, { cities, today }) {
     GATHERERS.reduce((gathered, gatherMore) => gatherMore(gathered, style), clause),
   );
   const demands = clauses.flatMap((clause) => READERS.flatMap((read) => read(clause, style)));
+  if (demands.length > MOST_DEMANDS) return NO_BRIEF;
   const { shared, roles } = splitRoles(
     demands.sort((a, b) => a.start - b.start),
     clauses,

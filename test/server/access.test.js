@@ -41,10 +41,10 @@ const TABLE = {
     update: ['owner'],
   },
   'members/UID/measurementLog/entry': { get: OWNER_AND_STAFF, list: OWNER_AND_STAFF },
+  'members/UID/ownProjects/project': { get: ['owner'], list: ['owner'] },
   ...rowsOf(
     [
       'freshnessRequests',
-      'projects',
       'bookings',
       'daysOff',
       'contracts',
@@ -60,7 +60,7 @@ const TABLE = {
     { get: OWNER_AND_STAFF, list: ['staff'] },
   ),
   'threads/UID/messages/message': { get: OWNER_AND_STAFF, list: OWNER_AND_STAFF },
-  ...rowsOf(['shoots', 'outbox'], { get: ['staff'], list: ['staff'] }),
+  ...rowsOf(['projects', 'shoots', 'outbox'], { get: ['staff'], list: ['staff'] }),
   'imports/job': { get: ['staff'], list: ['staff'] },
   'imports/job/parts/part': {},
   'rosterIndex/head': { get: ['staff'] },
@@ -96,8 +96,7 @@ describe('who may do what', () => {
     const paths = Object.keys(TABLE).filter((path) => TABLE[path].get && path !== 'members/UID');
     const batch = db.batch();
     for (const id of Object.keys(CALLERS).filter((name) => !OUTSIDERS.includes(name))) {
-      for (const path of paths)
-        batch.set(db.doc(path.replaceAll('UID', id)), { memberId: id, memberIds: [id], senderRole: 'staff' });
+      for (const path of paths) batch.set(db.doc(path.replaceAll('UID', id)), { memberId: id, senderRole: 'staff' });
     }
     await batch.commit();
   });

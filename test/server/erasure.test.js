@@ -16,8 +16,9 @@ import { addFile } from '../support/sampleFiles.js';
 import { resetAgency } from '../support/stack.js';
 
 const EVERY_KIND = `allowances auth balances bookings contracts credentials daysOff deletionRequests files files/chunks
-  files/previews freshnessRequests installmentPlans invitations ledger members members/measurementLog notifications
-  nutrition offers outbox projects rosterIndex shoots staffNotes sweeps threads threads/messages`.split(/\s+/);
+  files/previews freshnessRequests installmentPlans invitations ledger members members/measurementLog
+  members/ownProjects notifications nutrition offers outbox projects rosterIndex shoots staffNotes sweeps threads
+  threads/messages`.split(/\s+/);
 
 const kindOf = (path) => path.replace(/\/[^/]+(\/|$)/g, '$1');
 

@@ -1,6 +1,7 @@
 import { agencyTimeZone } from '../core/settings.js';
 import { listStaffIds, notify, withdrawMail } from '../notifications/notify.js';
 import { byCall } from '../shared/shoots/bookings.js';
+import { pickupOf } from '../shared/shoots/schedule.js';
 import { callTermsOf, findTermChanges, isCalledOff, isExpected } from '../shared/shoots/terms.js';
 import { findNews } from './reviseBooking.js';
 
@@ -54,8 +55,10 @@ function noticesOf(revision, now) {
   const { old, booking } = revision;
   const news = findNews(old, booking, now);
   const fields = news.filter((field) => field !== 'photoLinks');
+  const call = callNotice(revision, now);
+  const pickup = isCalledOff(booking.shoot) ? null : pickupOf(booking.shoot, booking.memberId);
   return [
-    callNotice(revision, now) ?? (fields.length > 0 && { type: 'callSheetUpdated', about: booking, fields }),
+    call ? { ...call, pickup, fields } : fields.length > 0 && { type: 'callSheetUpdated', about: booking, fields },
     news.includes('photoLinks') && { type: 'photosAdded', about: booking },
   ].filter(Boolean);
 }

@@ -5,15 +5,26 @@ import { showDay } from '../shared/days.js';
 import { labelOf, t } from '../shared/language.js';
 import { showCall } from '../shared/notices/shoots.js';
 import { byCall } from '../shared/shoots/bookings.js';
-import { BOOKING_STATUSES, nameShootDay } from '../shared/shoots/terms.js';
+import { pickupOf } from '../shared/shoots/schedule.js';
+import { BOOKING_STATUSES, isOn, nameShootDay } from '../shared/shoots/terms.js';
+import { showLine } from '../shared/shoots/timeline.js';
 import { agreedDayOf, factsOf } from './announce.js';
 import { withDates } from './records.js';
 
 function describeDay(booking) {
-  const { kind, status } = booking.shoot;
+  const { shoot, memberId } = booking;
   const { oldDay } = agreedDayOf(booking);
-  const moved = oldDay ? [t('shoots.mail.insteadOf', { day: showDay(oldDay) })] : [];
-  return [showCall(factsOf(booking)), ...moved, nameShootDay({ kind }), labelOf(BOOKING_STATUSES, status)].join(' · ');
+  const pickup = isOn(shoot) && pickupOf(shoot, memberId);
+  return [
+    showCall(factsOf(booking)),
+    oldDay && t('shoots.mail.insteadOf', { day: showDay(oldDay) }),
+    // Staff's own label may name a place, which mail never does.
+    pickup && showLine({ ...pickup, label: t('shoots.mail.dayStarts') }),
+    nameShootDay({ kind: shoot.kind }),
+    labelOf(BOOKING_STATUSES, shoot.status),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** Later news of a job replaces this mail while it is queued, so it lists every day as it stands when it is sent. */

@@ -48,6 +48,12 @@ export const remindCast = {
 };
 
 const firstInstantOf = ({ shoot, memberId }) => spanOf(shoot, memberId).startsAt;
+const isOption = ({ shoot }) => shoot.status === 'option';
+const lacksTime = ({ shoot, memberId }) => !firstTimeOf(shoot, memberId).time;
+
+/** Neither an option nor a time that is to be confirmed may hide a call that stands. */
+const firmestFirst = (a, b) =>
+  isOption(a) - isOption(b) || lacksTime(a) - lacksTime(b) || firstInstantOf(a) - firstInstantOf(b);
 
 /** All of a member's bookings on one day fall due together, and only the first of them is named. */
 async function remindOfDay(transaction, { memberId, remindAt }, now) {
@@ -55,16 +61,15 @@ async function remindOfDay(transaction, { memberId, remindAt }, now) {
   const bookings = withDates(recordsOf(await transaction.get(sameDay)));
   const [isWritable] = await keepWritable([memberId], transaction);
   bookings.forEach(({ shootId }) => transaction.update(bookingRef(shootId, memberId), { remindAt: null }));
-  const [about] = bookings
-    .filter(({ answer }) => answer !== 'no')
-    .sort((a, b) => firstInstantOf(a) - firstInstantOf(b));
+  const [about] = bookings.filter(({ answer }) => answer !== 'no').sort(firmestFirst);
   if (!isWritable || !about || firstInstantOf(about) <= now) return;
   const { time, dayShift } = firstTimeOf(about.shoot, memberId);
-  const notice = { type: 'eveOfShoot', about, day: shiftDay(about.shoot.date, dayShift), time };
+  const type = isOption(about) ? 'eveOfOption' : 'eveOfShoot';
+  const notice = { type, about, day: shiftDay(about.shoot.date, dayShift), time };
   tellMembers(transaction, [notice], { occasion: about.shootId, now });
 }
 
-/** The evening before a confirmed day, with the member's first time on it. */
+/** The evening before a day that is booked or still on option, with the member's first time on it. */
 export async function remindOnTheEve(now) {
   const due = db.collection('bookings').where('remindAt', '<=', now).select('memberId', 'remindAt');
   await attemptEach(recordsOf(await due.limit(EVE_REMINDERS_A_SWEEP).get()), (booking) =>

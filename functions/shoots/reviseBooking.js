@@ -3,7 +3,7 @@ import { endOfDay, instantOf } from '../core/time.js';
 import { shiftDay } from '../shared/days.js';
 import { answerStateOf, bookingIdOf, NOTE_FIELDS } from '../shared/shoots/bookings.js';
 import { callInstantOf } from '../shared/shoots/schedule.js';
-import { callTermsOf, findTermChanges, isCalledOff, isExpected, statusOf } from '../shared/shoots/terms.js';
+import { callTermsOf, findTermChanges, isCalledOff, isExpected, isOn, statusOf } from '../shared/shoots/terms.js';
 
 const EVE_REMINDER_TIME = '19:00';
 const STATUS_WHEN_TAKEN_OFF = { option: 'released', confirmed: 'removed' };
@@ -32,9 +32,9 @@ export function copyFor(shoot, memberId) {
   return { ...sheet, ownCalls, status: statusOf(shoot, memberId) };
 }
 
-/** A booking made or moved after the reminder's hour gets none: its notice has just said the same. */
+/** A booking made or moved after the reminder's hour gets none: its notice has just given the first time. */
 function reminderOf({ shoot, memberId, remindAt }, now) {
-  if (shoot.status !== 'confirmed') return null;
+  if (!isOn(shoot)) return null;
   const eve = instantOf(shiftDay(callTermsOf(shoot, memberId).date, -1), EVE_REMINDER_TIME, shoot.timeZone);
   return eve > now || eve.getTime() === remindAt?.getTime() ? eve : null;
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { showDay } from '../../functions/shared/days.js';
+import { HOUR_MS, showDay } from '../../functions/shared/days.js';
 import { leadingBookingOf } from '../../functions/shared/shoots/bookings.js';
 import { spanOf } from '../../functions/shared/shoots/schedule.js';
 import { callTermsOf, findTermChanges, SHOOT_STATUSES } from '../../functions/shared/shoots/terms.js';
@@ -15,6 +15,7 @@ const SEEDS = [1, 3, 4];
 const STEPS = 40;
 
 const isOn = ({ status }) => status !== 'cancelled';
+const clockAt = (instant) => new Date(instant + 3 * HOUR_MS).toISOString().slice(11, 16);
 const byId = (days) => Object.fromEntries(days.map((day) => [day.id, day]));
 
 function dayIn({ shoot, memberId, jobId }) {
@@ -36,6 +37,11 @@ async function checkBookings(member) {
   }
 }
 
+function lineOf({ date, time, startsAt, status }) {
+  const pickup = clockAt(startsAt) === time ? '' : ` · your day starts at ${clockAt(startsAt)}`;
+  return `${showDay(date)} at ${time}${pickup} · Shoot · ${SHOOT_STATUSES[status]}`;
+}
+
 async function checkLastMail(member, jobOfShoot) {
   const days = (await trueDaysOf(member)).filter(isOn);
   const mails = await mailTo(member.email);
@@ -44,9 +50,7 @@ async function checkLastMail(member, jobOfShoot) {
       ({ text }) => text.includes('As things stand') && jobOfShoot.get(/id=([\w-]+)/.exec(text)[1]) === jobId,
     );
     const told = last?.text.replaceAll(/ · instead of [^·]+(?= · )/g, '').match(/^.+ · (Option|Confirmed)$/gm) ?? [];
-    const truth = days
-      .filter((day) => day.jobId === jobId)
-      .map(({ date, time, status }) => `${showDay(date)} at ${time} · Shoot · ${SHOOT_STATUSES[status]}`);
+    const truth = days.filter((day) => day.jobId === jobId).map(lineOf);
     assert.deepEqual([...told].sort(), truth.sort());
   }
 }

@@ -18,6 +18,7 @@ const change = (changes) => changeShoot(staff, shoot, changes);
 
 /** The titles that came after the first booking. */
 const newsOf = async (member) => (await noticesOf(member)).slice(1).map(({ title }) => title.replaceAll(' 2098', ''));
+const remindersOf = async (member) => (await newsOf(member)).filter((title) => title.startsWith('Reminder'));
 
 describe('shoots', () => {
   before(resetAgency);
@@ -183,7 +184,6 @@ describe('shoots', () => {
     const schedule = [{ time: '06:00', label: 'Pickup' }];
     await answer(nil, await change({ schedule, memberIds: [ipek.id, can.id, nil.id] }), 'no');
     await addShoot(staff, { date: shoot.date, callTime: '19:00', memberIds: [ipek.id] });
-    const remindersOf = async (member) => (await newsOf(member)).filter((title) => title.startsWith('Reminder'));
     await remindOnTheEve(new Date('2098-03-14T18:59+03:00'));
     assert.deepEqual(await remindersOf(ipek), []);
     await remindOnTheEve(new Date('2098-03-14T19:04+03:00'));
@@ -194,6 +194,31 @@ describe('shoots', () => {
       [],
     ]);
     assert.equal((await noticesOf(ipek)).at(-1).createdAt.toDate().toISOString(), '2098-03-14T16:04:00.000Z');
+  });
+
+  test('an option is reminded of as one, and neither it nor an unknown time hides a firm call', async () => {
+    const [date, memberIds] = ['2098-02-10', [ipek.id]];
+    await addShoot(staff, { date, status: 'option', callTime: '07:00', memberIds: [ipek.id, can.id] });
+    await addShoot(staff, { date, callTime: '', memberIds });
+    await addShoot(staff, { date, callTime: '10:00', memberIds });
+    await remindOnTheEve(new Date('2098-02-09T19:04+03:00'));
+    assert.deepEqual(await Promise.all([ipek, can].map(remindersOf)), [
+      ['Reminder: your shoot day starts on 10 February at 10:00'],
+      ['Reminder: the shoot on 10 February at 07:00 is still an option, not confirmed'],
+    ]);
+  });
+
+  test('a notice gives the pickup, since no reminder may follow, and any notes that changed with the call', async () => {
+    const schedule = [{ time: '06:00', label: 'Pickup' }];
+    const booked = await addShoot(staff, { schedule, memberIds: [ipek.id] });
+    await changeShoot(staff, booked, { callTime: '08:00', prepNotes: 'Bring your passport' });
+    assert.deepEqual(
+      (await noticesOf(ipek)).slice(1).map(({ body }) => body),
+      [
+        'Spring knitwear lookbook · Pickup 06:00',
+        'Spring knitwear lookbook · Call time: 08:00 (was 09:00) · Pickup 06:00 · Updated: Preparation',
+      ],
+    );
   });
 
   test('the reminder moves with the day, and goes with a cancellation', async () => {

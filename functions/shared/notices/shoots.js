@@ -1,6 +1,7 @@
 import { showDay } from '../days.js';
-import { t } from '../language.js';
+import { showList, t } from '../language.js';
 import { describeTermChange, SHOOT_KINDS } from '../shoots/terms.js';
+import { showLine } from '../shoots/timeline.js';
 import { showZone } from '../timeZones.js';
 
 /** One day, several told together, or the day that was agreed beside the one that it had moved to. */
@@ -32,11 +33,14 @@ function describeChange(change) {
   return words.from ? t('shoots.detail.changed', words) : `${words.label}: ${words.to}`;
 }
 
-const body = ({ projectTitle, changes = [], fields = [], reason, minutes }) =>
+const nameFields = (fields) => showList(fields.map((field) => t(`shoots.field.${field}`)));
+
+const body = ({ projectTitle, count, changes = [], pickup, fields = [], reason, minutes }) =>
   [
     projectTitle,
     ...changes.map(describeChange),
-    ...fields.map((field) => t(`shoots.field.${field}`)),
+    pickup && !count && changes.every(({ field }) => field !== 'schedule') && showLine(pickup),
+    fields.length > 0 && t('callSheet.updatedParts', { parts: nameFields(fields) }),
     reason && `“${reason}”`,
     minutes && t('shoots.detail.late', { minutes }),
   ]
@@ -67,7 +71,7 @@ const CALL_NEWS = [
 
 export default {
   ...rowsOf(CALL_NEWS, { mailTopic: 'call', letter: 'jobNews' }),
-  ...rowsOf(['callSheetUpdated', 'eveOfShoot'], { mailTopic: 'sheet' }),
+  ...rowsOf(['callSheetUpdated', 'eveOfShoot', 'eveOfOption'], { mailTopic: 'sheet' }),
   ...rowsOf(['photosAdded'], { mailTopic: 'photos' }),
   ...rowsOf(['bookingDeclined', 'comingAfterAll', 'runningLate', 'onTimeAfterAll'], { mailTopic: 'answer' }),
 };

@@ -96,6 +96,12 @@ export function firstTimeOf(shoot, memberId) {
   return call.time && call.time === shoot.callTime ? timelineOf(shoot, memberId)[0] : { ...call, isCall: true };
 }
 
+/** The line with which the member's day starts before their call, or null. */
+export function pickupOf(shoot, memberId) {
+  const first = firstTimeOf(shoot, memberId);
+  return first.isCall ? null : first;
+}
+
 /** The end time, or else a last line that can be the wrap. Null when nothing says when the shoot ends. */
 export function endOf(shoot) {
   if (!shoot.callTime) return null;

@@ -11,6 +11,10 @@ export function nameDayShift(dayShift) {
   return dayShift < 0 ? t('callSheet.dayBefore') : t('callSheet.nextDay');
 }
 
+/** "Pickup 05:45", or "Pickup 23:30 (day before)". */
+export const showLine = ({ label, time, dayShift }) =>
+  dayShift === 0 ? `${label} ${time}` : `${label} ${time} (${nameDayShift(dayShift)})`;
+
 /** `[{ time, label, otherDay, isCall, text }]`. `otherDay` is set on a line that is not on the day of the call. */
 export function describeTimeline(shoot, memberId, callLabel) {
   const call = callOf(shoot, memberId);

@@ -23,7 +23,7 @@ export default {
   },
   numberedDay: {
     en: '{{kind}} · Day {{number}} of {{total}}',
-    tr: '{{kind}} · {{number}}. gün ({{number}}/{{total}})',
+    tr: '{{kind}} · {{number}}. gün (toplam {{total}})',
   },
   toBeConfirmed: { en: 'To be confirmed', tr: 'Henüz belli değil' },
   lineRemoved: { en: 'Removed', tr: 'Kaldırıldı' },
@@ -100,6 +100,10 @@ export default {
       en: 'Reminder: your {{noun}} day starts on {{call}}',
       tr: '{{noun}} hatırlatması, gününüzün başlangıcı: {{call}}',
     },
+    eveOfOption: {
+      en: 'Reminder: the {{noun}} on {{call}} is still an option, not confirmed',
+      tr: '{{noun}} hâlâ opsiyonda, kesinleşmedi: {{call}}',
+    },
     photosAdded: { en: 'New photos from your {{noun}} on {{days}}', tr: '{{noun}} fotoğrafları geldi: {{days}}' },
     bookingDeclined: {
       en: "Someone can't make the {{noun}} on {{days}}",
@@ -125,6 +129,7 @@ export default {
   mail: {
     standing: { en: 'As things stand:', tr: 'Güncel durum:' },
     noDays: { en: 'You have no coming days on this job.', tr: 'Bu işte yaklaşan bir gününüz yok.' },
+    dayStarts: { en: 'your day starts at', tr: 'gününüzün başlangıcı' },
     insteadOf: { en: 'instead of {{day}}', tr: '{{day}} yerine' },
   },
   tooMany: {

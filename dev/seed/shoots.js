@@ -19,10 +19,10 @@ async function seedLookbook({ staff, members: [ipek, cagla, irmak, can], today }
   const project = await addProject(staff, { title: 'İlkbahar triko kataloğu', role: 'Ana model', ...period });
   const job = { projectId: project.id, memberIds: idsOf([ipek, cagla, irmak, can]) };
   const fitting = { kind: 'fitting', callTime: '15:00', endTime: '16:00', location: 'Yün Atölye, Nişantaşı' };
-  const { jobId } = await addShoot(staff, { ...job, ...fitting, date: period.startDate });
+  const { id: besideId } = await addShoot(staff, { ...job, ...fitting, date: period.startDate });
   const booked = await addShoot(staff, {
     ...job,
-    jobId,
+    besideId,
     date,
     moreDays: [{ date: lastDay }],
     endTime: '17:00',

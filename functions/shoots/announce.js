@@ -97,17 +97,18 @@ export function announce(transaction, revisions, { occasion, now }) {
   );
 }
 
-/** A member's latest word on a day takes the place of their earlier one, in the inbox and in the mail. */
+/** A member's latest word on the same days takes the place of their earlier one, in the inbox and in the mail. */
 export async function tellStaff(transaction, { type, bookings, values, now }) {
   const facts = factsOf(...bookings);
   const [{ id, shootId, memberId }] = [...bookings].sort(byCall);
+  const subject = `${id}_${bookings.length}`;
   notify(transaction, {
-    id: `answer_${id}`,
+    id: `answer_${subject}`,
     memberIds: await listStaffIds(),
     type,
     values: { ...facts, ...values },
     targetId: shootId,
-    mailAbout: id,
+    mailAbout: subject,
     aboutMemberId: memberId,
     now,
   });

@@ -20,13 +20,12 @@ async function readWhere(collection, field, value, transaction) {
   return withDates(recordsOf(await transaction.get(db.collection(collection).where(field, '==', value))));
 }
 
-export const readJob = (jobId, transaction) => readWhere('shoots', 'jobId', jobId, transaction);
 export const readBookings = (shootId, transaction) => readWhere('bookings', 'shootId', shootId, transaction);
 
 /** The shoot `id`, and all the `days` of its job. */
 export async function requireJobOf(id, transaction) {
   const { jobId } = await requireRecord(`shoots/${id}`, 'shoot', transaction);
-  const days = await readJob(jobId, transaction);
+  const days = await readWhere('shoots', 'jobId', jobId, transaction);
   return { shoot: days.find((day) => day.id === id), days };
 }
 

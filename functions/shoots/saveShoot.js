@@ -10,16 +10,9 @@ import { shootSchema } from '../shared/shoots/schemas.js';
 import { zoneChoices } from '../shared/timeZones.js';
 import { standingOf, withCast } from './cast.js';
 import { instantsOf } from './instants.js';
-import { readJob, requireJobOf } from './records.js';
+import { requireJobOf } from './records.js';
 import { storeJob } from './storeJob.js';
 import { projectNamed } from './storeProject.js';
-
-/** Who is in a job, and who of them is confirmed on none of its days. */
-function castOfJob(days) {
-  const memberIds = [...new Set(days.flatMap((day) => day.memberIds))];
-  const isConfirmed = (id) => days.some((day) => day.memberIds.includes(id) && !day.optionIds.includes(id));
-  return { memberIds, optionIds: memberIds.filter((id) => !isConfirmed(id)) };
-}
 
 /**
  * A new status in the editor is everyone's. Otherwise each keeps the one that they have in `cast`, and a newcomer
@@ -53,23 +46,25 @@ async function findProject({ projectId, newTitle, newClient, requestId }, before
   return { project, newProject: project };
 }
 
-async function readStored({ id, jobId, projectId }, transaction) {
-  if (id) return requireJobOf(id, transaction);
-  const days = jobId ? await readJob(jobId, transaction) : [];
-  return { shoot: null, days: days.filter((day) => day.projectId === projectId) };
+/** The shoot as it was `before`, the `days` of its job, and the `cast` whose statuses the editor started from. */
+async function readStored({ id, besideId, projectId }, transaction) {
+  if (!id && !besideId) return { before: null, days: [], cast: { memberIds: [], optionIds: [] } };
+  const { shoot, days } = await requireJobOf(id ?? besideId, transaction);
+  if (id) return { before: shoot, days, cast: shoot };
+  return { before: null, days: shoot.projectId === projectId ? days : [], cast: shoot };
 }
 
 /**
- * Creates a shoot, as a further day of `jobId` if given, or with `id` replaces the `revision` that the editor started
+ * Creates a shoot, in the job of the day `besideId` if given, or with `id` replaces the `revision` that the editor started
  * from. Each of `moreDays` gets a copy of it. A job is in one project, so its other days follow this one's.
  */
 export const saveShoot = {
-  schema: shootSchema.safeExtend({ ...SAVE_FIELDS, jobId: recordId.nullish() }),
+  schema: shootSchema.safeExtend({ ...SAVE_FIELDS, besideId: recordId.nullish() }),
   run: (request) =>
     runOnce(request, async (transaction) => {
       const { input } = request;
-      const { id, revision, requestId, jobId, newTitle, newClient, joinAs, moreDays, ...fields } = input;
-      const { shoot: before, days } = await readStored(input, transaction);
+      const { id, revision, requestId, besideId, newTitle, newClient, joinAs, moreDays, ...fields } = input;
+      const { before, days, cast } = await readStored(input, transaction);
       const next = nextRevision(before, revision);
       const { project, newProject } = await findProject(input, before, transaction);
       await requireMembers(fields.memberIds, transaction);
@@ -78,7 +73,7 @@ export const saveShoot = {
       }
 
       const job = { jobId: days[0]?.jobId ?? requestId, projectId: project.id, projectTitle: project.title };
-      const sheet = withCast({ ...fields, ...job }, fields.memberIds, optionRuleOf(before ?? castOfJob(days), input));
+      const sheet = withCast({ ...fields, ...job }, fields.memberIds, optionRuleOf(cast, input));
       const dayWith = (own) => ({ ...sheet, ...own, ...instantsOf({ ...sheet, ...own }) });
       const shoot = dayWith({ id: id ?? requestId, revision: next });
       const further = furtherDaysOf(input, days).map(dayWith);

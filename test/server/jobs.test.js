@@ -69,8 +69,8 @@ describe('a job of three days', () => {
   });
 
   test('numbers its shoot days, without a fitting or a cancelled day', async () => {
-    const { jobId, projectId, memberIds } = days[0];
-    days.unshift(await addShoot(staff, { jobId, projectId, memberIds, kind: 'fitting', date: '2098-03-10' }));
+    const { id: besideId, projectId, memberIds } = days[0];
+    days.unshift(await addShoot(staff, { besideId, projectId, memberIds, kind: 'fitting', date: '2098-03-10' }));
     assert.deepEqual(await namesOf(can), ['Fitting', 'Shoot · Day 1 of 3', 'Shoot · Day 2 of 3', 'Shoot · Day 3 of 3']);
     await changeShoot(staff, days[1], { status: 'cancelled' });
     assert.deepEqual(await namesOf(can), ['Fitting', 'Shoot', 'Shoot · Day 1 of 2', 'Shoot · Day 2 of 2']);
@@ -109,9 +109,26 @@ describe('a job of three days', () => {
     await assert.rejects(setStatus(staff, mixed, [can], 'confirmed'), /is cancelled/);
     const memberIds = [...mixed.memberIds, ada.id];
     const back = await changeShoot(staff, mixed, { status: 'confirmed', memberIds, joinAs: 'option' });
-    const added = await addShoot(staff, { jobId: back.jobId, projectId: back.projectId, memberIds });
+    const added = await addShoot(staff, { besideId: back.id, projectId: back.projectId, memberIds });
     assert.deepEqual([back.optionIds, added.optionIds], Array(2).fill([can.id, nil.id, ada.id]));
     assert.deepEqual((await changeShoot(staff, days[1], { status: 'confirmed' })).optionIds, []);
+  });
+
+  test('a confirmed fitting confirms nobody for a day that is added to their option', async () => {
+    const { id: besideId, projectId, memberIds } = await setStatus(staff, days[2], [ipek], 'confirmed');
+    const fitting = await addShoot(staff, { besideId, projectId, memberIds, kind: 'fitting', date: '2098-03-10' });
+    await setStatus(staff, fitting, [can, nil], 'confirmed');
+    const added = await addShoot(staff, { besideId, projectId, memberIds, date: '2098-03-15' });
+    assert.deepEqual(added.optionIds, [can.id, nil.id]);
+  });
+
+  test('taking back a no for one day leaves staff the news of the others', async () => {
+    await answer(can, days, 'no');
+    await answer(can, days[0]);
+    assert.deepEqual(await titlesOf(staff), [
+      "Someone can't make the shoot on 12 March – 14 March (3 days)",
+      'Someone can make the shoot on 12 March after all',
+    ]);
   });
 
   test('a no reaches staff, by mail without its reason, and leaves the booking standing', async () => {

@@ -8,7 +8,7 @@ import { withDates } from '../../functions/shoots/records.js';
 import { readAll } from '../support/database.js';
 import { mailTo } from '../support/mailbox.js';
 import { addMembers } from '../support/people.js';
-import { historyOf, playStep, sendAllMail, trueDaysOf } from '../support/shootHistories.js';
+import { historyOf, playStep, sendAllMail, trueDaysOf, trueLeadOf } from '../support/shootHistories.js';
 import { resetAgency } from '../support/stack.js';
 
 const SEEDS = [1, 3, 4];
@@ -30,7 +30,7 @@ async function checkBookings(member) {
 
   const callOf = (day) => day && [day.date, day.time];
   const leading = leadingBookingOf(bookings, Date.now());
-  assert.deepEqual(callOf(leading && dayIn(leading)), callOf(days.find(isOn)));
+  assert.deepEqual(callOf(leading && dayIn(leading)), callOf(trueLeadOf(days)));
 
   for (const { seen, shoot, isWaiting } of bookings) {
     assert.ok(isWaiting || findTermChanges(seen, callTermsOf(shoot, member.id)).length === 0, 'A change went unasked');

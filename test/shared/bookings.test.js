@@ -103,6 +103,14 @@ describe("Home's leading booking", () => {
     assert.equal(leadAt('15:00', bookingWith({ endTime: '14:00' }), tomorrow), 1);
   });
 
+  test('neither an unknown time nor an option hides a confirmed call on its day', () => {
+    const firm = bookingWith({ date: NEXT, callTime: '10:00' });
+    assert.equal(leadAt('20:00', bookingWith({ date: NEXT, callTime: null }), firm), 1);
+    assert.equal(leadAt('20:00', bookingWith({ date: NEXT, status: 'option' }), firm), 1);
+    assert.equal(leadAt('08:00', bookingWith({ status: 'option' }), firm), 0);
+    assert.equal(leadAt('15:00', bookingWith({ callTime: null }), firm), 0);
+  });
+
   test('what is off never leads, and a no does not take a booking off', () => {
     assert.equal(leadAt('08:00', bookingWith({ status: 'released' })), -1);
     assert.equal(leadAt('08:00', bookingWith({}, 'no'), tomorrow), 0);

@@ -99,6 +99,13 @@ describe('moving the call', () => {
     assert.deepEqual(findStrandedLines(SHOOT, { ...moved, ...shiftTimes(moved, '09:00') }), []);
   });
 
+  test('an end time that the call has passed is found, since it would make a 23-hour day', () => {
+    const day = { ...SHOOT, schedule: [], endTime: '17:00' };
+    assert.deepEqual(findStrandedLines(day, { ...day, callTime: '18:00' }), lines({ '17:00': 'End time' }));
+    assert.deepEqual(findStrandedLines(day, { ...day, callTime: '18:00', endTime: '02:00' }), []);
+    assert.deepEqual(findStrandedLines(day, { ...day, callTime: '11:00' }), []);
+  });
+
   test("whether it has started goes by the set's clock", () => {
     const at = (instant) => hasStarted(SHOOT, 180, Date.parse(instant));
     assert.deepEqual([at('2027-03-15T05:59Z'), at('2027-03-15T06:01Z')], [false, true]);

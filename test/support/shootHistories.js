@@ -21,7 +21,8 @@ const sheetOf = ({ people, date, time, isOn }) => ({
 /** Each gets the step's random choices, with the `staff` who act and the stored `shoot` that it picked. */
 const MOVES = {
   book: (step) => addShoot(step.staff, { ...sheetOf(step), moreDays: [{ date: shiftDay(step.date, 1) }] }),
-  addDay: ({ shoot: { jobId, projectId }, ...step }) => addShoot(step.staff, { ...sheetOf(step), jobId, projectId }),
+  addDay: ({ shoot: { id, projectId }, ...step }) =>
+    addShoot(step.staff, { ...sheetOf(step), besideId: id, projectId }),
   moveCall: ({ staff, shoot, time }) => changeShoot(staff, shoot, { callTime: time }),
   moveDay: ({ staff, shoot, date }) => changeShoot(staff, shoot, { date }),
   giveOwnCall: ({ staff, shoot, people: [{ id }], time }) =>
@@ -81,6 +82,12 @@ export async function trueDaysOf({ id: memberId }) {
       return { id, jobId, date, time, startsAt, status: status === 'cancelled' ? status : own };
     })
     .sort((a, b) => `${a.date} ${a.time} ${a.id}`.localeCompare(`${b.date} ${b.time} ${b.id}`));
+}
+
+/** Of `trueDaysOf`, the one that Home leads with: on the first day that is on, a confirmed call before any option. */
+export function trueLeadOf(days) {
+  const first = days.find(({ status }) => status !== 'cancelled');
+  return days.find(({ date, status }) => date === first?.date && status === 'confirmed') ?? first;
 }
 
 /** Ends any outage, and waits until nothing is queued. */

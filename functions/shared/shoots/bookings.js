@@ -16,7 +16,9 @@ export const bookingIdOf = (shootId, memberId) => `${shootId}_${memberId}`;
 
 export const declineSchema = z.object({ reason: optionalLine() });
 
-const callAt = ({ shoot, memberId }) => Number(callInstantOf(shoot, memberId));
+/** A call that is to be confirmed comes after the known ones of its day. */
+const callAt = ({ shoot, memberId }) =>
+  Number(callOf(shoot, memberId).time ? callInstantOf(shoot, memberId) : shoot.closesAt);
 
 export const byCall = (a, b) => callAt(a) - callAt(b);
 
@@ -45,9 +47,17 @@ export function tallyAnswers(shoot, bookings) {
   return tally;
 }
 
-/** The booking that Home leads with. One that has wrapped gives way to the next, but one that was declined still stands. */
+/**
+ * The booking that Home leads with. One that has wrapped gives way to the next, and an option to a confirmed call that
+ * is still to come on its day. One that was declined still stands.
+ */
 export function leadingBookingOf(bookings, now) {
-  const expected = bookings.filter(({ shoot }) => isExpected(shoot, now)).sort(byCall);
+  const firmDays = bookings
+    .filter((booking) => booking.shoot.status === 'confirmed' && callAt(booking) > now)
+    .map(({ shoot }) => shoot.date);
+  const expected = bookings
+    .filter(({ shoot }) => isExpected(shoot, now) && !(shoot.status === 'option' && firmDays.includes(shoot.date)))
+    .sort(byCall);
   return expected.find((booking, place) => {
     const { endsAt, endTime, closesAt } = booking.shoot;
     const next = expected[place + 1];

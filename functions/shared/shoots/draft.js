@@ -1,6 +1,7 @@
 import { readClock } from '../clock.js';
 import { readDay, shiftDay } from '../days.js';
-import { shiftClock, timelineOf } from './schedule.js';
+import { t } from '../language.js';
+import { placeEnd, shiftClock, timelineOf } from './schedule.js';
 import { isCalledOff, statusOf } from './terms.js';
 
 /** A draft is a shoot as its editor holds it: text, and lists of text. */
@@ -84,7 +85,7 @@ export function shiftTimes({ callTime, endTime, schedule }, formerCall) {
   return { endTime: shift(endTime), schedule: schedule.map((line) => ({ ...line, time: shift(line.time) })) };
 }
 
-/** The lines that a moved call has left on its other side, such as a shuttle that would leave after the call. */
+/** The lines that a moved call has left on its other side, such as a shuttle after it or an end time before it. */
 export function findStrandedLines(before, shoot) {
   if (!before.callTime || !shoot.callTime) return [];
   function sideOf(line, of) {
@@ -92,5 +93,8 @@ export function findStrandedLines(before, shoot) {
     const place = timeline.findIndex(({ time, label }) => time === line.time && label === line.label);
     return place < 0 ? 0 : Math.sign(place - timeline.findIndex(({ isCall }) => isCall));
   }
-  return shoot.schedule.filter((line) => sideOf(line, before) * sideOf(line, shoot) < 0);
+  const lines = shoot.schedule.filter((line) => sideOf(line, before) * sideOf(line, shoot) < 0);
+  const [formerEnd, end] = [before, shoot].map(placeEnd);
+  const isEndStranded = end.time && end.time === formerEnd.time && end.dayShift !== formerEnd.dayShift;
+  return isEndStranded ? [...lines, { time: end.time, label: t('shoots.field.endTime') }] : lines;
 }

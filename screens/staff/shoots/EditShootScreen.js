@@ -40,10 +40,12 @@ function findOrigin({ id, copyOf, fittingFor, projectId }) {
       startOf: (shoot) => ({ id, revision: shoot.revision, jobId: shoot.jobId, draft: draftOfShoot(shoot) }),
     };
   }
-  if (copyOf ?? fittingFor) {
+  const besideId = copyOf ?? fittingFor;
+  if (besideId) {
+    const draftOf = copyOf ? draftOfNextDay : draftOfFitting;
     return {
-      source: shootSource(copyOf ?? fittingFor),
-      startOf: (shoot) => ({ jobId: shoot.jobId, draft: copyOf ? draftOfNextDay(shoot) : draftOfFitting(shoot) }),
+      source: shootSource(besideId),
+      startOf: (shoot) => ({ besideId, jobId: shoot.jobId, draft: draftOf(shoot) }),
     };
   }
   if (!projectId) return null;
@@ -74,7 +76,7 @@ function ShootForm({ title, start }) {
     rowSubjects: ROW_SUBJECTS,
     save(shoot) {
       setRequestIds((sent) => [...sent, shoot.requestId]);
-      return saveShoot({ ...shoot, jobId: start.jobId });
+      return saveShoot({ ...shoot, besideId: start.besideId });
     },
     confirm: () => checks.question(),
     leave: ({ id }) => (id === start.id ? navigation.goBack() : navigation.replace('Shoot', { id })),

@@ -86,7 +86,9 @@ export function CallFields() {
 /** Offers to move the schedule with the call, for as long as its times are those that went with the former call. */
 function ShiftOffer({ callTime, schedule }) {
   const { getValues, setValue } = useFormContext();
-  const times = schedule.map(({ time }) => time).join();
+  const end = { label: t('shoots.field.endTime'), time: readClock(useWatch({ name: 'endTime' })).value };
+  const lines = schedule.length > 0 ? schedule : [end];
+  const times = lines.map(({ time }) => time).join();
   const [planned, setPlanned] = useState({ times, callTime });
   if (planned.times !== times) setPlanned({ times, callTime });
   if (!times || !callTime || !planned.callTime || callTime === planned.callTime) return null;
@@ -94,11 +96,12 @@ function ShiftOffer({ callTime, schedule }) {
   const shifted = () => shiftTimes(getValues(), planned.callTime);
   const shift = () =>
     Object.entries(shifted()).forEach(([name, value]) => setValue(name, value, { shouldDirty: true }));
-  const [{ label, time, place }] = schedule;
+  const [{ label, time, place }] = lines;
+  const to = shifted().schedule[place]?.time ?? shifted().endTime;
   return (
     <Notice
       icon="swap-vertical-outline"
-      message={t('booking.shift.offer', { label, from: time, to: shifted().schedule[place].time })}
+      message={t('booking.shift.offer', { label, from: time, to })}
       action={{ label: t('booking.shift.action'), onPress: shift }}
     />
   );

@@ -53,12 +53,13 @@ test.each([0, 1, 2])('Home, the saved copy and the calendar follow a random hist
   for (const step of await backend.historyOf(seed, STEPS)) {
     await backend.playStep({ staff, members }, step);
     const days = await backend.trueDaysOf(member);
+    const lead = await backend.trueLeadOf(days);
     days.forEach(({ id }) => everyId.add(id));
     await waitFor(() => {
       expectSavedCopy(days, member.id, everyId);
       expectCalendar(days);
       const leadingCalls = screen.queryAllByText(/^\d\d:\d\d$/).map(({ props }) => props.children);
-      expect(leadingCalls).toEqual(days.some(isOn) ? [days.find(isOn).time] : []);
+      expect(leadingCalls).toEqual(lead ? [lead.time] : []);
     });
     for (const day of days.filter((each) => isOn(each) && !itemOf(each))) await addToCalendar(day);
   }

@@ -3,6 +3,7 @@ import { recordsOf } from '../core/records.js';
 import { endOfDay } from '../core/time.js';
 import { notify, withdrawMail } from '../notifications/notify.js';
 import { toKurus, toLira } from '../shared/amount.js';
+import { listVacancies } from '../shared/corrections.js';
 import { findNextDue, NO_DUE_DATE, workOutDues } from '../shared/dues.js';
 
 export const balanceRef = (memberId) => db.doc(`balances/${memberId}`);
@@ -16,6 +17,7 @@ export const BLANK_ENTRY = {
   providerRef: null,
   planId: null,
   offerId: null,
+  replaces: null,
 };
 
 /** Every change to a member's money reads and writes this document, so Firestore puts such changes in one order. */
@@ -28,11 +30,12 @@ export async function readBalance(transaction, memberId) {
 export async function readBooks(transaction, memberId) {
   const succeeded = db.collection('ledger').where('memberId', '==', memberId).where('status', '==', 'succeeded');
   const balance = await readBalance(transaction, memberId);
-  const [plan, ledger] = await Promise.all([transaction.get(planRef(memberId)), transaction.get(succeeded)]);
+  const [stored, ledger] = await Promise.all([transaction.get(planRef(memberId)), transaction.get(succeeded)]);
   const entries = recordsOf(ledger)
     .map((entry) => ({ ...entry, postedAt: (entry.settledAt ?? entry.createdAt).toDate() }))
     .sort((a, b) => a.postedAt - b.postedAt);
-  return { ...balance, memberId, plan: plan.data() ?? null, entries };
+  const plan = stored.exists ? { ...stored.data(), createdAt: stored.get('createdAt').toDate() } : null;
+  return { ...balance, memberId, plan, entries };
 }
 
 export const withEntry = (books, entry, now) => ({
@@ -52,6 +55,7 @@ export function writeBooks(transaction, { memberId, pendingPaymentId, plan, entr
     installments: dues.installments.map(withDeadline),
     charges: dues.charges.map(withDeadline),
     reversedIds: entries.flatMap(({ reverses }) => reverses ?? []),
+    vacancies: listVacancies(entries, plan),
     pendingPaymentId,
     updatedAt: now,
     // Only those who owe have it, so ordering by it lists them.

@@ -1,71 +1,53 @@
-// An entry is never edited, so a correction is a reversal and a new entry within a day of it. Here the new entry takes
-// the old one's place in the ledger. A share is `{ place, holder, kurus }`: the entry that first stood there, the entry
-// that stands there now, and how much of it does. A vacant share has its `reversal` instead of a holder.
-import { toKurus } from './amount.js';
-import { DAY_MS } from './days.js';
+// An entry is never edited. A correction is a reversal and an entry that `replaces` the reversed one, which then counts
+// as if it had been made in its place: a deposit still pays no installment, and a charge keeps its plan.
+// `entries` are a member's succeeded ones, oldest first.
+import { toKurus, toLira } from './amount.js';
+
+const MOST_VACANCIES = 10;
 
 export const isCharge = ({ type }) => type === 'charge';
 
-const isNear = (entry, reversal) =>
-  isCharge(entry) === isCharge(reversal) && Math.abs(entry.postedAt - reversal.postedAt) < DAY_MS;
+/** A charge can replace only a charge. A payment and an adjustment can replace each other. */
+export const canReplace = (entry, other) => isCharge(entry) === isCharge(other);
 
-const isSameCharge = (entry, reversal) => isCharge(entry) && entry.description === reversal.description;
+const replacementsOf = (id, entries) => entries.filter(({ replaces }) => replaces === id);
 
-const repeats = (entry, reversal) =>
-  entry && !entry.reverses && (entry.amount === -reversal.amount || isSameCharge(entry, reversal));
-
-/** Staff may enter the replacement first and reverse the mistake next. This puts such pairs the usual way round. */
-function putReversalsFirst(entries) {
-  const ordered = [...entries];
-  const replacements = new Set();
-  for (const reversal of entries.filter(({ reverses }) => reverses)) {
-    const near = entries.filter((entry) => isNear(entry, reversal));
-    const [before, after] = [-1, 1].map((step) => near[near.indexOf(reversal) + step]);
-    if (repeats(after, reversal)) {
-      replacements.add(after);
-    } else if (repeats(before, reversal) && before.id !== reversal.reverses && !replacements.has(before)) {
-      ordered.splice(ordered.indexOf(reversal), 1);
-      ordered.splice(ordered.indexOf(before), 0, reversal);
-    }
-  }
-  return ordered;
+/** The entries reversed since `plan` (or null) began, each with the lira `left` that nothing has replaced yet. */
+export function listVacancies(entries, plan) {
+  return entries
+    .filter(({ reverses, postedAt }) => reverses && (!plan || postedAt > plan.createdAt))
+    .map(({ reverses: id, type, amount, description, method, offerId }) => {
+      const left = replacementsOf(id, entries).reduce((rest, entry) => rest - toKurus(entry.amount), toKurus(-amount));
+      return { id, type, description, method, offerId, amount: -amount, left: toLira(left) };
+    })
+    .filter(({ left }) => left > 0)
+    .slice(-MOST_VACANCIES);
 }
 
-/** A member's own card payment corrects nothing, and nor does a small charge for something else. */
-function mayReplace(entry, reversal, vacancies) {
-  if (!isNear(entry, reversal)) return false;
-  if (repeats(entry, reversal)) return true;
-  const vacant = vacancies.reduce((sum, { kurus }) => sum + kurus, 0);
-  return isCharge(entry) ? toKurus(entry.amount) * 2 >= vacant : entry.method !== 'card';
-}
+/** The id that a new entry replaces, or ''. Unless staff say which, it is the latest vacancy that it fills exactly. */
+export const chooseReplaced = (entry, vacancies) =>
+  entry.replaces ??
+  vacancies.findLast((vacancy) => canReplace(entry, vacancy) && entry.amount === vacancy.left)?.id ??
+  '';
 
-/** Gives `holder` what the latest `reversals` left vacant, and a place of its own for the rest. */
-function seat(shares, holder, reversals) {
-  let left = toKurus(holder.amount);
-  for (const reversal of [...reversals].sort((a, b) => isSameCharge(holder, b) - isSameCharge(holder, a))) {
-    const vacancies = shares.filter((share) => share.reversal === reversal);
-    if (!mayReplace(holder, reversal, vacancies)) continue;
-    for (const vacancy of vacancies) {
-      const kurus = Math.min(left, vacancy.kurus);
-      if (kurus > 0) shares.splice(shares.indexOf(vacancy), 0, { place: vacancy.place, holder, kurus });
-      vacancy.kurus -= kurus;
-      left -= kurus;
-    }
-  }
-  if (left > 0) shares.push({ place: holder, holder, kurus: left });
-}
+/** Staff may also enter the same amount first, and reverse the mistake next. */
+const wasEnteredFirst = (entry, reversal) =>
+  canReplace(entry, reversal) &&
+  entry.amount === -reversal.amount &&
+  entry.id !== reversal.reverses &&
+  entry.method !== 'card';
 
-/** The shares of a ledger as it would be had no mistake been made. `entries` are the succeeded ones, by `postedAt`. */
+/** Each `entry` that is not reversed, with the `original` in whose place it counts, in the order of those places. */
 export function correctLedger(entries) {
-  const [shares, reversals] = [[], []];
-  for (const entry of putReversalsFirst(entries)) {
-    if (entry.reverses) {
-      const undone = shares.filter(({ holder }) => holder?.id === entry.reverses);
-      undone.forEach((share) => Object.assign(share, { holder: null, reversal: entry }));
-      reversals.unshift(entry);
-    } else {
-      seat(shares, entry, reversals);
-    }
-  }
-  return shares.filter(({ holder }) => holder);
+  const places = new Map();
+  entries.forEach((entry, index) => {
+    const next = entries[index + 1];
+    const standsIn = next?.reverses && wasEnteredFirst(entry, next) && !replacementsOf(next.reverses, entries).length;
+    places.set(entry.id, places.get(entry.replaces ?? (standsIn && next.reverses)) ?? index);
+  });
+  const reversedIds = new Set(entries.map(({ reverses }) => reverses));
+  return entries
+    .filter(({ id, reverses }) => !reverses && !reversedIds.has(id))
+    .sort((a, b) => places.get(a.id) - places.get(b.id))
+    .map((entry) => ({ entry, original: entries[places.get(entry.id)] }));
 }

@@ -61,20 +61,21 @@ function listDatedCharges(charges) {
  * other charges as they fall due.
  */
 export function workOutDues(entries, plan) {
-  const shares = correctLedger(entries);
-  const isSincePlan = ({ place }) => Boolean(plan) && place.planId === plan.planId;
+  const standing = correctLedger(entries.filter(({ type }) => type in SIGNS));
+  const isSincePlan = ({ original }) => Boolean(plan) && original.planId === plan.planId;
   let [charges, installments, credit] = [[], [], 0];
 
-  function post({ place, holder, kurus }) {
-    if (isCharge(holder)) charges.push({ id: holder.id, dueDate: holder.dueDate, size: place.amount, left: kurus });
+  function post({ entry, original }) {
+    const kurus = toKurus(entry.amount);
+    if (isCharge(entry)) charges.push({ id: entry.id, dueDate: entry.dueDate, size: original.amount, left: kurus });
     else credit += kurus;
     if (credit === 0) return;
     credit = cover([...installments, ...soonestFirst(charges)], credit);
     charges = charges.filter(({ left }) => left > 0);
   }
-  shares.filter((share) => !isSincePlan(share)).forEach(post);
+  standing.filter((placed) => !isSincePlan(placed)).forEach(post);
   if (plan) installments = startPlan(plan.agreed, charges);
-  shares.filter(isSincePlan).forEach(post);
+  standing.filter(isSincePlan).forEach(post);
 
   return {
     owed: entries.reduce((sum, entry) => sum + effectOnBalance(entry), 0),

@@ -59,12 +59,16 @@ function readCount(text) {
   return isWithin ? { value: count } : { error: t('payments.fault.count', { most: LIMITS.installments }) };
 }
 
+const optionalId = recordId.or(z.literal('')).nullish();
+/** `replaces` names the reversed entry that this one corrects, and is '' if staff say that it corrects none. */
+const entrySchema = z.object({ amount: amountWithin(), replaces: optionalId });
+
 export const LEDGER_SCHEMAS = {
-  charge: z.object({ amount: amountWithin(), description: requiredLine(), dueDate: optionalDay }),
-  payment: z.object({ amount: amountWithin(), method: requiredChoice(RECORDED_METHODS), description: optionalLine() }),
+  charge: entrySchema.extend({ description: requiredLine(), dueDate: optionalDay }),
+  payment: entrySchema.extend({ method: requiredChoice(RECORDED_METHODS), description: optionalLine() }),
   // `offerId` names the scholarship that it applies, which is description enough.
-  adjustment: z
-    .object({ amount: amountWithin(), description: optionalLine(), offerId: recordId.or(z.literal('')).nullish() })
+  adjustment: entrySchema
+    .extend({ description: optionalLine(), offerId: optionalId })
     .refine(({ description, offerId }) => description || offerId, {
       when: () => true,
       path: ['description'],

@@ -157,6 +157,29 @@ test('staff charge, plan, record and reverse, and the member sees each at once',
   await phone.seesNo(/Next installment/);
 });
 
+test('a payment after a reversal shows whether it is the correction, and staff can say otherwise', async ({
+  openPhone,
+}) => {
+  const [staff, member] = await Promise.all([addStaff(), addPerson()]);
+  const onBooks = (action, input) => actAs(staff, action, { memberId: member.id, ...input });
+  await addDebt(staff, member);
+  const deposit = await onBooks('recordPayment', { amount: '600', method: 'transfer' });
+  await onBooks('setInstallmentPlan', { total: '900', count: '3', firstDueDate: '2099-01-31' });
+  await onBooks('reverseEntry', deposit);
+  const desk = await openPhone(staff);
+  await desk.visit(`/members/${member.id}/payments`);
+  await desk.tap('Record payment');
+  const corrected = desk.field('Corrects a reversed entry');
+  await desk.fill({ Amount: '600' });
+  await expect(corrected).toHaveValue(deposit.id);
+  await desk.fill({ Amount: '550' });
+  await expect(corrected).toHaveValue('');
+  await desk.choose('Corrects a reversed entry', '₺600.00 · Bank transfer');
+  await desk.tap('Record ₺550.00');
+  await desk.sees('₺950.00');
+  await desk.sees('0 of 3 paid');
+});
+
 test('staff save bank details with a checked IBAN, and a member copies them', async ({ openPhone }) => {
   const [staff, member] = await Promise.all([addStaff(), addPerson()]);
   const permissions = ['clipboard-read', 'clipboard-write'];

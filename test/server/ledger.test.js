@@ -107,6 +107,20 @@ describe('the ledger', () => {
     assert.deepEqual(await remainders(), [0, 200, 300]);
   });
 
+  test('an entry corrects the reversed one that it names, once, and any other pays installments', async () => {
+    const { id } = await transfer('600');
+    await onBooks('setInstallmentPlan', { total: '900', count: '3', firstDueDate: '2027-03-15' });
+    await assert.rejects(transfer('650', { replaces: id }), /no longer be corrected/);
+    await onBooks('reverseEntry', { id });
+    await transfer('300');
+    assert.deepEqual(await remainders(), [0, 300, 300]);
+    const charge = { amount: '600', description: 'Printing', replaces: id };
+    await assert.rejects(onBooks('recordCharge', charge), /no longer be corrected/);
+    await transfer('650', { replaces: id });
+    await assert.rejects(transfer('650', { replaces: id }), /no longer be corrected/);
+    assert.deepEqual(await remainders(), [0, 300, 250]);
+  });
+
   test('those who owe are listed by their first unpaid due date, and nobody else', async () => {
     const [undated, late, settled] = await addMembers([{}, {}, {}]);
     for (const debtor of [undated, settled]) await addDebt(staff, debtor);

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import * as fc from 'fast-check';
-import { DAY_MS } from '../../functions/shared/days.js';
 import { effectOnBalance, splitInstallments } from '../../functions/shared/dues.js';
 import { booksInMemory, expectedDues, historiesOf, playHistory, standingOf } from '../support/moneyHistories.js';
 
@@ -39,7 +38,7 @@ describe('dues', () => {
 
   test('balance, installments and overdue hold to the kuruş over random histories', async () => {
     const holds = fc.asyncProperty(historiesOf(40), async (history) => {
-      await playHistory(history, booksInMemory(2 * DAY_MS), (dues, entries, plan) => {
+      await playHistory(history, booksInMemory(), (dues, entries, plan) => {
         const { owed, overdue, remainders: left } = standingOf(dues);
         assert.deepEqual({ owed, overdue, remainders: left }, expectedDues(entries, plan));
       });
@@ -49,84 +48,106 @@ describe('dues', () => {
 
   test('an entry of an unknown type has no known effect', () => {
     assert.equal(effectOnBalance({ type: 'refund', amount: 10 }), null);
+    const { books } = depositThenPlan();
+    books.record('refund', lira(1000));
+    assert.deepEqual(remainders(books), [1000, 1000, 1000]);
   });
 });
 
 describe('a correction', () => {
   test('of a deposit pays no installment, whatever its new amount', () => {
-    for (const [amounts, left] of [
-      [[2000], [1000, 1000, 1000]],
-      [
-        [500, 1500],
-        [1000, 1000, 1000],
-      ],
-      [[1800], [1000, 1000, 1000]],
-      [[2500], [500, 1000, 1000]],
+    for (const [amount, left] of [
+      [2000, [1000, 1000, 1000]],
+      [1800, [1000, 1000, 1000]],
+      [2500, [1000, 1000, 500]],
     ]) {
       const { books, deposit } = depositThenPlan();
       books.reverse(deposit);
-      amounts.forEach((amount) => books.record('payment', lira(amount)));
-      assert.deepEqual(remainders(books), left, String(amounts));
-    }
-  });
-
-  test('of a charge keeps its plan, cut to the new amount', () => {
-    for (const [amount, description, left] of [
-      [6000, 'Course', [0, 600, 1000, 1000, 1000, 1000]],
-      [5500, 'Runway course', [0, 600, 1000, 1000, 1000, 500]],
-      [2500, 'Course', [0, 600, 500]],
-    ]) {
-      const { books, charge } = planThenPayment();
-      books.reverse(charge);
-      books.record('charge', lira(amount), { description });
+      books.record('payment', lira(amount), { replaces: deposit });
       assert.deepEqual(remainders(books), left, String(amount));
     }
   });
 
-  test('is not made by a small charge for something else, by a card payment, or days later', () => {
+  test('of a charge keeps its plan, cut to the new amount', () => {
+    for (const [amount, left] of [
+      [6500, [0, 600, 1000, 1000, 1000, 1000]],
+      [5500, [0, 600, 1000, 1000, 1000, 500]],
+      [2500, [0, 600, 500]],
+    ]) {
+      const { books, charge } = planThenPayment();
+      books.reverse(charge);
+      books.record('charge', lira(amount), { replaces: charge });
+      assert.deepEqual(remainders(books), left, String(amount));
+    }
+  });
+
+  test('is known by its amount, and other entries in between count as their own', () => {
     const course = planThenPayment();
     course.books.reverse(course.charge);
-    course.books.record('charge', lira(300), { description: 'Setcard printing' });
-    course.books.wait(DAY_MS);
-    course.books.record('charge', lira(6000), { description: 'Course' });
+    course.books.record('charge', lira(3500), { description: 'Portfolio' });
     assert.deepEqual(remainders(course.books), []);
+    course.books.record('charge', lira(6000), { description: 'Runway course' });
+    assert.deepEqual(remainders(course.books), [0, 600, 1000, 1000, 1000, 1000]);
 
     const { books, deposit } = depositThenPlan();
     books.reverse(deposit);
-    books.payByCard(lira(1000), 'succeeded');
-    books.wait(DAY_MS);
     books.record('payment', lira(1000));
-    assert.deepEqual(remainders(books), [0, 0, 1000]);
+    assert.deepEqual(remainders(books), [0, 1000, 1000]);
+    books.record('payment', lira(2000));
+    assert.deepEqual(remainders(books), [0, 1000, 1000]);
+    books.record('payment', lira(2000));
+    assert.deepEqual(remainders(books), [0, 0, 0]);
+  });
+
+  test('is not made by a card payment, by an entry that staff call new, or across a new plan', () => {
+    for (const pay of [
+      (books) => books.payByCard(lira(2000), 'succeeded'),
+      (books) => books.record('payment', lira(2000), { replaces: '' }),
+      (books) => books.plan({ total: lira(3000), count: 3, ...FIRST_DUE }) && books.record('payment', lira(2000)),
+    ]) {
+      const { books, deposit } = depositThenPlan();
+      books.reverse(deposit);
+      pay(books);
+      assert.deepEqual(remainders(books), [0, 0, 1000], String(pay));
+    }
+  });
+
+  test("of last month's paid fee leaves it paid, though this month's is the same", () => {
+    const books = booksInMemory();
+    const fee = books.record('charge', lira(1500), { dueDate: '2027-03-05' });
+    books.record('payment', lira(1500));
+    books.record('charge', lira(1500), { dueDate: '2027-04-05' });
+    books.reverse(fee);
+    books.record('charge', lira(1500), { dueDate: '2027-03-05' });
+    assert.deepEqual([books.readDues().late, books.readDues().next.dueDate], [0, '2027-04-05']);
   });
 
   test('that nets to nothing changes nothing, in either order, whole or in parts, however often', async () => {
     const correction = fc.record({ pick: fc.nat(), cut: fc.nat(), way: fc.constantFrom('after', 'before', 'parts') });
-    const holds = fc.asyncProperty(
+    // Real ledgers repeat a few round amounts.
+    const round = (step) => (step.kurus ? { ...step, kurus: lira(1000) * (1 + (step.kurus % 3)) } : step);
+    const histories = fc.oneof(
       historiesOf(20),
-      fc.array(correction),
-      fc.boolean(),
-      async (history, corrections, isRushed) => {
-        const books = booksInMemory(isRushed ? 1 : DAY_MS / 5);
-        const entries = (await playHistory(history, books)).filter(({ isReversed }) => !isReversed);
-        const before = standingOf(books.readDues());
-        fc.pre(entries.length > 0);
-
-        for (const { pick, cut, way } of corrections) {
-          const [entry] = entries.splice(pick % entries.length, 1);
-          const enter = (kurus) =>
-            entries.push({ ...entry, kurus, id: books.record(entry.kind, kurus, entry.details) });
-          if (way === 'before') {
-            // Straight after another reversal, the ledger could not tell which of the two this entry replaces.
-            books.wait(DAY_MS);
-            enter(entry.kurus);
-          }
-          books.reverse(entry.id);
-          if (way === 'after') enter(entry.kurus);
-          if (way === 'parts') [cut % entry.kurus, entry.kurus - (cut % entry.kurus)].filter(Boolean).forEach(enter);
-          assert.deepEqual(standingOf(books.readDues()), before);
-        }
-      },
+      historiesOf(20).map((steps) => steps.map(round)),
     );
+    const holds = fc.asyncProperty(histories, fc.array(correction), async (history, corrections) => {
+      const books = booksInMemory();
+      const entries = (await playHistory(history, books)).filter(({ isReversed }) => !isReversed);
+      const before = standingOf(books.readDues());
+      fc.pre(entries.length > 0);
+
+      for (const { pick, cut, way } of corrections) {
+        const [entry] = entries.splice(pick % entries.length, 1);
+        const enter = (kurus, replaces) =>
+          entries.push({ ...entry, kurus, id: books.record(entry.kind, kurus, { ...entry.details, replaces }) });
+        const parts = [cut % entry.kurus, entry.kurus - (cut % entry.kurus)].filter(Boolean);
+        if (way === 'before') enter(entry.kurus, '');
+        books.reverse(entry.id);
+        if (way === 'after') enter(entry.kurus);
+        if (way === 'parts') parts.forEach((kurus) => enter(kurus, entry.id));
+        assert.deepEqual(standingOf(books.readDues()), before);
+      }
+    });
     await fc.assert(holds, { seed: 5, numRuns: 500 });
   });
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import * as fc from 'fast-check';
 import { toLira } from '../../functions/shared/amount.js';
+import { chooseReplaced, listVacancies } from '../../functions/shared/corrections.js';
 import { splitInstallments, summariseDues, workOutDues } from '../../functions/shared/dues.js';
 
 const kurus = fc.integer({ min: 1, max: 300000 });
@@ -30,20 +31,22 @@ export const CHECKED_AT = Date.parse('2027-04-01T12:00:00Z');
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
-/** The ledger of one member without a database, on which `stepMs` pass between entries. */
-export function booksInMemory(stepMs = 1) {
+/** The ledger of one member without a database. */
+export function booksInMemory() {
   const entries = [];
-  let [plan, postedAt] = [null, 0];
-  const wait = (ms) => (postedAt += ms);
-  const post = (entry) => entries.push({ ...entry, id: entries.length + 1, postedAt: wait(stepMs) });
-  const record = (type, size, details) => post({ ...details, type, amount: toLira(size), planId: plan?.planId });
+  let plan = null;
+  const post = (entry) =>
+    entries.push({ planId: plan?.planId, ...entry, id: entries.length + 1, postedAt: entries.length + 1 });
   const dated = (debts) => debts.map((debt) => ({ ...debt, overdueAt: Date.parse(`${debt.dueDate}T21:00:00Z`) }));
   return {
-    wait,
-    record,
-    payByCard: (size, state) => state === 'succeeded' && record('payment', size, { method: 'card' }),
-    reverse: (id) => post({ ...entries[id - 1], amount: -entries[id - 1].amount, reverses: id }),
-    plan: (terms) => (plan = { planId: Symbol(), agreed: splitInstallments(terms) }),
+    record(type, size, details) {
+      const entry = { ...details, type, amount: toLira(size) };
+      return post({ ...entry, replaces: chooseReplaced(entry, listVacancies(entries, plan)) || null });
+    },
+    payByCard: (size, state) =>
+      state === 'succeeded' && post({ type: 'payment', amount: toLira(size), method: 'card' }),
+    reverse: (id) => post({ ...entries[id - 1], amount: -entries[id - 1].amount, replaces: null, reverses: id }),
+    plan: (terms) => (plan = { planId: Symbol(), agreed: splitInstallments(terms), createdAt: entries.length }),
     readDues(now = CHECKED_AT) {
       const { owed, installments, charges } = workOutDues(entries, plan);
       return summariseDues({ amount: toLira(owed), installments: dated(installments), charges: dated(charges) }, now);
@@ -94,7 +97,7 @@ export async function playHistory(history, books, inspect) {
     const standing = entries.filter(({ isReversed }) => !isReversed);
     if (size) {
       const details = { ...rest, description: `Entry ${entries.length}` };
-      keep(await books.record(kind, size, details), kind, size, details);
+      keep(await books.record(kind, size, { ...details, replaces: '' }), kind, size, details);
     } else if (kind === 'card' && owed >= 100) {
       const id = await books.payByCard(upToOwed(100), state);
       if (state === 'succeeded') keep(id, 'payment', upToOwed(100));

@@ -245,8 +245,8 @@ export default {
       adjustment: { en: 'Reverse this adjustment?', tr: 'Bu indirim iptal edilsin mi?' },
     },
     lowers: {
-      en: 'The balance goes down by {{amount}}. Its installments go too, unless you enter the charge again within a day.',
-      tr: 'Borç {{amount}} azalır. Bu borcu bir gün içinde yeniden girmezseniz taksitleri de kalkar.',
+      en: 'The balance goes down by {{amount}}. Its installments go too, and come back if you enter its correction.',
+      tr: 'Borç {{amount}} azalır. Taksitleri de kalkar; düzeltme kaydını girerseniz geri gelir.',
     },
     raises: { en: 'The balance goes up by {{amount}}.', tr: 'Borç {{amount}} artar.' },
     howItWorks: {
@@ -258,6 +258,18 @@ export default {
       tr: 'Bu işlem karta iade yapmaz. İadeyi sanal POS panelinden yapın. İşlem numarası: {{reference}}',
     },
     reason: { en: 'Reason (optional)', tr: 'Gerekçe (isteğe bağlı)' },
+  },
+  correction: {
+    label: { en: 'Corrects a reversed entry', tr: 'İptal edilen bir kaydın düzeltmesi mi?' },
+    none: { en: 'No, this is a new entry', tr: 'Hayır, yeni kayıt' },
+    ofCharge: {
+      en: 'A correction takes over the installments of the reversed charge.',
+      tr: 'Düzeltme kaydı, iptal edilen borcun taksitlerini devralır.',
+    },
+    ofCredit: {
+      en: "A correction counts in the reversed entry's place, so a corrected deposit pays no installment.",
+      tr: 'Düzeltme, iptal edilen kaydın yerine geçer. Düzeltilen peşinat taksitlerden düşülmez.',
+    },
   },
   plan: {
     title: { en: 'Installment plan', tr: 'Taksit planı' },
@@ -307,6 +319,10 @@ export default {
     },
   },
   refusal: {
+    replaced: {
+      en: 'That entry can no longer be corrected. Check the history: a colleague may have done it.',
+      tr: 'Bu kayıt artık düzeltilemez. Hesap hareketlerine bakın; başka biri düzeltmiş olabilir.',
+    },
     notCredited: {
       en: 'This payment was not credited, so it cannot be reversed.',
       tr: 'Bu ödeme hesaba işlenmediği için iptal edilemez.',

@@ -1,15 +1,16 @@
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { DayField } from '../../../components/fields/DayField';
-import { SelectField } from '../../../components/fields/Select';
+import { Select, SelectField } from '../../../components/fields/Select';
 import { AmountField, TextField } from '../../../components/fields/TextField';
 import { FormPage } from '../../../components/FormPage';
 import { WhoseRecord } from '../../../components/WhoseRecord';
-import { echoAmount, toKurus, typeAmount } from '../../../functions/shared/amount.js';
+import { echoAmount, readAmount, showLira, toKurus, toLira, typeAmount } from '../../../functions/shared/amount.js';
+import { canReplace, chooseReplaced } from '../../../functions/shared/corrections.js';
 import { t } from '../../../functions/shared/language.js';
 import { awaitsAgency } from '../../../functions/shared/offers.js';
-import { LEDGER_SCHEMAS, RECORDED_METHODS } from '../../../functions/shared/payments.js';
+import { describeEntry, LEDGER_SCHEMAS, RECORDED_METHODS } from '../../../functions/shared/payments.js';
 import { acceptedScholarshipsSource } from '../../../src/firebase/offers';
-import { recordEntry } from '../../../src/firebase/payments';
+import { balanceSource, recordEntry } from '../../../src/firebase/payments';
 import { useEditor } from '../../../src/hooks/useEditor';
 import { useLive } from '../../../src/hooks/useLive';
 import { useProfile } from '../../../src/hooks/useProfile';
@@ -25,7 +26,7 @@ export function RecordEntryScreen({ route }) {
   const extras = { charge: { dueDate: '' }, payment: { method: 'transfer' }, adjustment: { offerId } };
   const editor = useEditor({
     schema: LEDGER_SCHEMAS[type],
-    values: { amount: offered ? typeAmount(toKurus(offered)) : '', description: '', ...extras[type] },
+    values: { amount: offered ? typeAmount(toKurus(offered)) : '', description: '', replaces: null, ...extras[type] },
     save: ({ typed, requestId }) => recordEntry(type, { ...typed, memberId, requestId }),
   });
   const [typedAmount, chosenId] = useWatch({ control: editor.form.control, name: ['amount', 'offerId'] });
@@ -40,6 +41,7 @@ export function RecordEntryScreen({ route }) {
     >
       <WhoseRecord memberId={memberId} />
       <AmountField name="amount" label={t('payments.amount')} hint={t(`payments.record.${type}.effect`)} />
+      <ReplacesField memberId={memberId} type={type} amount={toLira(readAmount(typedAmount).value)} />
       {type === 'payment' && <MethodField memberId={memberId} />}
       {toApply.length > 0 && <ScholarshipField offers={toApply} />}
       <TextField
@@ -51,6 +53,26 @@ export function RecordEntryScreen({ route }) {
       />
       {type === 'charge' && <DayField name="dueDate" label={t('payments.staff.dueDate')} isOptional />}
     </FormPage>
+  );
+}
+
+/** Shows only while a reversed entry waits for its correction. It follows the amount until staff choose. */
+function ReplacesField({ memberId, ...entry }) {
+  const { field, fieldState } = useController({ name: 'replaces' });
+  const { data: balance } = useLive(balanceSource(memberId));
+  const vacancies = (balance?.vacancies ?? []).filter((vacancy) => canReplace(entry, vacancy));
+  if (vacancies.length === 0 && !field.value) return null;
+  const nameOf = (vacancy) => joinFacts(showLira(vacancy.amount), describeEntry(vacancy));
+  return (
+    <Select
+      label={t('payments.correction.label')}
+      hint={entry.type === 'charge' ? t('payments.correction.ofCharge') : t('payments.correction.ofCredit')}
+      options={Object.fromEntries(vacancies.map((vacancy) => [vacancy.id, nameOf(vacancy)]))}
+      emptyLabel={t('payments.correction.none')}
+      value={chooseReplaced({ ...entry, replaces: field.value }, vacancies)}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
   );
 }
 

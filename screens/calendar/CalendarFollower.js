@@ -5,7 +5,7 @@ import { useToast } from '../../contexts/ToastContext';
 import { t } from '../../functions/shared/language.js';
 import { shootCalendarEntry } from '../../functions/shared/shoots/calendarEntry.js';
 import { listInCalendar } from '../../src/device/calendar';
-import { bookingSource } from '../../src/firebase/bookings';
+import { bookingSource, upcomingBookingsSource } from '../../src/firebase/bookings';
 import { useLive } from '../../src/hooks/useLive';
 import { usePreference } from '../../src/hooks/usePreference';
 import { CALENDAR_ENTRIES, rememberFoundEntries } from '../../src/storage/calendarEntries';
@@ -34,10 +34,15 @@ export function CalendarFollower() {
   });
 }
 
+/** Home's list holds every coming day, so only one that has left it costs a read of its own. */
 function FollowedShoot({ id, written, memberId }) {
   const source = bookingSource(id, memberId);
+  const upcoming = useLive(upcomingBookingsSource(memberId));
+  const listed = upcoming.data?.find(({ shootId }) => shootId === id);
+  const alone = useLive(upcoming.isLive && !listed && source);
+  const live = listed ? { ...upcoming, data: listed } : alone;
   const entryOf = ({ shoot, isCast }) => isCast && shootCalendarEntry(shoot, memberId);
-  useFollowing(useLive(source), { path: source.key, entryOf, written, memberId });
+  useFollowing(live, { path: source.key, entryOf, written, memberId });
   return null;
 }
 

@@ -28,6 +28,11 @@ function answered(booking, { seen, answer, reason }, now) {
   return completeBooking({ ...booking, ...said, ...settled }, now);
 }
 
+function isNewsToStaff(old, { answer, reason }) {
+  if (old.answer !== 'no') return answer === 'no';
+  return answer === 'yes' || (answer === 'no' && (old.isWaiting || old.reason !== reason));
+}
+
 /** One answer for all of `days`: yes or no to days that are on, or that the member has `seen` that they are off. */
 export const answerBookings = {
   schema: declineSchema.extend({
@@ -41,9 +46,7 @@ export const answerBookings = {
     db.runTransaction(async (transaction) => {
       const stored = await Promise.all(days.map(({ id }) => requireBooking(id, caller.id, transaction)));
       const bookings = stored.map((booking, place) => answered(booking, { ...days[place], answer, reason }, now));
-      const turned = stored.filter((old) =>
-        answer === 'no' ? old.answer !== 'no' || old.reason !== reason : answer === 'yes' && old.answer === 'no',
-      );
+      const turned = stored.filter((old) => isNewsToStaff(old, { answer, reason }));
       if (turned.length > 0) await spendAllowance(transaction, caller.id, 'answers');
 
       bookings.forEach((booking) => writeBooking(transaction, booking));

@@ -15,32 +15,22 @@ import { joinFacts } from '../../utils/words';
 import { RunningLateButton } from './RunningLate';
 import { listChanges, nameUnusualDay, showCallTime, showPickup, showWeekday } from './wording';
 
-export const useAnswer = (bookings, answer) =>
-  useSubmit(() => answerBookings(bookings, answer), { success: t('callSheet.answer.sent') });
+export const useAnswer = (bookings, answer, reason) =>
+  useSubmit(() => answerBookings(bookings, answer, reason), { success: t('callSheet.answer.sent') });
 
 /** What the member can say about a booking that is not over, or what they have said. */
 export function CallAnswer({ booking, upcoming, now }) {
   const navigation = useNavigation();
   const { shoot, isWaiting } = booking;
-  const state = answerStateOf(booking);
-  const days = state === 'declined' ? [booking] : answeredTogether(booking, upcoming);
+  const days = answeredTogether(booking, upcoming);
   const answer = useAnswer(days, isCalledOff(shoot) ? 'seen' : 'yes');
-  const agreeing = { onPress: answer.submit, isBusy: answer.isBusy };
   const declining = {
     label: t('callSheet.answer.decline'),
     onPress: () => navigation.navigate('DeclineShoot', { id: shoot.id }),
   };
 
   if (!isOn(shoot) && !isCalledOff(shoot)) return <Notice message={t('callSheet.unknownStatus')} />;
-  if (state === 'declined') {
-    return (
-      <>
-        <Notice message={`${t('callSheet.answer.declined')} ${t('callSheet.answer.stands')}`} />
-        {Boolean(booking.reason) && <Text variant="hint">“{booking.reason}”</Text>}
-        <Button label={t('callSheet.answer.afterAll')} {...agreeing} />
-      </>
-    );
-  }
+  if (answerStateOf(booking) === 'declined') return <Declined booking={booking} />;
   const late = canRunLate(booking, now) && <RunningLateButton booking={booking} />;
   if (!isWaiting) {
     return (
@@ -58,10 +48,31 @@ export function CallAnswer({ booking, upcoming, now }) {
       {days.length > 1 && <CoveredDays bookings={days.filter((day) => day !== booking)} />}
       <ButtonRow minWidth={118}>
         {isOn(shoot) && <Button {...declining} disabled={answer.isBusy} />}
-        <Button variant="primary" label={isOn(shoot) ? yes : t('callSheet.answer.cancelled')} {...agreeing} />
+        <Button
+          variant="primary"
+          label={isOn(shoot) ? yes : t('callSheet.answer.cancelled')}
+          onPress={answer.submit}
+          isBusy={answer.isBusy}
+        />
       </ButtonRow>
       <KnownAnswer booking={booking} />
       {late}
+    </>
+  );
+}
+
+/** A no holds through a change, but the change still wants an answer, which may be no again. */
+function Declined({ booking }) {
+  const yes = useAnswer([booking], 'yes');
+  const no = useAnswer([booking], 'no', booking.reason);
+  return (
+    <>
+      <Notice message={`${t('callSheet.answer.declined')} ${t('callSheet.answer.stands')}`} />
+      {Boolean(booking.reason) && <Text variant="hint">“{booking.reason}”</Text>}
+      <Button label={t('callSheet.answer.afterAll')} onPress={yes.submit} isBusy={yes.isBusy} disabled={no.isBusy} />
+      {booking.isWaiting && (
+        <Button label={t('callSheet.answer.stillNot')} onPress={no.submit} isBusy={no.isBusy} disabled={yes.isBusy} />
+      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { labelOf, labelsOf, t } from '../../functions/shared/language.js';
 import { answerStateOf } from '../../functions/shared/shoots/bookings.js';
-import { callOf, firstTimeOf } from '../../functions/shared/shoots/schedule.js';
+import { callOf, pickupOf } from '../../functions/shared/shoots/schedule.js';
 import {
   BOOKING_STATUSES,
   callTermsOf,
@@ -10,7 +10,7 @@ import {
   isOn,
   nameShootDay,
 } from '../../functions/shared/shoots/terms.js';
-import { nameDayShift } from '../../functions/shared/shoots/timeline.js';
+import { showLine } from '../../functions/shared/shoots/timeline.js';
 import { localDay, nameNearDay, showDay } from '../../utils/dates';
 import { zoneNote } from '../../utils/zones';
 
@@ -47,9 +47,8 @@ export function showCallDay(shoot, memberId, now) {
 
 /** "Pickup 05:45", if the member's day starts before their call. */
 export function showPickup(shoot, memberId) {
-  const { label, time, dayShift, isCall } = firstTimeOf(shoot, memberId);
-  if (isCall) return null;
-  return dayShift < 0 ? `${label} ${time} (${nameDayShift(dayShift)})` : `${label} ${time}`;
+  const pickup = pickupOf(shoot, memberId);
+  return pickup && showLine(pickup);
 }
 
 /** The words of an embargo that still holds. It covers pictures taken on set too, so it may come before any link. */

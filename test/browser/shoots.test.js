@@ -137,6 +137,10 @@ test('days booked together take one answer, and a no to one of them cancels noth
   await phone.sees(/^You told the agency you can't make it\. This does not cancel/);
   expect(await answers()).toEqual(['yes', 'no', 'yes']);
   expect(await bookingOf(member, days[1])).toMatchObject({ reason: 'Exam', isCast: true });
+  await changeShoot(staff, days[1], { callTime: '14:00' });
+  await phone.tap("I still can't make it");
+  await phone.seesNo("I still can't make it");
+  await expect.poll(() => bookingOf(member, days[1])).toMatchObject({ reason: 'Exam', isWaiting: false });
   await phone.tap('I can make it after all');
   await phone.sees('The agency knows you are holding the day');
 

@@ -91,6 +91,19 @@ test('moving the call offers to shift the schedule, and moving into the past ask
   });
 });
 
+test('an end time is offered the shift too, where there is no schedule', async ({ openPhone }) => {
+  const staff = await addStaff();
+  const shoot = await addShoot(staff, { date: dayFromToday(3), endTime: '17:00' });
+  const desk = await openPhone(staff);
+  await desk.visit(`/edit-shoot/${shoot.id}`);
+  await desk.fill({ 'Call time': '18' });
+  await desk.tap('Save');
+  await desk.sees(/on the other side of: End time 17:00/);
+  await desk.answer('Cancel');
+  await desk.tap('Shift the schedule');
+  await expect(desk.field('End time')).toHaveValue('02:00');
+});
+
 test('the booker hears of days off, events, and who cannot see the booking yet', async ({ openPhone }) => {
   const staff = await addStaff();
   const uninvited = { fullName: 'Nil Şen', invitation: 'none', mustChangePassword: true };

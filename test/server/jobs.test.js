@@ -148,8 +148,10 @@ describe('a job of three days', () => {
 
   test('a no holds through a new time, but not for another day', async () => {
     await answer(can, days[0], 'no', 'Exams');
-    await changeShoot(staff, days[0], { callTime: '14:00' });
+    const moved = await changeShoot(staff, days[0], { callTime: '14:00' });
     assert.equal((await bookingOf(can, days[0])).answer, 'no');
+    await answer(can, moved, 'no', 'Exams');
+    assert.equal((await noticesOf(staff)).at(-1).values.time, '14:00');
     await changeShoot(staff, days[0], { date: '2098-03-20' });
     const { answer: word, reason, isWaiting } = await bookingOf(can, days[0]);
     assert.deepEqual([word, reason, isWaiting], [null, '', true]);

@@ -51,6 +51,7 @@ export default {
     coming: { en: "I'll be there", tr: 'Geliyorum' },
     holding: { en: { one: "I'll hold the day", other: "I'll hold the days" }, tr: 'Müsaitim' },
     decline: { en: "I can't make it", tr: 'Gelemiyorum' },
+    stillNot: { en: "I still can't make it", tr: 'Yine gelemiyorum' },
     afterAll: { en: 'I can make it after all', tr: 'Artık gelebiliyorum' },
     cancelled: { en: "Got it, it's cancelled", tr: 'Tamam, iptali gördüm' },
     removed: { en: "Got it, I won't go", tr: 'Tamam, gitmiyorum' },

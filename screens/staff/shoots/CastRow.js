@@ -27,7 +27,8 @@ export function CastRow({ booking, member, clash, isTicked, onTick }) {
   const [units] = useUnits();
   const isOpen = booking.closesAt > useNow();
   const { shoot, memberId, isCast } = booking;
-  const { fullName: name = '…', phone } = member ?? {};
+  const name = member?.fullName ?? '…';
+  const phone = member?.phone ?? member?.guardian?.phone;
   const facts = isCast && joinFacts(callOf(shoot, memberId).time, member && showKeySizes(member, units));
   const account = member && accountBadge(member);
   const photo = <Portrait member={member ?? { fullName: name }} style={styles.photo} />;

@@ -79,7 +79,7 @@ function PersonRow({ record: booking }) {
 }
 
 function OptionRow({ record: shoot }) {
-  const count = (shoot.status === 'option' ? shoot.memberIds : shoot.optionIds).length;
+  const count = shoot.optionIds.length;
   const badge = { label: joinFacts(t('shoots.status.option'), t('common.people', { count })), tone: 'info' };
   return <ShootRow shoot={shoot} badge={badge} showsDay />;
 }

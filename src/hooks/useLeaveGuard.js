@@ -13,7 +13,7 @@ const wordQuestion = (situation) => ({
 
 /**
  * Asks before the screen closes with unsaved input. What has been sent cannot be discarded, so the question follows
- * `delivery`: `useSubmit`'s, or 'partlySaved'. Gives `allowLeaving()`, to call once it is saved.
+ * `delivery`: `useSubmit`'s, 'partlySent' or 'partlySaved'. Gives `allowLeaving()`, to call once it is saved.
  */
 export function useLeaveGuard(hasUnsavedInput, delivery) {
   const navigation = useNavigation();

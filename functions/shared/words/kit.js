@@ -56,6 +56,7 @@ export default {
       unsent: { en: 'Discard your changes?', tr: 'Kaydetmeden çıkılsın mı?' },
       onItsWay: { en: 'Still on its way', tr: 'Gönderim sürüyor' },
       unknown: { en: 'This may have been saved', tr: 'Kaydedilmiş olabilir' },
+      partlySent: { en: 'Not everything was sent', tr: 'Bir kısmı gönderilemedi' },
       partlySaved: { en: 'Already saved once', tr: 'Bir kez kaydedildi' },
     },
     message: {
@@ -67,6 +68,10 @@ export default {
       unknown: {
         en: 'The connection broke before the answer came. Check before you enter it again.',
         tr: 'Yanıt gelmeden bağlantı koptu. Aynı bilgileri yeniden girmeden önce kontrol edin.',
+      },
+      partlySent: {
+        en: 'Leaving loses what has not been sent. What is on its way may still be saved.',
+        tr: 'Çıkarsanız gönderilemeyenler kaybolur. Gönderimi sürenler siz çıktıktan sonra da kaydedilebilir.',
       },
       partlySaved: {
         en: 'Leaving loses only what you changed after sending it.',

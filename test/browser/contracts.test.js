@@ -164,7 +164,16 @@ test('staff apply an accepted scholarship and withdraw an accepted renewal, and 
   await desk.visit(`/offers/${scholarship.id}`);
   await desk.tap('Apply to balance');
   await desk.tap('Deduct ₺4,500.00');
-  await desk.button('Open their payments').waitFor();
+  await desk.tap('Open their payments');
+  // Reversed and entered again, it is still applied.
+  await desk.tap(/^Scholarship/);
+  await desk.tap('Reverse entry');
+  await desk.answer('Reverse');
+  await desk.tap('Add adjustment');
+  await desk.fill({ Amount: '4500' });
+  await desk.field('Description (optional)').waitFor();
+  await desk.tap('Deduct ₺4,500.00');
+  await desk.sees('In credit');
   await desk.visit(`/offers/${renewal.id}`);
   await desk.tap('Withdraw');
   await desk.answer('Withdraw');

@@ -1,4 +1,5 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { DayField } from '../../../components/fields/DayField';
 import { Select, SelectField } from '../../../components/fields/Select';
 import { AmountField, TextField } from '../../../components/fields/TextField';
@@ -41,7 +42,7 @@ export function RecordEntryScreen({ route }) {
     >
       <WhoseRecord memberId={memberId} />
       <AmountField name="amount" label={t('payments.amount')} hint={t(`payments.record.${type}.effect`)} />
-      <ReplacesField memberId={memberId} type={type} amount={toLira(readAmount(typedAmount).value)} />
+      <ReplacesField memberId={memberId} offers={toApply} type={type} amount={toLira(readAmount(typedAmount).value)} />
       {type === 'payment' && <MethodField memberId={memberId} />}
       {toApply.length > 0 && <ScholarshipField offers={toApply} />}
       <TextField
@@ -57,10 +58,20 @@ export function RecordEntryScreen({ route }) {
 }
 
 /** Shows only while a reversed entry waits for its correction. It follows the amount until staff choose. */
-function ReplacesField({ memberId, ...entry }) {
+function ReplacesField({ memberId, offers, ...entry }) {
   const { field, fieldState } = useController({ name: 'replaces' });
   const { data: balance } = useLive(balanceSource(memberId));
   const vacancies = (balance?.vacancies ?? []).filter((vacancy) => canReplace(entry, vacancy));
+  const replaces = chooseReplaced({ ...entry, replaces: field.value }, vacancies);
+
+  // Reversing a scholarship's adjustment reopened it. Left open, it could be deducted twice.
+  const offerId = entry.type === 'adjustment' && vacancies.find(({ id }) => id === replaces)?.offerId;
+  const isReopened = offers.some(({ id }) => id === offerId);
+  const { setValue } = useFormContext();
+  useEffect(() => {
+    if (isReopened) setValue('offerId', offerId, { shouldDirty: true });
+  }, [isReopened, offerId, setValue]);
+
   if (vacancies.length === 0 && !field.value) return null;
   const nameOf = (vacancy) => joinFacts(showLira(vacancy.amount), describeEntry(vacancy));
   return (
@@ -69,7 +80,7 @@ function ReplacesField({ memberId, ...entry }) {
       hint={entry.type === 'charge' ? t('payments.correction.ofCharge') : t('payments.correction.ofCredit')}
       options={Object.fromEntries(vacancies.map((vacancy) => [vacancy.id, nameOf(vacancy)]))}
       emptyLabel={t('payments.correction.none')}
-      value={chooseReplaced({ ...entry, replaces: field.value }, vacancies)}
+      value={replaces}
       onChange={field.onChange}
       error={fieldState.error?.message}
     />

@@ -13,7 +13,7 @@ import { notifyOfThread } from './receiveMessage.js';
 /** `lastSeenId` is the newest message that the caller had on screen. */
 const SEEN_THREAD = { threadId: recordId, lastSeenId: recordId };
 
-/** The `thread`, the member's first `unseen` message if there is one, and staff's `notices` of it. */
+/** The `thread`, the member's first `unseen` message if there is one, staff's `notices` of it, and `hasUnreadReply`. */
 async function readThread(transaction, { threadId, lastSeenId }) {
   const thread = await requireRecord(`threads/${threadId}`, 'request', transaction);
   await requireMember(thread.memberId, transaction);
@@ -21,7 +21,9 @@ async function readThread(transaction, { threadId, lastSeenId }) {
   const later = await transaction.get(db.collection(`threads/${threadId}/messages`).where('sentAt', '>', sentAt));
   const everyones = await readNotices(transaction, threadOccasion(threadId));
   const notices = everyones.filter((notice) => notice.get('aboutMemberId'));
-  return { thread, notices, unseen: later.docs.find((message) => message.get('senderRole') === 'member') };
+  const hasUnreadReply = everyones.some((notice) => notice.get('type') === 'threadAnswered' && !notice.get('read'));
+  const unseen = later.docs.find((message) => message.get('senderRole') === 'member');
+  return { thread, notices, hasUnreadReply, unseen };
 }
 
 function markHandled(transaction, { thread, notices }, status) {
@@ -60,10 +62,11 @@ export const closeThread = {
   run: ({ input, now }) =>
     db.runTransaction(async (transaction) => {
       const state = await readThread(transaction, input);
-      const { thread, unseen } = state;
+      const { thread, unseen, hasUnreadReply } = state;
       if (unseen) throw new Refusal(t('support.close.crossed'), { reason: 'crossed' });
       if (thread.status === 'closed') return;
       markHandled(transaction, state, 'closed');
-      notifyOfThread(transaction, thread, { type: 'threadClosed', memberIds: [thread.memberId], now });
+      const type = hasUnreadReply ? 'threadAnsweredAndClosed' : 'threadClosed';
+      notifyOfThread(transaction, thread, { type, memberIds: [thread.memberId], now });
     }),
 };

@@ -63,6 +63,16 @@ describe('support', () => {
     );
   });
 
+  test('closing does not hide a reply that the member has yet to read', async () => {
+    await reply();
+    await close();
+    assert.deepEqual(await titlesTo(member), ['The agency replied to your request and closed it']);
+    await reply();
+    await actAs(member, 'markAllNotificationsRead');
+    await close();
+    assert.deepEqual(await titlesTo(member), ['The agency closed your request']);
+  });
+
   test('a reply sent twice appears once', async () => {
     const requestId = randomUUID();
     await reply({ requestId });

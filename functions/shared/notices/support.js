@@ -7,4 +7,5 @@ export default {
   threadMessage: { ...OF_THREAD, title: saying('support.notice.message') },
   threadAnswered: { ...OF_THREAD, mailTopic: 'thread', title: saying('support.notice.answered') },
   threadClosed: { ...OF_THREAD, title: saying('support.notice.closed') },
+  threadAnsweredAndClosed: { ...OF_THREAD, title: saying('support.notice.answeredAndClosed') },
 };

@@ -80,5 +80,9 @@ export default {
     message: { en: 'New support message', tr: 'Destek talebinde yeni mesaj' },
     answered: { en: 'The agency replied to your request', tr: 'Ajans talebinizi yanıtladı' },
     closed: { en: 'The agency closed your request', tr: 'Ajans talebinizi kapattı' },
+    answeredAndClosed: {
+      en: 'The agency replied to your request and closed it',
+      tr: 'Ajans talebinizi yanıtlayıp kapattı',
+    },
   },
 };

@@ -1,7 +1,7 @@
 import { requiredInput } from './fields.js';
 import { t } from './language.js';
 import { LIMITS } from './limits.js';
-import { lowerAscii, tidyLine } from './text.js';
+import { lowerAscii, normalize, tidyLine } from './text.js';
 
 const ALPHABET = ' 0123456789abcçdefgğhıijklmnoöpqrsştuüvwxyz';
 const RANKS = new Map([...ALPHABET].map((letter, place) => [letter, String.fromCharCode(48 + place)]));
@@ -18,7 +18,7 @@ export function readName(text) {
 
 export const nameField = requiredInput(readName);
 
-const dropAccents = (text) => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+const dropAccents = (text) => normalize(text, 'NFD').replace(/[\u0300-\u036f]/g, '');
 
 /** A search key: what someone would type for this name on a keyboard with no Turkish letters. */
 export function foldName(text) {

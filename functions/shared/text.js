@@ -6,14 +6,13 @@ const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
 const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
 
 /** Past every field's limit. Normalising takes quadratic time on a run of combining marks. */
-export const LONGEST_TEXT = 10_000;
+const LONGEST_TEXT = 10_000;
 
 /** Text that is too long for any field comes back as it is, for its field to refuse. */
+export const normalize = (text, form) => (text.length > LONGEST_TEXT ? text : text.normalize(form));
+
 export function tidyLine(text) {
-  const typed = String(text ?? '');
-  if (typed.length > LONGEST_TEXT) return typed;
-  return typed
-    .normalize('NFC')
+  return normalize(String(text ?? ''), 'NFC')
     .replace(INVISIBLE, '')
     .replace(/[\s\u0085]+/g, ' ')
     .trim();

@@ -1,4 +1,5 @@
 import { foldName } from '../names.js';
+import { normalize } from '../text.js';
 
 // Arabic and Persian: a number pad types the digits of the phone's language.
 const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
@@ -35,7 +36,7 @@ const RESPELLINGS = [
 export function plainSymbols(text) {
   // NFKC alone would make 381/2 of 38½, and a space of ´.
   const prepared = text.replace(/[¼-¾⅐-⅞]|[¹²³⁴-⁹]+[⁄/]/g, ' $&').replace(/´/g, "'");
-  return foldName(prepared.normalize('NFKC'))
+  return foldName(normalize(prepared, 'NFKC'))
     .replace(OTHER_DIGITS, (digit) => digit.charCodeAt(0) % 16)
     .replace(/\u066b/g, '.')
     .replace(/[‘’′ʼʹ`]/g, "'")

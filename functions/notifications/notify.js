@@ -1,7 +1,7 @@
 import { db, FieldPath } from '../core/admin.js';
 import { dropMail, queueMail } from '../mail/outbox.js';
 import { AGENCY_LANGUAGE, inLanguage } from '../shared/language.js';
-import { NOTICE_TYPES, titleFactsOf, wordNotice } from '../shared/notices/index.js';
+import { bodyOf, NOTICE_TYPES, titleFactsOf, titleOf } from '../shared/notices/index.js';
 
 const mailKey = (topic, targetId) => [topic, targetId].filter(Boolean).join('_');
 
@@ -17,7 +17,7 @@ export function notify(
   const { kind, screen, mailTopic, letter = 'notice' } = NOTICE_TYPES[type];
   const notice = { type, values, target: { screen, id: targetId }, aboutMemberId };
   // For a phone whose release does not know this type.
-  const storedWords = inLanguage(AGENCY_LANGUAGE, () => wordNotice(notice));
+  const storedWords = inLanguage(AGENCY_LANGUAGE, () => ({ title: titleOf(notice), body: bodyOf(notice) }));
   for (const memberId of memberIds) {
     const notification = { ...notice, ...storedWords, memberId, kind, read: false, createdAt: now };
     writer.set(db.doc(`notifications/${id}_${memberId}`), notification);

@@ -20,6 +20,21 @@ export function onMissingWords(report) {
   reportMissing = report;
 }
 
+/** What `compose` words, or `fallback` if it throws or lacks a key or value. `compose` must not be async. */
+export function wordOr(fallback, compose) {
+  const outer = reportMissing;
+  reportMissing = (problem) => {
+    throw problem;
+  };
+  try {
+    return compose();
+  } catch {
+    return fallback;
+  } finally {
+    reportMissing = outer;
+  }
+}
+
 export function currentLanguage() {
   const language = borrowedLanguage ?? askLanguage();
   return LANGUAGE_CODES.includes(language) ? language : 'en';

@@ -174,4 +174,11 @@ describe('notices', () => {
       assert.deepEqual(wordNotice({ type, ...stored }), stored);
     assert.deepEqual(wordNotice({ type: 'deletionDue', values: null, ...stored }), stored);
   });
+
+  test('so does one with an unknown variant on a phone, where a missing key does not throw', () => {
+    const script = `const { wordNotice } = await import('./functions/shared/notices/index.js');
+      console.log(wordNotice({ type: 'contractNews', values: { variant: 'paused' }, title: 'Yeni haber' }).title)`;
+    const printed = execFileSync(process.execPath, ['--input-type=module', '--eval', script], { encoding: 'utf8' });
+    assert.equal(printed.trim(), 'Yeni haber');
+  });
 });

@@ -1,3 +1,4 @@
+import { wordOr } from '../language.js';
 import accounts from './accounts.js';
 import contracts from './contracts.js';
 import deletion from './deletion.js';
@@ -34,12 +35,9 @@ export const titleFactsOf = (values) =>
 
 export const titleOf = ({ type, values = {} }) => NOTICE_TYPES[type].title(titleFactsOf(values));
 
-/** `{ title, body }` in the reader's language. */
-export function wordNotice({ type, values = {}, title, body }) {
-  try {
-    return { title: titleOf({ type, values }), body: NOTICE_TYPES[type].body?.(values) ?? '' };
-  } catch {
-    // Another release stored it, with a type or facts that this one does not know.
-    return { title, body };
-  }
+export const bodyOf = ({ type, values = {} }) => NOTICE_TYPES[type].body?.(values) ?? '';
+
+/** `{ title, body }` in the reader's language, or as stored if another release gave it a type or facts unknown here. */
+export function wordNotice({ title, body, ...notice }) {
+  return wordOr({ title, body }, () => ({ title: titleOf(notice), body: bodyOf(notice) }));
 }

@@ -29,7 +29,7 @@ async function sendToEach(send, { to, ...mail }, { mailId, served = [] }) {
 }
 
 function recordProblem(transaction, member, { address, cause }, { staffIds, now }) {
-  if (member.mailProblem?.address === address) return;
+  if (member.mailProblem?.address === address && member.mailProblem.cause === cause) return;
   updateMember(transaction, member.id, { mailProblem: { address, cause, at: now } });
   // Any other cause is the server's, of which staff hear once and not for each member.
   if (cause !== 'address') return;

@@ -7,6 +7,7 @@ import { listStaffIds, notify } from '../notifications/notify.js';
 import { t } from '../shared/language.js';
 import { composeNotice, signed } from './composeNotice.js';
 import { sendToApp } from './links.js';
+import { OUTAGE_AFTER, SERVER_CAUSES } from './mailRun.js';
 import { causeOf, sendMail } from './sendMail.js';
 
 /** One failure is often a server asking a new sender to wait. */
@@ -24,9 +25,17 @@ const sendTestMail = {
     ),
 };
 
+/** In an outage each run tries only a few mails, so in a long queue none reaches its third attempt for hours. */
+async function isMailStuck() {
+  const outbox = db.collection('outbox');
+  if (!(await outbox.where('attempts', '>=', STUCK_AFTER_ATTEMPTS).limit(1).get()).empty) return true;
+  const { count } = (await outbox.where('cause', 'in', SERVER_CAUSES).count().get()).data();
+  return count >= STUCK_AFTER_ATTEMPTS * OUTAGE_AFTER;
+}
+
 /** Once a day at most, and in the app, since mail cannot say it. */
 async function warnOfStuckMail(now) {
-  if ((await db.collection('outbox').where('attempts', '>=', STUCK_AFTER_ATTEMPTS).limit(1).get()).empty) return;
+  if (!(await isMailStuck())) return;
   const [day, memberIds, warned] = [dayAt(now), await listStaffIds(), db.doc('sweeps/mailWarning')];
   await db.runTransaction(async (transaction) => {
     if ((await transaction.get(warned)).get('day') === day) return;

@@ -13,8 +13,8 @@ const RUN_MS = MINUTE_MS;
 const TURN_MS = 5 * MINUTE_MS;
 const USUAL_MAILS_A_MINUTE = 30;
 /** Failures in a row after which the server is taken to be out until the next run. */
-const OUTAGE_AFTER = 3;
-const SERVER_CAUSES = ['unreachable', 'signIn'];
+export const OUTAGE_AFTER = 3;
+export const SERVER_CAUSES = ['unreachable', 'signIn'];
 
 const turnRef = db.doc('sweeps/mail');
 
@@ -41,9 +41,9 @@ function takeTurn() {
 async function sendDue({ letters, send, clock, sentAt }) {
   const endsAt = Date.now() + RUN_MS;
   const mailsAMinute = Number(process.env.KULIS_MAILS_PER_MINUTE) || USUAL_MAILS_A_MINUTE;
-  const nextSlotAt = () => Math.max(Date.now(), (sentAt.at(-mailsAMinute) ?? 0) + MINUTE_MS);
+  const untilNextSlot = () => Math.max(0, (sentAt.at(-mailsAMinute) ?? 0) + MINUTE_MS - Date.now());
   async function sendInPace(mail) {
-    await sleep(nextSlotAt() - Date.now());
+    await sleep(untilNextSlot());
     sentAt.push(Date.now());
     return send(mail);
   }
@@ -51,6 +51,11 @@ async function sendDue({ letters, send, clock, sentAt }) {
   for (let failures = 0; failures < OUTAGE_AFTER;) {
     const entry = Date.now() < endsAt && (await findNext(clock()));
     if (!entry) return true;
+    if (untilNextSlot() > 0) {
+      // Chosen again afterwards: it may be replaced or withdrawn meanwhile, or more urgent mail may come.
+      await sleep(untilNextSlot());
+      continue;
+    }
     const causes = await deliverEntry(entry, { letters, send: sendInPace, now: clock() });
     failures = causes.some((cause) => SERVER_CAUSES.includes(cause)) ? failures + 1 : 0;
   }

@@ -155,8 +155,12 @@ test('staff see whose mail is waiting, and send a test', async ({ openPhone }) =
   const desk = await openPhone(staff);
   await setMailOutage(true);
   await actAs(staff, 'rejectDeletion', { id: await askForDeletion(member), reason: 'Stay.' });
+  const uninvited = { mustChangePassword: true, invitation: 'none' };
+  const invited = await Promise.all(['Can Demir', 'Nil Kaya'].map((fullName) => addPerson({ fullName, ...uninvited })));
+  await actAs(staff, 'inviteMembers', { memberIds: invited.map(({ id }) => id) });
   await desk.tapTab('Agency');
   await desk.tap(/Email delivery/);
+  await desk.button(/Can Demir/).waitFor();
   await desk.button(/İpek Işık.*rejected.*could not be reached/).waitFor();
   await desk.tap('Send a test e-mail');
   await desk.sees(/421 Try again later/);

@@ -6,12 +6,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { retryMail, runSweep } from '../../functions/areas.js';
+import mailArea from '../../functions/mail/index.js';
 import { queueMail } from '../../functions/mail/outbox.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/shared/days.js';
 import { LOOPBACK } from '../emulators/environment.js';
 import { db, readAll, readRecord } from '../support/database.js';
 import { actAs, addMembers } from '../support/people.js';
-import { resetAgency } from '../support/stack.js';
+import { eventually, resetAgency } from '../support/stack.js';
 
 /** Counted from tomorrow, so that the emulator's own run finds nothing due. */
 const atHour = (hour) => new Date(Date.now() + DAY_MS + hour * HOUR_MS);
@@ -99,6 +100,19 @@ test('a refused sender loses none of 25 mails, and staff hear of it once', async
   assert.equal(new Set(mails.filter(({ subject }) => subject.includes('7 days')).map(({ to }) => to)).size, 25);
 });
 
+test('staff hear of an outage after three runs, however long the queue is', async (context) => {
+  await openMailServer(context, { onConnect: (session, done) => done(refusal(421, 'Try later')) });
+  await addMembers([{ role: 'staff' }]);
+  await queue(await addMembers(Array(30).fill({})), { isBulk: true });
+  const isWarned = [];
+  for (const hour of [1, 2, 3]) {
+    await retryMail(atHour(hour));
+    await Promise.all(mailArea.sweepSteps.map((step) => step(atHour(hour))));
+    isWarned.push((await readAll('notifications')).some(({ type }) => type === 'mailStuck'));
+  }
+  assert.deepEqual(isWarned, [false, false, true]);
+});
+
 test('mail is given up after two days, which marks its member', async (context) => {
   await openMailServer(context, { onConnect: (session, done) => done(refusal(421, 'Try later')) });
   const [member] = await addAddresses(['waiting']);
@@ -160,14 +174,22 @@ test("two runs at once send each mail once, on one login, in the sender's name, 
   assert.deepEqual([...new Set(mails.map(({ greeting }) => greeting))], ['example.com']);
 });
 
-test('the pace holds from one run to the next', async (context) => {
+test('the pace holds from one run to the next, and news that comes during the wait goes instead', async (context) => {
   process.env.KULIS_MAILS_PER_MINUTE = '2';
   const mails = await openMailServer(context);
-  await queue(await addAddresses(['a']));
-  const freeAt = Date.now() + 1500;
+  const members = await addAddresses(['a']);
+  await queue(members);
+  const freeAt = Date.now() + 8000;
   await db.doc('sweeps/mail').set({ sentAt: [freeAt - MINUTE_MS, Date.now()] });
-  await retryMail(atHour(1));
-  assert.ok(mails[0].at >= freeAt);
+  const run = retryMail(atHour(1));
+  await eventually(async () => assert.ok((await readRecord('sweeps/mail')).heldUntil));
+  await sleep(1000);
+  await queue(members, { count: 0 });
+  await run;
+  assert.deepEqual(
+    mails.map(({ subject, at }) => [subject, at >= freeAt]),
+    [['A deletion request is overdue', true]],
+  );
 });
 
 test('a test mail tells staff what the server said', async (context) => {

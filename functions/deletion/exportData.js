@@ -5,9 +5,11 @@ import { recordId } from '../shared/fields.js';
 import { placeOfFile } from '../shared/files.js';
 
 /** `{ records, fileKeys }`, as plain JSON. The app fetches the files, since only it knows every media store. */
-async function readData({ pushToken, sessionsValidFrom, ...member }, memberData) {
+async function readData({ pushToken, sessionsValidFrom, ...member }, { caller, memberData }) {
+  // What staff wrote is closed to its own member, even one who has since joined the staff.
+  const isOpen = ({ read, isStaffOnly }) => read && !(isStaffOnly && caller.id === member.id);
   const records = { profile: [member] };
-  for (const { name, read } of memberData.filter((entry) => entry.read)) {
+  for (const { name, read } of memberData.filter(isOpen)) {
     records[name] = [...(records[name] ?? []), ...(await read(member.id))];
   }
   const fileKeys = new Set();
@@ -21,16 +23,12 @@ async function readData({ pushToken, sessionsValidFrom, ...member }, memberData)
 export const exportOwnData = {
   schema: z.object({}),
   needsRecentSignIn: () => true,
-  run: ({ caller, memberData }) =>
-    readData(
-      caller,
-      memberData.filter(({ isStaffOnly }) => !isStaffOnly),
-    ),
+  run: (call) => readData(call.caller, call),
 };
 
 /** For a formal request, which covers what staff wrote too. */
 export const exportMemberData = {
   schema: z.object({ memberId: recordId }),
   needsRecentSignIn: () => true,
-  run: async ({ input, memberData }) => readData(await requireMember(input.memberId), memberData),
+  run: async (call) => readData(await requireMember(call.input.memberId), call),
 };

@@ -19,7 +19,14 @@ import { settings } from '../../utils/settings';
 
 const schema = z.object({ password: enteredPassword });
 
-function shareData({ records, fileKeys }, { mediaStore, onProgress }) {
+async function addStoredFile(archive, key, mediaStore) {
+  const { uri, type } = await adoptFile(await mediaStore.getUrl(key));
+  const path = `${key.split('/').slice(-2).join('/')}.${FILE_TYPES[type].extension}`;
+  await archive.addFile(path, uri).finally(() => discardFile(uri));
+}
+
+/** Leaving the screen, or signing out, ends the download, so that no share sheet opens later over something else. */
+function shareData({ records, fileKeys }, { mediaStore, onProgress, unlessDiscarded }) {
   const [{ fullName: name }] = records.profile;
   const about = { name, agency: settings.agencyName, day: showDay(localDay(), { year: true }) };
   return shareArchive(t('deletion.data.fileName', { name }), async (archive) => {
@@ -27,9 +34,7 @@ function shareData({ records, fileKeys }, { mediaStore, onProgress }) {
     archive.addText(`${t('deletion.data.recordsName')}.json`, JSON.stringify(records, null, 2));
     for (const [done, key] of fileKeys.entries()) {
       onProgress({ done, total: fileKeys.length });
-      const { uri, type } = await adoptFile(await mediaStore.getUrl(key));
-      const path = `${key.split('/').slice(-2).join('/')}.${FILE_TYPES[type].extension}`;
-      await archive.addFile(path, uri).finally(() => discardFile(uri));
+      await unlessDiscarded(addStoredFile(archive, key, mediaStore));
     }
   });
 }
@@ -42,10 +47,9 @@ export function DownloadDataScreen({ route }) {
   const editor = useSchemaForm({
     schema,
     values: { password: '' },
-    async save({ typed }) {
-      await confirmPassword(typed.password);
-      const data = await exportData(memberId);
-      await shareData(data, { mediaStore, onProgress: setProgress }).finally(() => setProgress(null));
+    async save({ typed, unlessDiscarded }) {
+      const data = await unlessDiscarded(confirmPassword(typed.password).then(() => exportData(memberId)));
+      await shareData(data, { mediaStore, onProgress: setProgress, unlessDiscarded }).finally(() => setProgress(null));
     },
     patienceMs: 10 * MINUTE_MS,
   });

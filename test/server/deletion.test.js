@@ -125,6 +125,15 @@ describe('deletion requests', () => {
     assert.ok((await mailTo(member.email)).every(({ subject }) => !subject.includes('deleted')));
   });
 
+  test('staff cannot export the note about themselves', async () => {
+    await Promise.all([staff, member].map(({ id }) => db.doc(`staffNotes/${id}`).set({ text: 'Often late' })));
+    const notesOn = async ({ id }) => (await actAs(staff, 'exportMemberData', { memberId: id })).records.staffNotes;
+    assert.deepEqual(
+      [await notesOn(member), await notesOn(staff)],
+      [[{ id: member.id, text: 'Often late' }], undefined],
+    );
+  });
+
   test('staff are reminded once each at seven days left, at one, and when it is overdue', async () => {
     await reject(await askForDeletion(member));
     await askForDeletion(member);

@@ -42,6 +42,33 @@ test('putting the old value back undoes a save that had no answer', async ({ ope
   expect(await readCity()).toBe('Bursa');
 });
 
+test('the last language chosen in Settings is stored, on a slow line too, and outlasts sign-out', async ({
+  openPhone,
+}) => {
+  const member = await addPerson();
+  const stored = () => readRecord(`members/${member.id}`);
+  const phone = await openPhone(member);
+  await phone.tapTab('Profile');
+  await phone.tap('Settings');
+  const { updatedAt } = await stored();
+  const release = await holdNext(phone, /Firestore\/Write/);
+  await phone.tapTab('Türkçe');
+  await phone.sees('Ayarlar');
+  await phone.tapTab('English');
+  release();
+  await expect.poll(() => stored().then((now) => !now.updatedAt.isEqual(updatedAt) && now.language)).toBe('en');
+
+  await phone.tapTab('Türkçe');
+  await expect.poll(stored).toMatchObject({ language: 'tr' });
+  await phone.tap('Geri');
+  await phone.tap('Ayarlar');
+  await phone.tap('Çıkış yap');
+  await phone.answer('Çıkış yap');
+  await phone.button('Giriş yap').waitFor();
+  await phone.visit('/');
+  await phone.button('Giriş yap').waitFor();
+});
+
 test('a charge that is corrected while it spins is made once, however often it is sent again', async ({
   openPhone,
 }) => {

@@ -31,20 +31,23 @@ describe('the functions folder, deployed alone', () => {
     );
   });
 
-  test('installs, loads and offers only deployable functions', async () => {
+  test('installs, loads and offers only deployable functions, with the SMTP password for those that mail', async () => {
     const { stdout } = await evaluate(
-      `console.log(JSON.stringify(Object.entries(await import('./index.js')).map(([name, { __endpoint }]) => __endpoint && name)))`,
+      `console.log(JSON.stringify(Object.entries(await import('./index.js')).map(([name, { __endpoint }]) => [name, __endpoint])))`,
     );
-    assert.deepEqual(JSON.parse(stdout), [
-      'card',
-      'deliverMail',
-      'followMember',
-      'importMembers',
-      'media',
-      'memberAction',
-      'receiveSupportMessage',
-      'staffAction',
-      'sweep',
+    const outline = ([name, { maxInstances, secretEnvironmentVariables: secrets }]) =>
+      [name, maxInstances, ...(secrets ?? []).map(({ key }) => key)].join(' ');
+    assert.deepEqual(JSON.parse(stdout).map(outline), [
+      'card 10',
+      'followMember 10',
+      'importMembers 10',
+      'media 10',
+      'memberAction 10',
+      'open 10',
+      'receiveSupportMessage 10',
+      'sendOutbox 10 KULIS_SMTP_PASSWORD',
+      'staffAction 10 KULIS_SMTP_PASSWORD',
+      'sweep 1 KULIS_SMTP_PASSWORD',
     ]);
   });
 

@@ -91,5 +91,5 @@ test('a request for polaroids shows on Home, and leads to them', async () => {
   await openApp(member);
   await sees('Still to take: Face, Half length, Full length.');
   await tap('Take polaroids');
-  await sees('Hair up');
+  await sees('Take photo');
 });

@@ -1,11 +1,11 @@
 import { shiftDay } from '../../functions/shared/days.js';
 import { actAs } from '../../test/support/people.js';
 
-const CASTING_NOTES = 'Makyajsız gelin.\n- Dar kesim jean\n- Düz beyaz tişört';
+const CASTING_NOTES = 'Makyajsız gelin.\n- Dar kesim kot\n- Düz beyaz tişört';
 
 // title, type, city, venue, days from today, start, end, how many are invited, notes
 const EVENTS = [
-  ['Denim kampanyası seçmesi', 'casting', 'İstanbul', 'Atölye Bomonti, Şişli', 4, '14:00', '17:00', 6, CASTING_NOTES],
+  ['Denim kampanyası castingi', 'casting', 'İstanbul', 'Atölye Bomonti, Şişli', 4, '14:00', '17:00', 6, CASTING_NOTES],
   ['Podyum yürüyüşü atölyesi', 'workshop', 'İstanbul', 'Ajans stüdyosu, Nişantaşı', 6, '10:30', '13:00', 3],
   ['Gelinlik haftası açılış defilesi', 'fashion_show', 'İzmir', 'Fuar İzmir, B Holü', 23, '19:00', '21:30', 0],
   ['Parfüm lansmanı', 'launch', 'Ankara', 'CerModern', -12, '19:30', '23:00', 0],

@@ -5,7 +5,7 @@ const CARD = [
   ['breakfast', 'Set erken başlıyorsa akşamdan yoğurtlu, cevizli yulaf hazırlayıp yolda yiyin.'],
   ['lunch', 'Mercimek çorbası, ardından tavuklu ya da nohutlu bulgur. Sette de öğle yemeğini atlamayın.'],
   ['dinner', 'Haftada iki gün balık; yanında pilav ve zeytinyağlı sebze.'],
-  ['snack', 'Uzun süren seçmeler için çantanızda fındık ve kuru kayısı bulunsun.'],
+  ['snack', 'Uzun süren casting günleri için çantanızda fındık ve kuru kayısı bulunsun.'],
   ['hydration', 'Stüdyoya su şişenizi getirin ve her kostüm değişiminde doldurun: ışıklar sıcak olur.'],
 ];
 

@@ -32,7 +32,7 @@ test('a migration that is cut off before each step goes on from there, and a rep
   // The fixture's one mail that an outage had held back.
   assert.deepEqual(
     (await mailTo(members[3].email)).map(({ subject }) => subject),
-    ['Ajanstan yeni haberleriniz var'],
+    ['Ajanstan yeni bildirimleriniz var'],
   );
 });
 

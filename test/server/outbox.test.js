@@ -43,7 +43,7 @@ test('the link leads to the app and nowhere else, whatever is put in it', async 
     ).text();
   const page = await open({ to: 'Shoot', id: 'abc' }, 'tr-TR');
   assert.ok(page.includes(`href="${urlOf('app')}/open?to=Shoot&amp;id=abc"`));
-  assert.match(page, /Kulis'i aç/);
+  assert.match(page, /Kulis’i aç/);
   const abused = await open({ to: '//example.org', id: '"><b>' }, 'en-GB');
   assert.ok(abused.includes(`href="${urlOf('app')}/open?"`));
   assert.doesNotMatch(abused, /example\.org|<b>/);

@@ -63,7 +63,7 @@ test('the workbook is in the reader’s language, with phones and sizes as text 
     Object.fromEntries(headings.map((heading, place) => [heading, row[place]])),
   );
   assert.deepEqual(
-    pick(ipek, ['Ad soyad', 'Cinsiyet', 'Yaş', 'Bel (cm)', 'Beden', 'Yetenekler', 'Ölçü onay tarihi', 'Telefon']),
+    pick(ipek, ['Ad soyad', 'Cinsiyet', 'Yaş', 'Bel (cm)', 'Beden', 'Yetenekler', 'Son ölçü kontrolü', 'Telefon']),
     ['İpek Işık', 'Kadın', 24, 60.5, '36', 'Dans', '2026-12-31', '+905012345678'],
   );
   assert.deepEqual(pick(formula, ['Ad soyad', 'Beden']), ['=1+1', '10/12']);

@@ -19,7 +19,7 @@ export default {
   ending: {
     stranger: {
       en: 'Check your details or contact the agency',
-      tr: 'Bilgilerinizi kontrol edin veya ajansla iletişime geçin',
+      tr: 'Bilgilerinizi kontrol edin ya da ajansla iletişime geçin',
     },
     inactive: { en: 'Account inactive', tr: 'Hesabınız aktif değil' },
     expired: { en: 'Your session has expired. Sign in again.', tr: 'Oturumunuz sona erdi. Yeniden giriş yapın.' },
@@ -95,7 +95,7 @@ export default {
     },
     notOpened: {
       en: 'Your password has changed, so use the new one from now on. The connection then dropped: save again to open your account.',
-      tr: 'Şifreniz değişti, artık yeni şifrenizi kullanın. Ancak bağlantı koptu; hesabınızı açmak için yeniden kaydedin.',
+      tr: 'Şifreniz değişti, ardından bağlantı koptu. Hesabınızı açmak için bir kez daha kaydedin ve bundan sonra yeni şifrenizi kullanın.',
     },
   },
   settings: {
@@ -146,7 +146,7 @@ export default {
       },
       inviting: {
         en: 'Their invitation is waiting for its turn to be sent.',
-        tr: 'Daveti gönderilmek üzere sırada bekliyor.',
+        tr: 'Daveti sırada, birazdan gönderilecek.',
       },
       invited: {
         en: 'They have not chosen their own password yet. If the email did not arrive, issue another.',
@@ -211,12 +211,12 @@ export default {
       tr: '{{count}} davet gönderiliyor',
     },
     nobody: { en: 'None of them is waiting for an invitation.', tr: 'Aralarında davet bekleyen yok.' },
-    all: { en: 'Invite all ({{count}})', tr: 'Tümünü davet et ({{count}})' },
+    all: { en: 'Invite all ({{count}})', tr: 'Hepsini davet et ({{count}})' },
     ticked: { en: 'Invite the ticked ({{count}})', tr: 'Seçilenleri davet et ({{count}})' },
-    search: { en: 'Search by name', tr: 'İsimle ara' },
+    search: { en: 'Search by name', tr: 'İsimle arayın' },
     group: {
       waiting: { en: 'Not invited ({{count}})', tr: 'Davet edilmeyen ({{count}})' },
-      again: { en: 'To invite again ({{count}})', tr: 'Yeniden davet ({{count}})' },
+      again: { en: 'To invite again ({{count}})', tr: 'Yeniden davet edilecek ({{count}})' },
       invited: { en: 'Invited ({{count}})', tr: 'Davet edilen ({{count}})' },
     },
     empty: {
@@ -248,7 +248,7 @@ export default {
     },
     alreadyCreated: {
       en: 'Your first attempt created this account, without these last edits. Find it in the member list.',
-      tr: 'Hesap ilk denemenizde, son değişiklikleriniz olmadan oluşturuldu. Üye listesinde bulabilirsiniz.',
+      tr: 'Hesap ilk denemenizde oluşturulmuş, ancak son değişiklikleriniz kaydedilmedi. Hesabı üye listesinde bulabilirsiniz.',
     },
     unchanged: { en: 'Choose a new password first.', tr: 'Önce yeni bir şifre belirleyin.' },
     ownPassword: { en: 'Change your own password in Settings.', tr: 'Kendi şifrenizi Ayarlar bölümünden değiştirin.' },

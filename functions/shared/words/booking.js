@@ -6,7 +6,7 @@ export default {
   optional: { en: 'Optional', tr: 'İsteğe bağlı' },
   notKnownYet: { en: 'Not known yet', tr: 'Belli değil' },
   asTheShoot: { en: 'As chosen above', tr: 'Yukarıdaki durumla aynı' },
-  hhmm: { en: 'hhmm', tr: 'ssdd' },
+  hhmm: { en: 'hhmm', tr: 'ss:dd' },
   saveAnyway: { en: 'Save anyway', tr: 'Yine de kaydet' },
   keepIt: { en: 'Keep it', tr: 'Vazgeç' },
   addFitting: { en: 'Add a fitting', tr: 'Prova ekle' },
@@ -25,14 +25,14 @@ export default {
     },
     latestProjects: {
       en: 'These are the latest {{max}}. For an older one, add the shoot from its page.',
-      tr: 'Son {{max}} proje listeleniyor. Daha eski bir projeye çekimi kendi sayfasından ekleyin.',
+      tr: 'Son {{max}} proje listeleniyor. Proje daha eskiyse çekimi o projenin sayfasından ekleyin.',
     },
     jobMoves: {
       en: 'Any other days of this job move with it.',
       tr: 'Bu işin başka günleri varsa onlar da taşınır.',
     },
     status: { en: 'This changes it for the whole cast.', tr: 'Bütün kadro için değişir.' },
-    dayPassed: { en: 'This day has passed.', tr: 'Bu tarih geçmişte kaldı.' },
+    dayPassed: { en: 'This day has passed.', tr: 'Geçmiş bir tarih seçtiniz.' },
     zone: { en: 'Enter every time as the clocks show it on set.', tr: 'Saatleri setin yerel saatine göre girin.' },
     leftTheCast: {
       en: 'No longer in the cast, so this is not saved.',
@@ -53,7 +53,7 @@ export default {
     },
     photos: {
       en: 'Once the shoot has started, the confirmed cast is told of each new link.',
-      tr: 'Çekim başladıktan sonra eklenen her bağlantı kesin kadroya bildirilir.',
+      tr: 'Çekim başladıktan sonra eklenen her bağlantı, kadroda kesinleşmiş olanlara bildirilir.',
     },
   },
   add: {
@@ -93,11 +93,11 @@ export default {
   },
   past: {
     title: { en: 'Move it into the past?', tr: 'Geçmiş bir zamana alınsın mı?' },
-    message: { en: 'This has already passed: {{when}}.', tr: 'Seçtiğiniz zaman geçmişte kaldı: {{when}}.' },
+    message: { en: 'This has already passed: {{when}}.', tr: 'Seçtiğiniz zaman geçmiş: {{when}}.' },
   },
   clash: {
-    title: { en: 'Book them twice?', tr: 'Çakışma var. Yine de yazılsın mı?' },
-    confirm: { en: 'Book anyway', tr: 'Yine de yaz' },
+    title: { en: 'Book them twice?', tr: 'Çakışma var. Yine de kadroya alınsın mı?' },
+    confirm: { en: 'Book anyway', tr: 'Kadroya al' },
     more: { en: 'And {{more}} more.', tr: '{{more}} çakışma daha var.' },
     unknown: { en: 'Clashes could not be checked.', tr: 'Çakışmalar kontrol edilemedi.' },
   },
@@ -136,7 +136,10 @@ export default {
     tr: '{{count}} kişiye hatırlatma gönderildi',
   },
   cast: {
-    howToTick: { en: 'Tap a photo to confirm or release.', tr: 'Durumu değiştirmek için fotoğrafa dokunun.' },
+    howToTick: {
+      en: 'Tap a photo to confirm or release.',
+      tr: 'Birinin durumunu değiştirmek için fotoğrafına dokunun.',
+    },
     showMore: { en: 'Show more', tr: 'Daha fazla göster' },
     tickOptions: { en: 'Choose everyone on option', tr: 'Opsiyondaki herkesi seç' },
     ticked: { en: { one: '{{count}} person chosen', other: '{{count}} people chosen' }, tr: '{{count}} kişi seçildi' },
@@ -144,7 +147,7 @@ export default {
     wholeJob: { en: 'On all their days of this job', tr: 'Bu işteki bütün günleri için' },
     ring: { en: 'Ring {{name}}', tr: 'Ara: {{name}}' },
     confirm: { en: 'Confirm', tr: 'Kesinleştir' },
-    confirmAnyway: { en: 'Confirm them anyway?', tr: 'Yine de kesinleşsin mi?' },
+    confirmAnyway: { en: 'Confirm them anyway?', tr: 'Yine de kesinleştirilsin mi?' },
     option: { en: 'Put on option', tr: 'Opsiyona al' },
     offEveryDay: {
       en: 'This is for all their coming days of this job. They are told at once.',
@@ -201,7 +204,7 @@ export default {
   },
   cancelEffect: {
     en: 'The cast is told, and you can see who has acknowledged it.',
-    tr: 'Kadroya haber verilir, kimin gördüğünü buradan izlersiniz.',
+    tr: 'Kadroya haber verilir. Kimlerin gördüğünü buradan takip edebilirsiniz.',
   },
   cancelled: { en: 'Shoot cancelled', tr: 'İptal edildi' },
   delete: {
@@ -209,7 +212,7 @@ export default {
     title: { en: 'Delete this shoot?', tr: 'Bu kayıt silinsin mi?' },
     whileOn: {
       en: "This is for a shoot made by mistake. The cast is told, but you won't see who has read it. If it was called off, cancel it instead.",
-      tr: 'Yalnızca yanlışlıkla girilen kaydı silin. Kadroya haber verilir, ama kimin gördüğünü izleyemezsiniz. İş iptal olduysa silmek yerine iptal edin.',
+      tr: 'Yalnızca yanlışlıkla girilen kaydı silin. Kadroya haber verilir, ama kimlerin gördüğünü takip edemezsiniz. İş iptal olduysa silmek yerine iptal edin.',
     },
     message: {
       en: 'Its notes and photo links go too, for the whole cast. This cannot be undone.',
@@ -219,7 +222,10 @@ export default {
   },
   comingDays: {
     title: { en: 'Coming days', tr: 'Yaklaşan günler' },
-    none: { en: 'Nothing is booked, and no days are marked off.', tr: 'Yaklaşan işi ya da kapalı günü yok.' },
+    none: {
+      en: 'Nothing is booked, and no days are marked off.',
+      tr: 'Yaklaşan bir işi ya da müsait olmadığı bir gün yok.',
+    },
     markOff: { en: 'Mark days unavailable', tr: 'Müsait olmadığı günleri ekle' },
   },
 };

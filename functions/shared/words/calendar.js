@@ -15,7 +15,7 @@ export default {
     en: 'Nothing is planned. Tap a day to tell the agency you are unavailable.',
     tr: 'Planlanmış bir işiniz yok. Müsait olmadığınız bir günü ajansa bildirmek için o güne dokunun.',
   },
-  nothingPast: { en: 'You had nothing on in this month.', tr: 'Bu ay için bir kaydınız yok.' },
+  nothingPast: { en: 'You had nothing on in this month.', tr: 'Bu ayda bir işiniz olmamış.' },
   partlySaved: {
     en: 'Not all of this month is saved on this phone. Days off, events or past shoots may be missing.',
     tr: 'Bu ayın tamamı telefonda kayıtlı değil. Müsait olmadığınız günler, etkinlikler ya da geçmiş çekimler eksik olabilir.',
@@ -43,7 +43,7 @@ export default {
     },
     eventClash: {
       en: 'An event on these days is confirmed. Marking them does not change that answer.',
-      tr: 'Bu günlerde katılım bildirilen bir etkinlik var. Günleri işaretlemek bu yanıtı değiştirmez.',
+      tr: 'Bu günlerde “Katılıyorum” denmiş bir etkinlik var. Günleri işaretlemek bu yanıtı değiştirmez.',
     },
     clashBadge: { en: 'Still expected', tr: 'İşiniz var' },
     saveAndDecline: { en: 'Save and continue', tr: 'Kaydet ve devam et' },

@@ -51,17 +51,17 @@ export default {
     coming: { en: "I'll be there", tr: 'Geliyorum' },
     holding: { en: { one: "I'll hold the day", other: "I'll hold the days" }, tr: 'Müsaitim' },
     decline: { en: "I can't make it", tr: 'Gelemiyorum' },
-    stillNot: { en: "I still can't make it", tr: 'Yine gelemiyorum' },
+    stillNot: { en: "I still can't make it", tr: 'Yine de gelemiyorum' },
     afterAll: { en: 'I can make it after all', tr: 'Artık gelebiliyorum' },
     cancelled: { en: "Got it, it's cancelled", tr: 'Tamam, iptali gördüm' },
     removed: { en: "Got it, I won't go", tr: 'Tamam, gitmiyorum' },
     released: { en: 'Got it', tr: 'Tamam, gördüm' },
-    covers: { en: 'Your answer also covers', tr: 'Yanıtınız şunlar için de geçerli' },
+    covers: { en: 'Your answer also covers', tr: 'Yanıtınız şu günler için de geçerli' },
     sent: { en: 'The agency has your answer', tr: 'Yanıtınız ajansa iletildi' },
     declined: { en: "You told the agency you can't make it.", tr: 'Gelemeyeceğinizi ajansa bildirdiniz.' },
     stands: {
       en: 'This does not cancel the booking. It stands until the agency takes you off it.',
-      tr: 'Bu yanıt işi iptal etmez. Ajans sizi kadrodan çıkarana kadar kadroda kalırsınız.',
+      tr: 'Bu yanıt işi iptal etmez. Ajans sizi çıkarana kadar kadroda kalırsınız.',
     },
   },
   known: {
@@ -125,7 +125,7 @@ export default {
     open: { en: 'Open photos', tr: 'Fotoğrafları aç' },
     credit: { en: 'Credit', tr: 'Künye' },
     copyCredit: { en: 'Copy credit', tr: 'Künyeyi kopyala' },
-    embargo: { en: 'Do not post before {{day}}', tr: '{{day}} gününden önce paylaşmayın' },
+    embargo: { en: 'Do not post before {{day}}', tr: '{{day}} tarihinden önce paylaşmayın' },
     arrived: { en: 'New photos: {{title}}', tr: 'Fotoğraflarınız geldi: {{title}}' },
   },
   home: {
@@ -152,7 +152,7 @@ export default {
     none: { en: 'No shoots coming up', tr: 'Yaklaşan çekim yok' },
     noneHint: {
       en: "When the agency books you, you'll hear here and by email.",
-      tr: 'Ajans sizi bir işe yazdığında buradan ve e-postayla haber alırsınız.',
+      tr: 'Ajans sizi bir işin kadrosuna aldığında buradan ve e-postayla haber alırsınız.',
     },
     noPast: { en: 'No past shoots', tr: 'Geçmiş çekim yok' },
     noPastHint: { en: 'A shoot moves here once its day is over.', tr: 'Günü geçen çekimler burada görünür.' },

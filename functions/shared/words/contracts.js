@@ -61,7 +61,7 @@ export default {
     openDocument: { en: 'Open document', tr: 'Belgeyi aç' },
     replaceDocument: { en: 'Replace the document (optional)', tr: 'Belgeyi değiştir (isteğe bağlı)' },
     documentReplaced: { en: 'Replaced', tr: 'Değiştirildi' },
-    offerRenewal: { en: 'Offer a renewal', tr: 'Yenileme öner' },
+    offerRenewal: { en: 'Offer a renewal', tr: 'Yenileme teklif et' },
     terminate: {
       label: { en: 'Terminate', tr: 'Feshet' },
       question: { en: 'Terminate this contract?', tr: 'Sözleşme feshedilsin mi?' },
@@ -95,7 +95,7 @@ export default {
     declineReason: { en: 'Reason for declining', tr: 'Ret gerekçesi' },
     expiryHint: {
       en: 'The offer expires when this day ends at the agency.',
-      tr: 'Teklif, ajansın saatiyle bu günün sonuna kadar geçerlidir.',
+      tr: 'Teklif, seçtiğiniz günün sonuna kadar geçerlidir (ajansın saatiyle).',
     },
     nothingToRenew: { en: 'This member has no contract to renew.', tr: 'Bu üyenin yenilenecek sözleşmesi yok.' },
     currentEnd: { en: 'The current end date is {{day}}.', tr: 'Mevcut bitiş tarihi: {{day}}' },
@@ -119,7 +119,7 @@ export default {
       },
       scholarship: {
         en: 'A scholarship changes the balance only when the agency records it in Payments, as an adjustment.',
-        tr: 'Burs, ajans Ödemeler bölümüne indirim olarak işlediğinde borçtan düşülür.',
+        tr: 'Burs, ajans hesaba indirim olarak işledikten sonra borçtan düşülür.',
       },
       changed: { en: 'This offer was changed {{moment}}.', tr: 'Bu teklif değiştirildi: {{moment}}' },
     },
@@ -234,7 +234,7 @@ export default {
     nothingChanges: { en: 'It will not take effect.', tr: 'Teklif uygulanmayacak.' },
     offer: {
       renewal: {
-        new: { en: 'You have a renewal offer', tr: 'Size bir yenileme teklifi var' },
+        new: { en: 'You have a renewal offer', tr: 'Yenileme teklifiniz var' },
         changed: { en: 'Your renewal offer has changed', tr: 'Yenileme teklifiniz değişti' },
         takenBack: { en: 'The agency took back a renewal offer', tr: 'Ajans bir yenileme teklifini geri çekti' },
         withdrawn: {
@@ -247,7 +247,7 @@ export default {
         nextStep: { en: 'Confirm it to extend the contract.', tr: 'Sözleşmeyi uzatmak için onaylayın.' },
       },
       scholarship: {
-        new: { en: 'You have a scholarship offer', tr: 'Size bir burs teklifi var' },
+        new: { en: 'You have a scholarship offer', tr: 'Burs teklifiniz var' },
         changed: { en: 'Your scholarship offer has changed', tr: 'Burs teklifiniz değişti' },
         takenBack: { en: 'The agency took back a scholarship offer', tr: 'Ajans bir burs teklifini geri çekti' },
         withdrawn: {

@@ -27,7 +27,7 @@ export default {
   },
   requestedOn: { en: 'Requested on', tr: 'Talep tarihi' },
   ending: {
-    pending: { en: 'To be completed by', tr: 'Son işlem tarihi' },
+    pending: { en: 'To be completed by', tr: 'En geç silinme tarihi' },
     done: { en: 'Erased on', tr: 'Silinme tarihi' },
     rejected: { en: 'Rejected on', tr: 'Ret tarihi' },
   },
@@ -53,7 +53,7 @@ export default {
     owesNothing: { en: 'Owes nothing', tr: 'Borcu yok' },
     owes: { en: 'Owes {{amount}}', tr: '{{amount}} borcu var' },
     inCredit: { en: 'Has {{amount}} in credit', tr: '{{amount}} alacağı var' },
-    cardPending: { en: 'card payment pending', tr: 'kart ödemesi bekliyor' },
+    cardPending: { en: 'card payment pending', tr: 'bekleyen kart ödemesi var' },
     request: { en: 'Deletion request', tr: 'Silme talebi' },
     reason: { en: 'Reason', tr: 'Gerekçe' },
     locked: {
@@ -109,7 +109,7 @@ export default {
     subject: { en: 'Your Kulis account has been deleted', tr: 'Kulis hesabınız silindi' },
     text: {
       en: 'As you asked, your account and its records and files have been erased from Kulis.',
-      tr: "Talebiniz üzerine hesabınız, kayıtlarınız ve dosyalarınız Kulis'ten silindi.",
+      tr: 'Talebiniz üzerine hesabınız, kayıtlarınız ve dosyalarınız Kulis’ten silindi.',
     },
   },
   data: {
@@ -117,11 +117,11 @@ export default {
     member: { en: 'Export their data', tr: 'Üyenin verilerini indir' },
     ownIntro: {
       en: 'One zip file with your records and files: profile, measurements, photos, bookings, contracts, payments and messages. Keep it somewhere private.',
-      tr: 'Profiliniz, ölçüleriniz, fotoğraflarınız, işleriniz, sözleşmeleriniz, ödemeleriniz ve mesajlarınız tek bir zip dosyasında iner. Dosyayı güvenli bir yerde saklayın.',
+      tr: 'Profiliniz, ölçüleriniz, fotoğraflarınız, işleriniz, sözleşmeleriniz, ödemeleriniz ve mesajlarınız tek bir zip dosyası olarak indirilir. Dosyayı başkalarının erişemeyeceği bir yerde saklayın.',
     },
     memberIntro: {
       en: 'For a formal request: one zip file with all their records and files, the staff note included.',
-      tr: 'Resmî başvurular için: ekip notu dahil, üyenin tüm kayıtları ve dosyaları tek bir zip dosyasında iner.',
+      tr: 'Resmî başvurular içindir. Üyenin tüm kayıtları ve dosyaları, ajans notu dahil, tek bir zip dosyası olarak indirilir.',
     },
     download: { en: 'Download', tr: 'İndir' },
     progress: { en: 'Fetching files: {{done}} of {{total}}', tr: 'Dosyalar indiriliyor: {{done}}/{{total}}' },
@@ -130,7 +130,7 @@ export default {
     guideName: { en: 'read me', tr: 'beni oku' },
     guide: {
       en: 'What {{agency}} held in Kulis about {{name}} on {{day}}.\n\nThe .json file has every record, and opens in a browser or text editor. Lengths are in cm, weight in kg, amounts in lira and full times in UTC. Each record names its file by a key, whose last two parts are the folder and the name here.',
-      tr: "{{agency}} tarafından Kulis'te tutulan veriler\nKişi: {{name}}\nTarih: {{day}}\n\nTüm kayıtlar .json dosyasındadır; tarayıcıyla ya da metin düzenleyiciyle açabilirsiniz. Uzunluklar cm, kilo kg, tutarlar lira, zaman damgaları UTC cinsindendir. Kayıtlardaki dosya anahtarının son iki bölümü, buradaki klasörü ve dosya adını gösterir.",
+      tr: '{{agency}} tarafından Kulis’te tutulan veriler\nKişi: {{name}}\nTarih: {{day}}\n\nTüm kayıtlar .json dosyasındadır; tarayıcıyla ya da metin düzenleyiciyle açabilirsiniz. Uzunluklar cm, kilo kg, tutarlar lira, zaman damgaları UTC cinsindendir. Kayıtlardaki dosya anahtarının son iki bölümü, buradaki klasörü ve dosya adını gösterir.',
     },
   },
 };

@@ -3,7 +3,7 @@ export default {
   list: { en: 'Events', tr: 'Etkinlikler' },
   type: {
     fashion_show: { en: 'Fashion show', tr: 'Defile' },
-    casting: { en: 'Casting', tr: 'Seçme' },
+    casting: { en: 'Casting', tr: 'Casting' },
     launch: { en: 'Launch', tr: 'Lansman' },
     workshop: { en: 'Workshop', tr: 'Atölye' },
     other: { en: 'Other', tr: 'Diğer' },
@@ -25,7 +25,7 @@ export default {
     upcoming: { en: 'No upcoming events', tr: 'Yaklaşan etkinlik yok' },
     upcomingHint: {
       en: 'Shows, castings and workshops appear here once the agency announces them.',
-      tr: 'Ajansın duyurduğu defileler, seçmeler ve atölyeler burada görünür.',
+      tr: 'Ajansın duyurduğu defile, casting ve atölyeler burada görünür.',
     },
     invited: { en: 'No invitations', tr: 'Davetiniz yok' },
     invitedHint: {
@@ -106,7 +106,7 @@ export default {
       en: 'Every member sees an event. Those you invite can confirm or decline.',
       tr: 'Etkinlikleri tüm üyeler görür. Davet ettikleriniz katılıp katılmayacağını bildirir.',
     },
-    editOrInvite: { en: 'Edit or invite', tr: 'Düzenle, davet et' },
+    editOrInvite: { en: 'Edit or invite', tr: 'Düzenle ya da davet et' },
     answers: { en: 'Answers', tr: 'Yanıtlar' },
     answeredAt: { en: 'Answered {{moment}}', tr: 'Yanıt: {{moment}}' },
     guest: { en: 'Member', tr: 'Üye' },
@@ -150,7 +150,7 @@ export default {
     title: { en: 'Title', tr: 'Başlık' },
     type: { en: 'Type', tr: 'Tür' },
     city: { en: 'City', tr: 'Şehir' },
-    venue: { en: 'Venue', tr: 'Mekân' },
+    venue: { en: 'Venue', tr: 'Yer' },
     date: { en: 'Date', tr: 'Tarih' },
     startTime: { en: 'Start time', tr: 'Başlangıç saati' },
     endTime: { en: 'End time', tr: 'Bitiş saati' },

@@ -19,7 +19,7 @@ export default {
   },
   noRoom: {
     en: 'There is no room for this file. An account holds at most {{files}} files of this kind, {{megabytes}} MB in all.',
-    tr: 'Bu dosya için yer kalmadı. Bir hesapta bu türden en fazla {{files}} dosya, toplam {{megabytes}} MB saklanabilir.',
+    tr: 'Bu dosya için yer kalmadı. Bir hesapta bu türden en fazla {{files}} dosya (toplam {{megabytes}} MB) saklanabilir.',
   },
   unchangeable: {
     en: 'A stored file cannot be changed. Upload a new one.',
@@ -88,14 +88,14 @@ export default {
     uploaded: { en: 'Uploaded {{day}}', tr: '{{day}} tarihinde yüklendi' },
     uploadedBeforeChange: {
       en: 'Uploaded before sizes changed on {{day}}',
-      tr: 'Yüklendikten sonra ölçüler değişti ({{day}})',
+      tr: 'Kart yüklendikten sonra ölçüler değişti ({{day}})',
     },
     outdated: { en: 'Out of date', tr: 'Güncel değil' },
     readyNotice: { en: 'Your setcard is ready', tr: 'Set kartınız hazır' },
     replacedNotice: { en: 'You have a new setcard', tr: 'Set kartınız yenilendi' },
     noticeBody: {
       en: 'Open it once and it stays on your phone for castings.',
-      tr: 'Bir kez açın; seçmelerde internet olmasa da telefonunuzda kalır.',
+      tr: 'Bir kez açmanız yeterli; casting sırasında internet olmasa da gösterebilirsiniz.',
     },
   },
 };

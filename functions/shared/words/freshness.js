@@ -11,7 +11,7 @@ export default {
     lastConfirmed: { en: 'Last confirmed {{ago}}', tr: 'Son kontrol: {{ago}}' },
     stillCorrect: { en: 'Still correct', tr: 'Evet, aynı' },
     update: { en: 'Update', tr: 'Güncelle' },
-    confirmed: { en: 'Sizes confirmed', tr: 'Ölçüleriniz onaylandı' },
+    confirmed: { en: 'Sizes confirmed', tr: 'Ölçülerinizi onayladınız' },
   },
   polaroids: {
     needed: { en: 'The agency needs new polaroids', tr: 'Ajans yeni polaroidlerinizi bekliyor' },

@@ -2,10 +2,10 @@ export default {
   title: { en: 'Import members', tr: 'Üyeleri aktar' },
   templateName: { en: 'Kulis member template', tr: 'Kulis üye şablonu' },
   start: {
-    title: { en: 'Bring your list as it is', tr: 'Listenizi olduğu gibi getirin' },
+    title: { en: 'Bring your list as it is', tr: 'Listenizi olduğu gibi aktarın' },
     what: {
       en: 'Choose an Excel (.xlsx) or CSV file with one person in each row. Everyone needs a name and an email address.',
-      tr: 'Her satırında bir kişi olan Excel (.xlsx) veya CSV dosyanızı seçin. Herkesin adı ve e-posta adresi olmalı.',
+      tr: 'Her satırında bir kişi olan Excel (.xlsx) ya da CSV dosyanızı seçin. Herkesin adı ve e-posta adresi olmalı.',
     },
     safe: {
       en: 'You see a preview before anything is saved. Nobody gets an email until you invite them.',
@@ -44,8 +44,8 @@ export default {
   dropCells: { en: 'Leave out the cells with a problem', tr: 'Sorunlu hücreleri boş bırak' },
   dropCellsHint: { en: 'The rest of each row is imported.', tr: 'Bu kişilerin diğer bilgileri aktarılır.' },
   dropCell: { en: 'Leave empty', tr: 'Boş bırak' },
-  dropRow: { en: 'Do not import this person', tr: 'Bu kişiyi aktarma' },
-  keep: { en: 'It is right', tr: 'Böyle doğru' },
+  dropRow: { en: 'Do not import this person', tr: 'Bu kişiyi atla' },
+  keep: { en: 'It is right', tr: 'Böyle kalsın' },
   submit: { en: { one: 'Import {{count}} person', other: 'Import {{count}} people' }, tr: '{{count}} kişiyi aktar' },
   confirm: {
     title: {
@@ -136,13 +136,13 @@ export default {
     postcode: { en: 'Postcode', tr: 'Posta kodu' },
     girths: { en: 'Bust-waist-hips', tr: 'Göğüs-bel-basen' },
     heightAndWeight: { en: 'Height/weight', tr: 'Boy/kilo' },
-    jeans: { en: 'Jeans waist/length', tr: 'Jean bel/boy' },
+    jeans: { en: 'Jeans waist/length', tr: 'Kot bedeni/boyu' },
     hairAndEyes: { en: 'Hair/eyes', tr: 'Saç/göz' },
     cityAndDistrict: { en: 'City/district', tr: 'İl/ilçe' },
     talents: { en: 'What they do', tr: 'Çalışma alanı' },
     spokenLanguages: { en: 'Languages', tr: 'Diller' },
-    skills: { en: 'Skills', tr: 'Beceriler' },
-    showreelUrl: { en: 'Showreel link', tr: 'Showreel bağlantısı' },
+    skills: { en: 'Skills', tr: 'Yetenekler' },
+    showreelUrl: { en: 'Showreel link', tr: 'Tanıtım videosu bağlantısı' },
     guardianName: { en: 'Guardian’s name', tr: 'Veli adı' },
     guardianPhone: { en: 'Guardian’s phone', tr: 'Veli telefonu' },
     guardianEmail: { en: 'Guardian’s email', tr: 'Veli e-postası' },
@@ -162,7 +162,7 @@ export default {
     },
     lostLetters: {
       en: 'Some letters were lost when the file was saved. Type them again, or save the list as .xlsx.',
-      tr: 'Dosya kaydedilirken bazı harfler kaybolmuş. Yeniden yazın veya listeyi .xlsx olarak kaydedin.',
+      tr: 'Dosya kaydedilirken bazı harfler kaybolmuş. Yeniden yazın ya da listeyi .xlsx olarak kaydedin.',
     },
     becameDate: {
       en: 'Excel has turned this size into a date. Type it again.',
@@ -206,7 +206,7 @@ export default {
     empty: { en: 'This file is empty.', tr: 'Bu dosya boş.' },
     tooLarge: {
       en: 'This file is over {{max}} MB. Remove its pictures, or save the list as CSV.',
-      tr: 'Dosya {{max}} MB sınırını aşıyor. İçindeki fotoğrafları silin veya listeyi CSV olarak kaydedin.',
+      tr: 'Dosya {{max}} MB sınırını aşıyor. İçindeki fotoğrafları silin ya da listeyi CSV olarak kaydedin.',
     },
     tooManyRows: {
       en: 'This file has more than {{max}} rows. Split it, and import one part at a time.',
@@ -222,11 +222,11 @@ export default {
     },
     locked: {
       en: 'This file is locked with a password. Save a copy without one, and choose that.',
-      tr: 'Bu dosya parola korumalı. Parolasız bir kopyasını kaydedip onu seçin.',
+      tr: 'Bu dosya şifreli. Şifresiz bir kopyasını kaydedip onu seçin.',
     },
     otherType: {
       en: 'This kind of file cannot be read. Save the list as Excel (.xlsx) or CSV.',
-      tr: 'Bu dosya türü okunamıyor. Listeyi Excel (.xlsx) veya CSV olarak kaydedin.',
+      tr: 'Bu dosya türü okunamıyor. Listeyi Excel (.xlsx) ya da CSV olarak kaydedin.',
     },
     damaged: {
       en: 'This file is damaged. Open it in Excel, and save it again as .xlsx.',
@@ -234,7 +234,7 @@ export default {
     },
     openQuote: {
       en: 'A quotation mark in row {{line}} is out of place. Remove it, or save the list as .xlsx.',
-      tr: '{{line}}. satırda fazladan bir tırnak işareti var. Onu silin veya listeyi .xlsx olarak kaydedin.',
+      tr: '{{line}}. satırda fazladan bir tırnak işareti var. Onu silin ya da listeyi .xlsx olarak kaydedin.',
     },
     extraCells: {
       en: 'Row {{line}} has more cells than there are headings, perhaps because of a comma in a value. Save the list as .xlsx.',
@@ -242,7 +242,7 @@ export default {
     },
     noHeadings: {
       en: 'No column headings were found. Put a row such as “Name, Email, Phone” above the list, or use the template.',
-      tr: 'Sütun başlıkları bulunamadı. Listenin üstüne “Ad soyad, E-posta, Telefon” gibi bir satır ekleyin veya şablonu kullanın.',
+      tr: 'Sütun başlıkları bulunamadı. Listenin üstüne “Ad soyad, E-posta, Telefon” gibi bir satır ekleyin ya da şablonu kullanın.',
     },
     nobody: {
       en: 'This file has headings, but nobody under them.',

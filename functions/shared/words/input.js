@@ -13,7 +13,7 @@ export default {
   chooseDay: { en: 'Choose a date.', tr: 'Bir tarih seçin.' },
   unrealDay: { en: 'Choose a real date between 1900 and 2099.', tr: '1900 ile 2099 arasında geçerli bir tarih seçin.' },
   badRecordId: { en: 'This record cannot be found.', tr: 'Bu kayıt bulunamadı.' },
-  badRequestId: { en: 'This request has no valid id.', tr: 'Bu isteğin kimliği geçersiz.' },
+  badRequestId: { en: 'This request has no valid id.', tr: 'İstek geçersiz. Tekrar deneyin.' },
   clock: {
     unreadable: { en: 'Enter a time such as 06:30.', tr: 'Saati 06:30 gibi yazın.' },
     minutes: { en: 'Minutes go from 00 to 59.', tr: 'Dakika 00 ile 59 arasında olmalı.' },

@@ -36,7 +36,7 @@ export default {
     },
     unconfirmed: {
       en: 'Not confirmed yet. It is still on its way, so check your connection.',
-      tr: 'Henüz yanıt gelmedi, gönderim sürüyor. Bağlantınızı kontrol edin.',
+      tr: 'Gönderim sürüyor, ulaştığı henüz doğrulanmadı. Bağlantınızı kontrol edin.',
     },
     partlySaved: {
       en: 'What you sent was saved. Anything you changed after that was not.',
@@ -48,7 +48,7 @@ export default {
     },
     lostAfterLeaving: {
       en: 'The form you left got no answer. Check whether it was saved.',
-      tr: 'Az önce çıktığınız form için yanıt gelmedi. Kaydedilip kaydedilmediğini kontrol edin.',
+      tr: 'Az önce çıktığınız formun ulaştığı doğrulanamadı. Kaydedilip kaydedilmediğini kontrol edin.',
     },
   },
   leaving: {
@@ -57,7 +57,7 @@ export default {
       onItsWay: { en: 'Still on its way', tr: 'Gönderim sürüyor' },
       unknown: { en: 'This may have been saved', tr: 'Kaydedilmiş olabilir' },
       partlySent: { en: 'Not everything was sent', tr: 'Bir kısmı gönderilemedi' },
-      partlySaved: { en: 'Already saved once', tr: 'Bir kez kaydedildi' },
+      partlySaved: { en: 'Already saved once', tr: 'Son değişiklikler kaydedilmedi' },
     },
     message: {
       unsent: { en: 'What you entered has not been saved.', tr: 'Girdiğiniz bilgiler kaydedilmedi.' },
@@ -109,11 +109,14 @@ export default {
     title: { en: 'Someone else saved this first', tr: 'Bu kaydı sizden önce başkası değiştirdi' },
     disputed: {
       en: 'You both changed these. The form keeps yours, and theirs was:',
-      tr: 'Bu alanları ikiniz de değiştirdiniz. Formda sizinki duruyor; onun yazdığı şöyle:',
+      tr: 'Bu alanları ikiniz de değiştirdiniz. Formda sizin yazdığınız duruyor; diğer kişininki şöyle:',
     },
     useTheirs: { en: 'Use theirs', tr: 'Onunkini kullan' },
     useTheirsFor: { en: 'Use theirs: {{field}}', tr: 'Onunkini kullan: {{field}}' },
-    taken: { en: 'These changes of theirs are now in your form:', tr: 'Şu değişiklikleri formunuza eklendi:' },
+    taken: {
+      en: 'These changes of theirs are now in your form:',
+      tr: 'Diğer kişinin şu değişiklikleri formunuza eklendi:',
+    },
     agrees: { en: 'Your form already agrees with it.', tr: 'Formunuzdaki bilgiler zaten aynı.' },
     emptied: { en: 'Emptied', tr: 'Boş bırakıldı' },
     deleted: {
@@ -131,7 +134,7 @@ export default {
     showTyped: { en: 'Show what you typed', tr: 'Yazdığınızı göster' },
     hideTyped: { en: 'Hide what you typed', tr: 'Yazdığınızı gizle' },
     ownPassword: { en: 'Your password', tr: 'Şifreniz' },
-    ownPasswordHint: { en: 'To confirm that it is you.', tr: 'Siz olduğunuzu doğrulamak için.' },
+    ownPasswordHint: { en: 'To confirm that it is you.', tr: 'Güvenliğiniz için şifrenizi yeniden soruyoruz.' },
   },
   handOver: {
     copied: { en: '{{what}} copied', tr: '{{what}} kopyalandı' },

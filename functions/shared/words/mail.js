@@ -1,12 +1,12 @@
 export default {
-  openForDetails: { en: 'Open Kulis for the details:\n{{link}}', tr: "Ayrıntılar için Kulis'i açın:\n{{link}}" },
-  openApp: { en: 'Open Kulis', tr: "Kulis'i aç" },
+  openForDetails: { en: 'Open Kulis for the details:\n{{link}}', tr: 'Ayrıntılar için Kulis’i açın:\n{{link}}' },
+  openApp: { en: 'Open Kulis', tr: 'Kulis’i aç' },
   openOnPhone: {
     en: 'Nothing happened? Open this link on the phone that has Kulis.',
     tr: 'Açılmadıysa bu bağlantıyı Kulis yüklü olan telefonunuzda açın.',
   },
-  newsWaiting: { en: 'You have news from the agency', tr: 'Ajanstan yeni haberleriniz var' },
-  bounced: { en: 'A member’s email address does not work', tr: 'Bir üyenin e-posta adresi çalışmıyor' },
+  newsWaiting: { en: 'You have news from the agency', tr: 'Ajanstan yeni bildirimleriniz var' },
+  bounced: { en: 'A member’s email address does not work', tr: 'Bir üyeye e-posta ulaşmıyor' },
   bouncedBody: {
     en: 'Their mail is coming back. Ask them for a working address.',
     tr: 'Gönderilen e-postalar geri dönüyor. Kendisinden güncel adresini isteyin.',
@@ -17,7 +17,7 @@ export default {
     tr: 'Bekleyen e-postalara bakın ve bugün haber alması gerekenleri arayın.',
   },
   title: { en: 'Email delivery', tr: 'E-posta gönderimi' },
-  subtitle: { en: 'Whose mail is failing, and a test', tr: 'Ulaşmayan e-postalar ve deneme' },
+  subtitle: { en: 'Whose mail is failing, and a test', tr: 'Ulaşmayan e-postalar ve deneme gönderimi' },
   part: { waiting: { en: 'Waiting', tr: 'Bekleyenler' }, undelivered: { en: 'Not delivered', tr: 'Ulaşmayanlar' } },
   noneWaiting: { en: 'No mail is waiting', tr: 'Bekleyen e-posta yok' },
   noneWaitingBody: {
@@ -44,6 +44,9 @@ export default {
     send: { en: 'Send a test e-mail', tr: 'Deneme e-postası gönder' },
     sent: { en: 'Sent to {{to}}. Check that it arrives.', tr: '{{to}} adresine gönderildi. Gelen kutunuza bakın.' },
     subject: { en: 'A test from Kulis', tr: 'Kulis deneme e-postası' },
-    text: { en: 'Kulis can send the agency’s mail.', tr: 'Kulis, ajansın e-postalarını gönderebiliyor.' },
+    text: {
+      en: 'Kulis can send the agency’s mail.',
+      tr: 'Bu e-postayı okuyorsanız Kulis’in e-posta gönderimi çalışıyor.',
+    },
   },
 };

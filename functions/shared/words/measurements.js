@@ -115,15 +115,15 @@ export default {
     },
     chestCm: {
       en: 'Go around the fullest point, keeping the tape level.',
-      tr: 'Mezurayı yere paralel tutarak göğsün en geniş yerinden ölçün.',
+      tr: 'Mezurayı göğsün en geniş yerine sarın ve yere paralel tutun.',
     },
     waistCm: {
       en: 'Go around halfway between the lowest rib and the hip bone, breathing normally.',
-      tr: 'Nefesinizi tutmadan, en alt kaburga ile kalça kemiğinin tam ortasından ölçün.',
+      tr: 'Mezurayı en alt kaburga ile kalça kemiğinin tam ortasına sarın. Nefesinizi tutmayın.',
     },
     hipsCm: {
       en: 'Go around the fullest part of the seat, keeping the tape level.',
-      tr: 'Mezurayı yere paralel tutarak kalçanın en geniş yerinden ölçün.',
+      tr: 'Mezurayı kalçanın en geniş yerine sarın ve yere paralel tutun.',
     },
     size: {
       en: 'The Turkish or EU size that usually fits, such as 36, 36/38 or M.',
@@ -135,7 +135,7 @@ export default {
     },
     inseamCm: {
       en: 'Measure the inside of the leg, from the crotch to the floor.',
-      tr: 'Bacağın iç tarafından, ağdan yere kadar ölçün.',
+      tr: 'Bacağın iç tarafından, kasıktan yere kadar ölçün.',
     },
     outseamCm: {
       en: 'Measure the outside of the leg, from the waist to the floor.',
@@ -143,7 +143,7 @@ export default {
     },
     neckCm: {
       en: "Go around the neck, just under the Adam's apple.",
-      tr: 'Mezurayı gırtlağın hemen altından boynun çevresine sarın.',
+      tr: 'Mezurayı boyna, gırtlağın hemen altından sarın.',
     },
     shoulderCm: {
       en: 'Measure across the back, from one shoulder tip to the other.',
@@ -155,7 +155,7 @@ export default {
     },
     headCm: {
       en: 'Go around the widest part, above the ears.',
-      tr: 'Kulakların üstünden, başın en geniş yerini ölçün.',
+      tr: 'Mezurayı kulakların üstünden, başın en geniş yerine sarın.',
     },
     jeansWaist: {
       en: 'The W number on the label of jeans that fit well, such as 27.',
@@ -203,7 +203,10 @@ export default {
       en: 'Give the Turkish/EU size. Sizes from other countries vary by brand.',
       tr: 'TR/EU karşılığını girin. Başka ülkelerin bedenleri markaya göre değişir.',
     },
-    adultsOnly: { en: 'This size is not kept for anyone under 18.', tr: '18 yaşından küçükler için bu ölçü tutulmaz.' },
+    adultsOnly: {
+      en: 'This size is not kept for anyone under 18.',
+      tr: '18 yaşından küçükler için bu ölçü kaydedilmez.',
+    },
     incomplete: {
       en: 'Sizes can be confirmed only when all the key sizes are filled in.',
       tr: 'Ölçüleri onaylamak için temel ölçülerin hepsi girilmiş olmalı.',
@@ -225,7 +228,7 @@ export default {
       en: '{{origin}} is about Turkish/EU {{size}}.',
       tr: '{{origin}} için TR/EU karşılığı yaklaşık {{size}}.',
     },
-    whichCountry: { en: "Which country's size is this?", tr: 'Bu hangi ülkenin ölçüsü?' },
+    whichCountry: { en: "Which country's size is this?", tr: 'Hangi ülkenin ölçüsüyle yazdınız?' },
     whichChart: { en: "Is that a women's or a men's size?", tr: 'Bu kadın ölçüsü mü, erkek ölçüsü mü?' },
     use: { en: 'Use {{value}}', tr: '{{value}} olsun' },
     useFor: { en: '{{origin}}: use {{value}}', tr: '{{origin}}: {{value}} olsun' },
@@ -281,7 +284,7 @@ export default {
     lastTime: { en: 'last time {{value}}', tr: 'önceki {{value}}' },
     inchParts: {
       en: 'Type ¼, ½ and ¾ as decimals, such as 9.5.',
-      tr: 'Buçuk ve çeyrekleri ondalıklı yazın: 9,5 gibi.',
+      tr: 'Buçuk ve çeyrekleri virgülle yazın: 9,5 gibi.',
     },
     showWeight: { en: 'Show weight', tr: 'Kiloyu göster' },
     hideWeight: { en: 'Hide weight', tr: 'Kiloyu gizle' },
@@ -297,7 +300,7 @@ export default {
   steps: {
     title: { en: 'Measure', tr: 'Ölçü al' },
     position: { en: 'Step {{step}} of {{total}}', tr: 'Adım {{step}}/{{total}}' },
-    review: { en: 'Check and save', tr: 'Son kontrol' },
+    review: { en: 'Check and save', tr: 'Gözden geçirin' },
     previous: { en: '{{position}}. Previous step', tr: '{{position}}. Önceki adım' },
     skip: { en: 'Skip', tr: 'Atla' },
     next: { en: 'Next', tr: 'İleri' },
@@ -338,6 +341,6 @@ export default {
     },
     removed: { en: 'removed', tr: 'silindi' },
     trend: { en: '{{label}} over time: {{values}}', tr: '{{label}}, eskiden yeniye: {{values}}' },
-    from: { en: 'from {{value}}', tr: 'başlangıç {{value}}' },
+    from: { en: 'from {{value}}', tr: 'ilk ölçü {{value}}' },
   },
 };

@@ -20,7 +20,7 @@ export default {
     en: 'News about shoots, offers, payments, support and deletions will appear here.',
     tr: 'Çekim, teklif, ödeme, destek ve silme talepleriyle ilgili haberler burada görünür.',
   },
-  unavailable: { en: 'This is no longer available', tr: 'Bu içerik artık açılamıyor' },
+  unavailable: { en: 'This is no longer available', tr: 'Bu kayıt artık yok' },
   channel: { en: 'From the agency', tr: 'Ajanstan gelenler' },
   push: {
     title: { en: 'Push notifications', tr: 'Anlık bildirimler' },
@@ -33,11 +33,11 @@ export default {
     },
     refused: {
       en: 'Push stays off, because Kulis is not allowed to show notifications here.',
-      tr: "Kulis'in bildirim izni olmadığı için anlık bildirimler kapalı kaldı.",
+      tr: 'Kulis’in bildirim izni olmadığı için anlık bildirimler açılamadı.',
     },
     unanswered: {
       en: 'Push stays off, because the permission was not given in time. Try again.',
-      tr: 'İzin zamanında verilmediği için anlık bildirimler kapalı kaldı. Tekrar deneyin.',
+      tr: 'İzin zamanında verilmediği için anlık bildirimler açılamadı. Tekrar deneyin.',
     },
   },
 };

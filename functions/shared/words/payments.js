@@ -52,7 +52,7 @@ export default {
     },
     emptyForStaff: {
       en: "Add a charge to start this member's balance.",
-      tr: 'Üyenin hesabını açmak için bir borç ekleyin.',
+      tr: 'Eklediğiniz borç ve ödemeler burada görünür.',
     },
   },
   obstacle: {
@@ -111,7 +111,7 @@ export default {
       title: { en: 'Payment reversed', tr: 'Ödeme kaydı iptal edildi' },
       message: {
         en: 'The agency has taken this payment off your account. Ask them about any refund to your card.',
-        tr: 'Ajans bu ödemeyi hesabınızdan çıkardı. Kartınıza iade için ajansla görüşün.',
+        tr: 'Ajans bu ödemenin kaydını iptal etti. Kartınıza iade için ajansla görüşün.',
       },
     },
     declined: {
@@ -246,7 +246,7 @@ export default {
     },
     lowers: {
       en: 'The balance goes down by {{amount}}. Its installments go too, and come back if you enter its correction.',
-      tr: 'Borç {{amount}} azalır. Taksitleri de kalkar; düzeltme kaydını girerseniz geri gelir.',
+      tr: 'Borç {{amount}} azalır. Bu borcun taksitleri de kalkar; düzeltme kaydı girerseniz taksitler geri gelir.',
     },
     raises: { en: 'The balance goes up by {{amount}}.', tr: 'Borç {{amount}} artar.' },
     howItWorks: {
@@ -348,7 +348,7 @@ export default {
     recorded: {
       charge: { en: 'A charge was added to your balance', tr: 'Hesabınıza borç eklendi' },
       payment: { en: 'Your payment was received', tr: 'Ödemeniz alındı' },
-      adjustment: { en: 'Your balance was reduced', tr: 'Borcunuzdan indirim yapıldı' },
+      adjustment: { en: 'Your balance was reduced', tr: 'Borcunuza indirim uygulandı' },
     },
     reversed: {
       charge: { en: 'Charge reversed', tr: 'Bir borç kaydınız iptal edildi' },

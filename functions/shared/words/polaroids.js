@@ -22,7 +22,7 @@ export default {
     },
     hairUp: {
       en: 'Head and shoulders, with the hair off the face, ears and neck.',
-      tr: 'Saçınızı toplayın; yüz, kulaklar ve boyun açıkta kalsın.',
+      tr: 'Baş ve omuzlar kadrajda olsun. Saçınızı toplayın; yüz, kulaklar ve boyun açıkta kalsın.',
     },
     side: {
       en: 'Turn fully to one side and look straight ahead, with the hair behind the ear.',

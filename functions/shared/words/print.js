@@ -9,7 +9,10 @@ export default {
   },
   missingPhotos: {
     title: { en: 'Some photos could not be loaded', tr: 'Bazı fotoğraflar indirilemedi' },
-    message: { en: 'The PDF would lack photos of {{names}}.', tr: 'Fotoğrafı eksik kalacaklar: {{names}}.' },
+    message: {
+      en: 'The PDF would lack photos of {{names}}.',
+      tr: 'PDF’te fotoğrafı eksik kalacak kişiler: {{names}}.',
+    },
     confirm: { en: 'Share anyway', tr: 'Yine de paylaş' },
   },
   phone: { en: 'Phone: {{number}}', tr: 'Telefon: {{number}}' },

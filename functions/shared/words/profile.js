@@ -83,7 +83,7 @@ export default {
   showreel: { en: 'Showreel', tr: 'Tanıtım videosu' },
   handleOn: { en: '@{{handle}} on {{platform}}', tr: '{{platform}} hesabı: @{{handle}}' },
   nameWithoutLetters: { en: 'A name needs at least one letter.', tr: 'Ad soyad en az bir harf içermeli.' },
-  futureBirthDate: { en: 'A birth date cannot be in the future.', tr: 'Doğum tarihi ileri bir tarih olamaz.' },
+  futureBirthDate: { en: 'A birth date cannot be in the future.', tr: 'Doğum tarihi bugünden sonra olamaz.' },
   phoneFault: {
     TOO_SHORT: { en: 'This phone number is too short.', tr: 'Bu telefon numarası çok kısa.' },
     TOO_LONG: { en: 'This phone number is too long.', tr: 'Bu telefon numarası çok uzun.' },
@@ -174,7 +174,7 @@ export default {
     contracts: { en: 'Contracts and offers', tr: 'Sözleşmeler ve teklifler' },
     payments: { en: 'Payments', tr: 'Ödemeler' },
     account: { en: 'Account', tr: 'Hesap' },
-    accountHint: { en: 'Sign-in, role and access', tr: 'Giriş, rol ve erişim' },
+    accountHint: { en: 'Sign-in, role and access', tr: 'Giriş bilgileri, hesap türü ve durumu' },
   },
   note: {
     title: { en: 'Staff note', tr: 'Ajans notu' },
@@ -184,7 +184,7 @@ export default {
     isPrivate: { en: 'The member cannot see this', tr: 'Üye bu notu göremez' },
     hint: {
       en: 'Only staff see it in the app. It is part of the copy that you give on a formal request for their data.',
-      tr: 'Uygulamada yalnızca ajans ekibi görür. Üye verilerini resmî başvuruyla isterse bu not da dosyaya girer.',
+      tr: 'Uygulamada yalnızca ajans ekibi görür. Üye, verilerini resmî başvuruyla isterse bu not da kendisine verilir.',
     },
     failed: { en: 'The note could not be loaded.', tr: 'Not yüklenemedi.' },
   },

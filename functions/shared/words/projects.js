@@ -16,14 +16,14 @@ export default {
     tr: 'Kadrosunda yer aldığınız projeler burada görünür.',
   },
   noShoots: { en: 'No shoots yet', tr: 'Henüz çekim yok' },
-  noShootsHint: { en: "You'll hear when you are booked.", tr: 'Bir çekime yazıldığınızda haber vereceğiz.' },
+  noShootsHint: { en: "You'll hear when you are booked.", tr: 'Bir çekimin kadrosuna alındığınızda haber vereceğiz.' },
   staff: {
     create: { en: 'New project', tr: 'Yeni proje' },
     add: { en: 'Add a project', tr: 'Proje ekle' },
     edit: { en: 'Edit project', tr: 'Projeyi düzenle' },
     noneHint: {
       en: "A project is one client's job, and holds its shoots.",
-      tr: 'Proje, bir müşterinin işidir; o işin çekimleri projede toplanır.',
+      tr: 'Bir müşterinin aynı işe ait çekimleri tek projede toplanır.',
     },
     roleHint: {
       en: 'What the talent is booked as, such as Lead model.',
@@ -31,7 +31,7 @@ export default {
     },
     peopleHint: {
       en: 'Anyone cast in one of its shoots sees the project too.',
-      tr: 'Çekimlerinden birinin kadrosunda olan herkes de projeyi görür.',
+      tr: 'Çekimlerin kadrosundaki herkes projeyi zaten görür.',
     },
     newShoot: { en: 'New shoot', tr: 'Yeni çekim' },
     addShoot: { en: 'Add a shoot', tr: 'Çekim ekle' },

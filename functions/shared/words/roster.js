@@ -21,7 +21,7 @@ export default {
     find: { en: 'Find who fits', tr: 'Uyanları bul' },
     whichRole: {
       en: 'This brief has {{roles}} roles. Which one first?',
-      tr: 'Burada {{roles}} rol var. Önce hangisi?',
+      tr: 'Bu brief’te {{roles}} rol var. Hangisiyle başlayalım?',
     },
     role: { en: 'Role {{number}}', tr: '{{number}}. rol' },
   },
@@ -31,8 +31,8 @@ export default {
     remove: { en: 'Remove filter: {{words}}', tr: 'Filtreyi kaldır: {{words}}' },
     clear: { en: 'Clear all', tr: 'Hepsini kaldır' },
     any: { en: 'Any', tr: 'Fark etmez' },
-    example: { en: 'e.g. {{example}}', tr: 'örn. {{example}}' },
-    lastDay: { en: 'Last day, if more than one', tr: 'Son gün (iş birkaç günse)' },
+    example: { en: 'e.g. {{example}}', tr: 'ör. {{example}}' },
+    lastDay: { en: 'Last day, if more than one', tr: 'Son gün (iş birkaç gün sürecekse)' },
     work: { en: 'Work and skills', tr: 'Alan ve yetenekler' },
     wardrobe: { en: 'Wardrobe', tr: 'Kostüm ölçüleri' },
     lengthsIn: {
@@ -57,7 +57,7 @@ export default {
     skills: { en: 'Skills', tr: 'Yetenekler' },
     freeOn: { en: 'Free on', tr: 'Müsait olduğu gün' },
     freshness: { en: 'Sizes', tr: 'Ölçüler' },
-    account: { en: 'Only these accounts', tr: 'Yalnızca bu hesaplar' },
+    account: { en: 'Only these accounts', tr: 'Hesap durumu' },
   },
   chip: {
     measurement: { en: '{{label}} {{value}}', tr: '{{label}} {{value}}' },
@@ -83,7 +83,7 @@ export default {
     members: { en: { one: '{{count}} member', other: '{{count}} members' }, tr: '{{count}} üye' },
     fitting: { en: { one: '{{count}} member', other: '{{count}} members' }, tr: '{{count}} kişi uyuyor' },
     accounts: { en: { one: '{{count}} account', other: '{{count}} accounts' }, tr: '{{count}} hesap' },
-    others: { en: { one: '{{count}} other account', other: '{{count}} other accounts' }, tr: '{{count}} diğer hesap' },
+    others: { en: { one: '{{count}} other account', other: '{{count}} other accounts' }, tr: '{{count}} hesap daha' },
     busy: {
       en: { one: '{{count}} more is busy', other: '{{count}} more are busy' },
       tr: '{{count}} kişi o tarihte dolu',
@@ -103,7 +103,7 @@ export default {
     title: { en: 'They fit, but are busy', tr: 'Uyuyor ama dolu' },
     otherOption: { en: 'Has another option', tr: 'Başka opsiyonu var' },
     checking: { en: 'Checking who is busy…', tr: 'Kimlerin dolu olduğuna bakılıyor…' },
-    unchecked: { en: 'Who is busy could not be checked.', tr: 'Kimlerin dolu olduğuna bakılamadı.' },
+    unchecked: { en: 'Who is busy could not be checked.', tr: 'Kimlerin dolu olduğu kontrol edilemedi.' },
   },
   outside: { en: 'Outside the filters', tr: 'Filtrelere uymayanlar' },
   minor: { en: 'Under 18', tr: '18 yaş altı' },
@@ -125,12 +125,12 @@ export default {
   tools: {
     title: { en: 'Export, import and invite', tr: 'Aktarım ve davetler' },
     format: {
-      xlsx: { en: 'Export for Excel', tr: 'Excel dosyası al' },
-      csv: { en: 'Export CSV', tr: 'CSV dosyası al' },
+      xlsx: { en: 'Export for Excel', tr: 'Excel olarak indir' },
+      csv: { en: 'Export CSV', tr: 'CSV olarak indir' },
     },
     exportHint: {
       en: 'The file holds the {{counted}} found, with phones and emails. It is not for clients.',
-      tr: 'Dosyaya {{counted}} girer. İçinde telefon ve e-postalar da olduğu için müşteriye göndermeyin.',
+      tr: 'Dosyada {{counted}} yer alır. Telefon ve e-postaları da içerdiği için müşteriye göndermeyin.',
     },
     import: { en: 'Import from a spreadsheet', tr: 'Tablodan üye aktar' },
     invitations: { en: 'Invitations', tr: 'Davetler' },
@@ -138,7 +138,7 @@ export default {
   export: {
     fileName: { en: 'members-{{day}}', tr: 'uyeler-{{day}}' },
     name: { en: 'Name', tr: 'Ad soyad' },
-    confirmed: { en: 'Sizes confirmed', tr: 'Ölçü onay tarihi' },
+    confirmed: { en: 'Sizes confirmed', tr: 'Son ölçü kontrolü' },
     phone: { en: 'Phone', tr: 'Telefon' },
     email: { en: 'Email', tr: 'E-posta' },
     failed: {

@@ -57,13 +57,13 @@ export default {
     option: { en: 'On option', tr: 'Opsiyonu var' },
     event: { en: 'At an event', tr: 'Etkinliği var' },
     dayOff: { en: 'Unavailable', tr: 'Müsait değil' },
-    rest: { en: "Under {{hours}} hours' rest", tr: 'Arada {{hours}} saat bile yok' },
+    rest: { en: "Under {{hours}} hours' rest", tr: 'İki iş arası {{hours}} saatten az' },
   },
   when: {
     call: { en: '{{day}} at {{time}}', tr: '{{day}}, {{time}}' },
     noCall: { en: '{{day}}, time to be confirmed', tr: '{{day}}, saati henüz belli değil' },
     days: { en: '{{day}} – {{lastDay}} ({{total}} days)', tr: '{{day}} – {{lastDay}} ({{total}} gün)' },
-    movedDay: { en: '{{oldDay}} (moved to {{day}})', tr: '{{oldDay}} (sonradan {{day}} olmuştu)' },
+    movedDay: { en: '{{oldDay}} (moved to {{day}})', tr: '{{oldDay}} ({{day}} tarihine alınmıştı)' },
   },
   notice: {
     shootBooked: { en: 'You are booked for a {{noun}} on {{call}}', tr: '{{noun}} kadrosundasınız: {{call}}' },
@@ -98,7 +98,7 @@ export default {
     callSheetUpdated: { en: 'Your {{noun}} on {{days}} has new notes', tr: '{{noun}} notları güncellendi: {{days}}' },
     eveOfShoot: {
       en: 'Reminder: your {{noun}} day starts on {{call}}',
-      tr: '{{noun}} hatırlatması, gününüzün başlangıcı: {{call}}',
+      tr: '{{noun}} için hazır olmanız gereken zaman: {{call}}',
     },
     eveOfOption: {
       en: 'Reminder: the {{noun}} on {{call}} is still an option, not confirmed',
@@ -128,13 +128,13 @@ export default {
   },
   mail: {
     standing: { en: 'As things stand:', tr: 'Güncel durum:' },
-    noDays: { en: 'You have no coming days on this job.', tr: 'Bu işte yaklaşan bir gününüz yok.' },
-    dayStarts: { en: 'your day starts at', tr: 'gününüzün başlangıcı' },
+    noDays: { en: 'You have no coming days on this job.', tr: 'Bu işte başka gününüz kalmadı.' },
+    dayStarts: { en: 'your day starts at', tr: 'hazır olmanız gereken saat' },
     insteadOf: { en: 'instead of {{day}}', tr: '{{day}} yerine' },
   },
   tooMany: {
     schedule: { en: 'Add at most {{max}} schedule lines.', tr: 'Akışa en fazla {{max}} satır ekleyebilirsiniz.' },
-    ownCalls: { en: 'Add at most {{max}} call times.', tr: 'En fazla {{max}} kişiye özel saat ekleyebilirsiniz.' },
+    ownCalls: { en: 'Add at most {{max}} call times.', tr: 'Kişiye özel en fazla {{max}} set saati ekleyebilirsiniz.' },
     photoLinks: {
       en: 'Add at most {{max}} photo links.',
       tr: 'En fazla {{max}} fotoğraf bağlantısı ekleyebilirsiniz.',
@@ -149,7 +149,7 @@ export default {
     secondOwnCall: { en: 'They already have a call time above.', tr: 'Bu kişinin saati yukarıda zaten var.' },
     endWithoutCall: {
       en: 'An end time needs a call time before it.',
-      tr: 'Bitiş saati için daha erken bir set saati girin.',
+      tr: 'Bitiş saatinden önceye bir set saati girin.',
     },
     lastDayFirst: { en: 'The last day cannot be before the first.', tr: 'Son gün ilk günden önce olamaz.' },
     tooManyPeople: { en: 'Choose at most {{max}} people.', tr: 'En fazla {{max}} kişi seçebilirsiniz.' },
@@ -200,7 +200,7 @@ export default {
     tooLongOff: { en: 'Mark at most {{max}} days at a time.', tr: 'Tek seferde en fazla {{max}} gün seçebilirsiniz.' },
     tooManyOff: {
       en: 'At most {{max}} coming periods can be marked. Remove or join some first.',
-      tr: 'İleriye dönük en fazla {{max}} dönem girilebilir. Önce bazılarını silin ya da birleştirin.',
+      tr: 'İleriye dönük en fazla {{max}} tarih aralığı girilebilir. Önce bazılarını silin ya da birleştirin.',
     },
     offInThePast: { en: 'Choose today or a later day.', tr: 'Bugünü ya da ileri bir günü seçin.' },
   },

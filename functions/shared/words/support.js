@@ -50,7 +50,7 @@ export default {
     openFile: { en: "Open the member's file", tr: 'Üyenin dosyasını aç' },
     deactivated: {
       en: 'This account is deactivated. They cannot read a reply until it is reactivated.',
-      tr: 'Bu hesap devre dışı. Yeniden etkinleştirilene kadar üye yanıtınızı okuyamaz.',
+      tr: 'Bu hesap pasif. Yeniden açılana kadar üye yanıtınızı okuyamaz.',
     },
   },
   closed: {

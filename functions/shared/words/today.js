@@ -15,11 +15,11 @@ export default {
     },
     unanswered: {
       en: 'Calls within 48 hours that the member has not answered.',
-      tr: 'İşine 48 saatten az kaldığı hâlde yanıt vermeyen üyeler.',
+      tr: 'İşine 48 saatten az kalan ve henüz yanıt vermeyen üyeler.',
     },
     options: {
       en: 'Shoots within three days on which someone is still on option.',
-      tr: 'En çok üç gün kaldığı hâlde kadrosunda opsiyon bulunan çekimler.',
+      tr: 'Üç gün içinde yapılacak ve kadrosunda hâlâ opsiyon olan çekimler.',
     },
     photos: {
       en: 'Shoots of the last 30 days that have no photo link.',

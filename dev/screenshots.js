@@ -11,6 +11,7 @@ import { own, stopAndExit, supervise } from './stack.js';
 
 const LOAD_MS = 10 * 1000;
 const SETTLE_MS = 400;
+const BROWSER_LANGUAGES = { en: 'en_GB', tr: 'tr' };
 
 const { values: options, positionals: names } = parseArgs({
   allowPositionals: true,
@@ -43,7 +44,11 @@ async function main() {
   await resetAgency();
   const sample = await seedAgency();
 
-  const browser = await chromium.launch(launchOptions);
+  // Date inputs follow the browser's own language, not the page's. Debian has the languages in chromium-l10n.
+  const browser = await chromium.launch({
+    ...launchOptions,
+    env: { ...process.env, LANGUAGE: BROWSER_LANGUAGES[options.language] },
+  });
   own({ stop: () => browser.close() });
   const viewport = { width: Number(options.width), height: Number(options.height) };
   const phones = {};

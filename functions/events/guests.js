@@ -1,5 +1,5 @@
 import { db } from '../core/admin.js';
-import { isWritable, recordOf, recordsOf } from '../core/records.js';
+import { keepWritable, recordsOf } from '../core/records.js';
 import { agencyTimeZone } from '../core/settings.js';
 import { notify } from '../notifications/notify.js';
 import { eventTermsOf, invitationIdOf } from '../shared/events.js';
@@ -13,10 +13,9 @@ export async function listInvitations(eventId, transaction) {
       db.collection('invitations').where('eventId', '==', eventId).select('memberId', 'rsvp', 'seen'),
     ),
   );
-  if (invitations.length === 0) return [];
-  const refs = invitations.map(({ memberId }) => db.doc(`members/${memberId}`));
-  const members = await transaction.getAll(...refs, { fieldMask: ['erasing'] });
-  return invitations.filter((_, place) => isWritable(recordOf(members[place])));
+  const invitedIds = invitations.map(({ memberId }) => memberId);
+  const stayingIds = await keepWritable(invitedIds, transaction);
+  return invitations.filter(({ memberId }) => stayingIds.includes(memberId));
 }
 
 /** Each invitation carries a copy of its event, so a member's list is one query and an answer locks nothing shared. */

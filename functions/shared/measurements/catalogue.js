@@ -69,3 +69,8 @@ export const MEASUREMENT_GROUPS = {
   ],
   appearance: ['hairColor', 'eyeColor', 'marks'],
 };
+
+/** What the roster holds, and so what it can be filtered by. */
+export const LISTED_FIELDS = MEASUREMENT_FIELDS.filter(
+  (field) => !MEASUREMENTS[field].isDiscreet && MEASUREMENTS[field].kind !== 'text',
+);

@@ -1,5 +1,4 @@
 import { wordOr } from '../language.js';
-import accounts from './accounts.js';
 import contracts from './contracts.js';
 import deletion from './deletion.js';
 import events from './events.js';
@@ -15,7 +14,6 @@ import support from './support.js';
  * that it opens. With a `mailTopic` it is also mailed, in place of anything still queued on that topic and target.
  */
 export const NOTICE_TYPES = {
-  ...accounts,
   ...contracts,
   ...deletion,
   ...events,

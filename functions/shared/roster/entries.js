@@ -1,19 +1,17 @@
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 import { MINUTE_MS } from '../days.js';
-import { MEASUREMENT_FIELDS, MEASUREMENTS } from '../measurements/catalogue.js';
+import { LISTED_FIELDS } from '../measurements/catalogue.js';
 import { mailProblemOf } from '../member.js';
 import { portraitKeyOf } from '../polaroids.js';
 
 /** A write is stamped a moment before it commits, so a search for changes starts this much earlier. */
 export const STAMP_LEAD_MS = MINUTE_MS;
 
-const isListed = (field) => !MEASUREMENTS[field].isDiscreet && MEASUREMENTS[field].kind !== 'text';
-
 /** What staff's lists show and filter by, beside the few that `rosterEntryOf` names. Each costs bytes at every start. */
 export const ENTRY_FIELDS = [
   ...['id', 'fullName', 'sortKey', 'referenceCode', 'role', 'status', 'mustChangePassword', 'invitation'],
   ...['gender', 'birthDate', 'talents', 'spokenLanguages', 'skills', 'sizeChart', 'measuredAt'],
-  ...MEASUREMENT_FIELDS.filter(isListed),
+  ...LISTED_FIELDS,
 ];
 
 function completeEntry(entry, { city, photoKey, mailCause }) {

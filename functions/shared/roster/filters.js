@@ -2,18 +2,16 @@ import * as z from 'zod';
 import { optionalInput, optionalLine } from '../fields.js';
 import { FRESHNESS_STATES, freshnessOf } from '../freshness.js';
 import { saying } from '../language.js';
-import { MEASUREMENT_FIELDS, MEASUREMENTS } from '../measurements/catalogue.js';
+import { LISTED_FIELDS } from '../measurements/catalogue.js';
 import { ACCOUNT_KINDS, accountKindOf, GENDERS } from '../member.js';
 import { SKILLS, SPOKEN_LANGUAGES, TALENTS } from '../talents.js';
 import { ageFilter, choiceFilter, cityFilter, freeFilter, listFilter, measurementFilter } from './filterKinds.js';
-
-const isFilterable = (field) => !MEASUREMENTS[field].isDiscreet && MEASUREMENTS[field].kind !== 'text';
 
 const FILTERS = {
   gender: choiceFilter(saying('roster.filter.gender'), GENDERS, ({ gender }) => gender),
   talents: listFilter('talents', TALENTS, { needsAll: false }),
   age: ageFilter,
-  ...Object.fromEntries(MEASUREMENT_FIELDS.filter(isFilterable).map((field) => [field, measurementFilter(field)])),
+  ...Object.fromEntries(LISTED_FIELDS.map((field) => [field, measurementFilter(field)])),
   spokenLanguages: listFilter('spokenLanguages', SPOKEN_LANGUAGES, { needsAll: true }),
   skills: listFilter('skills', SKILLS, { needsAll: true }),
   city: cityFilter,

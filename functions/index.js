@@ -4,6 +4,7 @@ import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firesto
 import { onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { answerMember, answerStaff, runSweep, sendQueuedMail, tellFollowers } from './areas.js';
+import { silenceBell } from './mail/outbox.js';
 
 export const memberAction = onCall(answerMember);
 export const staffAction = onCall({ timeoutSeconds: 300, memory: '1GiB', secrets }, answerStaff);
@@ -12,7 +13,7 @@ export const sweep = onSchedule(
   () => runSweep(new Date()),
 );
 export const sendOutbox = onDocumentCreated({ document: 'mailBells/{id}', timeoutSeconds: 290, secrets }, ({ data }) =>
-  Promise.all([data.ref.delete(), sendQueuedMail(new Date())]),
+  Promise.all([silenceBell(data.ref), sendQueuedMail(new Date())]),
 );
 export const followMember = onDocumentUpdated({ document: 'members/{memberId}', retry: true }, tellFollowers);
 

@@ -1,14 +1,17 @@
 // npm test                      lint and every suite
 // npm test -- SUITE [ARGS...]   one suite; ARGS go to its runner
 // npm test -- serve             keep a backend running, which single suites then reuse
-import { readdirSync } from 'node:fs';
+import { mkdirSync, openSync, readdirSync, readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { startOwned, stopAndExit, supervise } from '../dev/stack.js';
 import { ROOT } from './emulators/environment.js';
 import { SetupProblem } from './emulators/launch.js';
 import { openTestBackend, ports } from './support/testBackend.js';
-import { exportWebBuild } from './support/webBuild.js';
+import { exportWebBuild, OUTPUT } from './support/webBuild.js';
+
+// Several emulators share the cores, and none lives long enough to repay Java's optimising compiler.
+process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
 function nodeTests(folder, args) {
   const files = readdirSync(path.join(ROOT, folder), { recursive: true }).filter((file) => file.endsWith('.test.js'));
@@ -67,19 +70,20 @@ async function runSuite({ needsBackend, prepare, command }, args) {
   return startOwned(command(args), { stdio: 'inherit' }).exitCode;
 }
 
-/** A job's output is held until it ends, so that lanes do not print over each other. */
+/** A job's output goes to a file in test/.output until it ends, so that lanes do not print over each other. */
 async function runJob(job, lane) {
   const env = { ...process.env, KULIS_TEST_PORT: ports.app + lane * PORTS_PER_LANE, KULIS_TEST_PREPARED: '1' };
-  const [started, output] = [Date.now(), []];
-  const { child, exitCode } = startOwned([process.execPath, 'test/run.js', ...job], { env });
-  [child.stdout, child.stderr].forEach((stream) => stream.on('data', (chunk) => output.push(chunk)));
+  const [started, logFile] = [Date.now(), path.join(OUTPUT, `${job.join().replace(/\W+/g, '-')}.log`)];
+  const log = openSync(logFile, 'w');
+  const { exitCode } = startOwned([process.execPath, 'test/run.js', ...job], { env, stdio: ['ignore', log, log] });
   const verdict = (await exitCode) === 0 ? 'passed' : 'FAILED';
-  console.log(`\n=== ${job.join(' ')}\n${Buffer.concat(output)}`);
+  console.log(`\n=== ${job.join(' ')}\n${readFileSync(logFile)}`);
   return `${verdict}  ${job.join(' ')} (${Math.round((Date.now() - started) / 1000)} s)`;
 }
 
 async function runEverything() {
   console.log(`Running ${Object.keys(SUITES).join(', ')}. Each prints when it ends.`);
+  mkdirSync(OUTPUT, { recursive: true });
   const prepared = Object.fromEntries(Object.entries(SUITES).map(([name, { prepare }]) => [name, prepare?.()]));
   const [waiting, verdicts] = [[...JOBS], []];
   async function runLane(_, lane) {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { db } from '../core/admin.js';
 
 const entryRef = (key, memberId) => db.doc(`outbox/${key}_${memberId}`);
@@ -10,6 +11,13 @@ const bells = new WeakMap();
 export function ringBell(writer) {
   if (!bells.has(writer)) bells.set(writer, db.collection('mailBells').doc());
   return writer.set(bells.get(writer), {});
+}
+
+/** Only if it is still there: the emulator reports deleting a missing document as creating it, which would ring for ever. */
+export function silenceBell(ref) {
+  return ref.delete({ exists: true }).catch((error) => {
+    if (error.code !== GrpcStatus.NOT_FOUND) throw error;
+  });
 }
 
 /**

@@ -17,8 +17,8 @@ const wordsOf = (text) =>
     .match(/\p{L}{3,}/gu) ?? [];
 
 const turkishWords = new Set(textsIn('tr').flatMap(wordsOf));
-/** Turkish in the sample agency that happens to spell an English word. */
-const LOOKALIKES = ['can'];
+/** The language switch's own word, and Turkish in the sample agency that happens to spell an English one. */
+const LOOKALIKES = ['english', 'can'];
 const ENGLISH_WORDS = new Set(
   textsIn('en')
     .flatMap(wordsOf)

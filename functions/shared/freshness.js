@@ -4,7 +4,7 @@ import { isMinor } from './guardian.js';
 import { labelsOf } from './language.js';
 import { hasAnyKeySize } from './measurements/wearer.js';
 import { isUninvited } from './member.js';
-import { polaroidsOf } from './polaroids.js';
+import { POLAROID_SLOTS, polaroidsOf } from './polaroids.js';
 
 export const FRESH_DAYS = { sizes: { adult: 90, minor: 30 }, polaroids: { adult: 180, minor: 90 } };
 export const FRESHNESS_TOPICS = Object.keys(FRESH_DAYS);
@@ -63,6 +63,14 @@ export function findAwaitedParts(requests, member, topic) {
   const parts = PARTS[topic](member);
   // The app's SDK keeps fractions of a millisecond, and the server's drops them.
   return Object.keys(parts).filter((part) => Math.floor(parts[part]) <= requests[topic].doubtedUpTo);
+}
+
+/** The slots that want a picture, in order: those that are empty, out of date or asked for. */
+export function findDueSlots(requests, member, now) {
+  const [times, awaited] = [PARTS.polaroids(member), findAwaitedParts(requests, member, 'polaroids')];
+  return Object.keys(POLAROID_SLOTS).filter(
+    (slot) => !times[slot] || awaited.includes(slot) || isStaleSince(times[slot], member, now, 'polaroids'),
+  );
 }
 
 export const isRequestOpen = (requests, member, topic) => findAwaitedParts(requests, member, topic).length > 0;

@@ -17,12 +17,6 @@ export const portraitKeyOf = (member) =>
 /** The same for a circle, which the square profile photo suits best. */
 export const avatarKeyOf = (member) => member.photoKey ?? portraitKeyOf(member);
 
-/** The first empty slot, or else the one with the oldest picture. */
-export function slotToTakeNext(member) {
-  const takenAt = (slot) => member.polaroids?.[slot]?.takenAt ?? 0;
-  return SLOTS.reduce((oldest, slot) => (takenAt(slot) < takenAt(oldest) ? slot : oldest));
-}
-
 const EXIF_TIME = /^(20\d\d):(\d\d):(\d\d) (\d\d:\d\d:\d\d)/;
 
 /**

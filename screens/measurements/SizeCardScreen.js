@@ -119,7 +119,7 @@ function Preview({ view, sharing: { agency, inChosenLanguage } }) {
       {view.pictures.length > 0 && (
         <View style={styles.pictures}>
           {view.pictures.map(({ key, label }) => (
-            <MediaImage key={key} fileKey={key} size="print" label={label} style={styles.picture} />
+            <MediaImage key={key} fileKey={key} size="print" label={label} isUncropped style={styles.picture} />
           ))}
         </View>
       )}

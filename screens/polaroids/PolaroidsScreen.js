@@ -9,9 +9,11 @@ import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
-import { isStaleSince } from '../../functions/shared/freshness.js';
+import { findDueSlots, isStaleSince } from '../../functions/shared/freshness.js';
 import { t } from '../../functions/shared/language.js';
-import { POLAROID_SLOTS, slotToTakeNext } from '../../functions/shared/polaroids.js';
+import { POLAROID_SLOTS } from '../../functions/shared/polaroids.js';
+import { freshnessRequestsSource } from '../../src/firebase/measurements';
+import { useLive } from '../../src/hooks/useLive';
 import { useNow } from '../../src/hooks/useNow';
 import { useProfile } from '../../src/hooks/useProfile';
 import { describeDate } from './dating';
@@ -25,13 +27,7 @@ export function PolaroidsScreen({ route }) {
   const profile = useProfile(memberId);
   return (
     <LoadedPage title={t('polaroids.title')} live={profile}>
-      {(member) => (
-        <PolaroidsPage
-          key={`${member.id}/${slot}`}
-          profile={profile}
-          firstSlot={SLOTS.includes(slot) ? slot : slotToTakeNext(member)}
-        />
-      )}
+      {(member) => <PolaroidsPage key={`${member.id}/${slot}`} profile={profile} firstSlot={slot} />}
     </LoadedPage>
   );
 }
@@ -39,14 +35,15 @@ export function PolaroidsScreen({ route }) {
 function PolaroidsPage({ profile, firstSlot }) {
   const navigation = useNavigation();
   const now = useNow();
-  const [slot, setSlot] = useState(firstSlot);
-  const replacements = usePolaroids(profile);
   const { data: member, isOwn } = profile;
+  const dueSlots = findDueSlots(useLive(freshnessRequestsSource(member.id)).data, member, now);
+  const [slot, setSlot] = useState(SLOTS.includes(firstSlot) ? firstSlot : (dueSlots[0] ?? SLOTS[0]));
+  const replacements = usePolaroids(profile);
   const { choose, clear, unsaved, isBusy } = replacements[slot];
   const unsent = Object.values(replacements).filter((each) => each.unsaved && !each.isBusy);
   const stored = member.polaroids ?? {};
-  const isStale = (name) => Boolean(stored[name]) && isStaleSince(stored[name].takenAt, member, now, 'polaroids');
-  const isDue = (name) => (!stored[name] || isStale(name)) && !replacements[name].unsaved;
+  const isStale = Boolean(stored[slot]) && isStaleSince(stored[slot].takenAt, member, now, 'polaroids');
+  const isDue = (name) => dueSlots.includes(name) && !replacements[name].unsaved;
 
   async function take(options) {
     const next = isDue(slot) && SLOTS.slice(SLOTS.indexOf(slot) + 1).find(isDue);
@@ -87,7 +84,7 @@ function PolaroidsPage({ profile, firstSlot }) {
           {POLAROID_SLOTS[slot]}
         </Text>
         {!unsaved && <Text variant="hint">{describeDate(stored[slot])}</Text>}
-        {!unsaved && isStale(slot) && <Badge label={t('polaroids.outdated')} />}
+        {!unsaved && isStale && <Badge label={t('polaroids.outdated')} />}
       </View>
       <Text variant="strong">{t(`polaroids.advice.${slot}`)}</Text>
       {stored[slot] && !unsaved ? (

@@ -14,7 +14,7 @@ const askToRemove = () => ({
 function useSlot({ data: member, save }, slot) {
   return useFileReplacement({
     currentKey: member.polaroids?.[slot]?.key,
-    place: { memberId: member.id, folder: 'polaroid' },
+    place: { memberId: member.id, folder: 'polaroid', slot },
     pick: pickPhoto,
     attach: ({ key, picked }) => save({ polaroids: { [slot]: key && { key, takenAt: picked.takenAt } } }),
     confirm: (picked) => !picked && askToRemove(),
@@ -32,7 +32,8 @@ export function usePolaroids(profile) {
     side: useSlot(profile, 'side'),
   };
   const unsaved = Object.values(slots).filter((slot) => slot.unsaved);
-  // A picture that leaving would lose matters more than one that goes on by itself.
-  useLeaveGuard(unsaved.length > 0, unsaved.every(({ delivery }) => delivery) && unsaved[0]?.delivery);
+  const sent = unsaved.filter((slot) => slot.delivery);
+  const isMixed = sent.length > 0 && sent.length < unsaved.length;
+  useLeaveGuard(unsaved.length > 0, isMixed ? 'partlySent' : sent[0]?.delivery);
   return slots;
 }

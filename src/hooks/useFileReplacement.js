@@ -1,5 +1,5 @@
 import { openSettings } from 'expo-linking';
-import { startTransition, useRef, useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useConfirm } from '../../contexts/DialogContext';
 import { useToast } from '../../contexts/ToastContext';
 import { t } from '../../functions/shared/language.js';
@@ -8,10 +8,14 @@ import { describeFailure } from '../firebase/failures';
 import { useSubmit } from './useSubmit';
 import { UPLOAD_PATIENCE_MS, useFileRemoval, useUpload } from './useUpload';
 
+/** The last choice for each place. It outlives the screen, as an upload does. */
+const lastChoices = new Map();
+
 /**
  * For a file that a member has one of. `choose(options)` picks the next, uploads it to `place` and calls
  * `attach({ key, picked, requestId })`; `clear()` attaches a null key. Only then is `currentKey` removed.
  * A picked file is `unsaved` until then, and `retry()` sends it again.
+ * Where a folder holds several such files, `place.slot` tells them apart.
  * `confirm(picked)` may give a question to ask first, and `success(key)` gives the toast.
  */
 export function useFileReplacement({ currentKey, place, pick, attach, confirm: questionFor, success }) {
@@ -21,13 +25,13 @@ export function useFileReplacement({ currentKey, place, pick, attach, confirm: q
   const removeFile = useFileRemoval();
   const [isPicking, setIsPicking] = useState(false);
   const [unsaved, setUnsaved] = useState(null);
-  const wanted = useRef(null);
-  const retry = () => wanted.current && submit(wanted.current);
+  const placeId = JSON.stringify(place);
+  const retry = () => lastChoices.get(placeId) && submit(lastChoices.get(placeId));
 
   async function replace(picked, requestId) {
     const key = picked && (await upload(picked, place));
     // An upload that crawled in after a later choice must not undo it.
-    if (wanted.current !== picked) return void removeFile(key);
+    if (lastChoices.get(placeId) !== picked) return void removeFile(key);
     await attach({ key, picked, requestId });
     if (currentKey && currentKey !== key) removeFile(currentKey);
     setUnsaved((current) => (current === picked ? null : current));
@@ -56,7 +60,7 @@ export function useFileReplacement({ currentKey, place, pick, attach, confirm: q
       if (picked) discardFile(picked.uri);
       return false;
     }
-    wanted.current = picked;
+    lastChoices.set(placeId, picked);
     // Drawn together with the busy state, or the file would first look as if it had failed.
     startTransition(() => setUnsaved(picked));
     submit(picked);

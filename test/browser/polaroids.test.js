@@ -3,7 +3,7 @@ import { DAY_MS } from '../../functions/shared/days.js';
 import { polaroidsOf } from '../../functions/shared/polaroids.js';
 import { readRecord } from '../support/database.js';
 import { listStoredKeys } from '../support/media.js';
-import { addPerson, addStaff } from '../support/people.js';
+import { actAs, addPerson, addStaff } from '../support/people.js';
 import { describePicture, sidewaysJpeg, transparentPng } from '../support/pictures.js';
 import { addPictures, sampleImage } from '../support/sampleFiles.js';
 import { chooseFile, failNextUpload, holdNextUpload, listSavedFiles } from './support/files.js';
@@ -117,6 +117,48 @@ test('a picture taken with no signal, or cut off on its way, is kept until it is
   await phone.seesNo(/not been saved yet/);
 });
 
+test('leaving tells of both a failed picture and a slow one, and the slow one never undoes its retake', async ({
+  openPhone,
+}) => {
+  const member = await addPerson();
+  const phone = await openPolaroids(openPhone, member);
+  await failNextUpload(phone);
+  await chooseFile(phone, 'Take photo', PNG);
+  await phone.sees('1 photo has not been saved yet.');
+  const release = await holdNextUpload(phone);
+  await chooseFile(phone, 'Take photo', PNG);
+  await isAt(phone, 'Full length');
+  await phone.tap('Back');
+  await phone.sees('Leaving loses what has not been sent. What is on its way may still be saved.');
+  await phone.answer('Leave');
+
+  await phone.tap('Take polaroids');
+  await phone.tapTab('Half length, empty');
+  await chooseFile(phone, 'Take photo', PNG);
+  await phone.sees('Polaroid saved: Half length');
+  const retaken = await storedOf(member);
+  await Promise.all([phone.page.waitForResponse((answer) => answer.request().method() === 'DELETE'), release()]);
+  expect([await storedOf(member), await listStoredKeys()]).toEqual([retaken, [retaken[0].key]]);
+});
+
+test("the agency's request leads through each picture that it waits for, though none is out of date", async ({
+  openPhone,
+}) => {
+  const member = await addPerson();
+  await addPictures(member.id, ['face', 'half', 'full'], { takenAt: new Date(Date.now() - 5 * DAY_MS) });
+  await actAs(await addStaff(), 'askForFresh', { topic: 'polaroids', memberIds: [member.id] });
+  const phone = await openPhone(member);
+  await phone.tap('Take polaroids');
+  for (const slot of ['Face', 'Half length', 'Full length']) {
+    await isAt(phone, slot);
+    await chooseFile(phone, 'Retake', PNG);
+    await phone.sees(`Polaroid saved: ${slot}`);
+  }
+  await phone.tap('Back');
+  await phone.tapTab('Home');
+  await phone.seesNo('The agency needs new polaroids');
+});
+
 test('staff retake old polaroids and set the photo at the agency, while the member fills another slot', async ({
   openPhone,
 }) => {
@@ -130,6 +172,7 @@ test('staff retake old polaroids and set the photo at the agency, while the memb
   await desk.sees('Photo saved');
 
   const release = await holdNextUpload(phone);
+  await phone.tapTab('Half length, empty');
   await chooseFile(phone, 'Take photo', PNG);
   await desk.tap('View polaroid: Face');
   await desk.sees('Out of date');

@@ -4,6 +4,7 @@ import { DAY_MS } from '../../functions/shared/days.js';
 import {
   doubtedUpTo,
   findAwaitedParts,
+  findDueSlots,
   freshnessOf,
   isRequestOpen,
   mayAskAgain,
@@ -75,4 +76,13 @@ test('staff wait for every polaroid to be new, and a reminder only for those tha
   assert.deepEqual(awaited('staff', { face: 201 }), ['half', 'full']);
   assert.deepEqual(awaited('schedule', { face: 201 }), ['half']);
   assert.deepEqual(awaited('staff', { face: 201, half: 201, full: 201 }), []);
+});
+
+test('the slots to take are the empty, the out of date and those that staff asked for, in order', () => {
+  const member = photographed({ face: 0, half: 150, full: 150, side: 150 });
+  assert.deepEqual(findDueSlots(null, member, day(160)), ['hairUp']);
+  assert.deepEqual(findDueSlots(null, member, day(200)), ['face', 'hairUp']);
+  const retaken = photographed({ face: 161, half: 150, full: 150, side: 150 });
+  const requests = ask(member, 'polaroids', 'staff', day(160));
+  assert.deepEqual(findDueSlots(requests, retaken, day(161)), ['half', 'full', 'hairUp', 'side']);
 });

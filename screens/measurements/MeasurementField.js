@@ -9,6 +9,7 @@ import { fontSize, space } from '../../components/theme';
 import { t } from '../../functions/shared/language.js';
 import { MEASUREMENTS } from '../../functions/shared/measurements/catalogue.js';
 import { bindSizes, describeMeasurement, showMeasurement } from '../../functions/shared/measurements/show.js';
+import { doubtSizeLabel } from '../../functions/shared/measurements/sizeDoubts.js';
 import { showUnit } from '../../functions/shared/measurements/units.js';
 import { sizeChartOf } from '../../functions/shared/measurements/wearer.js';
 import { joinFacts } from '../../utils/words';
@@ -62,7 +63,10 @@ export function MeasurementField({ editor, field, isAlone = false, onSubmitEditi
   const example = isChildSize(field, draft) ? t('measurements.childSize.example') : MEASUREMENTS[field].example;
   const textKeyboard = kind === 'size' ? 'code' : 'text';
   const isPair = boxes.length > 1;
-  const problem = entry.isTyping ? null : editor.problems[field];
+  // A stored size may be another country's too. That question holds up no save.
+  const standingDoubt =
+    kind === 'size' && !entry.isEdited && member[field] && doubtSizeLabel(field, member[field], draft);
+  const problem = entry.isTyping ? null : (editor.problems[field] ?? standingDoubt);
   const last = (isAlone || entry.isEdited) && kind !== 'text' && showMeasurement(field, member[field], entry.units);
   const lastTime = last && t('measurements.form.lastTime', { value: last.replace(/ (cm|kg|lb)$/, '') });
 

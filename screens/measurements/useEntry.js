@@ -32,6 +32,6 @@ export function useEntry(editor, field) {
     type,
     stopTyping: () => setAttention((now) => (now.field === field ? {} : now)),
     replace: (value) => onChange({ ...measurementEntry(field, value, 'metric'), isKept: true }),
-    keep: () => onChange({ ...entry, isKept: true }),
+    keep: () => onChange({ ...(entry ?? boxes), isKept: true }),
   };
 }

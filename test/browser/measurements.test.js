@@ -122,6 +122,15 @@ test("other countries' sizes become EU sizes in one tap, and one on no chart is 
   expect(await stored(member)).toMatchObject({ size: '36', shoeSize: 40, braSize: '70B', jeansWaist: 27 });
 });
 
+test("a stored size that is another country's is offered in EU, and holds up no save", async ({ openPhone }) => {
+  const { member, phone } = await openProfile(openPhone, { size: '4', braSize: '32B' });
+  await phone.tap('Edit measurements');
+  await phone.sees('Did you mean UK/US 32B?');
+  for (const answer of ['US 4: use 36', 'Save']) await phone.tap(answer);
+  await phone.sees('Saved');
+  expect(await stored(member)).toMatchObject({ size: '36', braSize: '32B' });
+});
+
 test('what staff record shows in the history for both, with weight only after a tap', async ({ openPhone }) => {
   const { phone } = await openProfile(openPhone, { ...KEY_SIZES, weightKg: 57 });
   const desk = await openPhone(await addStaff());

@@ -13,13 +13,16 @@ const problemWith = (member, field, text) => review(member, field, text).problem
 test("another country's size is not stored, and its EU size is offered", () => {
   for (const [member, field, suggestion, texts] of [
     [WOMAN, 'shoeSize', 40, ['US 9', 'us9', '9 US', '9 (US)', 'ABD 9', 'UK 7', 'US size 9', 'IT 40']],
+    [WOMAN, 'shoeSize', 40, ['US W9', 'US 9W', 'US 9 M', '9 ABD numarası']],
     [WOMAN, 'shoeSize', 39.5, ['US 8,5', 'UK 6½']],
     [MAN, 'shoeSize', 41.5, ['US 9']],
     [WOMAN, 'size', '36', ['UK 8', 'US 4', 'FR 38', 'IT 42', '42 İT', 'İngiliz 8 beden', 'uk: 8']],
     [WOMAN, 'size', '36/38', ['UK 8-10']],
+    [WOMAN, 'size', '36', ['U.S. 4', '8 U.K.', '4 US beden', '42 İtalyan bedeni']],
     [WOMAN, 'size', '32', ['US 0']],
+    [WOMAN, 'size', '30', ['US 00', 'UK 2']],
     [WOMAN, 'size', 'M', ['US M']],
-    [MAN, 'suitSize', '50', ['US 40', 'UK 40R', 'IT 50']],
+    [MAN, 'suitSize', '50', ['US 40', 'UK 40R', 'US 40 Regular', 'UK 40 long', 'IT 50']],
     [WOMAN, 'braSize', '75B', ['UK 34B', '34 B US', 'FR 90B', 'IT 2B']],
     [WOMAN, 'braSize', '70F', ['UK 32E', 'US 32DDD']],
   ]) {
@@ -35,7 +38,7 @@ test('a size that only one reading explains is offered that reading', () => {
     [MAN, 'suitSize', '40R', 'Did you mean UK/US 40R?', '50'],
     [{}, 'suitSize', '40 r', 'Did you mean UK/US 40R?', '50'],
     [WOMAN, 'braSize', '32B', 'Did you mean UK/US 32B?', '70B'],
-    [WOMAN, 'size', '2', 'Did you mean US 2?', '34'],
+    [WOMAN, 'size', '0', 'Did you mean US 0?', '32'],
     [CHILD, 'size', '8', 'Did you mean 8 years?', '8Y'],
     [CHILD, 'size', '8-9', 'Did you mean 8–9 years?', '8/9Y'],
   ])
@@ -44,6 +47,7 @@ test('a size that only one reading explains is offered that reading', () => {
 
 test('where the country or the chart is unclear, it asks which', () => {
   for (const [member, field, text, expected] of [
+    [WOMAN, 'size', '2', ['UK 2: 30', 'US 2: 34']],
     [WOMAN, 'size', '4', ['UK 4: 32', 'US 4: 36']],
     [TEENAGER, 'size', '8', ['UK 8: 36', 'US 8: 40']],
     [WOMAN, 'shoeSize', '9', ['UK 9: 42.5', 'US 9: 40']],
@@ -66,10 +70,12 @@ test('a size that no chart has is questioned without a guess, unless it is the s
   assert.equal(problemWith({ ...WOMAN, size: '446' }, 'size', '446'), undefined);
 });
 
-test("a size off the end of a chart, or a child's, is refused without a guess", () => {
+test("a size off the end of a chart, a range of shoes or a child's is refused without a guess", () => {
   for (const [member, field, text] of [
     [WOMAN, 'size', 'UK 9'],
     [MAN, 'shoeSize', 'US 19'],
+    [WOMAN, 'shoeSize', '39-40'],
+    [WOMAN, 'shoeSize', 'US 8-9'],
     [CHILD, 'shoeSize', 'UK 9'],
   ])
     assert.deepEqual(Object.keys(problemWith(member, field, text)), ['error'], text);
@@ -77,11 +83,11 @@ test("a size off the end of a chart, or a child's, is refused without a guess", 
 
 test('sizes as they are sold here raise no question', () => {
   for (const [member, field, texts] of [
-    [WOMAN, 'size', ['32', '36', '36/38', '60', 'XS', 'S/M', '3XL', '36 (S)', 'EU 38']],
+    [WOMAN, 'size', ['30', '32', '36', '36/38', '60', 'XS', 'S/M', '3XL', '36 (S)', 'EU 38']],
     [MAN, 'size', ['48', '50/52', 'L']],
     [{}, 'size', ['34', '64']],
     [MAN, 'suitSize', ['50', '50-52']],
-    [WOMAN, 'braSize', ['70A', '75B/C', '75/80B', '90D', 'S']],
+    [WOMAN, 'braSize', ['70A', 'B75', '75B/C', '75/80B', '90D', 'S']],
     [TEENAGER, 'size', ['34', '15-16 yaş', '164']],
     [CHILD, 'size', ['8 yaş', '8-9 years', '134', '122/128', '34']],
   ])
@@ -94,7 +100,7 @@ test('every equivalent that is shown converts back to the size that it came from
   for (const [field, sizeChart, sizes] of [
     ['shoeSize', 'women', range(34, 15, 1)],
     ['shoeSize', 'men', range(34, 15, 1)],
-    ['size', 'women', range(32, 15, 2).map(String)],
+    ['size', 'women', range(30, 16, 2).map(String)],
     ['suitSize', 'men', range(44, 12, 2).map(String)],
     ['braSize', 'women', bras],
   ]) {

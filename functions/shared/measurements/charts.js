@@ -20,7 +20,7 @@ function shoeRows(chart) {
 
 function clothingRows(chart) {
   if (chart === 'women')
-    return steps(32, 60, 2).map((EU) => ({ EU, UK: EU - 28, US: EU - 32, FR: EU + 2, IT: EU + 6 }));
+    return steps(30, 60, 2).map((EU) => ({ EU, UK: EU - 28, US: EU < 32 ? '00' : EU - 32, FR: EU + 2, IT: EU + 6 }));
   return chart ? steps(44, 66, 2).map((EU) => ({ EU, UK: EU - 10, US: EU - 10, FR: EU, IT: EU })) : [];
 }
 

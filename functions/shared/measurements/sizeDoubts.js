@@ -59,13 +59,19 @@ function offer(field, choices, isCountryNamed) {
   return { question, suggestion: value };
 }
 
+/** Null for a range such as "39-40", which is no one size. An American label may add W or M. */
+function readShoeNumber(text) {
+  const terms = splitQuantity(text.replace(/^[wm]|[wm]$/i, ''));
+  return terms?.length === 1 ? terms[0].amount : null;
+}
+
 /**
  * What typed `text` would be here if it is another country's size: a `question` with one `suggestion`,
  * or with `choices` of `{ value, origin }` when the country or chart is unclear. Null if no chart has it.
  */
 export function offerEuSize(field, text, member) {
   const { country, size: typed = text } = splitForeignSize(text) ?? {};
-  const size = field === 'shoeSize' ? splitQuantity(typed)?.[0]?.amount : tidySizeLabel(typed);
+  const size = field === 'shoeSize' ? readShoeNumber(typed) : tidySizeLabel(typed);
   if (size == null) return null;
   if (country && isLetterSize(size)) return offer(field, [{ value: size, origin: `${country} ${size}` }], true);
   const countries = country ? [country] : OTHER_COUNTRIES;

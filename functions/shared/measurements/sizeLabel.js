@@ -4,9 +4,10 @@ import { plainSymbols } from './quantity.js';
 const RESPELLINGS = [
   [/^(?:(?:eur?|tr|size|beden)[ :]*)+| ?(?:eur?|beden|numara)$/g, ''],
   [/e(?:x|ks)tra/g, 'x'],
-  [/small|medium|large/g, (word) => word[0]],
+  [/small|medium|large|regular|short|long/g, (word) => word[0]],
   [/x[ -](?=[xsl])/g, 'x'],
   [/(\d) ?(?:yas|years?)$/, '$1y'],
+  [/^(aa|[a-i]) ?(\d\d\d?)$/, '$2$1'],
   [/ ?\((\w+)\)$/, '/$1'],
   [/ ?[-/] ?| (?:or|veya) /g, '/'],
   [/(\d\d)(?:, ?| )(?=\d\d)/g, '$1/'],
@@ -20,15 +21,15 @@ export function tidySizeLabel(text) {
 }
 
 const COUNTRY_SPELLINGS = {
-  UK: 'uk|ingiliz|british',
-  US: 'usa?|abd|ameri[ck]an',
+  UK: 'u\\.?k\\.?|ingiliz|british',
+  US: 'usa|u\\.?s\\.?|abd|ameri[ck]an',
   FR: 'fransiz|french|fr',
   IT: 'ital[iy]an|it',
 };
 
 /** "US 9" and "9 (us)" give `{ country: 'US', size: '9' }`. Null if no other country is named. */
 export function splitForeignSize(text) {
-  const plain = plainSymbols(text);
+  const plain = plainSymbols(text).replace(/ (bedeni?|numara(si)?|size)$/, '');
   for (const [country, name] of Object.entries(COUNTRY_SPELLINGS)) {
     const match = new RegExp(`^(?:${name})(?![a-z])[ .:-]*(.+)$|^(.*[^a-z])(?:${name})\\)?$`).exec(plain);
     if (match) return { country, size: (match[1] ?? match[2]).replace(/[ (]+$/, '') };

@@ -34,7 +34,7 @@ async function addLikenesses(member, place) {
 }
 
 export default async function seed({ staff, member, members }) {
-  for (const [place, sitter] of members.entries()) await addLikenesses(sitter, place);
+  await Promise.all(members.map(addLikenesses));
   const setcardKey = await addFile(member.id, 'setcard', readFileSync(new URL('setcard.jpg', import.meta.url)));
   await actAs(staff, 'attachSetcard', { memberId: member.id, setcardKey });
   await actAs(staff, 'saveStaffNote', {

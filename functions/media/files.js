@@ -1,4 +1,3 @@
-import { fileTypeFromBuffer } from 'file-type';
 import { db } from '../core/admin.js';
 import { attemptEach } from '../core/attemptEach.js';
 import { requireMember } from '../core/records.js';
@@ -22,17 +21,24 @@ async function requireRoom(manifest, transaction) {
   throw new Refusal(t('files.noRoom', limits), { reason: 'too-large' });
 }
 
-/** Repeatable with the same bytes, which also finishes an upload that was cut short. */
-export async function storeFile(key, bytes) {
+/** Gives the `manifest` and `previews` of a file that its folder accepts. */
+export async function inspectFile(key, bytes) {
+  // Loaded here, so that only an upload waits for it.
+  const { fileTypeFromBuffer } = await import('file-type');
   const place = placeOfFile(key);
   const file = { type: (await fileTypeFromBuffer(bytes))?.mime, size: bytes.length };
   const { accepts, hasPreviews } = FILE_FOLDERS[place.folder];
   requireAcceptableFile(file, accepts);
   const previews = hasPreviews ? await makePreviews(bytes) : {};
   const manifest = { key, ...place, ...file, digest: storage.digestOf(bytes), checkAt: new Date(Date.now() + DAY_MS) };
+  return { manifest, previews };
+}
 
+/** Repeatable with the same bytes, which also finishes an upload that was cut short. */
+export async function storeFile(key, bytes) {
+  const { manifest, previews } = await inspectFile(key, bytes);
   const isStored = await db.runTransaction(async (transaction) => {
-    await requireMember(place.memberId, transaction);
+    await requireMember(manifest.memberId, transaction);
     const earlier = await storage.readManifest(key, transaction);
     if (!earlier) {
       await requireRoom(manifest, transaction);

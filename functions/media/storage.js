@@ -57,23 +57,27 @@ export async function readPreviews(keys, size) {
   return (await db.getAll(...keys.map((key) => previewRef(key, size)))).map((preview) => preview.get('bytes'));
 }
 
-/** Each commit reads the manifest, so no chunk lands after a removal has begun. The last one marks the file ready. */
-export async function writeChunks(manifest, bytes, previews) {
-  const { key, memberId } = manifest;
+/** Writes the chunks of one commit, from the `first`. The last commit marks the file ready. */
+export function writePart(manifest, bytes, previews, transaction, first = 0) {
   const refs = chunkRefs(manifest);
-  for (let first = 0; first < refs.length; first += CHUNKS_A_COMMIT) {
+  for (const ref of refs.slice(first, first + CHUNKS_A_COMMIT)) {
+    const start = Number(ref.id) * CHUNK_BYTES;
+    transaction.set(ref, { memberId: manifest.memberId, bytes: bytes.subarray(start, start + CHUNK_BYTES) });
+  }
+  if (first + CHUNKS_A_COMMIT < refs.length) return;
+  writePreviews(manifest, previews, transaction);
+  updateManifest(manifest.key, { status: 'ready' }, transaction);
+}
+
+/** Each commit reads the manifest, so no chunk lands after a removal has begun. */
+export async function writeChunks(manifest, bytes, previews) {
+  for (let first = 0; first < chunkRefs(manifest).length; first += CHUNKS_A_COMMIT) {
     await db.runTransaction(async (transaction) => {
-      const current = await readManifest(key, transaction);
+      const current = await readManifest(manifest.key, transaction);
       if (current?.digest !== manifest.digest || current.status === 'removing') {
         throw new Refusal(t('files.removedOnTheWay'), { reason: 'gone' });
       }
-      for (const ref of refs.slice(first, first + CHUNKS_A_COMMIT)) {
-        const start = Number(ref.id) * CHUNK_BYTES;
-        transaction.set(ref, { memberId, bytes: bytes.subarray(start, start + CHUNK_BYTES) });
-      }
-      if (first + CHUNKS_A_COMMIT < refs.length) return;
-      writePreviews(manifest, previews, transaction);
-      updateManifest(key, { status: 'ready' }, transaction);
+      writePart(manifest, bytes, previews, transaction, first);
     });
   }
 }

@@ -2,7 +2,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { crc32, deflateSync } from 'node:zlib';
 import { db } from '../../functions/core/admin.js';
 import { updateMember } from '../../functions/core/updateMember.js';
-import { storeFile } from '../../functions/media/files.js';
+import { inspectFile, storeFile } from '../../functions/media/files.js';
+import { createManifest, writePart } from '../../functions/media/storage.js';
 import { buildFileKey } from '../../functions/shared/files.js';
 
 /** A PDF's built-in fonts lack most Turkish letters, and brackets end its strings. */
@@ -75,16 +76,21 @@ export async function addFile(memberId, folder, bytes = sampleImage()) {
   return key;
 }
 
-/** Gives a member a picture for each of `names`, which are 'photo' or polaroid slots. Resolves to the keys by name. */
+/** Gives a member a small picture for each of `names`, which are 'photo' or polaroid slots. Resolves to the keys by name. */
 export async function addPictures(memberId, names, { takenAt = new Date(), draw = sampleImage } = {}) {
-  const pictures = await Promise.all(names.map((name) => draw(name)));
-  const keys = [];
-  // In turn, since the emulator takes seconds to untangle transactions that measure the same folder.
-  for (const [place, name] of names.entries())
-    keys.push([name, await addFile(memberId, name === 'photo' ? 'photo' : 'polaroid', pictures[place])]);
+  // One commit, where real uploads take two transactions each and wait for one another.
+  const batch = db.batch();
+  async function add(name) {
+    const [key, bytes] = [newFileKey(memberId, name === 'photo' ? 'photo' : 'polaroid'), await draw(name)];
+    const { manifest, previews } = await inspectFile(key, bytes);
+    createManifest(manifest, batch);
+    writePart(manifest, bytes, previews, batch);
+    return [name, key];
+  }
+  const keys = await Promise.all(names.map(add));
   const fields = keys.map(([name, key]) =>
     name === 'photo' ? ['photoKey', key] : [`polaroids.${name}`, { key, takenAt }],
   );
-  await updateMember(db.batch(), memberId, Object.fromEntries(fields)).commit();
+  await updateMember(batch, memberId, Object.fromEntries(fields)).commit();
   return Object.fromEntries(keys);
 }

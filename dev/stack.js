@@ -15,6 +15,7 @@ export function own(service) {
 }
 
 export function startOwned([command, ...args], options) {
+  if (stopping) throw new SetupProblem('Interrupted.');
   const child = spawn(command, args, { cwd: ROOT, ...options });
   const exitCode = once(child, 'close').then(([code]) => code ?? 1);
   own({ stop: () => child.kill() && exitCode });

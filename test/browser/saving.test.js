@@ -61,6 +61,7 @@ test('the last language chosen in Settings is stored, on a slow line too, and ou
   await phone.tapTab('Türkçe');
   await expect.poll(stored).toMatchObject({ language: 'tr' });
   await phone.tap('Geri');
+  await phone.tapTab('Profil');
   await phone.tap('Ayarlar');
   await phone.tap('Çıkış yap');
   await phone.answer('Çıkış yap');

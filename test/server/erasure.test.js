@@ -17,7 +17,7 @@ import { resetAgency } from '../support/stack.js';
 
 const EVERY_KIND = `allowances auth balances bookings contracts credentials daysOff deletionRequests files files/chunks
   files/previews freshnessRequests installmentPlans invitations ledger members members/measurementLog
-  members/ownProjects notifications nutrition offers outbox projects rosterIndex shoots staffNotes sweeps threads
+  members/ownProjects notifications nutrition offers outbox projects rosterIndex rosterParts shoots staffNotes sweeps threads
   threads/messages`.split(/\s+/);
 
 const kindOf = (path) => path.replace(/\/[^/]+(\/|$)/g, '$1');
@@ -89,7 +89,7 @@ async function cutOffAfter(stepCount, erase) {
 }
 
 /** What keeps Kulis running, and says nothing of a person that the rest does not. */
-const BOOKKEEPING = /^(allowances|auth|credentials|files|outbox|rosterIndex|sweeps)/;
+const BOOKKEEPING = /^(allowances|auth|credentials|files|outbox|roster|sweeps)/;
 
 async function assertExported({ staff, member, members, before }) {
   const [own, formal] = [

@@ -4,6 +4,9 @@ import { buildMember } from '../../functions/accounts/openAccount.js';
 import { answerMember, answerStaff, memberActions, staffActions } from '../../functions/areas.js';
 import { auth, db } from '../../functions/core/admin.js';
 
+/** The emulator's words for a transaction that was aborted during a query. The SDK retries only on Firestore's own. */
+const LOST_A_RACE = 'Transaction is invalid or closed.';
+
 /**
  * Runs an action through the real guard and schema in this process, as a fresh sign-in by `person`.
  * Use it for set-up and for many calls at once: the Functions emulator starts a process for each concurrent call.
@@ -11,10 +14,10 @@ import { auth, db } from '../../functions/core/admin.js';
 export function actAs(person, action, input = {}) {
   const token = { uid: person.id, role: person.role, auth_time: Math.floor(Date.now() / 1000) };
   const isStaffAction = action in staffActions && (person.role === 'staff' || !(action in memberActions));
-  return (isStaffAction ? answerStaff : answerMember)({
-    auth: { token },
-    data: { action, input: { requestId: randomUUID(), ...input } },
-  });
+  const sent = { requestId: randomUUID(), ...input };
+  return (isStaffAction ? answerStaff : answerMember)({ auth: { token }, data: { action, input: sent } }).catch(
+    (error) => (error.details === LOST_A_RACE ? actAs(person, action, sent) : Promise.reject(error)),
+  );
 }
 
 /** A member document past its first sign-in, with `id`. */

@@ -8,7 +8,7 @@ import { t } from '../shared/language.js';
 import { LIMITS } from '../shared/limits.js';
 import { Refusal } from '../shared/refusal.js';
 import { tidyLine } from '../shared/text.js';
-import { countHeadings, HEADING_WITHIN_LINES } from './findHeadings.js';
+import { countHeadings, HEADING_WITHIN_LINES } from './findTables.js';
 
 const ZIP_SIGNATURE = '504b0304';
 /** The container of an old .xls, and of any workbook with a password. */

@@ -1,15 +1,30 @@
 import { describeDateOrder } from '../shared/importing/birthDates.js';
 import { guessColumns } from '../shared/importing/columns.js';
 import { listRows, placeRows, readRow } from '../shared/importing/preview.js';
+import { GENDER_TABS, OTHER_TABS } from '../shared/importing/vocabulary.js';
+import { t } from '../shared/language.js';
 import { LIMITS } from '../shared/limits.js';
+import { GENDERS } from '../shared/member.js';
+import { foldName } from '../shared/names.js';
 import { Refusal } from '../shared/refusal.js';
-import { findHeadings } from './findHeadings.js';
+import { findTables } from './findTables.js';
 import { openFile, refuseFile, tooManyRows } from './openFile.js';
 
-function toSheet({ name, lines }) {
-  const { headings, below } = findHeadings(lines) ?? {};
-  if (!headings) return [];
-  // A list made for printing repeats its headings on each page.
+/** A tab named "Bayan" stands for a column of genders, which staff see and can leave out like any other. */
+function withGenderOfTab(sheet, tab) {
+  const genders = Object.keys(GENDER_TABS).filter((gender) => GENDER_TABS[gender].test(foldName(tab)));
+  if (genders.length !== 1 || sheet.columns.some(({ field }) => field === 'gender')) return sheet;
+  return {
+    ...sheet,
+    columns: [
+      ...sheet.columns,
+      { heading: t('importing.columns.sheet', { name: tab }), field: 'gender', unit: null, orders: {} },
+    ],
+    lines: sheet.lines.map((line) => ({ ...line, cells: [...line.cells, GENDERS[genders[0]]] })),
+  };
+}
+
+function toSheet(name, { headings, below }) {
   const body = below.filter(({ cells }) => cells.some((cell, place) => cell && cell !== headings[place]));
   const shifted = body.find(({ cells }) => cells.slice(headings.length).some(Boolean));
   if (shifted) throw refuseFile('extraCells', { line: String(shifted.number) });
@@ -22,14 +37,23 @@ function toSheet({ name, lines }) {
   };
 }
 
-const hasAddresses = ({ columns }) => columns.some(({ field }) => ['email', 'guardianEmail'].includes(field));
+function sheetsOfTab({ name, lines }) {
+  return findTables(lines).map((table, place, { length }) =>
+    withGenderOfTab(toSheet(length > 1 ? `${name} #${place + 1}`.trim() : name, table), name),
+  );
+}
 
-/** The sheets of a file that list people. Beside a list with addresses, one without them is taken to be about something else. */
+const hasAddresses = ({ columns }) => columns.some(({ field }) => ['email', 'guardianEmail'].includes(field));
+const isOfMembers = ({ name }) => !OTHER_TABS.test(foldName(name));
+const preferring = (isBetter, sheets) => (sheets.some(isBetter) ? sheets.filter(isBetter) : sheets);
+
+/** The sheets of a file that list people. Those of clients or former members, or with no addresses, start as left out. */
 export async function readSheets(bytes) {
-  const withHeadings = (await openFile(bytes)).flatMap(toSheet);
+  const withHeadings = (await openFile(bytes)).flatMap(sheetsOfTab);
   if (withHeadings.length === 0) throw refuseFile('noHeadings');
   const lists = withHeadings.filter(({ lines }) => lines.length > 0);
-  const sheets = lists.map((sheet) => ({ ...sheet, isUsed: hasAddresses(sheet) || !lists.some(hasAddresses) }));
+  const used = preferring(hasAddresses, preferring(isOfMembers, lists));
+  const sheets = lists.map((sheet) => ({ ...sheet, isUsed: used.includes(sheet) }));
   const count = listRows(sheets).length;
   if (count === 0) throw refuseFile('nobody');
   if (count > LIMITS.importRows) throw tooManyRows();

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { describe, test } from 'node:test';
 import * as fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
@@ -9,6 +10,9 @@ import { fieldOfHeading, nameFields } from '../../functions/shared/importing/col
 import { listRows, placeRows, readRow, suggestedTexts } from '../../functions/shared/importing/preview.js';
 import { inLanguage, LANGUAGE_CODES } from '../../functions/shared/language.js';
 import { sampleRoster } from '../support/sampleRoster.js';
+
+const requireOnServer = createRequire(new URL('../../functions/', import.meta.url));
+const writeWorkbook = requireOnServer('write-excel-file/node');
 
 const fixture = (name) => readFileSync(new URL(`../fixtures/rosters/${name}`, import.meta.url));
 const fileOf = (...lines) => Buffer.from(lines.join('\n'));
@@ -126,6 +130,11 @@ describe('reading a spreadsheet', () => {
         { Tel: '9,05010000101E+11', Bel: '6E+01' },
         { phone: '+905010000101', waistCm: 60 },
       ],
+      [{ 'Ölçüler (Bel-Göğüs-Basen)': '60-84-89' }, { chestCm: 84, waistCm: 60, hipsCm: 89 }],
+      [{ 'Kilo/Boy': '57/178' }, { heightCm: 178, weightKg: 57 }],
+      [{ 'İlçe/İl': 'Urla/İzmir' }, { address: { city: 'İzmir', district: 'Urla' } }],
+      [{ 'Telefon (anne)': '5010000102' }, { guardian: { name: '', phone: '+905010000102', email: null } }],
+      [{ 'Telefon (menajer)': '5010000102' }, {}],
       [{ Tel: '5,010,000,101' }, { phone: '+905010000101' }],
       [{ 'Shoe (US)': '8', 'Shoe (EU)': '39.0' }, { shoeSize: 39 }],
       [{ GSM: '905010000101', Beden: '-', Dövme: 'Yok' }, { phone: '+905010000101' }],
@@ -180,6 +189,44 @@ describe('reading a spreadsheet', () => {
     );
     const guardian = { name: 'Nur', phone: '+905010000101', email: null };
     assert.deepEqual(membersOf({ rows }), [{ fullName: 'Ece', waistCm: 61, hipsCm: 89, guardian }]);
+  });
+
+  test("a guardian's columns are known by the group above them", async () => {
+    const { rows } = await read('ÇOCUK;;VELİ BİLGİLERİ;', 'Ad Soyad;Boy;Ad Soyad;Telefon', 'Ada;122;Nur;5010000101');
+    const guardian = { name: 'Nur', phone: '+905010000101', email: null };
+    assert.deepEqual(membersOf({ rows }), [{ fullName: 'Ada', heightCm: 122, guardian }]);
+  });
+
+  test('each of the tables on one sheet is read by its own headings', async () => {
+    for (const count of [1, 40]) {
+      const women = ['Ad;Boy;Bel;Basen', ...Array(count).fill('Ece;178;60;90')];
+      assert.deepEqual(membersOf(await read(...women, 'ERKEKLER', 'Ad;Boy;Kilo;Bel;Ayak', 'Can;188;88;84;44')), [
+        ...Array(count).fill({ fullName: 'Ece', heightCm: 178, waistCm: 60, hipsCm: 90 }),
+        { fullName: 'Can', heightCm: 188, weightKg: 88, waistCm: 84, shoeSize: 44 },
+      ]);
+    }
+  });
+
+  test("a tab's name gives the gender, and leaves out clients and former members", async () => {
+    const tabs = {
+      BAYAN: 'Ece',
+      'Erkek modeller': 'Can',
+      'Kız-Erkek': 'Deniz',
+      K: 'Kaya',
+      Ayrılanlar: 'Naz',
+      Müşteriler: 'Nur',
+    };
+    const sheets = Object.entries(tabs).map(([sheet, name]) => ({
+      sheet,
+      data: [['No', 'Ad', 'Boy'], ['1', name, '178'], ['2']].map((cells) => cells.map((value) => ({ value }))),
+    }));
+    const members = membersOf(await readRosterFile(await writeWorkbook(sheets).toBuffer()));
+    assert.deepEqual(Object.fromEntries(members.map(({ fullName, gender }) => [fullName, gender])), {
+      Ece: 'female',
+      Can: 'male',
+      Deniz: undefined,
+      Kaya: undefined,
+    });
   });
 
   test('every sheet with people is read', async () => {

@@ -32,13 +32,12 @@ export function findDamage(field, text) {
 }
 
 /** `{ field: text }` for the parts of a joint cell. Any other cell, and one that cannot be parted, stays whole. */
-export function splitJointCell(column, text) {
-  const fields = JOINT_COLUMNS[column];
+export function splitJointCell(column, text, fields = JOINT_COLUMNS[column]) {
   if (!fields || findDamage(column, text)) return { [column]: text };
   const parts = JOINT_BREAKS.map((mark) => text.split(mark)).find(({ length }) => length === fields.length);
   if (parts) return Object.fromEntries(fields.map((field, place) => [field, parts[place]]));
   // A city or a waist makes sense alone. One or two girths of three could be any of them.
-  return { [fields.length === 2 ? fields[0] : column]: text };
+  return { [fields.length === 2 ? JOINT_COLUMNS[column][0] : column]: text };
 }
 
 /** The unit in a column's heading goes beside each bare number, so that the text is whole wherever it is shown. */
@@ -49,9 +48,9 @@ function withUnit(field, text, unit) {
 
 /** `{ field: text }` for the cells that say something. */
 export function textsOfRow(cells, columns) {
-  const entries = columns.flatMap(({ field, unit }, place) => {
+  const entries = columns.flatMap(({ field, unit, orders }, place) => {
     if (!field || isNothing(cells[place])) return [];
-    return Object.entries(splitJointCell(field, cells[place])).map(([part, text]) => [
+    return Object.entries(splitJointCell(field, cells[place], orders[field])).map(([part, text]) => [
       part,
       withUnit(part, text, unit),
     ]);

@@ -40,7 +40,9 @@ const unitOfWord = (word) => Object.keys(HEADING_UNITS).find((unit) => HEADING_U
 export const isUnit = (text) => wordsOf(text).every(unitOfWord);
 
 function listHeadings() {
-  const spelled = Object.entries(HEADINGS).flatMap(([field, list]) => spellingsOf(list).map((text) => [field, text]));
+  const spelled = (lists) =>
+    Object.entries(lists).flatMap(([field, list]) => spellingsOf(list).map((text) => [field, text]));
+  const byKey = (pairs) => new Map(pairs.map(([field, text]) => [keyOf(wordsOf(text)), field]));
   const social = Object.keys(PLATFORM_NAMES).flatMap((platform) =>
     spellingsOf(AFTER_PLATFORM).map((ending) => [platform, `${platform} ${ending}`]),
   );
@@ -49,36 +51,46 @@ function listHeadings() {
     ...Object.entries(nameFields()),
   ]);
   return {
-    fields: new Map([...spelled, ...social, ...own].map(([field, text]) => [keyOf(wordsOf(text)), field])),
+    fields: byKey([...spelled(HEADINGS), ...social, ...own]),
+    vague: byKey(spelled(VAGUE_HEADINGS)),
     fillers: new Set(wordsOf(FILLERS).map(stemOf)),
   };
 }
 
 let headings;
+const knownHeadings = () => (headings ??= listHeadings());
 
 function lookUp(text) {
-  const { fields, fillers } = (headings ??= listHeadings());
+  const { fields, fillers } = knownHeadings();
   const words = wordsOf(text);
   const withoutUnits = words.filter((word) => !unitOfWord(word) && !/\d/.test(word));
   const bare = withoutUnits.filter((word) => !fillers.has(stemOf(word)));
   return [words, withoutUnits, bare].map((some) => fields.get(keyOf(some))).find(Boolean);
 }
 
+/** The `joint` column whose `parts` a heading names, in whichever order: "Kilo/Boy". */
+function findJoint(heading) {
+  const parts = wordsOf(heading)
+    .map(lookUp)
+    .filter((field) => !(field in JOINT_COLUMNS));
+  const hasParts = (fields) => fields.length === parts.length && fields.every((field) => parts.includes(field));
+  return { joint: Object.keys(JOINT_COLUMNS).find((joint) => hasParts(JOINT_COLUMNS[joint])), parts };
+}
+
 function guessLoosely(heading) {
   const withoutAside = heading.replace(/[([][^)\]]*[)\]]/g, ' ');
   const apart = heading.replace(/([a-zçğıöşü])(?=[A-ZÇĞİÖŞÜ])/g, '$1 ');
-  const isVague = (field) => spellingsOf(VAGUE_HEADINGS[field]).map(foldName).includes(foldName(heading));
   // "Boy / Height" says one thing twice.
   const [first, ...others] = withoutAside.split(/[/|]| - /).map(lookUp);
   if (first && others.every((field) => field === first)) return first;
-  return lookUp(withoutAside) ?? lookUp(apart) ?? Object.keys(VAGUE_HEADINGS).find(isVague);
+  return lookUp(withoutAside) ?? lookUp(apart) ?? findJoint(heading).joint;
 }
 
 /** The field that a heading names, or null. */
 export function fieldOfHeading(heading) {
   if (!heading || heading.length > LONGEST_HEADING || /\S@\S/.test(heading) || NOT_THEIRS.test(foldName(heading)))
     return null;
-  return lookUp(heading) ?? guessLoosely(heading) ?? null;
+  return lookUp(heading) ?? knownHeadings().vague.get(keyOf(wordsOf(heading))) ?? guessLoosely(heading) ?? null;
 }
 
 function unitOfHeading(heading) {
@@ -90,13 +102,17 @@ function unitOfHeading(heading) {
 
 const doubtOf = ({ heading, unit }) => (unit ? 1 : 0) + (lookUp(heading) ? 0 : 2);
 
-/** Gives `[{ heading, field, unit }]`. Of several columns for one field, the plainest gets it. */
+/** Gives `[{ heading, field, unit, orders }]`. Of several columns for one field, the plainest gets it. */
 export function guessColumns(headingCells) {
-  const columns = headingCells.map((heading) => ({
-    heading,
-    field: fieldOfHeading(heading),
-    unit: unitOfHeading(heading),
-  }));
+  const columns = headingCells.map((heading) => {
+    const { joint, parts } = findJoint(heading);
+    return {
+      heading,
+      field: fieldOfHeading(heading),
+      unit: unitOfHeading(heading),
+      orders: joint ? { [joint]: parts } : {},
+    };
+  });
   return columns.map((column) => {
     const rivals = columns.filter(({ field }) => field === column.field);
     const [plainest] = column.field ? rivals.sort((one, other) => doubtOf(one) - doubtOf(other)) : [];

@@ -16,7 +16,7 @@ export function dateOrderOf({ columns, lines, isMonthFirst }) {
   return { ...found, isMonthFirst: isMonthFirst ?? found.isMonthFirst };
 }
 
-function isAboutNobody(texts, cells) {
+function isAboutNobody({ gender, ...texts }, cells) {
   const said = Object.values(texts);
   if (said.length === 0) return true;
   if (said.some((text) => text.includes('@'))) return false;

@@ -56,17 +56,30 @@ export const VAGUE_HEADINGS = {
   fullName: 'üye, model, manken, oyuncu, member',
   phone: 'iletişim, contact',
   size: 'üst beden',
+  guardianName: 'ad soyad anne, ad soyad baba',
+  guardianPhone: `anne tel, anne telefon, anne cep, anne gsm, tel anne, telefon anne, baba tel, baba telefon, baba cep,
+    baba gsm, tel baba, telefon baba`,
+  guardianEmail: `anne mail, anne e-mail, anne e-posta, mail anne, e-posta anne, baba mail, baba e-mail, baba e-posta,
+    mail baba, e-posta baba`,
 };
 
 /** In a folded heading, these mean that it is not the member's own detail. */
-export const NOT_THEIRS = /takipci|follower|acil|emergency/;
+export const NOT_THEIRS = /takipci|follower|acil|emergency|menajer|manager|referans/;
+
+/** What a workbook's tab, by its folded name, says of everyone on it. */
+export const GENDER_TABS = {
+  female: /\b((kadin|bayan|kiz)(lar)?|wom[ae]n|females?|girls)\b/,
+  male: /\b((erkek|bay)(l[ae]r)?|men|males?|boys)\b/,
+};
+export const OTHER_TABS =
+  /\b(ayril|eski\b|eskiler|pasif|arsiv|iptal|kara liste|musteri|firma|personel|former|inactive|archive|client|staff)/;
 
 /** What may follow a platform's name in its heading. */
 export const AFTER_PLATFORM = 'kullanıcı adı, adı, hesabı, kanalı, profili, handle, username, account, profile';
 
 /** Words that add nothing to a heading. */
 export const FILLERS = `no, numara, ölçü, çevre, uzunluğu, renk, rengi, adres, link, bağlantı, ve, veya, nedir, kaç,
-  lütfen, yazınız, giriniz, number, color, colour, address, url, circumference, and, or, your, what, the, please`;
+  bilgileri, lütfen, yazınız, giriniz, number, color, colour, address, url, circumference, and, or, your, what, the, please`;
 
 /** The units that a heading may name, folded. Those under `usual` are what a bare number means anyway. */
 export const HEADING_UNITS = {

@@ -16,7 +16,7 @@ import { recordId, requestId } from '../shared/fields.js';
 import { inLanguage, t } from '../shared/language.js';
 import { isInvitable, TEMPORARY_PASSWORD_HOURS } from '../shared/member.js';
 import { Refusal } from '../shared/refusal.js';
-import { endSessions, randomText, resetSignIn } from './credentials.js';
+import { endSessions, randomText, resetSignIn, unlessNoSignIn } from './credentials.js';
 import { acceptNewPassword } from './passwordChange.js';
 
 /** Longer than an action may run. */
@@ -73,10 +73,16 @@ function endInvitation(memberId, isSent) {
   });
 }
 
+/** They may have chosen one by a reset link, or by a change that was cut off, since the server last looked. */
+async function hasChosenPassword({ id, mustChangePassword }) {
+  const user = mustChangePassword && (await auth.getUser(id).catch(unlessNoSignIn));
+  return Boolean(user) && acceptNewPassword(user);
+}
+
 /** The password is made as the mail leaves, so the outbox never holds one and a long queue uses up none of its time. */
 export const invitation = {
   async compose(member, facts, now) {
-    if (member.invitation === 'queued' && member.status !== 'inactive') {
+    if (member.invitation === 'queued' && member.status !== 'inactive' && !(await hasChosenPassword(member))) {
       // Each attempt voids the last one's password, so a mailbox must not drop it as a second copy.
       return { to: [member.signInEmail], mailId: randomUUID(), ...(await issueTemporaryPassword(member, now)) };
     }
@@ -128,7 +134,7 @@ export const reissuePassword = {
 async function expirePassword({ id }) {
   const member = recordOf(await db.doc(`members/${id}`).get());
   if (!isWritable(member) || !member.mustChangePassword) return;
-  if (await acceptNewPassword(await auth.getUser(id))) return;
+  if (await hasChosenPassword(member)) return;
   await resetSignIn(member, randomText(40));
   await endSessions(id, {
     member: { invitation: member.invitation === 'sent' ? 'expired' : member.invitation },

@@ -2,7 +2,7 @@
 import * as z from 'zod';
 import { auth, db } from '../core/admin.js';
 import { attemptEach } from '../core/attemptEach.js';
-import { isWritable, recordOf } from '../core/records.js';
+import { isWritable, recordOf, requireMember } from '../core/records.js';
 import { updateMember } from '../core/updateMember.js';
 import { DAY_MS } from '../shared/days.js';
 import { t } from '../shared/language.js';
@@ -44,13 +44,28 @@ export const beginPasswordChange = {
   },
 };
 
+/**
+ * Gives whether the member still has a temporary password. Being signed in with it, they did get its mail, whatever
+ * the mail server answered, so no further attempt may void it.
+ */
+function noteTemporarySignIn(memberId) {
+  return db.runTransaction(async (transaction) => {
+    const { mustChangePassword, invitation } = await requireMember(memberId, transaction);
+    if (mustChangePassword && ['queued', 'failed'].includes(invitation)) {
+      updateMember(transaction, memberId, { invitation: 'sent' });
+    }
+    return mustChangePassword;
+  });
+}
+
+/** The app also calls this at each sign-in. */
 export const finishPasswordChange = {
   schema: z.object({}),
   openDuringForcedChange: true,
   async run({ caller }) {
     await acceptNewPassword(await auth.getUser(caller.id));
     // Read again, since another call or the sweep may have been the one to accept it.
-    if (caller.mustChangePassword && (await db.doc(`members/${caller.id}`).get()).get('mustChangePassword')) {
+    if (caller.mustChangePassword && (await noteTemporarySignIn(caller.id))) {
       throw new Refusal(t('accounts.refusal.unchanged'), { reason: 'unchanged' });
     }
   },

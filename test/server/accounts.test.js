@@ -3,8 +3,9 @@ import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, test } from 'node:test';
 import { promisify } from 'node:util';
-import { runSweep, staffActions } from '../../functions/areas.js';
+import { retryMail, runSweep, staffActions } from '../../functions/areas.js';
 import { routeActions } from '../../functions/core/router.js';
+import { queueMail } from '../../functions/mail/outbox.js';
 import { HOUR_MS } from '../../functions/shared/days.js';
 import { findSessionEnding } from '../../functions/shared/member.js';
 import migrationSteps from '../../scripts/migration/accounts.js';
@@ -303,6 +304,37 @@ describe('accounts', () => {
     assert.equal(await invitationOf(first), 'expired');
     await actAs(staff, 'inviteMembers', { memberIds: [first.id] });
     await eventually(() => signInAsInvited(first.signInEmail));
+  });
+
+  test('a waiting invitation voids neither a password that has been used nor one that the member chose', async () => {
+    const invited = await invite();
+    async function retryAfter(meanwhile) {
+      const batch = db.batch().update(db.doc(`members/${invited.id}`), { invitation: 'queued' });
+      queueMail(batch, { key: 'invitation', letter: 'invitation', memberIds: [invited.id], now: hoursOn(1) });
+      await batch.commit();
+      const outcome = await meanwhile();
+      await eventually(async () => {
+        await retryMail(hoursOn(2));
+        assert.deepEqual(await readAll('outbox'), []);
+      });
+      return outcome;
+    }
+    await retryAfter(async () => assert.rejects(finish(await idTokenOf(invited)), /Choose a new password first/));
+    assert.ok(await idTokenOf(invited));
+    assert.equal(await invitationOf(invited), 'sent');
+
+    assert.ok(await idTokenOf(await retryAfter(() => resetByLink(invited))));
+    assert.equal(await invitationOf(invited), null);
+    assert.equal((await mailTo(ACCOUNT.email)).length, 1);
+  });
+
+  test('a temporary password of format 1 stays temporary through a restore, though a link once verified the address', async () => {
+    const invited = await invite();
+    await db.doc(`members/${invited.id}`).update({ invitation: null });
+    await auth.updateUser(invited.id, { emailVerified: true });
+    await auth.revokeRefreshTokens(invited.id);
+    for (const step of migrationSteps) await step(new Date());
+    await assert.rejects(finish(await idTokenOf(invited)), /Choose a new password first/);
   });
 
   test('someone not yet invited can be readdressed, deactivated and reactivated, and hears of none of it', async () => {

@@ -250,7 +250,10 @@ export default {
       en: 'Your first attempt created this account, without these last edits. Find it in the member list.',
       tr: 'Hesap ilk denemenizde oluşturulmuş, ancak son değişiklikleriniz kaydedilmedi. Hesabı üye listesinde bulabilirsiniz.',
     },
-    unchanged: { en: 'Choose a new password first.', tr: 'Önce yeni bir şifre belirleyin.' },
+    unchanged: {
+      en: 'Choose a new password first. If you just did, update Kulis and sign in with that password.',
+      tr: 'Önce yeni bir şifre belirleyin. Az önce belirlediyseniz uygulamayı güncelleyip o şifreyle giriş yapın.',
+    },
     ownPassword: { en: 'Change your own password in Settings.', tr: 'Kendi şifrenizi Ayarlar bölümünden değiştirin.' },
     reactivateFirst: { en: 'Reactivate this account first.', tr: 'Önce hesabı yeniden açın.' },
   },

@@ -7,7 +7,7 @@ import { isWritable, recordOf, recordsOf } from '../core/records.js';
 import { refreshRosterIndex } from '../roster/rosterIndex.js';
 import { MINUTE_MS } from '../shared/days.js';
 import { openRegister } from '../shared/importing/register.js';
-import { MEASUREMENTS } from '../shared/measurements/catalogue.js';
+import { KEY_MEASUREMENTS, MEASUREMENTS } from '../shared/measurements/catalogue.js';
 import { mayHold } from '../shared/measurements/wearer.js';
 import { buildProfileUpdate } from '../shared/profile.js';
 import { findChanges } from './fillIn.js';
@@ -42,7 +42,12 @@ function fillInMember(transaction, member, person, { overwrites }) {
   const changes = withoutForbiddenSizes(news, { ...member, ...news });
   if (Object.keys(changes).length === 0) return 'unchanged';
   const update = buildProfileUpdate(changes, { by: 'staff', serverTime: FieldValue.serverTimestamp() });
-  transaction.update(db.doc(`members/${member.id}`), update);
+  // A sheet's sizes are of unknown age, so they must not take over the date on which others were confirmed.
+  const unconfirmed = KEY_MEASUREMENTS.some((field) => field in changes) && {
+    measuredAt: FieldValue.delete(),
+    confirmedBy: FieldValue.delete(),
+  };
+  transaction.update(db.doc(`members/${member.id}`), { ...update, ...unconfirmed });
   return 'updated';
 }
 

@@ -94,6 +94,16 @@ describe('importing members', () => {
     assert.deepEqual(await sizesNow(), [172, '36', null]);
   });
 
+  test("a key size from the file does not inherit the member's confirmation", async () => {
+    const [{ id }] = await addMembers([{ ...ECE, heightCm: 170, measuredAt: new Date(), confirmedBy: 'member' }]);
+    const isConfirmedAfter = async (sizes) => {
+      await importPeople([{ ...ECE, ...sizes }], { overwrites: true });
+      return Boolean((await readRecord(`members/${id}`)).measuredAt);
+    };
+    assert.equal(await isConfirmedAfter({ heightCm: 170, headCm: 55 }), true);
+    assert.equal(await isConfirmedAfter({ heightCm: 172 }), false);
+  });
+
   test('after a crash, two runs at once finish the import with no second account', async (context) => {
     const people = await peopleIn(sampleRoster(300));
     const { id } = await withoutTriggers(() => actAs(staff, 'startImport', { people }));

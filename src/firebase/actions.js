@@ -3,9 +3,10 @@ import { currentLanguage } from '../../functions/shared/language.js';
 import { Refusal } from '../../functions/shared/refusal.js';
 import { firebase } from './client';
 
-const callerOf = (callable) => async (action, input) => {
+const callerOf = (callable) => async (action, input, options) => {
   try {
-    return (await httpsCallable(firebase.functions, callable)({ action, input, language: currentLanguage() })).data;
+    return (await httpsCallable(firebase.functions, callable, options)({ action, input, language: currentLanguage() }))
+      .data;
   } catch (error) {
     throw error.details?.reason ? new Refusal(error.details.message, error.details) : error;
   }

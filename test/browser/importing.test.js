@@ -84,6 +84,19 @@ test('staff are told what is wrong with a file, and change how its columns and d
   expect(await findMember('Ece Örnek')).toMatchObject({ birthDate: '2001-03-02', heightCm: 175 });
 });
 
+test('the longest list is previewed, and its last row mended', async ({ openPhone }) => {
+  test.slow();
+  const desk = await openPhone(await addStaff());
+  await desk.visit('/import');
+  await chooseFile(desk, 'Choose a file', csv(sampleRoster(4999, ['5000;Ada;Örnek;ada@example.com;9,0501E+11'])));
+  await desk.button('Import 4,999 people').waitFor({ timeout: 0 });
+  await desk.tap(/^Ada Örnek/);
+  await desk.fill({ Phone: '0501 234 56 78' });
+  await desk.answer('Done');
+  await desk.sees('New (5,000)');
+  await expect(desk.button('Import 5,000 people')).toBeEnabled();
+});
+
 test('staff invite again everyone whose password ran out', async ({ openPhone }) => {
   const late = await addMembers(['expired', 'failed'].map((invitation) => ({ mustChangePassword: true, invitation })));
   const desk = await openPhone(await addStaff());

@@ -11,10 +11,15 @@ import { LIMITS } from '../../../functions/shared/limits.js';
 import { shareServerFile } from '../../../src/device/share';
 import { pickSpreadsheet } from '../../../src/device/spreadsheetPicker';
 import { describeFailure } from '../../../src/firebase/failures';
-import { lastImportSource, makeImportTemplate, openImportFile } from '../../../src/firebase/imports';
+import {
+  lastImportSource,
+  makeImportTemplate,
+  openImportFile,
+  UPLOAD_PATIENCE_MS,
+} from '../../../src/firebase/imports';
 import { useLive } from '../../../src/hooks/useLive';
 import { useSubmit } from '../../../src/hooks/useSubmit';
-import { ImportPreview, UPLOAD_PATIENCE_MS } from './ImportPreview';
+import { ImportPreview } from './ImportPreview';
 import { ImportProgress } from './ImportProgress';
 
 export function ImportMembersScreen() {

@@ -7,9 +7,8 @@ import { Spinner } from '../../../components/Loaded';
 import { Page } from '../../../components/Page';
 import { CheckRow } from '../../../components/Row';
 import { Chips } from '../../../components/Segments';
-import { MINUTE_MS } from '../../../functions/shared/days.js';
 import { AGENCY_LANGUAGE, t } from '../../../functions/shared/language.js';
-import { startImport } from '../../../src/firebase/imports';
+import { startImport, UPLOAD_PATIENCE_MS } from '../../../src/firebase/imports';
 import { useLeaveGuard } from '../../../src/hooks/useLeaveGuard';
 import { useSubmit } from '../../../src/hooks/useSubmit';
 import { ColumnsSheet, ColumnsSummary } from './Columns';
@@ -17,7 +16,6 @@ import { MendSheet } from './MendSheet';
 import { PreviewRow, ProblemTools } from './PreviewRows';
 import { usePreview } from './usePreview';
 
-export const UPLOAD_PATIENCE_MS = MINUTE_MS;
 const STANDINGS = ['problem', 'new', 'known', 'leftOut'];
 
 export function ImportPreview({ file, onClose }) {

@@ -8,8 +8,8 @@ import { GENDERS } from '../shared/member.js';
 import { labelsFor, WORK_LISTS } from '../shared/talents.js';
 
 function measurementColumn(field, today) {
-  const { label, shortLabel, options } = MEASUREMENTS[field];
-  const valueOf = (member) => (options ? showMeasurement(field, member[field]) : member[field]);
+  const { label, shortLabel } = MEASUREMENTS[field];
+  const valueOf = (member) => (hasUnits(field) ? member[field] : showMeasurement(field, member[field]));
   return [
     hasUnits(field) ? `${shortLabel} (cm)` : label,
     (member) => (mayHold(member, field, today) ? valueOf(member) : null),
@@ -21,7 +21,7 @@ const listColumn = ([field, labels]) => [
   (member) => labelsFor(labels, member[field]).join(', '),
 ];
 
-/** A row of headings and one for each member. What is stored as text, as clothing sizes and phones are, stays text. */
+/** A row of headings and one for each member. Ages and lengths are numbers; sizes, phones and the rest are text. */
 export function tabulateMembers(members, today) {
   const shared = MEASUREMENT_FIELDS.filter((field) => !MEASUREMENTS[field].isDiscreet);
   const columns = [

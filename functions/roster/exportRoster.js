@@ -9,15 +9,21 @@ import { tidyLine } from '../shared/text.js';
 import { tabulateMembers } from './exportColumns.js';
 
 const WIDEST_COLUMN = 40;
+// eslint-disable-next-line no-restricted-syntax -- the name of a font
+const TYPEFACE = { fontFamily: 'Arial', fontSize: 10 };
 
 function toCsvCell(value) {
-  if (typeof value === 'number') return String(value).replace('.', ',');
+  if (/^\d{1,3}(\.\d+)?$/.test(value)) return String(value).replace('.', ',');
   const text = tidyLine(value);
   // Excel would turn +90… into 9,05E+11 and 10/12 into a date. Only digits and separators get into this formula.
   if (/^[+\d][\d /.:-]{2,30}$/.test(text)) return `="${text}"`;
   // An Excel set to English parts cells at commas, so no formula may start after one either.
   return text.replace(/^(?=[=+\-@])/, "'").replace(/,(?=["=+\-@])/g, ', ');
 }
+
+// A number set right would run into the next column's text. The text format keeps 10/12 a size when it is edited.
+const toSheetCell = (value) =>
+  typeof value === 'number' ? { value, type: Number, align: 'left' } : { value, type: String, format: '@' };
 
 // The writers load when asked for, so that no other action waits for them.
 export const FORMATS = {
@@ -35,14 +41,15 @@ export const FORMATS = {
     async write(table) {
       const { default: writeExcelFile } = await import('write-excel-file/node');
       const [headings, ...rows] = table;
-      // The text format keeps 10/12 a size when someone edits its cell.
-      const toCell = (value) => (typeof value === 'number' ? value : { value, type: String, format: '@' });
-      const cells = [headings.map((value) => ({ value, fontWeight: 'bold' })), ...rows.map((row) => row.map(toCell))];
+      const cells = [
+        headings.map((value) => ({ value, fontWeight: 'bold' })),
+        ...rows.map((row) => row.map(toSheetCell)),
+      ];
       const columns = headings.map((_, place) => ({
         width: Math.min(WIDEST_COLUMN, 3 + Math.max(...table.map((row) => String(row[place]).length))),
       }));
       const layout = { sheet: t('roster.title'), columns, stickyRowsCount: 1, stickyColumnsCount: 1 };
-      return writeExcelFile(cells, layout).toBuffer();
+      return writeExcelFile(cells, layout, TYPEFACE).toBuffer();
     },
   },
 };

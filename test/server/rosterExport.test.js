@@ -66,6 +66,7 @@ test('the workbook is in the reader’s language, with phones and sizes as text 
     pick(ipek, ['Ad soyad', 'Cinsiyet', 'Yaş', 'Bel (cm)', 'Beden', 'Yetenekler', 'Son ölçü kontrolü', 'Telefon']),
     ['İpek Işık', 'Kadın', 24, 60.5, '36', 'Dans', '2026-12-31', '+905012345678'],
   );
+  assert.equal(ipek['Ayakkabı numarası'], '38,5');
   assert.deepEqual(pick(formula, ['Ad soyad', 'Beden']), ['=1+1', '10/12']);
   assert.doesNotMatch(JSON.stringify([headings, cells]), /kilo|57\.3|70A/i);
 });

@@ -67,7 +67,7 @@ const isTransparent = (token) => token.filler || token.colon || token.between ||
 
 function stanceOnSide(clause, start, step) {
   const [negation, wish, doubt] = step < 0 ? ['not', 'wish', 'doubt'] : ['notAfter', 'wishAfter', 'doubtAfter'];
-  let isBeside = true;
+  let [isBeside, isListed] = [true, false];
   for (let place = start; clause[place]; place += step) {
     const [token, beyond] = [clause[place], clause[place + step]];
     if (token.indifferent) return step > 0 ? 'unclear' : null;
@@ -80,11 +80,14 @@ function stanceOnSide(clause, start, step) {
     if (token.link && token.link !== 'dash' && beyond?.feature) {
       isBeside &&= token.link !== 'and';
       place += step;
-    } else if (step < 0 && token.isWord && token.link && beyond && isOtherSubject(beyond) && !beyond.amount) {
-      // "Avoid dark hair and anyone under 25".
-      return phraseAround(clause, place).some((other) => other.not && other.end <= token.start) ? 'doubted' : null;
-    } else if (isOtherSubject(token)) break;
-    else isBeside &&= Boolean(isTransparent(token) || token.link === 'dash');
+    } else if (isOtherSubject(token)) {
+      // One "no" can serve a whole list: "nobody under 176 or over 30", "170 altı ve 30 yaş üstü başvurmasın".
+      const isRefusing = (other) => other[negation] && (other.start - token.start) * step > 0;
+      return isListed && phraseAround(clause, place).some(isRefusing) ? 'doubted' : null;
+    } else {
+      isBeside &&= Boolean(isTransparent(token) || token.link === 'dash');
+      isListed ||= token.link === 'or' || token.link === 'and';
+    }
   }
   return null;
 }

@@ -98,7 +98,8 @@ export function readJobDays(clause, { today }) {
     if (!day) return [];
     const phrase = phraseAround(clause, place);
     const isWanted = ['wanted', 'wished'].includes(stanceOn(clause, place, place));
-    if (!isWanted || day.from < today || phrase.some(({ deadline }) => deadline)) return [];
+    // Today's date is when the mail or message was sent.
+    if (!isWanted || day.from < today || day.to === today || phrase.some(({ deadline }) => deadline)) return [];
     const rank = (day.isRelative ? 0 : 2) + (phrase.some(({ job }) => job) ? 1 : 0);
     return [
       {

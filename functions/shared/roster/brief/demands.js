@@ -75,6 +75,9 @@ function joinOverlaps(spans) {
     }, []);
 }
 
+/** Then one of the two is about somebody else. */
+const isChildOfAdultHeight = ({ age, heightCm }) => (age?.max ?? Infinity) <= 10 && heightCm?.min >= 155;
+
 /** One person's demands as `{ filters, marks }`. Where they disagree, that filter is left out. */
 export function settleDemands(demands) {
   const filters = {};
@@ -89,5 +92,7 @@ export function settleDemands(demands) {
     filters[name] = value;
     marks.push(...settled.used);
   }
+  if (isChildOfAdultHeight(filters))
+    return settleDemands(demands.filter(({ name }) => name !== 'age' && name !== 'heightCm'));
   return { filters, marks: joinOverlaps(marks) };
 }

@@ -2,6 +2,7 @@ import { findExtent, hasUnreadBound } from './bounds.js';
 import { fieldNamedBy, spanOfDemand, stanceOn } from './clauses.js';
 import { pairAmounts } from './labels.js';
 import { BRIEF_SCALES, GIRTH_FILTERS, isMeasure } from './scales.js';
+import { skip } from './tokens.js';
 import { guessField, inheritField } from './unlabelled.js';
 
 const OPPOSITES = { over: 'most', under: 'least' };
@@ -26,6 +27,15 @@ function girthDemandsOf(clause, measure, style) {
   return girths.length === GIRTH_FILTERS.length ? girths : [];
 }
 
+/** In "nobody under 176, over 30" and "170 altı, 30 yaş üstü başvurmasın", the one refusal may be meant for both. */
+function mayShareRefusal(clause, { bound, stance, first, last }, neighbours) {
+  const isRefusedFromOutside = (other) =>
+    other?.stance === 'refused' && !clause.slice(other.first, other.last).some(({ not }) => not);
+  const isCommaAway = (other) =>
+    (other.last === first - 2 && clause[first - 1].isComma) || (other.first === last + 2 && clause[last + 1].isComma);
+  return stance === 'wanted' && bound in OPPOSITES && neighbours.filter(isRefusedFromOutside).some(isCommaAway);
+}
+
 /** The demands for an age, a length or a size. */
 export function readMeasures(clause, style) {
   const pairs = pairAmounts(clause, style);
@@ -41,10 +51,15 @@ export function readMeasures(clause, style) {
   }, []);
 
   return measures.flatMap((measure, place) => {
-    const name = measure.name ?? inheritField(clause, measure, [measures[place - 1], measures[place + 1]], context);
+    const neighbours = [measures[place - 1], measures[place + 1]];
+    if (mayShareRefusal(clause, measure, neighbours)) return [];
+    const name = measure.name ?? inheritField(clause, measure, neighbours, context);
     if (name === 'girths') return girthDemandsOf(clause, measure, style);
     const isLone = !measure.bound && measure.amount.numbers.length === 1;
-    if (isLone && hasUnreadBound(clause, measure, taken)) return [];
+    // "Our brand is 30 years old".
+    const isAnothersAge =
+      name === 'age' && clause[skip(clause, measure.first - 1, -1, ({ filler }) => filler)]?.bystander;
+    if (isLone && (isAnothersAge || hasUnreadBound(clause, measure, taken))) return [];
     return isMeasure(name) ? demandOf(clause, { ...measure, name }, style) : [];
   });
 }

@@ -127,6 +127,7 @@ export const BRIEF_SCALES = {
   braSize,
   garment: { takes: ({ numbers, labels, unit }) => labels || (unit !== 'years' && isWithin(numbers, 0, 70)) },
   weight: { takes: ({ numbers, unit }) => !unit && isWithin(numbers, 8, 400) },
+  kilos: { takes: ({ numbers, unit }) => !unit && isWithin(numbers, 8, 149) },
   otherLength: { takes: ({ unit, numbers }) => unit !== 'years' && unit !== 'ft' && numbers.length > 0 },
   other: { takes: (amount) => !amount.labels && (!hasLengthUnit(amount) || amount.isUnitGuessed) },
 };

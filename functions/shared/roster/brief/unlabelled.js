@@ -1,4 +1,4 @@
-import { fieldNamedBy, isSomeone } from './clauses.js';
+import { fieldNamedBy, isSomeone, phraseAround } from './clauses.js';
 import { BRIEF_SCALES, isMeasure } from './scales.js';
 import { skip } from './tokens.js';
 
@@ -23,15 +23,19 @@ function guessHeight({ numbers, unit, isUnitGuessed }, bound, { hasChild, isCalm
   return !unit && isUsual && isCalmAfter && (isCalmBefore || (hasSomeone && (Boolean(bound) || min < max)));
 }
 
-function guessAge({ numbers, unit, isRange }, bound, { isCalmBefore, isCalmAfter, subject, isBeforeSomeone }) {
+function guessAge({ numbers, unit, isRange }, bound, context) {
+  const { isCalmBefore, isCalmAfter, subject, isBeforeSomeone, standsAlone, runsOn } = context;
   const [min, max] = [numbers[0], numbers.at(-1)];
   if (!isCalmAfter) return false;
   if (unit === 'decade') return subject && max <= 60;
+  // "20 years on the ward" is no age.
+  if (unit === 'years' && min === max && !subject && runsOn) return false;
   if (unit === 'years') return min >= 16 ? isCalmBefore : subject?.child && !bound;
   if (unit) return false;
   if (min === max && /^(least|over|under)$/.test(bound) && (min === 18 || min === 21)) return isCalmBefore;
-  // Otherwise it could be a head count, a clothing size or a shoe.
-  if (!subject || isBeforeSomeone || max > 80) return false;
+  // Otherwise it could be a head count, a clothing size, a shoe or a weight.
+  const isUsual = min >= 18 && min <= 40 && (min === max || max - min >= (min < 35 ? 5 : 10));
+  if (!(subject || (standsAlone && isUsual)) || isBeforeSomeone || max > 80) return false;
   if (min < 17) return isRange && subject.child && (subject.gender !== 'female' || (min % 2) + (max % 2) > 0);
   if (min === max) return /^(least|over|most|under)$/.test(bound) && (min <= 30 || min % 5 === 0);
   return isRange && (min < 32 ? max - min >= 3 : min % 5 === 0 && max % 5 === 0);
@@ -55,6 +59,14 @@ const isHarmlessAfter = (clause, last, usedLabels) => {
   );
 };
 
+/** Whether an amount has a phrase to itself in a list that describes someone: "women, 175+, 20-28". */
+function isAmongTraits(clause, first, last) {
+  if (!clause.some(isSomeone) || clause.some((token) => token.month || fieldNamedBy(token) === 'other')) return false;
+  const own = clause.slice(first, last + 1);
+  const saysSomething = (token) => token.isWord || token.amount || token.day || fieldNamedBy(token);
+  return phraseAround(clause, first).every((token) => own.includes(token) || !saysSomething(token));
+}
+
 /** The filter that an amount with no label can only be for, if there is one: "women 175-180", "18+", "UK 8-10". */
 export function guessField(clause, { amount, bound, first, last }, { usedLabels, hasChild }) {
   if (amount.isGirths) return 'girths';
@@ -68,6 +80,8 @@ export function guessField(clause, { amount, bound, first, last }, { usedLabels,
     isCalmBefore: isHarmless(clause, before, usedLabels),
     isCalmAfter: isHarmlessAfter(clause, last, usedLabels),
     subject: subject && (isSomeone(subject) || subject.everyone) && subject,
+    standsAlone: isAmongTraits(clause, first, last),
+    runsOn: clause[last + 1]?.filler,
     isBeforeSomeone: clause[last + 1] && isSomeone(clause[skip(clause, last + 1, 1, ({ between }) => between)] ?? {}),
   };
   const couldBeShoe = clause.some(({ label }, place) => label === 'shoeSize' && !usedLabels.has(place));

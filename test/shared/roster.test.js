@@ -3,6 +3,7 @@ import { describe, test } from 'node:test';
 import { assert as holds, array, constantFrom, property } from 'fast-check';
 import { inLanguage } from '../../functions/shared/language.js';
 import { sortKeyOf } from '../../functions/shared/names.js';
+import { rosterEntryOf } from '../../functions/shared/roster/entries.js';
 import {
   describeRosterFilters,
   readRosterFilters,
@@ -120,6 +121,11 @@ describe('searching', () => {
     assert.ok(finds({ talents: 'actor,host', spokenLanguages: 'english', skills: 'riding' }, member));
     for (const typed of [{ talents: 'host' }, { spokenLanguages: 'english,german' }, { skills: 'riding,yoga' }])
       assert.equal(placeOf(typed, member), null);
+  });
+
+  test('a showreel can be asked for', () => {
+    assert.ok(finds({ showreel: 'given' }, rosterEntryOf({ showreelUrl: 'https://vimeo.com/123' })));
+    assert.ok(!finds({ showreel: 'given' }, { showreelUrl: null }));
   });
 
   test('names and cities are found without Turkish letters', () => {

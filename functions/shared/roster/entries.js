@@ -10,7 +10,7 @@ export const STAMP_LEAD_MS = MINUTE_MS;
 /** What staff's lists show and filter by, beside the few that `rosterEntryOf` names. Each costs bytes at every start. */
 export const ENTRY_FIELDS = [
   ...['id', 'fullName', 'sortKey', 'referenceCode', 'role', 'status', 'mustChangePassword', 'invitation'],
-  ...['gender', 'birthDate', 'talents', 'spokenLanguages', 'skills', 'sizeChart', 'measuredAt'],
+  ...['gender', 'birthDate', 'talents', 'spokenLanguages', 'skills', 'showreelUrl', 'sizeChart', 'measuredAt'],
   ...LISTED_FIELDS,
 ];
 

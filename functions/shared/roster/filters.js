@@ -1,11 +1,13 @@
 import * as z from 'zod';
 import { optionalInput, optionalLine } from '../fields.js';
 import { FRESHNESS_STATES, freshnessOf } from '../freshness.js';
-import { saying } from '../language.js';
+import { labelsOf, saying } from '../language.js';
 import { LISTED_FIELDS } from '../measurements/catalogue.js';
 import { ACCOUNT_KINDS, accountKindOf, GENDERS } from '../member.js';
 import { SKILLS, SPOKEN_LANGUAGES, TALENTS } from '../talents.js';
 import { ageFilter, choiceFilter, cityFilter, freeFilter, listFilter, measurementFilter } from './filterKinds.js';
+
+const SHOWREEL = labelsOf('roster.showreel', ['given']);
 
 const FILTERS = {
   gender: choiceFilter(saying('roster.filter.gender'), GENDERS, ({ gender }) => gender),
@@ -14,6 +16,7 @@ const FILTERS = {
   ...Object.fromEntries(LISTED_FIELDS.map((field) => [field, measurementFilter(field)])),
   spokenLanguages: listFilter('spokenLanguages', SPOKEN_LANGUAGES, { needsAll: true }),
   skills: listFilter('skills', SKILLS, { needsAll: true }),
+  showreel: choiceFilter(saying('profile.showreel'), SHOWREEL, ({ showreelUrl }) => showreelUrl && 'given'),
   city: cityFilter,
   freeOn: freeFilter,
   freshness: choiceFilter(saying('roster.filter.freshness'), FRESHNESS_STATES, (member, { now }) =>

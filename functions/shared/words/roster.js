@@ -59,6 +59,7 @@ export default {
     freshness: { en: 'Sizes', tr: 'Ölçüler' },
     account: { en: 'Only these accounts', tr: 'Hesap durumu' },
   },
+  showreel: { given: { en: 'Has a showreel', tr: 'Tanıtım videosu olanlar' } },
   chip: {
     measurement: { en: '{{label}} {{value}}', tr: '{{label}} {{value}}' },
     color: { en: '{{label}} {{value}}', tr: '{{label}}: {{value}}' },

@@ -25,7 +25,7 @@ import { useFilterClock } from './useRosterSearch';
 
 const NAMES = Object.keys(ROSTER_FILTERS);
 const USUAL = ['gender', 'heightCm', 'age', 'size', 'shoeSize', 'city', 'freeOn', 'hairColor', 'eyeColor'];
-const WORK = ['talents', 'spokenLanguages', 'skills'];
+const WORK = ['talents', 'spokenLanguages', 'skills', 'showreel'];
 const UPKEEP = ['freshness', 'account'];
 const WARDROBE = NAMES.filter((name) => ![...USUAL, ...WORK, ...UPKEEP].includes(name));
 

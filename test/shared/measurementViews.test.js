@@ -74,6 +74,14 @@ test('a client sees sizes, age and pictures, and nothing private', () => {
   assert.ok(SHARED_MEASUREMENTS.every((field) => !MEASUREMENTS[field].isDiscreet));
 });
 
+test('a client is told when a size is on no chart', () => {
+  const besideOf = (field) => (size) =>
+    clientViewOf({ gender: 'female', [field]: size }, '2027-03-01').sizes[field].beside;
+  const note = 'not on the Turkish/EU chart';
+  assert.deepEqual(['4', '446', 'M', '8Y'].map(besideOf('size')), [note, note, '', '']);
+  assert.equal(besideOf('braSize')('32B'), note);
+});
+
 test('a minor is never asked a bra size, and a child no jeans or suit size', () => {
   const askedAt = (age, fields) => {
     const member = { gender: 'female', birthDate: `${new Date().getUTCFullYear() - age}-01-01`, ...fields };

@@ -19,7 +19,7 @@ function chartsFor(field, member) {
   return field === 'suitSize' ? ['men'] : ADULT_CHARTS;
 }
 
-function isOnChart(field, label, member) {
+export function isOnChart(field, label, member) {
   const mayBeChild =
     field !== 'braSize' && (!member.birthDate || isMeasuredAsChild(member) || sizeChartOf(member) === 'children');
   if (isAgeSize(label)) return mayBeChild;

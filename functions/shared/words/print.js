@@ -51,6 +51,7 @@ export default {
     },
     confirmed: { en: 'Sizes confirmed {{day}}.', tr: 'Son ölçü kontrolü: {{day}}.' },
     polaroids: { en: 'Polaroids taken {{days}}.', tr: 'Polaroid tarihi: {{days}}.' },
+    offChart: { en: 'not on the Turkish/EU chart', tr: 'TR/EU tablosunda yok' },
     sizeSystem: {
       en: 'Sizes are Turkish/EU; equivalents vary by brand.',
       tr: 'Bedenler TR/EU ölçüsündedir; karşılıkları markaya göre değişir.',

@@ -1,10 +1,12 @@
 import { fieldOfHeading, isUnit } from '../shared/importing/columns.js';
+import { foldName } from '../shared/names.js';
 
 /** Lines that say something, counted from the top. */
 export const HEADING_WITHIN_LINES = 30;
 const FEWEST_HEADINGS = 2;
 
-const fieldsIn = (cells) => new Set(cells.map(fieldOfHeading).filter(Boolean));
+// A lone X is more often a tick than the platform.
+const fieldsIn = (cells) => new Set(cells.map((cell) => cell.length > 1 && fieldOfHeading(cell)).filter(Boolean));
 export const countHeadings = (cells) => fieldsIn(cells).size;
 
 /** Under a group's heading such as "Veli", the first column's own heading is only half of its name. */
@@ -30,15 +32,29 @@ function withUnits(headings, below) {
 const hasAddress = ({ cells }) => cells.some((cell) => /\S@\S+\./.test(cell));
 const hasNumber = ({ cells }) => cells.some((cell) => /^\d\P{L}*$/u.test(cell));
 
+/** For each line, the fields that it would head. The `best` is the line near the top that names the most. */
+function listFields(lines) {
+  const counts = lines.slice(0, HEADING_WITHIN_LINES).map((line) => (hasAddress(line) ? 0 : countHeadings(line.cells)));
+  const best = counts.indexOf(Math.max(...counts));
+  const known = new Set(lines[best]?.cells.filter(fieldOfHeading).map(foldName));
+  // Looking up every cell of a long list would take many seconds.
+  const mayHead = (line, place) =>
+    !hasAddress(line) &&
+    !hasNumber(line) &&
+    (place < HEADING_WITHIN_LINES || line.cells.some((cell) => known.has(foldName(cell))));
+  return {
+    best,
+    fields: lines.map((line, place) => fieldsIn(place === best || mayHead(line, place) ? line.cells : [])),
+  };
+}
+
 /** `[first, last]` for each run of one or two lines that are headings. */
 function findHeadingLines(lines) {
-  // Looking up every cell of a long list would take seconds.
-  const isPassedOver = (line, place) => hasAddress(line) || (place >= HEADING_WITHIN_LINES && hasNumber(line));
-  const fields = lines.map((line, place) => fieldsIn(isPassedOver(line, place) ? [] : line.cells));
-  const most = Math.max(0, ...fields.slice(0, HEADING_WITHIN_LINES).map(({ size }) => size));
+  const { best, fields } = listFields(lines);
+  const most = fields[best]?.size ?? 0;
   if (most < FEWEST_HEADINGS) return [];
 
-  // A person's line may hold two words that are also headings, such as "model" and "x", but it holds a name too.
+  // A person's line may hold two words that are also headings, such as "model" and "Instagram", but it holds a name too.
   const fewestFor = ({ cells }) => FEWEST_HEADINGS + (cells.filter(Boolean).length > FEWEST_HEADINGS ? 1 : 0);
   const startsTable = (found, line) => found.size >= most || (found.has('fullName') && found.size >= fewestFor(line));
   const namesGroups = (place) =>
@@ -59,13 +75,14 @@ function findHeadingLines(lines) {
  * printing repeats the same ones on each page, and is one table.
  */
 export function findTables(lines) {
-  const tables = new Map();
+  const tables = [];
+  const keyOf = (cells) => foldName(cells.join('|')).replace(/\|+$/, '');
   findHeadingLines(lines).forEach(([first, last], order, runs) => {
     const cells = first === last ? lines[first].cells : joinHeadings(lines[first].cells, lines[last].cells);
     const { headings, below } = withUnits(cells, lines.slice(last + 1, runs[order + 1]?.[0]));
-    const key = headings.join('\t').trimEnd();
-    if (tables.has(key)) tables.get(key).below.push(...below);
-    else tables.set(key, { headings, below });
+    const continued = tables.findLast(({ keys }) => keys.includes(keyOf(headings)));
+    if (continued) continued.below.push(...below);
+    else tables.push({ headings, below, keys: [cells, headings].map(keyOf) });
   });
-  return [...tables.values()];
+  return tables;
 }

@@ -207,6 +207,22 @@ describe('reading a spreadsheet', () => {
     }
   });
 
+  test('a person whose cells read like headings is still a person', async () => {
+    const { rows } = await read('Ad;Kategori;Dizi;Kaynak;Boy', 'Ece;Model;X', 'Naz;Oyuncu;X;Instagram;170');
+    assert.deepEqual(
+      rows.map(({ member }) => member.fullName),
+      ['Ece', 'Naz'],
+    );
+  });
+
+  test('headings repeated without their units keep them', async () => {
+    const { rows } = await read('Ad;Bel', ';inç', 'Ece;24', 'Ad;Bel', 'Naz;24');
+    assert.deepEqual(
+      rows.map(({ member }) => member.waistCm),
+      [61, 61],
+    );
+  });
+
   test("a tab's name gives the gender, and leaves out clients and former members", async () => {
     const tabs = {
       BAYAN: 'Ece',

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { colors, SYSTEM_FONT } from '../components/theme';
 import { t } from '../functions/shared/language.js';
+import { useLanguage } from '../src/hooks/useLanguage';
 import { layOutTab } from './screenLayouts';
 
 const Tabs = createBottomTabNavigator();
@@ -13,6 +14,7 @@ const nameTab = (name) => t(`kit.tabs.${name}`);
 
 /** `badges` maps a tab's name to the count on it. A tab's `badgeWords` say what is counted, if not unread news. */
 export function TabBar({ tabs, badges = {} }) {
+  useLanguage();
   const { bottom } = useSafeAreaInsets();
   const look = {
     headerShown: false,

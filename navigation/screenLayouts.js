@@ -11,18 +11,22 @@ function HiddenWhenCovered({ children }) {
   return <View style={[styles.screen, !useIsFocused() && styles.hidden]}>{children}</View>;
 }
 
+/** These follow the language by themselves, and so keep the chosen tab and what was typed. */
+const KEEPS_STATE = ['Tabs', 'SignIn'];
+
 /** Keeps a crash to its screen. A new language draws the screen anew, and leaves the stack as it is. */
-function StackScreen({ children }) {
-  const screen = (
-    <CrashBoundary key={useLanguage()} Fallback={CrashedScreen}>
+function Contained({ route, children }) {
+  const language = useLanguage();
+  return (
+    <CrashBoundary key={KEEPS_STATE.includes(route.name) ? route.name : language} Fallback={CrashedScreen}>
       {children}
     </CrashBoundary>
   );
-  return IS_WEB ? <HiddenWhenCovered>{screen}</HiddenWhenCovered> : screen;
 }
 
-export const layOutScreen = ({ children }) => <StackScreen>{children}</StackScreen>;
-export const layOutTab = ({ children }) => <CrashBoundary Fallback={CrashedScreen}>{children}</CrashBoundary>;
+export const layOutTab = ({ route, children }) => <Contained route={route}>{children}</Contained>;
+export const layOutScreen = (screen) =>
+  IS_WEB ? <HiddenWhenCovered>{layOutTab(screen)}</HiddenWhenCovered> : layOutTab(screen);
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },

@@ -53,7 +53,7 @@ const BROWSER_SHARDS = 3;
 /** The longest first. Each lane takes the next, with a backend of its own on its own ports. */
 const JOBS = [
   ['server'],
-  ['native'],
+  ...['ios', 'android'].map((preset) => ['native', `--selectProjects=${preset}`]),
   ...Array.from({ length: BROWSER_SHARDS }, (_, place) => ['browser', `--shard=${place + 1}/${BROWSER_SHARDS}`]),
   ['release'],
   ['lint'],

@@ -12,6 +12,7 @@ import { useSession } from '../../contexts/SessionContext';
 import { signInSchema } from '../../functions/shared/accounts.js';
 import { t } from '../../functions/shared/language.js';
 import { useOpenLink } from '../../src/hooks/handOver';
+import { useLanguage } from '../../src/hooks/useLanguage';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { settings } from '../../utils/settings';
 
@@ -27,7 +28,7 @@ export function SignInScreen({ navigation }) {
 
   return (
     <FormProvider {...editor.form}>
-      <Page>
+      <Page key={useLanguage()}>
         <View style={styles.brand}>
           <Image source={require('../../assets/mark.png')} aria-hidden style={styles.mark} />
           <Text variant="display" tone="accent" role="heading">

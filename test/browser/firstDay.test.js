@@ -52,7 +52,8 @@ test('staff create a member, who fills the whole profile while they watch, and k
     await phone.tap('Save');
     await Promise.all([phone.sees(shown), desk.sees(shown)]);
   }
-  await chooseFile(phone, 'Change photo', { name: 'me.png', mimeType: 'image/png', buffer: sampleImage() });
+  await phone.tap('Change photo');
+  await chooseFile(phone, 'Choose photo', { name: 'me.png', mimeType: 'image/png', buffer: sampleImage() });
   for (const viewer of [desk, phone]) await expect(photoOn(viewer)).toBeAttached();
   expect((await readAll('members')).find(({ role }) => role === 'member')).toMatchObject({
     ...{ signInEmail, email: 'booking@example.com', phone: '+905012345678', gender: 'female' },

@@ -3,7 +3,7 @@ import { launchOptions } from '../support/chromium.js';
 
 export default defineConfig({
   testMatch: '**/*.test.js',
-  outputDir: '../.output/browser',
+  outputDir: `../.output/browser-${process.env.KULIS_PORT}`,
   reporter: 'list',
   // Every test starts by emptying the one database.
   workers: 1,

@@ -67,7 +67,9 @@ test('the last language chosen in Settings is stored, on a slow line too, and ou
   await phone.answer('Çıkış yap');
   await phone.button('Giriş yap').waitFor();
   await phone.visit('/');
-  await phone.button('Giriş yap').waitFor();
+  await phone.fill({ 'E-posta': member.signInEmail });
+  await phone.tapTab('English');
+  await expect(phone.field('Email')).toHaveValue(member.signInEmail);
 });
 
 test('a charge that is corrected while it spins is made once, however often it is sent again', async ({

@@ -35,13 +35,14 @@ function TickBox({ member, isTicked, onTick, style }) {
   );
 }
 
-function SizesAge({ member, now }) {
+/** A tile has room only for a warning. */
+function SizesAge({ member, now, isTile }) {
   const freshness = freshnessOf(member, now);
   const values = { state: FRESHNESS_STATES[freshness], ago: member.measuredAt && showAgo(member.measuredAt, now) };
-  if (freshness === 'fresh') return <Text variant="hint">{t('roster.confirmed', values)}</Text>;
+  if (freshness === 'fresh') return !isTile && <Text variant="hint">{t('roster.confirmed', values)}</Text>;
   return (
     <Text variant="hint" tone="accent">
-      {freshness === 'stale' ? t('roster.staleSince', values) : values.state}
+      {freshness === 'stale' && !isTile ? t('roster.staleSince', values) : values.state}
     </Text>
   );
 }
@@ -49,13 +50,12 @@ function SizesAge({ member, now }) {
 function Facts({ member, isTile, clock: { now, today } }) {
   const [units] = useUnits();
   const sizes = isBookable(member) && bindSizes((isTile ? summariseSizes : showKeySizes)(member, units));
-  if (isTile) return Boolean(sizes) && <Text variant="hint">{sizes}</Text>;
-  const about = joinFacts(member.birthDate && ageOn(member.birthDate, today), member.address?.city);
+  const about = !isTile && joinFacts(member.birthDate && ageOn(member.birthDate, today), member.address?.city);
   return (
     <>
       {Boolean(about) && <Text variant="hint">{about}</Text>}
-      {Boolean(sizes) && <Text>{sizes}</Text>}
-      {isBookable(member) && <SizesAge member={member} now={now} />}
+      {Boolean(sizes) && <Text variant={isTile ? 'hint' : undefined}>{sizes}</Text>}
+      {isBookable(member) && <SizesAge member={member} now={now} isTile={isTile} />}
     </>
   );
 }

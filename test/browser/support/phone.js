@@ -48,6 +48,13 @@ export class Phone {
   seesNo = (words) => expect(this.text(words)).toHaveCount(0);
   /** Starts the app anew at a deep link's path. */
   visit = (link) => this.page.goto(link);
+  /** Goes there as the browser's own buttons would, which spares a start. */
+  follow = (link) =>
+    this.page.evaluate((url) => {
+      history.replaceState(null, '', url);
+      dispatchEvent(new PopStateEvent('popstate'));
+      return new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
+    }, link);
 
   async fill(fields) {
     for (const [label, text] of Object.entries(fields)) await this.field(label).fill(text);

@@ -1,4 +1,5 @@
 import { fieldNamedBy } from './clauses.js';
+import { isMeasure } from './scales.js';
 import { gather, skip } from './tokens.js';
 
 const isNumber = (token) => token?.number !== undefined;
@@ -32,18 +33,21 @@ function readFeet(tokens, start) {
   return { length: place - start, amount: { numbers: [total], unit: 'ft' } };
 }
 
-/** Most units are other words too: "36 in Paris", "size 38 M", "36 long hair". */
-function isUnitOf(number, { unit, text, isJoined } = {}, next) {
+/** Most units are other words too: "36 in Paris", "37 in shoes", "size 38 M", "36 long hair". */
+function isUnitOf(number, { unit, text, isJoined } = {}, next, beyond) {
+  const isWornIn = text === 'in' && /ize$/.test(next?.label) && !isNumber(beyond) && !beyond?.colon && !beyond?.label;
   if (unit === 'm') return number < 3;
   if (unit === 'decade') return number % 10 === 0 && (isJoined || text !== 's');
-  if (unit === 'fit' || text === 'in') return isJoined || !next?.isWord || Boolean(next.link || next.label);
+  if (unit === 'fit' || text === 'in')
+    return isJoined || !next?.isWord || Boolean(next.link || (next.label && !isWornIn));
   return Boolean(unit) && unit !== 'ft';
 }
 
 function readOne(tokens, start) {
   const [token, second, third] = tokens.slice(start, start + 3);
   if (token.letter && !(token.isJoined && isNumber(tokens[start - 1])) && !second?.color && !second?.hair) {
-    return { length: 1, amount: { numbers: [], labels: [token.letter] } };
+    const { text, hasCapital, genderInitial } = token;
+    return { length: 1, text, hasCapital, genderInitial, amount: { numbers: [], labels: [token.letter] } };
   }
   if (token.decade) return { length: 1, amount: { numbers: [Number(token.decade)], unit: 'decade' } };
   if (!isNumber(token)) return null;
@@ -58,7 +62,7 @@ function readOne(tokens, start) {
 
   const number = token.number + Number(second?.fraction ?? 0);
   const place = start + (second?.fraction ? 2 : 1);
-  const written = isUnitOf(number, tokens[place], tokens[place + 1]) ? tokens[place].unit : undefined;
+  const written = isUnitOf(number, ...tokens.slice(place, place + 3)) ? tokens[place].unit : undefined;
   const length = place - start + (written ? 1 : 0);
   // "1.75" and even "1,75 cm" are metres.
   const isMetres = number > 1 && number < 2.3 && !Number.isInteger(number) && written !== 'years';
@@ -98,6 +102,16 @@ function readGirths(tokens, start) {
   return isFigure && { length: run.length, amount: { numbers, unit: run.at(-1).amount.unit, isGirths: true } };
 }
 
+/** Drops the inner label of "size 36 to size 40" and "20 yaş ile 30 yaş arası", so that the two ends meet. */
+function readRepeatedLabel(tokens, start) {
+  const at = (step) => tokens[start + step] ?? {};
+  const [first, link, second, ...labels] = (at(0).amount ? [0, 2, 3, 1, 4] : [-2, -1, 1, -3, 0]).map(at);
+  const [field, repeated] = labels.map(fieldNamedBy);
+  const isLinked = link.link === 'and' ? tokens.some(({ between }) => between) : link.link && link.link !== 'slash';
+  if (!isLinked || !first.amount || !second.amount || !isMeasure(field) || field !== repeated) return null;
+  return areAlike(first.amount, second.amount, 30) && { length: 2, amount: at(0).amount ?? second.amount };
+}
+
 /** The links that cannot mean anything else: "175-180", "20 to 25", "38 or 39", "between 20 and 25", "20'den 30'a". */
 function readLinked(tokens, start) {
   let { amount } = tokens[start];
@@ -119,7 +133,7 @@ function readLinked(tokens, start) {
     const saysRange =
       link.link === 'range' ||
       link.text === 'up' ||
-      (link.amount ? tokens[last].isAblative : link.ablative) ||
+      (link.amount ? tokens[last].isAblative : link.ablative || (link.isAblative && fieldNamedBy(link))) ||
       (link.link === 'and' && (saysBetween(start - 1, -1) || saysBetween(place + 1, 1)));
     const isRange = (link.link === 'dash' && isTight) || (saysRange && areAlike(amount, next, Infinity));
     const isChoice = (link.link === 'or' || (link.link === 'slash' && isTight)) && !isTightDash(tokens[place + 1]);
@@ -127,7 +141,7 @@ function readLinked(tokens, start) {
     amount = joinAmounts(amount, next, isRange || link.link === 'slash');
     last = place;
   }
-  return { length: last - start + 1, amount };
+  return last > start && { length: last - start + 1, amount };
 }
 
 /** "UK 8", "US dress size 4", "8 (UK)" and "a size 6 in America". */
@@ -158,4 +172,4 @@ function addCountries(tokens) {
  * `{ numbers, labels, unit, country, isRange }`: metres are given in cm, feet in inches, and S or 75B as `labels`.
  */
 export const gatherAmounts = (clause) =>
-  addCountries([readOpaque, readOne, readGirths, readLinked].reduce(gather, clause));
+  addCountries([readOpaque, readOne, readGirths, readRepeatedLabel, readLinked].reduce(gather, clause));

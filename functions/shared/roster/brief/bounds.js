@@ -57,6 +57,14 @@ export function findExtent(clause, place, labelPlace, taken) {
   return { bound, first: Math.min(first, ...places), last: Math.max(last, ...places) };
 }
 
+/** Whether the words after a number carry it on in a way that is not known: "185 and such", "30 to maybe 45". */
+function runsOn([link, next, beyond]) {
+  if (link?.link === 'range') return Boolean(beyond?.amount);
+  const endsUnknown = (token, after) => token?.isUnknown && (!after || after.isComma || after.filler);
+  if (/^(and|or)$/.test(link?.link)) return endsUnknown(next, beyond);
+  return link?.ablative || (endsUnknown(link, next) && !next?.filler && !link.hasCapital);
+}
+
 /** Whether a lone number has a bound that was not understood, as in "175'in biraz üzeri", and so is not exact. */
 export function hasUnreadBound(clause, { first, last }, taken) {
   const isOver = (token) => token.amount || token.isComma || token.label || token.part || token.feature;
@@ -71,5 +79,9 @@ export function hasUnreadBound(clause, { first, last }, taken) {
     return Boolean(bound) && bound !== 'about' && token.text !== 'from' && token.text !== '+';
   };
   const isDangling = clause[last + 1]?.link === 'dash' && clause[last + 1].isJoined && !clause[last + 2];
-  return isDangling || clause[last].isAblative || clause.some(isUnread);
+  // The endings of "30'u", "175'in" and "25 yaşını" wait for a word such as "geçmesin".
+  const isInflected = clause[last].amount ? /^[ny]?[iu]n?$/.test(clause[last].ending) : clause[last].awaitsBound;
+  return (
+    isDangling || isInflected || runsOn(clause.slice(last + 1)) || clause[last].isAblative || clause.some(isUnread)
+  );
 }

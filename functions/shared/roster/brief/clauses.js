@@ -105,6 +105,9 @@ export function spanOfDemand(clause, { first, last, stance }) {
 /** What the words around the tokens from `first` to `last` make of them: wanted, wished, refused, doubted or unclear. */
 export function stanceOn(clause, first, last) {
   if (phraseAround(clause, first).some(({ aside }) => aside)) return 'unclear';
+  // A bracket goes on with the aside before it: "like the reference photo (178, blonde)".
+  const opening = skip(clause, first, -1, ({ bracket }) => !bracket);
+  if (clause[opening]?.bracket === 'open' && clause[opening - 1]?.aside) return 'unclear';
   const inside = clause.slice(first + 1, last);
   const stances = [
     stanceOnSide(clause, first - 1, -1),

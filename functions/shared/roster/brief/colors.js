@@ -11,8 +11,15 @@ const isChoiceLink = (token) => token?.link && !isLooseDash(token);
 function readColor(tokens, start) {
   let place = start;
   while (tokens[place].shade && (isColor(tokens[place + 1]) || tokens[place + 1]?.shade)) place += 1;
-  const { color, hair } = tokens[place];
-  return (color || hair) && { length: place - start + 1, choices: (color ?? hair).split(' '), isHair: Boolean(hair) };
+  const { color, hair, text } = tokens[place];
+  return (
+    (color || hair) && {
+      length: place - start + 1,
+      choices: (color ?? hair).split(' '),
+      isHair: Boolean(hair),
+      lastWord: text,
+    }
+  );
 }
 
 function readColorList(tokens, start) {
@@ -29,7 +36,13 @@ function readColorList(tokens, start) {
     [list, last] = [joined, place];
   }
   const isClosed = last > start && tokens[last - 1].link === 'or';
-  return { length: last - start + 1, choices: list.choices, isHair: list.isHair, isClosed };
+  return {
+    length: last - start + 1,
+    choices: list.choices,
+    isHair: list.isHair,
+    isClosed,
+    lastWord: tokens[last].lastWord,
+  };
 }
 
 /** Makes one token, with its `choices`, of "blonde or light brown". */
@@ -108,7 +121,11 @@ export function readColors(clause) {
     const isRefusal = stance === 'refused';
     const isClear = isRefusal ? !hasComma : stance === 'wanted' || stance === 'wished';
     const isDyed = phraseAround(clause, first).some(({ dye }) => dye);
-    if (part === 'other' || isDyed || !isClear || hasUnreadChoice(clause, list)) return [];
+    // In "blondes bore us", the words that are not known may say anything of them.
+    const isJudged = !isRefusal && /(s|l[ae]r\w*)$/.test(clause[last].lastWord) && clause[last + 1]?.isUnknown;
+    // "Sarışından ziyade", "grey hair product".
+    const isOtherTopic = (clause[last].isAblative && clause[last + 1]?.isUnknown) || clause[last + 1]?.product;
+    if (part === 'other' || isOtherTopic || isJudged || isDyed || !isClear || hasUnreadChoice(clause, list)) return [];
     return [
       { name: part, choices, isRefusal, isWish: stance === 'wished', ...spanOfDemand(clause, { first, last, stance }) },
     ];

@@ -8,6 +8,7 @@ import { ROSTER_FILTERS } from '../filters.js';
 const CHARTS = { female: 'women', male: 'men' };
 /** Ends this close are one demand said twice, in two units. */
 const ROUNDING_CM = 2;
+const LEGAL_AGES = [18, 21];
 
 function settleChoices(name, demands) {
   const chosenBy = (some) => [...new Set(some.flatMap(({ choices }) => choices))];
@@ -33,6 +34,8 @@ function combine(first, second) {
     (one[end] === null) === (other[end] === null) && Math.abs(one[end] - other[end]) <= ROUNDING_CM;
   if (one.units !== other.units && isNear('min') && isNear('max')) return first;
   const [lower, upper] = one.max === null ? [one, other] : [other, one];
+  // "25-30, must be over 18".
+  if (!lower.units && lower.max === null && LEGAL_AGES.includes(lower.min) && upper.min >= lower.min) return upper;
   if (lower.max !== null || upper.min !== null || lower.min > upper.max) return null;
   return Array.isArray(first) ? [`${lower.min}/${upper.max}`] : { ...lower, max: upper.max };
 }

@@ -59,7 +59,10 @@ export function readMeasures(clause, style) {
     // "Our brand is 30 years old".
     const isAnothersAge =
       name === 'age' && clause[skip(clause, measure.first - 1, -1, ({ filler }) => filler)]?.bystander;
-    if (isLone && (isAnothersAge || hasUnreadBound(clause, measure, taken))) return [];
+    // "Aged 5 and 8".
+    const [link, other] = clause.slice(measure.last + 1);
+    const isOneOfTwo = /^(and|or)$/.test(link?.link) && other?.amount && !neighbours[1].name && name === 'age';
+    if (isLone && (isAnothersAge || isOneOfTwo || hasUnreadBound(clause, measure, taken))) return [];
     return isMeasure(name) ? demandOf(clause, { ...measure, name }, style) : [];
   });
 }

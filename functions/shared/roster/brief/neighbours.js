@@ -24,12 +24,12 @@ function breaksStep(first, second) {
   return numbers.length > 1 && second.numbers[0] - first.numbers.at(-1) !== numbers[1] - numbers[0];
 }
 
-function joinTwo(first, link, second) {
+function joinTwo(first, link, second, hasColumns) {
   if (first.isGirths || second.isGirths) return null;
   if (link && !link.isComma && isRestated(first, second)) {
     return (isForeign(first) || first.unit === 'fit') && !isForeign(second) ? second : first;
   }
-  const isList = link?.isComma || link?.link === 'and' || link?.link === 'or';
+  const isList = link?.isComma || link?.link === 'and' || link?.link === 'or' || (link?.link === 'slash' && hasColumns);
   const gap = isList ? 'list' : link?.link === 'dash' ? 'dash' : 'space';
   if (link?.bracket || breaksStep(first, second) || (first.isRange && gap === 'dash')) return null;
   return areAlike(first, second, MOST_APART[gap]) ? joinAmounts(first, second, !isList) : null;
@@ -37,6 +37,10 @@ function joinTwo(first, link, second) {
 
 function joinInTurn(clause, style, { needsLink }) {
   const pairs = pairAmounts(clause, style);
+  // In "kadın / 36 / 39 numara", the slashes part demands.
+  const hasColumns = clause.some(
+    (token, place) => token.link === 'slash' && !token.isJoined && !clause[place - 1]?.amount,
+  );
   const joined = [];
   clause.forEach((token, place) => {
     const previous = joined.at(-1);
@@ -44,7 +48,7 @@ function joinInTurn(clause, style, { needsLink }) {
     const [first, link] = joined.slice(-reach);
     const isLabelled = pairs.has(place);
     const canJoin = (link || !needsLink) && token.amount && first?.amount && !(isLabelled && first.isLabelled);
-    const amount = canJoin && joinTwo(first.amount, link, token.amount);
+    const amount = canJoin && joinTwo(first.amount, link, token.amount, hasColumns);
     if (amount) {
       const meanings = { amount, isLabelled: isLabelled || first.isLabelled, isInBracket: link?.bracket };
       joined.splice(-reach, reach, joinTokens([first, token], meanings));

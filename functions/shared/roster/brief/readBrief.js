@@ -4,14 +4,24 @@ import { isSomeone, splitClauses } from './clauses.js';
 import { gatherColors, readColors } from './colors.js';
 import { gatherDays, readJobDays } from './dates.js';
 import { settleDemands } from './demands.js';
+import { gatherInitials } from './initials.js';
 import { gatherLabels } from './labels.js';
 import { readMeasures } from './measures.js';
 import { gatherNeighbours } from './neighbours.js';
+import { gatherNumerals } from './numerals.js';
 import { splitRoles } from './roles.js';
 import { readTokens } from './tokens.js';
 import { readGenders, readTraits } from './traits.js';
 
-const GATHERERS = [gatherDays, gatherAmounts, gatherColors, gatherLabels, gatherNeighbours];
+const GATHERERS = [
+  gatherDays,
+  gatherNumerals,
+  gatherAmounts,
+  gatherInitials,
+  gatherColors,
+  gatherLabels,
+  gatherNeighbours,
+];
 const READERS = [readGenders, readMeasures, readColors, readTraits, readJobDays];
 /** More than these is a pasted table, which would take seconds to read. */
 const MOST_NUMBERS = 200;
@@ -43,12 +53,16 @@ export function readBrief(text, { cities, today }) {
     isTurkish,
     isImperial: tokens.some(({ unit }, place) => unit === 'ft' && tokens[place - 1]?.number),
     hasChild: tokens.some(({ child }) => child),
+    namesGender: tokens.some(({ gender, label }) => gender && !label),
     paysTravel: tokens.some(({ travel }) => travel),
   };
   const clauses = splitClauses(tokens).map((clause) =>
     GATHERERS.reduce((gathered, gatherMore) => gatherMore(gathered, style), clause),
   );
-  const demands = clauses.flatMap((clause) => READERS.flatMap((read) => read(clause, style)));
+  const isAboutSomeone = clauses.flat().some(({ gender }) => gender);
+  const demands = clauses.flatMap((clause, place) =>
+    READERS.flatMap((read) => read(clause, { ...style, isAboutSomeone, clauseAbove: clauses[place - 1] ?? [] })),
+  );
   if (demands.length > MOST_DEMANDS) return NO_BRIEF;
   const { shared, roles } = splitRoles(
     demands.sort((a, b) => a.start - b.start),

@@ -133,3 +133,6 @@ export const BRIEF_SCALES = {
 };
 
 export const isMeasure = (name) => Boolean(BRIEF_SCALES[name]?.toValue);
+
+/** Whether an amount looks like an adult's height by itself. */
+export const isHeight = (amount) => amount?.unit === 'ft' || (amount?.numbers[0] >= 150 && amount.numbers[0] < 200);

@@ -21,7 +21,7 @@ const THOUSANDS = anyOf(/\d{1,3}(?:[.,]\d{3})+(?!\d)/);
 const NUMBER = anyOf(/[12],\d\d?(?!\d)|\d+,5(?![\d'’])|\d+\.\d\d?(?!\d)|\d+/);
 const WORD = anyOf(/[a-z\u00c0-\u00d6\u00d8-\u024f\u0300-\u036f]+/);
 // Emoji are left out as spaces are, but they part a message as bullets do.
-const SYMBOL = anyOf(/\+\/?-(?= ?\d\b)|''|’’|\.{2,}|[\n!-)+-/:-?[\]`|~£±´·¼-¾\u2010-\u2026′″€₺→−≈≤≥]/);
+const SYMBOL = anyOf(/\+\/?-(?= ?\d\b)|''|’’|\.{2,}|[\n!-)+-/:-?[\]`|~£±´·¼-¾\u2010-\u2026′″€₺→↑↓−≈≤≥]/);
 const BULLET = anyOf(/[\u25a0-\u27bf\ud83c-\ud83e]/);
 const PIECE = new RegExp(
   `(?:(${OPAQUE})|(${DATE})|${FRACTION}|(${THOUSANDS})|(${NUMBER})|(${WORD}))(?:['’\`´](${WORD}))?|${SYMBOL}|(${BULLET})`,

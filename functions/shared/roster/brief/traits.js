@@ -1,18 +1,23 @@
-import { phraseAround, stanceOn } from './clauses.js';
+import { fieldNamedBy, isSomeone, phraseAround, stanceOn } from './clauses.js';
+import { isMeasure } from './scales.js';
 import { skip } from './tokens.js';
 
 const isAmongAlternatives = (clause, place) =>
   [clause[place - 1], clause[place + 1]].some((token) => token?.link === 'or' || token?.link === 'slash');
 
-/** A city is where people must live, unless it is only where the job is, or part of a name: "Ankara Caddesi". */
+/** A city is where people must live if the brief says so, or lists it among their traits. Most are where the job is. */
 function isHome(clause, place, { paysTravel }) {
-  const [token, next] = [clause[place], clause[place + 1]];
   const phrase = phraseAround(clause, place);
-  if (phrase.some(({ bystander }) => bystander)) return false;
-  if (token.isAblative || phrase.some(({ residence }) => residence)) return true;
-  const previous = clause[skip(clause, place - 1, -1, ({ link }) => link === 'slash')];
-  const isInName = [previous, next].some((other) => other?.isUnknown && other.hasCapital);
-  return !paysTravel && !isInName && !phrase.some(({ job, day }) => job || day);
+  if (phrase.some(({ bystander, sender, travel }) => bystander || sender || travel)) return false;
+  const isAboutSomeone = clause.some((token) => isSomeone(token) || isMeasure(fieldNamedBy(token)));
+  const saysFrom = clause[place].isAblative || phrase.some(({ text }) => text === 'from');
+  if (saysFrom ? isAboutSomeone : phrase.some(({ residence }) => residence)) return true;
+
+  const isOfTheJob = paysTravel || clause[place].resort || clause.some(({ job }) => job);
+  const saysMore = phrase.some(({ isUnknown, purpose, day }) => isUnknown || purpose || day);
+  const opening = clause.slice(0, place);
+  const endsTitle = opening.some(({ isUnknown }) => isUnknown) && !opening.some(isSomeone);
+  return isAboutSomeone && !isOfTheJob && !saysMore && !endsTitle;
 }
 
 /** Each filter that single words ask for, with the choice that the token at `place` makes, if any. */

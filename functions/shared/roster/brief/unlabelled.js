@@ -1,5 +1,5 @@
 import { fieldNamedBy, isSomeone, phraseAround } from './clauses.js';
-import { BRIEF_SCALES, isMeasure } from './scales.js';
+import { BRIEF_SCALES, isHeight, isMeasure } from './scales.js';
 import { skip } from './tokens.js';
 
 const describesSomeone = (token) =>
@@ -27,10 +27,13 @@ function guessAge({ numbers, unit, isRange }, bound, context) {
   const { isCalmBefore, isCalmAfter, subject, isBeforeSomeone, standsAlone, runsOn } = context;
   const [min, max] = [numbers[0], numbers.at(-1)];
   if (!isCalmAfter) return false;
-  if (unit === 'decade') return subject && max <= 60;
+  if (unit === 'decade') return (subject || context.isDecadeOfSomeone || standsAlone) && max <= 60;
   // "20 years on the ward" is no age.
   if (unit === 'years' && min === max && !subject && runsOn) return false;
-  if (unit === 'years') return min >= 16 ? isCalmBefore : subject?.child && !bound;
+  if (unit === 'years')
+    return min >= 16
+      ? isCalmBefore
+      : (subject?.child || (standsAlone && context.hasChild && isRange && min > 3)) && !bound;
   if (unit) return false;
   if (min === max && /^(least|over|under)$/.test(bound) && (min === 18 || min === 21)) return isCalmBefore;
   // Otherwise it could be a head count, a clothing size, a shoe or a weight.
@@ -42,10 +45,10 @@ function guessAge({ numbers, unit, isRange }, bound, context) {
 }
 
 /** Only the sample sizes go without saying: "38-40" is a shoe as often. */
-const guessSize = ({ numbers, unit }, { hasSomeone, isCalmBefore, isCalmAfter, isBeforeSomeone }) =>
+const guessSize = ({ numbers, unit }, { hasSomeone, standsAlone, isCalmBefore, isCalmAfter, isBeforeSomeone }) =>
   !unit &&
   /^(32,)?(34,36|36,38|34,36,38)$/.test(numbers) &&
-  hasSomeone &&
+  (hasSomeone || standsAlone) &&
   isCalmBefore &&
   isCalmAfter &&
   !isBeforeSomeone;
@@ -59,18 +62,22 @@ const isHarmlessAfter = (clause, last, usedLabels) => {
   );
 };
 
-/** Whether an amount has a phrase to itself in a list that describes someone: "women, 175+, 20-28". */
-function isAmongTraits(clause, first, last) {
-  if (!clause.some(isSomeone) || clause.some((token) => token.month || fieldNamedBy(token) === 'other')) return false;
+/** Whether an amount has a phrase to itself in a list that describes someone: "women, 175+, 20-28", or a line for each. */
+function isAmongTraits(clause, first, last, { clauseAbove, isAboutSomeone }) {
+  const isTrait = (token) => isSomeone(token) || token.isHair || token.part || isHeight(token.amount);
+  const isDescription = clause.some(isSomeone) || (isAboutSomeone && [...clauseAbove, ...clause].some(isTrait));
+  if (!isDescription || clause.some((token) => token.month || fieldNamedBy(token) === 'other')) return false;
   const own = clause.slice(first, last + 1);
   const saysSomething = (token) => token.isWord || token.amount || token.day || fieldNamedBy(token);
   return phraseAround(clause, first).every((token) => own.includes(token) || !saysSomething(token));
 }
 
 /** The filter that an amount with no label can only be for, if there is one: "women 175-180", "18+", "UK 8-10". */
-export function guessField(clause, { amount, bound, first, last }, { usedLabels, hasChild }) {
+export function guessField(clause, { amount, bound, first, last }, style) {
+  const { usedLabels, hasChild, isTurkish } = style;
   if (amount.isGirths) return 'girths';
   if (amount.labels) return null;
+  if (clause.slice(first, last + 1).some(({ ofAge }) => ofAge) && amount.numbers[0] >= 16) return 'age';
   const isPassed = (token) => !describesSomeone(token) && (token.filler || token.between || token.colon || token.wish);
   const before = skip(clause, first - 1, -1, (token) => isPassed(token) || (token.not && Boolean(bound)));
   const subject = clause[skip(clause, before, -1, (token) => isPassed(token) || (!token.isWord && token.text))];
@@ -80,7 +87,11 @@ export function guessField(clause, { amount, bound, first, last }, { usedLabels,
     isCalmBefore: isHarmless(clause, before, usedLabels),
     isCalmAfter: isHarmlessAfter(clause, last, usedLabels),
     subject: subject && (isSomeone(subject) || subject.everyone) && subject,
-    standsAlone: isAmongTraits(clause, first, last),
+    standsAlone: isAmongTraits(clause, first, last, style),
+    // A "50s housewife" is of an era.
+    isDecadeOfSomeone:
+      (isTurkish || amount.numbers[0] <= 30) &&
+      isSomeone(clause[skip(clause, last + 1, 1, ({ count }) => count)] ?? {}),
     runsOn: clause[last + 1]?.filler,
     isBeforeSomeone: clause[last + 1] && isSomeone(clause[skip(clause, last + 1, 1, ({ between }) => between)] ?? {}),
   };
@@ -101,5 +112,8 @@ export function inheritField(clause, measure, neighbours, { usedLabels }) {
     other.stance !== 'wanted' ||
     clause[other.first < first ? first - 1 : last + 1].link === 'or';
   const isFollowed = (other) => isMeasure(other?.name) && BRIEF_SCALES[other.name].takes(amount) && addsTo(other);
-  return isHarmlessAfter(clause, last, usedLabels) ? neighbours.find(isFollowed)?.name : null;
+  const hasOwnLabel = phraseAround(clause, first).some(
+    (token) => token.label && !token.gender && !usedLabels.has(clause.indexOf(token)),
+  );
+  return !hasOwnLabel && isHarmlessAfter(clause, last, usedLabels) ? neighbours.find(isFollowed)?.name : null;
 }

@@ -1,6 +1,6 @@
 import { foldName } from '../../../names.js';
 import { ENGLISH } from './english.js';
-import { CITIES_THAT_NEED_A_CAPITAL, CITY_NAMES } from './places.js';
+import { CITIES_THAT_NEED_A_CAPITAL, CITY_NAMES, RESORTS } from './places.js';
 import { TURKISH } from './turkish.js';
 
 /*
@@ -14,19 +14,22 @@ import { TURKISH } from './turkish.js';
  * color, part, hair                a colour needs its part ("yeşil göz"), unless it can only be hair ("sarışın")
  * not, notAfter                    turn the demand beside them round; further off they cast doubt on it
  * doubt, doubtAfter, indifferent   leave the demand beside them unread: "instead of", "too short", "fark etmez"
- * aside, dye                       leave their whole phrase unread, or its colours: "last time", "blonde wig"
+ * aside, dye, product              leave their whole phrase unread, or its colours: "last time", "blonde wig"
  * wish, wishAfter                  make it a preference
  * feature                          takes a negation for itself: "no tattoos"
  * job, deadline, residence, travel tell the day of the job from other dates, and a home from a location
+ * sender, resort                   a city beside the one, or that is the other, is rarely a home
+ * numeral, genderInitial, ofAge    count only where their neighbours agree: "five foot", "F, 35-45", "older than 28"
  * filler, looks, person            may stand between the parts of a demand
  * nothing                          phrases that only look like a demand: "hi guys"
  */
 const SYMBOLS = {
   label: { other: '€, $, £, ₺, %' },
+  genderInitial: { female: 'f, w, k', male: 'm, e' },
   unit: { ft: "'", in: '"' },
   fraction: { 0.25: '1/4', 0.5: '1/2', 0.75: '3/4' },
   before: { least: '≥, > =', most: '≤, < =', over: '>', under: '<', about: '~, ≈' },
-  after: { least: '+', vague: '±, +/-, +-' },
+  after: { least: '+, ↑', most: '↓', vague: '±, +/-, +-' },
   link: { dash: '-, ~, …', slash: '/', and: '&' },
   colon: ':, =, →',
   bracket: { open: '(, [', close: '), ]' },
@@ -91,7 +94,7 @@ function lengthOfMatch({ words }, pieces, start) {
 /** Gives `lookUp(pieces, start)`: the entries of the longest phrase there, and its `length`. */
 export function openVocabulary(cities) {
   standardShelves ??= shelve([
-    ...entriesOf({ ...SYMBOLS, needsCapital: CITIES_THAT_NEED_A_CAPITAL }),
+    ...entriesOf({ ...SYMBOLS, needsCapital: CITIES_THAT_NEED_A_CAPITAL, resort: RESORTS }),
     ...cityEntries(CITY_NAMES),
     ...entriesOf(ENGLISH, 'en'),
     ...entriesOf(TURKISH, 'tr'),

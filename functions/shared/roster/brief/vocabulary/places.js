@@ -11,3 +11,6 @@ export const CITY_NAMES =
 
 /** These are everyday words too. */
 export const CITIES_THAT_NEED_A_CAPITAL = 'ağrı, aydın, batman, muş, ordu, tokat, uşak, van, bodrum, çeşme';
+
+/** Crews travel to these far more often than they cast there. */
+export const RESORTS = 'alanya, antalya, bodrum, çeşme, dubai, fethiye, mardin, marmaris, muğla, nevşehir';

@@ -1,0 +1,29 @@
+import { fieldNamedBy } from './clauses.js';
+import { gather } from './tokens.js';
+
+/** "Thirty", "twenty-five" or "yirmi beş". A small number is mostly a head count, so it needs a unit: "five foot nine". */
+function readSpelled(tokens, start) {
+  const [previous, token, next] = [-1, 0, 1].map((step) => tokens[start + step]);
+  const number = Number(token.numeral);
+  if (!number) return null;
+  const place = next?.link === 'dash' && next.isJoined ? start + 2 : start + 1;
+  const ones = tokens[place];
+  if (number % 10 === 0 && ones?.numeral < 10) {
+    // "Otuz altı" is 36, and also "under thirty".
+    const isClear = !ones.after || fieldNamedBy(tokens[place + 1]);
+    return { length: place - start + 1, ...(isClear ? { number: number + Number(ones.numeral) } : { isOpaque: true }) };
+  }
+  return (number > 12 || next?.unit === 'ft' || previous?.unit === 'ft') && { length: 1, number };
+}
+
+/** A height as it is spoken: "bir yetmiş beş boyunda", "1 70 üstü". */
+function readSpokenHeight(tokens, start) {
+  const [previous, metre, rest, next] = [-1, 0, 1, 2].map((step) => tokens[start + step]);
+  if (Number(metre.number ?? metre.numeral) !== 1 || !(rest?.number >= 50 && rest.number < 100)) return null;
+  const isLabelled = [previous, next].some((token) => fieldNamedBy(token) === 'heightCm');
+  const isBounded = metre.number && !previous?.role && !previous?.person && next?.after && next.isWord;
+  return (isLabelled || isBounded) && { length: 2, number: 100 + rest.number };
+}
+
+/** Makes one token, with its `number`, of each number that is written in words. */
+export const gatherNumerals = (clause) => [readSpelled, readSpokenHeight].reduce(gather, clause);

@@ -80,7 +80,7 @@ const VOCABULARIES = ['**/vocabulary/*.js', '**/vocabulary.js'];
 
 const WORDED_NAME =
   '/^(aria-label|.*[lL]abel|.*[tT]itle|.*[mM]essage|heading|hint|placeholder|caption|body|subject|success|error|alt|text)$/';
-const LETTERS = '/[A-Za-z]{3}/';
+const LETTERS = '/^(?!#).*[A-Za-z]{3}/';
 // Two words in a row, unless markup or a style rule surrounds them.
 const PROSE = '/^[^<>{};=]*[A-Za-zçğıöşü]{2},? [a-zçğıöşü]{2}[^<>{};=]*$/';
 const FOR_ENGINEERS =

@@ -24,6 +24,7 @@ const STYLE = `
   .with-1 figure { padding: 0; background: none; }
   .with-1 .pictures img { position: static; height: auto; max-height: 660px; }
   .with-2, .with-5 { --columns: 6; --air: 9px; --large: 21px; }
+  .with-2 .pictures, .with-5 .pictures { width: 90%; margin-inline: auto; }
   .with-3 .further, .with-4 .further { --columns: 6; }
   .with-5 .pictures { grid-auto-flow: row; grid-template-columns: repeat(4, minmax(0, 1fr)); }
   .with-5 figure:first-child { grid-area: span 2 / span 2; padding-top: 0; }

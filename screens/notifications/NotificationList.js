@@ -99,7 +99,7 @@ function NotificationRow({ notification, name, onPress }) {
     >
       {Boolean(name) && <Text tone="accent">{name}</Text>}
       {Boolean(body) && (
-        <Text variant="hint" tone="body" numberOfLines={3}>
+        <Text variant="hint" tone="body">
           {body}
         </Text>
       )}

@@ -1,8 +1,8 @@
 import { getStateFromPath } from '@react-navigation/native';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AREAS, linkingOf } from '../../../navigation/areas';
 import { tourOf } from '../../tour';
-import { openApp, sees, visit } from '../support/app';
+import { openApp, visit } from '../support/app';
 import { backend } from '../support/backend';
 
 const topRouteOf = ({ routes }) => (routes.at(-1).state ? topRouteOf(routes.at(-1).state) : routes.at(-1).name);
@@ -38,7 +38,8 @@ test.each(['member', 'staff'])(
     await openApp(sample[role]);
     for (const stop of stops) {
       await visit(stop.path);
-      await sees(stop.sees);
+      // A field's label is read out as the field's name, and hidden as text.
+      await waitFor(() => screen.queryAllByLabelText(stop.sees)[0] ?? screen.getAllByText(stop.sees));
       expect([screen.toJSON()].flat().flatMap(strayTextIn)).toEqual([]);
       // Back to the root, or every query would also search all the earlier screens.
       await visit('');

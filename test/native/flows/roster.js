@@ -28,7 +28,7 @@ test('a pasted brief keeps its lines, and its result goes to the share sheet as 
   await tap('Tick İpek Işık', 'checkbox');
   await tap('Review');
   await sees('Ticked');
-  if (Platform.OS === 'android') await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  if (Platform.OS === 'android') await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
   else await tap('Back to the results');
   await sees('Height 175–180 cm');
   await tap('Send to client');

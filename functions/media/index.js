@@ -4,7 +4,7 @@ import { dropUnusedFiles } from './dropUnusedFiles.js';
 import { removeFilesOf } from './files.js';
 import { serveMedia } from './serveMedia.js';
 
-// A request holds its whole file in memory. Any origin may ask, since the token travels in a header, not a cookie.
+// A request holds its whole file in memory. Any origin may ask, since the token travels with each request, not a cookie.
 export const media = onRequest({ cors: true, memory: '1GiB', concurrency: 16, timeoutSeconds: 300 }, serveMedia);
 
 export default {

@@ -18,7 +18,7 @@ async function openMigrated(openPhone, role) {
       .map(([path, record]) => ({ ...record, id: path.split('/').at(-1) }))
       .filter(isWanted);
   async function finds(link, facts) {
-    await phone.visit(`/${link}`);
+    await phone.follow(`/${link}`);
     const wanted = facts.flat(Infinity).filter(Boolean);
     expect(wanted, link).not.toEqual([]);
     const missing = async () => {
@@ -27,7 +27,7 @@ async function openMigrated(openPhone, role) {
     };
     await expect.configure({ soft: true }).poll(missing, link).toEqual([]);
   }
-  return { ...agency, phone, stored, finds };
+  return { ...agency, stored, finds };
 }
 
 const linesOf = (note) => note.split('\n').map((line) => line.replace(/^- |https:\S+/g, '').trim());
@@ -43,7 +43,7 @@ const factsOfLedger = (entries) => entries.map(({ amount, description }) => [sho
 
 test('a member finds every fact that the first release stored', async ({ openPhone }) => {
   test.slow();
-  const { phone, member, stored, finds, ...ids } = await openMigrated(openPhone, 'member');
+  const { member, stored, finds, ...ids } = await openMigrated(openPhone, 'member');
   const isHers = ({ memberId, memberIds = [memberId] }) => memberIds.includes(member.id);
 
   await finds('', ['06:30', 'See what changed', '₺1,500.00']);
@@ -103,7 +103,11 @@ test('staff find every fact that the first release stored', async ({ openPhone }
     [...members, invited].map(({ fullName }) => fullName),
   );
   await finds(`members/${members[1].id}`, [members[1].email, '176 cm', 'by the agency']);
-  await finds(`members/${invited.id}/account`, [invited.signInEmail, invited.referenceCode, 'Invited']);
+  await finds(`members/${invited.id}/account`, [
+    invited.signInEmail,
+    invited.referenceCode,
+    'not chosen their own password',
+  ]);
   for (const shoot of stored('shoots'))
     await finds(`shoots/${shoot.id}`, [factsOfShoot(shoot), shoot.memberIds.map(nameOf)]);
   await finds(`shoots/${ids.shootId}`, ['2 coming', '11:00']);

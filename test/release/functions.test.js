@@ -62,7 +62,11 @@ describe('the functions folder, deployed alone', () => {
     context.after(() => server.close());
     await once(server.listen(0, '127.0.0.1'), 'listening');
     // The same machine, spelled so that the exception for a local relay does not apply.
-    Object.assign(env, { KULIS_SMTP_HOST: '::ffff:127.0.0.1', KULIS_SMTP_PORT: server.server.address().port });
+    Object.assign(env, {
+      KULIS_SMTP_PASSWORD: 'secret',
+      KULIS_SMTP_HOST: '::ffff:127.0.0.1',
+      KULIS_SMTP_PORT: server.server.address().port,
+    });
     const sending = evaluate(
       `await (await import('./mail/sendMail.js')).sendMail({ to: 'a@example.com', subject: 'Hello', text: '' })`,
     );

@@ -6,7 +6,7 @@ import { ESLint } from 'eslint';
 /** A folder, and what its files may not import: a package, or a file by its path from the root. */
 const FORBIDDEN = {
   navigation: ['./App', './adapters/noPush'],
-  screens: ['./navigation/covering', './functions/core/settings.js', './dev/install.js', 'firebase/auth'],
+  screens: ['./navigation/areas', './functions/core/settings.js', './dev/install.js', 'firebase/auth'],
   'screens/shoots': ['./screens/staff/agency/AgencyScreen', './screens/calendar/CalendarFollower'],
   'screens/events': ['./screens/calendar/CalendarFollower'],
   components: ['./screens/perks/PerkScreen', '@adapter/media'],
@@ -47,7 +47,7 @@ describe('lint holds the words to the catalogues, and the app to what Hermes has
   const REFUSED = [
     '<Text>Hello</Text>',
     '<Button label="Save" />',
-    '<Row title={isOn ? "On" : name} />',
+    '<Row title={isOn ? "Shown" : name} />',
     '({ female: "Female" })',
     'showToast(`Sent to ${name}`)',
     'const TITLE = t("perks.title")',

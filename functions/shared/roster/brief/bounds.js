@@ -2,8 +2,6 @@ import { skip } from './tokens.js';
 
 /** "25 and under" takes in 25. */
 const INCLUSIVE = { over: 'least', under: 'most' };
-/** A bounding word this far off is about something else. */
-const REACH = 5;
 
 /** The word after a demand that leaves it open: "175+", "18 or older", "175 cm'den uzun", "boy 175 en az". */
 function findBoundAfter(clause, last) {
@@ -33,6 +31,10 @@ function findBoundBefore(clause, first) {
     (token) => !token.before && (token.filler || token.colon || (token.isJoined && token.link)),
   );
   const token = clause[place];
+  // In "188 or taller with a 100 chest", the word closes the demand before it.
+  const closesAnother =
+    /^(and|or)$/.test(clause[place - 1]?.link) && place < first - 1 && clause[place + 1].text !== 'than';
+  if (closesAnother && token.before in INCLUSIVE) return null;
   const isPlus = token?.text === '+' && clause[first].isJoined && !token.isJoined;
   return (isPlus || token?.before) && { place, bound: isPlus ? 'least' : token.before };
 }
@@ -55,33 +57,4 @@ export function findExtent(clause, place, labelPlace, taken) {
   places.forEach((other) => taken.add(other));
   const bound = found.some((other) => other.bound === 'vague') ? 'vague' : leading?.bound;
   return { bound, first: Math.min(first, ...places), last: Math.max(last, ...places) };
-}
-
-/** Whether the words after a number carry it on in a way that is not known: "185 and such", "30 to maybe 45". */
-function runsOn([link, next, beyond]) {
-  if (link?.link === 'range') return Boolean(beyond?.amount);
-  const endsUnknown = (token, after) => token?.isUnknown && (!after || after.isComma || after.filler);
-  if (/^(and|or)$/.test(link?.link)) return endsUnknown(next, beyond);
-  return link?.ablative || (endsUnknown(link, next) && !next?.filler && !link.hasCapital);
-}
-
-/** Whether a lone number has a bound that was not understood, as in "175'in biraz üzeri", and so is not exact. */
-export function hasUnreadBound(clause, { first, last }, taken) {
-  const isOver = (token) => token.amount || token.isComma || token.label || token.part || token.feature;
-  const [start, end] = [
-    skip(clause, first - 1, -1, (token) => !isOver(token)),
-    skip(clause, last + 1, 1, (token) => !isOver(token)),
-  ];
-  const isUnread = (token, place) => {
-    if (taken.has(place) || place <= Math.max(start, first - REACH) || place >= Math.min(end, last + REACH))
-      return false;
-    const bound = token.before ?? token.after ?? (place > last && !token.hairStyle && !token.looks && token.than);
-    return Boolean(bound) && bound !== 'about' && token.text !== 'from' && token.text !== '+';
-  };
-  const isDangling = clause[last + 1]?.link === 'dash' && clause[last + 1].isJoined && !clause[last + 2];
-  // The endings of "30'u", "175'in" and "25 yaşını" wait for a word such as "geçmesin".
-  const isInflected = clause[last].amount ? /^[ny]?[iu]n?$/.test(clause[last].ending) : clause[last].awaitsBound;
-  return (
-    isDangling || isInflected || runsOn(clause.slice(last + 1)) || clause[last].isAblative || clause.some(isUnread)
-  );
 }

@@ -10,7 +10,12 @@ export const isLooseDash = (token) => token.link === 'dash' && !token.isJoined;
 const endsPhrase = (token) => token.isComma || token.bracket || token.pause || isLooseDash(token);
 
 /** A line that only names what the next one gives: "Boy:" above "175-180". */
-const isHeading = (clause) => clause.at(-1)?.colon || (clause.length === 1 && (clause[0].label || clause[0].part));
+function isHeading(clause) {
+  if (clause.at(-1)?.colon || (clause.length === 1 && (clause[0].label || clause[0].part))) return true;
+  const isOtherField = (token) => token.labelBefore === 'other' || /^(weight|kilos|otherLength)$/.test(token.label);
+  const hasValue = ({ number, isOpaque, colon, gender, person }) => number || isOpaque || colon || gender || person;
+  return clause.filter(({ isWord }) => isWord).length <= 3 && clause.some(isOtherField) && !clause.some(hasValue);
+}
 
 /** Lines and sentences, each a list of tokens. Nothing is read across two of them. */
 export function splitClauses(tokens) {

@@ -1,5 +1,6 @@
 import { MEASUREMENTS } from '../../measurements/catalogue.js';
 import { isLooseDash, pairUp, phraseAround, spanOfDemand, stanceOn } from './clauses.js';
+import { hasLooseRemark } from './leftovers.js';
 import { gather } from './tokens.js';
 
 const colorsOf = (part) => Object.keys(MEASUREMENTS[part].options);
@@ -122,9 +123,18 @@ export function readColors(clause) {
     const isClear = isRefusal ? !hasComma : stance === 'wanted' || stance === 'wished';
     const isDyed = phraseAround(clause, first).some(({ dye }) => dye);
     // In "blondes bore us", the words that are not known may say anything of them.
-    const isJudged = !isRefusal && /(s|l[ae]r\w*)$/.test(clause[last].lastWord) && clause[last + 1]?.isUnknown;
+    const isPlural = /(s|l[ae]r\w*)$/.test(clause[last].lastWord);
+    const isJudged = !isRefusal && ((isPlural && clause[last + 1]?.isUnknown) || hasLooseRemark(clause, list));
     // "Sarışından ziyade", "grey hair product".
     const isOtherTopic = (clause[last].isAblative && clause[last + 1]?.isUnknown) || clause[last + 1]?.product;
+    // "Sarışın da olur esmer de, saç rengi önemli değil".
+    const isWaived = clause.some(
+      (token, at) =>
+        token.part === part &&
+        (at < first || at > last) &&
+        phraseAround(clause, at).some(({ indifferent }) => indifferent),
+    );
+    if (isWaived && !isRefusal) return [];
     if (part === 'other' || isOtherTopic || isJudged || isDyed || !isClear || hasUnreadChoice(clause, list)) return [];
     return [
       { name: part, choices, isRefusal, isWish: stance === 'wished', ...spanOfDemand(clause, { first, last, stance }) },

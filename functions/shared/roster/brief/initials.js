@@ -31,6 +31,8 @@ function girthAt(clause, place) {
 function genderAt(clause, place) {
   const { genderInitial, hasCapital, text } = clause[place];
   if (!genderInitial || !hasCapital) return null;
+  // Alone in a cell, an "M" may be a size, but an "F" is nothing else.
+  if (clause.length === 1) return text === 'f' && genderInitial;
   const [before, after] = [-1, 1].map((step) => placeBeside(clause, place, step));
   const [previous, next] = [clause[place - 1], clause[place + 1]];
   const isSize = /ize$|garment/.test(clause[before]?.label) || [before, after].some((at) => clause[at]?.amount?.labels);

@@ -26,12 +26,12 @@ export const gatherLabels = (tokens, { isTurkish }) =>
 const isStranger = (token) =>
   token.isWord && !['filler', 'between', 'before', 'wish', 'not', 'unit'].some((kind) => token[kind]);
 
-/** "Height for women is at least 1.75". Only a unit lets a measure's label reach over other words. */
+/** "Height for women is at least 1.75". Only a unit or a country lets a measure's label reach over other words. */
 function canLead({ label, value: { amount }, gap, hasColon }) {
   if (label.labelAfter && !label.label && !hasColon) return false;
   if (gap.some(({ isComma, day, isOpaque }) => isComma || day || isOpaque)) return false;
   const strangers = gap.filter(isStranger).length;
-  if (isMeasure(fieldNamedBy(label))) return strangers <= (amount.unit ? 4 : 0);
+  if (isMeasure(fieldNamedBy(label))) return strangers <= (amount.unit || amount.country ? 4 : 0);
   return !gap.some(isSomeone) && strangers <= (label.labelBefore ? 3 : 0);
 }
 

@@ -1,6 +1,7 @@
-import { findExtent, hasUnreadBound } from './bounds.js';
+import { findExtent } from './bounds.js';
 import { fieldNamedBy, spanOfDemand, stanceOn } from './clauses.js';
 import { pairAmounts } from './labels.js';
+import { isAccountedFor } from './leftovers.js';
 import { BRIEF_SCALES, GIRTH_FILTERS, isMeasure } from './scales.js';
 import { skip } from './tokens.js';
 import { guessField, inheritField } from './unlabelled.js';
@@ -50,19 +51,21 @@ export function readMeasures(clause, style) {
     return [{ ...measure, name }, ...later];
   }, []);
 
-  return measures.flatMap((measure, place) => {
-    const neighbours = [measures[place - 1], measures[place + 1]];
-    if (mayShareRefusal(clause, measure, neighbours)) return [];
-    const name = measure.name ?? inheritField(clause, measure, neighbours, context);
+  const neighboursAt = (place) => [measures[place - 1], measures[place + 1]];
+  const named = measures.map((measure, place) => ({
+    ...measure,
+    name: measure.name ?? inheritField(clause, measure, neighboursAt(place), context),
+  }));
+
+  return named.flatMap((measure, place) => {
+    const { name, bound, amount, first } = measure;
+    if (mayShareRefusal(clause, measure, neighboursAt(place))) return [];
     if (name === 'girths') return girthDemandsOf(clause, measure, style);
-    const isLone = !measure.bound && measure.amount.numbers.length === 1;
     // "Our brand is 30 years old".
-    const isAnothersAge =
-      name === 'age' && clause[skip(clause, measure.first - 1, -1, ({ filler }) => filler)]?.bystander;
-    // "Aged 5 and 8".
-    const [link, other] = clause.slice(measure.last + 1);
-    const isOneOfTwo = /^(and|or)$/.test(link?.link) && other?.amount && !neighbours[1].name && name === 'age';
-    if (isLone && (isAnothersAge || isOneOfTwo || hasUnreadBound(clause, measure, taken))) return [];
-    return isMeasure(name) ? demandOf(clause, { ...measure, name }, style) : [];
+    const isLoneAge = name === 'age' && !bound && amount.numbers.length === 1;
+    if (isLoneAge && clause[skip(clause, first - 1, -1, ({ filler }) => filler)]?.bystander) return [];
+    return isMeasure(name) && isAccountedFor(clause, measure, named, style.clauseBelow)
+      ? demandOf(clause, measure, style)
+      : [];
   });
 }

@@ -6,6 +6,7 @@ import { gatherDays, readJobDays } from './dates.js';
 import { settleDemands } from './demands.js';
 import { gatherInitials } from './initials.js';
 import { gatherLabels } from './labels.js';
+import { undoLayout } from './layout.js';
 import { readMeasures } from './measures.js';
 import { gatherNeighbours } from './neighbours.js';
 import { gatherNumerals } from './numerals.js';
@@ -56,12 +57,19 @@ export function readBrief(text, { cities, today }) {
     namesGender: tokens.some(({ gender, label }) => gender && !label),
     paysTravel: tokens.some(({ travel }) => travel),
   };
-  const clauses = splitClauses(tokens).map((clause) =>
+  const clauses = splitClauses(undoLayout(tokens)).map((clause) =>
     GATHERERS.reduce((gathered, gatherMore) => gatherMore(gathered, style), clause),
   );
   const isAboutSomeone = clauses.flat().some(({ gender }) => gender);
   const demands = clauses.flatMap((clause, place) =>
-    READERS.flatMap((read) => read(clause, { ...style, isAboutSomeone, clauseAbove: clauses[place - 1] ?? [] })),
+    READERS.flatMap((read) =>
+      read(clause, {
+        ...style,
+        isAboutSomeone,
+        clauseAbove: clauses[place - 1] ?? [],
+        clauseBelow: clauses[place + 1] ?? [],
+      }),
+    ),
   );
   if (demands.length > MOST_DEMANDS) return NO_BRIEF;
   const { shared, roles } = splitRoles(

@@ -75,10 +75,14 @@ function splitByGender(genders, demands, clauses) {
   return roles.filter((role) => !(gendersOf(role).includes(',') && roles.length > 2 && isCommon(role)));
 }
 
-/** The genders that count: those named outright, else those hinted at. */
+/** The genders that count: those named outright, else those hinted at. A pronoun never speaks against a noun. */
 function chooseGenders(mentions) {
   const named = mentions.filter(({ isHint }) => !isHint);
-  return (named.length > 0 ? named : mentions).filter(({ isDoubted }) => !isDoubted);
+  const nouns = mentions.filter(({ isPronoun }) => !isPronoun);
+  const counted = (named.length > 0 ? named : mentions).filter(({ isDoubted }) => !isDoubted);
+  const isOutweighed =
+    nouns.length > 0 && counted.every(({ isPronoun }) => isPronoun) && gendersOf(counted) !== gendersOf(nouns);
+  return isOutweighed ? [] : counted;
 }
 
 /** Parts a brief's demands into `{ shared, roles }`. `roles` is empty unless it asks for different people. */

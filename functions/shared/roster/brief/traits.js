@@ -52,11 +52,14 @@ function labelsHeight(clause, place) {
 
 /** The genders that a clause names, or only hints at, as "womenswear" does. */
 export function readGenders(clause) {
-  return clause.flatMap(({ gender, genderHint, start, end }, place) => {
-    if (!(gender || genderHint) || (gender && clause[place + 1]?.bystander) || labelsHeight(clause, place)) return [];
+  return clause.flatMap(({ gender, genderHint, pronoun, start, end }, place) => {
+    const said = gender ?? genderHint ?? pronoun;
+    if (!said || (gender && clause[place + 1]?.bystander) || labelsHeight(clause, place)) return [];
     const stance = stanceOn(clause, place, place);
     if (stance === 'refused') return [];
     const isDoubted = stance === 'unclear' || stance === 'doubted';
-    return [{ name: 'gender', choices: (gender ?? genderHint).split(' '), isHint: !gender, isDoubted, start, end }];
+    return [
+      { name: 'gender', choices: said.split(' '), isHint: !gender, isPronoun: Boolean(pronoun), isDoubted, start, end },
+    ];
   });
 }

@@ -28,8 +28,9 @@ function guessAge({ numbers, unit, isRange }, bound, context) {
   const [min, max] = [numbers[0], numbers.at(-1)];
   if (!isCalmAfter) return false;
   if (unit === 'decade') return (subject || context.isDecadeOfSomeone || standsAlone) && max <= 60;
-  // "20 years on the ward" is no age.
-  if (unit === 'years' && min === max && !subject && runsOn) return false;
+  // "20 years on the ward" and "a baker for 40 years" are no ages.
+  if (unit === 'years' && !subject && (context.isDuration || (min === max && (runsOn || !(bound || standsAlone)))))
+    return false;
   if (unit === 'years')
     return min >= 16
       ? isCalmBefore
@@ -72,14 +73,28 @@ function isAmongTraits(clause, first, last, { clauseAbove, isAboutSomeone }) {
   return phraseAround(clause, first).every((token) => own.includes(token) || !saysSomething(token));
 }
 
+/** "Day rate (EUR): 160-190": the bracket keeps the number from a label that has no other. */
+function followsOtherLabel(clause, first) {
+  const opening = clause.slice(0, first);
+  return (
+    opening.some(({ labelBefore }) => labelBefore === 'other') &&
+    !opening.some((token) => token.amount || token.isOpaque || describesSomeone(token))
+  );
+}
+
 /** The filter that an amount with no label can only be for, if there is one: "women 175-180", "18+", "UK 8-10". */
 export function guessField(clause, { amount, bound, first, last }, style) {
   const { usedLabels, hasChild, isTurkish } = style;
   if (amount.isGirths) return 'girths';
-  if (amount.labels) return null;
+  if (amount.labels || (!amount.unit && followsOtherLabel(clause, first))) return null;
   if (clause.slice(first, last + 1).some(({ ofAge }) => ofAge) && amount.numbers[0] >= 16) return 'age';
   const isPassed = (token) => !describesSomeone(token) && (token.filler || token.between || token.colon || token.wish);
-  const before = skip(clause, first - 1, -1, (token) => isPassed(token) || (token.not && Boolean(bound)));
+  const before = skip(
+    clause,
+    first - 1,
+    -1,
+    (token) => isPassed(token) || (token.not && !token.everyone && Boolean(bound)),
+  );
   const subject = clause[skip(clause, before, -1, (token) => isPassed(token) || (!token.isWord && token.text))];
   const context = {
     hasChild,
@@ -92,6 +107,7 @@ export function guessField(clause, { amount, bound, first, last }, style) {
     isDecadeOfSomeone:
       (isTurkish || amount.numbers[0] <= 30) &&
       isSomeone(clause[skip(clause, last + 1, 1, ({ count }) => count)] ?? {}),
+    isDuration: clause[before]?.purpose,
     runsOn: clause[last + 1]?.filler,
     isBeforeSomeone: clause[last + 1] && isSomeone(clause[skip(clause, last + 1, 1, ({ between }) => between)] ?? {}),
   };

@@ -4,7 +4,7 @@ import { countedOut } from './counting.js';
 export const ENGLISH = {
   label: {
     // Bookers mix the Turkish "boy" into English.
-    heightCm: 'height, heights, ht, tall, boy, hgt, stature, height wise',
+    heightCm: 'height, heights, ht, tall, boy, hgt, stature, height wise, hight, heigth, heigh',
     age: `age, ages, aged, age range, age group, age bracket, playing age, screen age, how old, age wise, age band,
       look age`,
     chestCm: 'bust, chest',
@@ -18,7 +18,7 @@ export const ENGLISH = {
     suitSize: 'suit, suits, suiting, jacket, jackets, blazer, blazers, tux, tuxedo',
     braSize: 'bra, cup',
     garment: 'trouser, trousers, pant, pants, jean, jeans, shirt, collar, neck, ring, glove, hat, head, band',
-    weight: 'weight, weigh, weighs, weighing',
+    weight: 'weight, weigh, weighs, weighing, wt',
     otherLength: 'length, sleeve, shoulder, shoulders, thigh, calf, underbust, under bust, high hip, torso, ceiling',
   },
   labelBefore: {
@@ -40,7 +40,7 @@ export const ENGLISH = {
       outfits, changes, items, products, pieces, skus, shots, photos, images, options, people, guests, pax`,
   },
   unit: {
-    cm: 'cm, cms, centimetre, centimetres, centimeter, centimeters',
+    cm: 'cm, cms, centimetre, centimetres, centimeter, centimeters, sm',
     m: 'm, metre, metres, meter, meters',
     in: 'in, ins, inch, inches',
     ft: 'ft, foot, feet',
@@ -79,7 +79,7 @@ export const ENGLISH = {
       starting from, shortest, youngest, smallest, at a minimum, at minimum, the minimum, as a minimum,
       at the very least`,
     most: `max, maximum, at most, up to, upto, till, within, cap, capped at, upper limit, tallest, oldest, biggest,
-      largest, the maximum, at the most, at the very most`,
+      largest, the maximum, at the most, at the very most, to :`,
     over: `over, above, more, taller, older, bigger, larger, greater, higher, exceed, exceeding, north of,
       in excess of`,
     under: 'under, below, less, shorter, younger, smaller, lower',
@@ -106,7 +106,7 @@ export const ENGLISH = {
       seventeen, eighteen, nineteen`,
     'ten, twenty, thirty, forty, fifty, sixty, seventy, eighty, ninety',
   ),
-  count: 'one, two, three, four, five, six, seven, eight, nine, ten, twelve, twenty',
+  count: 'one, two, three, four, five, six, seven, eight, nine, ten, twelve, twenty, any',
 
   gender: {
     female: 'woman, women, female, females, girl, girls, lady, ladies, gals, fem, gender : f, sex : f',
@@ -117,22 +117,26 @@ export const ENGLISH = {
   },
   genderHint: {
     female: `women's, womens, woman's, womenswear, actress, actresses, hostess, hostesses, mother, mum, mom,
-      grandmother, grandma, bride, daughter, businesswoman, she should, she must, she needs to, she has to, she's,
-      she is, in her, housewife, wife, aunt, granny, mums, moms, mothers, waitress, ballerina, pregnant, need her to,
-      want her to, like her to`,
-    male: `men's, mens, man's, menswear, father, dad, son, grandfather, grandpa, groom, businessman, he should,
-      he must, he needs to, he has to, he's, he is, in his, husband, uncle, dads, fathers, need him to, want him to,
-      like him to`,
+      grandmother, grandma, bride, daughter, businesswoman, housewife, wife, aunt, granny, mums, moms, mothers,
+      waitress, ballerina, pregnant`,
+    male: `men's, mens, man's, menswear, father, dad, son, grandfather, grandpa, groom, businessman, husband, uncle,
+      dads, fathers`,
     'female male':
       'hosts and hostesses, host / hostess, actors and actresses, actor / actress, actor or actress, couple',
   },
-  person: `model, models, talent, talents, extra, extras, face, faces, someone, anyone, candidate, candidates, applicant,
-    applicants, adults, person, double, stand in, teen, teens, teenager, teenagers`,
+  pronoun: {
+    female: `she should, she must, she needs to, she has to, she's, she is, she'd, she'll, in her, need her to,
+      want her to, like her to`,
+    male: `he should, he must, he needs to, he has to, he's, he is, he'd, he'll, in his, need him to, want him to,
+      like him to`,
+  },
+  person: `model, models, talent, talents, extra, extras, face, faces, someone, anyone, candidate, candidates,
+    applicant, applicants, adults, person, double, stand in, teen, teens, teenager, teenagers, anybody`,
   child: 'child, children, kid, kids, boy, boys, girl, girls, toddler, daughter, son, teen, teens',
   bystander: `photographer, director, stylist, crew, team, audience, customers, consumers, viewers, brand, company, owned, founded,
     led, client, designer, star, co star, partner, chaperone, only set, magazine`,
   role: 'role, character',
-  everyone: 'all, both, everyone, everybody, for all, for both',
+  everyone: 'all, both, everyone, everybody, for all, for both, nobody, no one',
 
   part: {
     hairColor: 'hair, haired, hair color, hair colour, hair colors, hair colours',
@@ -202,7 +206,7 @@ export const ENGLISH = {
   not: `no, not, non, never, without, except, excluding, avoid, anything but, anyone but, all but, any colour but,
     any color but, any hair but, any hair colour but, any hair color but, other than, apart from, nobody, no one,
     nothing, neither, don't, dont, doesn't, shouldn't, mustn't, cannot, can't, is not, are not, isn't, aren't, won't,
-    will not, don't send, dont send, not send, avoiding, exclude, unless`,
+    will not, don't send, dont send, not send, avoiding, exclude, unless, not see`,
   notAfter: `need not apply, not accepted, not allowed, not wanted, not suitable, not ok, is out, are out, is a no,
     are a no, a no go, no go, no thanks, are excluded, excluded, will be rejected, will be declined,
     will be turned away, ruled out, ineligible, unsuitable, off the table`,
@@ -274,7 +278,9 @@ export const ENGLISH = {
     looking, required, requirement, have, has, with, w /, who, that, than, in, on, at, only, please, pls, strictly,
     exactly, true, range, ranging, measurement, measurements, measuring, somewhere, anywhere, wear, wears, wearing,
     fits, to be, will, would, they, she, he, we, very, absolute, absolutely, visible, either, also, region, perfect,
-    takes, take, can be, has to, needs to, criteria, requirements, we can take, we can go, we can do`,
+    takes, take, can be, has to, needs to, criteria, requirements, we can take, we can go, we can do, essential,
+    mandatory, important`,
+  predicate: 'is, are, would, will',
   purpose: 'for',
   abbreviation: 'min, max, approx, ca, cm, ft, yrs, sz, ht, jan, feb, mar, apr, aug, sep, sept, oct, nov, dec',
   needsCapital: 'us, it, may',

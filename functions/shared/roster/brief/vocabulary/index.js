@@ -11,11 +11,13 @@ import { TURKISH } from './turkish.js';
  * label, labelBefore, labelAfter   what a number beside it measures; weight, garment, other… keep it from the filters
  * before, after, than              what leaves a range open: "min 175", "175 üstü", "175'ten uzun"
  * gender, genderHint, bystander    a hint counts only where no gender is named; "male photographer" names none
+ * pronoun                          a hint that never counts against a noun
  * color, part, hair                a colour needs its part ("yeşil göz"), unless it can only be hair ("sarışın")
  * not, notAfter                    turn the demand beside them round; further off they cast doubt on it
  * doubt, doubtAfter, indifferent   leave the demand beside them unread: "instead of", "too short", "fark etmez"
  * aside, dye, product              leave their whole phrase unread, or its colours: "last time", "blonde wig"
  * wish, wishAfter                  make it a preference
+ * predicate                        starts a remark on the value before it: "185 is the floor"
  * feature                          takes a negation for itself: "no tattoos"
  * job, deadline, residence, travel tell the day of the job from other dates, and a home from a location
  * sender, resort                   a city beside the one, or that is the other, is rarely a home

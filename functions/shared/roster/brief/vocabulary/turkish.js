@@ -21,8 +21,9 @@ export const TURKISH = {
       yüksekliği+, göğüs altı, podyum boyu, topukluyla, topuklu ile`,
   },
   labelBefore: {
-    other: `bütçe+, ücret+, kaşe+, fiyat+, ödeme+, yevmiye+, telif+, kullanım+, süre+, sözleşme+, günlük, saatlik, tel,
-      telefon+, iletişim, adres+, stüdyo, salon, kat, daire, kapı, stant, stand, oda, cad, caddesi, sok, sokak, sayı+`,
+    other: `bütçe+, ücret+, kaşe+, fiyat+, ödeme+, yevmiye+, telif+, kullanım+, süre+, sözleşme+, günlük, saatlik,
+      tel, telefon+, iletişim, adres+, stüdyo, salon, kat, daire, kapı, stant, stand, oda, cad, caddesi, sok, sokak,
+      sayı+, no :, mah, mahallesi`,
     size: 'numuneler, numunemiz, numunelerimiz',
   },
   labelAfter: {
@@ -74,8 +75,8 @@ export const TURKISH = {
   count: 'bir, iki, üç, dört, beş, yedi, sekiz, dokuz, birer, birkaç',
 
   gender: {
-    female:
-      'kadın+, bayan+, kız, kızlar+, kıza, kızı, kızımız+, hanımefendi+, hanımlar+, bir hanım, hatun, kdn, cinsiyet : k',
+    female: `kadın+, bayan+, kız, kızlar+, kıza, kızı, kızımız+, hanımefendi+, hanımlar+, bir hanım, hatun, kdn,
+      cinsiyet : k, hanım manken+, hanım model+, hanım oyuncu+`,
     male: 'erkek+, erkeğe, erkeği, bay, baylar+, beyefendi+, beyler+, bir bey, bir adam, oğlan+, delikanlı+, erk, cinsiyet : e',
     'female male': 'k / e, e / k, cinsiyet : k / e, cinsiyet : e / k',
   },
@@ -155,12 +156,13 @@ export const TURKISH = {
     değil, göndermeyin+, yollamayın, atmayın, önermeyin, başvurmasın, başvurmasınlar, başvuramaz+, yazmasın,
     yazmasınlar, gelmesin, gelmesinler, kabul edilmez, kabul edilmeme*, kabul edilmeye*, kabul edilmiyor,
     kabul etmiyor*, alınmayacak+, almıyoruz, bakmıyoruz, değerlendirilmeyecek+, uygun değil+, istenmeyen+,
-    istemediklerimiz, dışında+, haricinde+, düşünmüyoruz, olmıcak, istemiyo*, olmamasını, olmamaları+`,
+    istemediklerimiz, dışında+, haricinde+, düşünmüyoruz, olmıcak, istemiyo*, olmamasını, olmamaları+, gönderme,
+    yollama`,
   doubt: 'yeterince, elimizde',
   doubtAfter: `yok, zaten, iptal, yerine, bulundu, bulduk, tamamlandı, tamam, doldu, hazır, belli, kesinleşti,
     yanına, yanında, karşısında, kısa kal*, uzun kal*, *masın, *mesin, *mayın, *meyin, *mayınız, *meyiniz, *mayan,
     *meyen, *mıyor, *muyor, *mıyoruz, *muyoruz, *mayacak, *meyecek, *mayacaktır, *meyecektir, *mamalı, *memeli,
-    *mamaktadır, *memektedir, *madı, *medi, *mayalım, *meyelim, yetmez, gönderme, yollama, elenir, elenecek+,
+    *mamaktadır, *memektedir, *madı, *medi, *mayalım, *meyelim, yetmez, elenir, elenecek+,
     sıkıntı, kapalıyız, uymaz, kurtarmaz, gitmez, yakışmaz, sığmaz, elendi, eleyin, eleyelim, reddedil*, büyük gel*,
     küçük gel*, dar gel*, bol gel*, kısa gel*, uzun gel*, yaşlı kal*, genç kal*, *maz, *mez, *mayız, *meyiz, *madık,
     *medik, *mıyorlar, *muyorlar, *mıyorum, *muyorum, *mıyo, *muyo, *masınlar, *mesinler, *memek, *mamak, *maması,
@@ -222,7 +224,7 @@ export const TURKISH = {
     ihtiyacımız, var, sahip, ölçü+, çevresi, giyen, giyebilen, giymeli, gösteren, görünen, görünümlü, görünümünde,
     sadece, yalnızca, kesinlikle, mutlaka, lütfen, asla, tam, daha, çok, acil, yine, de, da, ise, e, ye, ya, i, nin,
     mi, mu, konusunda, kriter+, beklenti+, isteğimiz, talebimiz, olmasını, olmalarını, olmaları, olmasına,
-    gerekmektedir`,
+    gerekmektedir, kabul edilmektedir, kabul edilir, başvurabilir`,
   purpose: 'için',
   abbreviation: 'maks, ayk',
   nothing: `not, selam kızlar, merhaba kızlar, günaydın kızlar, kızlar selam, kızlar merhaba, selam beyler,

@@ -28,7 +28,9 @@ export function splitClauses(tokens) {
     if (isLineEnd && previous?.colon) isUnderRefusal = clause.some(({ not, notAfter }) => not || notAfter);
     else if (token.colon || (isLineEnd && previous?.text === '\n')) isUnderRefusal = false;
 
-    if (token.text === '.' && previous?.abbreviation && !next?.hasCapital) return;
+    // "165. bölüm".
+    const isOrdinal = previous?.number && next?.labelAfter === 'other';
+    if (token.text === '.' && (previous?.abbreviation || isOrdinal) && !next?.hasCapital) return;
     if (!isLineEnd && !token.stop) clause.push(isUnderRefusal ? { ...token, aside: true } : token);
     else if (!isHeading(clause) || fieldNamedBy(next) || next?.part) clauses.push([]);
   });

@@ -10,11 +10,13 @@ import { skip } from './tokens.js';
 
 /** How far apart the two ends of one range are at most. */
 const WIDEST_RANGE = { shoeSize: 2, size: 6, suitSize: 6, other: 30 };
+/** The Turkish "our" and "her": "solistimiz", "annesi". */
+const POSSESSIVE = /(m[iu]z|s[iu])$/;
 
-const isSingle = ({ amount }) => (amount.labels ?? amount.numbers).length === 1;
+export const isSingle = ({ amount }) => (amount.labels ?? amount.numbers).length === 1;
 const covers = ({ first, last }, place) => place >= first && place <= last;
 
-const couldBeOtherEnd = ({ name, amount: { numbers, unit } }, amount) =>
+export const couldBeOtherEnd = ({ name, amount: { numbers, unit } }, amount) =>
   (amount.unit ?? unit) === unit &&
   BRIEF_SCALES[name].takes(amount) &&
   Math.abs(amount.numbers[0] - numbers[0]) <= (WIDEST_RANGE[name] ?? WIDEST_RANGE.other);
@@ -109,8 +111,19 @@ function hasAfterthought(clause, measure, measures, clauseBelow) {
   return clauseBelow.slice(0, 3).some((token, place) => comparesAt(clauseBelow, place, true));
 }
 
-const isExact = ({ bound, amount }) => !bound && amount.numbers.length === 1;
+/** "Our chef is 55 years old" and "elbise boyu 150 cm" state a fact of someone or something else. */
+function hasOtherSubject(clause, { first, last }) {
+  const place = skip(clause, first - 1, -1, ({ filler }) => filler);
+  const subject = clause[place];
+  if (!subject || subject.bystander) return Boolean(subject);
+  const isGarment = /ize$|garment/.test(subject.label) && clause[first].text === 'boyu' && !clause[place - 1]?.amount;
+  const isStated = clause[place + 1].predicate || POSSESSIVE.test(subject.text);
+  return isGarment || (subject.isUnknown && isStated && !isSomeone(clause[last + 1] ?? {}));
+}
+
+export const isExact = ({ bound, amount }) => !bound && amount.numbers.length === 1;
 const isCompared = (measure) => isSingle(measure) && (measure.bound === 'over' || measure.bound === 'under');
+const isOneAgeOrHeight = (measure) => isExact(measure) && ['age', 'heightCm'].includes(measure.name);
 const isConverted = ({ amount }) => amount.country;
 
 /** Each kind of measure, with the leftovers that put it in doubt. */
@@ -127,6 +140,7 @@ const CHECKS = [
       isUnfinished,
     ],
   ],
+  [isOneAgeOrHeight, [hasOtherSubject]],
   [isCompared, [hasLooseNegation, hasLooseVerdict]],
   [isConverted, [hasLooseConversion]],
 ];

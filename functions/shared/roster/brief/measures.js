@@ -1,9 +1,8 @@
 import { findExtent } from './bounds.js';
-import { fieldNamedBy, spanOfDemand, stanceOn } from './clauses.js';
+import { fieldNamedBy, isSomeone, spanOfDemand, stanceOn } from './clauses.js';
 import { pairAmounts } from './labels.js';
 import { isAccountedFor } from './leftovers.js';
 import { BRIEF_SCALES, GIRTH_FILTERS, isMeasure } from './scales.js';
-import { skip } from './tokens.js';
 import { guessField, inheritField } from './unlabelled.js';
 
 const OPPOSITES = { over: 'most', under: 'least' };
@@ -28,16 +27,28 @@ function girthDemandsOf(clause, measure, style) {
   return girths.length === GIRTH_FILTERS.length ? girths : [];
 }
 
+/** "168'den kısa, 180'den uzun olmasın" makes sense only if the one refusal is of both ends. */
+function isOtherEndOfRefusal(measure, other) {
+  if (other?.stance !== 'refused' || other.name !== measure.name || measure.stance === 'unclear') return false;
+  const [low, high] = measure.amount.numbers[0] < other.amount.numbers[0] ? [measure, other] : [other, measure];
+  return low.bound === 'under' && high.bound === 'over';
+}
+
 /** In "nobody under 176, over 30" and "170 altı, 30 yaş üstü başvurmasın", the one refusal may be meant for both. */
-function mayShareRefusal(clause, { bound, stance, first, last }, neighbours) {
+function mayShareRefusal(clause, { bound, stance, first, last }, measures) {
   const isRefusedFromOutside = (other) =>
     other?.stance === 'refused' && !clause.slice(other.first, other.last).some(({ not }) => not);
   const isCommaAway = (other) =>
     (other.last === first - 2 && clause[first - 1].isComma) || (other.first === last + 2 && clause[last + 1].isComma);
-  return stance === 'wanted' && bound in OPPOSITES && neighbours.filter(isRefusedFromOutside).some(isCommaAway);
+  const isListedWith = (other) => isCommaAway(other) || (other.last < first && clause[first - 1].link === 'or');
+  return stance === 'wanted' && bound in OPPOSITES && measures.filter(isRefusedFromOutside).some(isListedWith);
 }
 
-/** The demands for an age, a length or a size. */
+/** "30 hostesses" and "190 koltuk". */
+const isCount = (clause, { amount, bound, last }) =>
+  !amount.unit && !bound && !clause[last].ending && (clause[last + 1]?.isUnknown || isSomeone(clause[last + 1] ?? {}));
+
+/** The demands for an age, a length or a size, each with its `measure`. A number that makes none `isUnread`. */
 export function readMeasures(clause, style) {
   const pairs = pairAmounts(clause, style);
   const context = { ...style, usedLabels: new Set(pairs.values()) };
@@ -52,20 +63,23 @@ export function readMeasures(clause, style) {
   }, []);
 
   const neighboursAt = (place) => [measures[place - 1], measures[place + 1]];
-  const named = measures.map((measure, place) => ({
-    ...measure,
-    name: measure.name ?? inheritField(clause, measure, neighboursAt(place), context),
-  }));
+  const named = measures
+    .map((measure, place) => ({
+      ...measure,
+      name: measure.name ?? inheritField(clause, measure, neighboursAt(place), context),
+    }))
+    .map((measure, place, all) => {
+      const isRefused = [all[place - 1], all[place + 1]].some((other) => isOtherEndOfRefusal(measure, other));
+      return isRefused ? { ...measure, stance: 'refused' } : measure;
+    });
 
-  return named.flatMap((measure, place) => {
-    const { name, bound, amount, first } = measure;
-    if (mayShareRefusal(clause, measure, neighboursAt(place))) return [];
-    if (name === 'girths') return girthDemandsOf(clause, measure, style);
-    // "Our brand is 30 years old".
-    const isLoneAge = name === 'age' && !bound && amount.numbers.length === 1;
-    if (isLoneAge && clause[skip(clause, first - 1, -1, ({ filler }) => filler)]?.bystander) return [];
-    return isMeasure(name) && isAccountedFor(clause, measure, named, style.clauseBelow)
-      ? demandOf(clause, measure, style)
-      : [];
+  return named.flatMap((measure) => {
+    if (measure.name === 'girths') return girthDemandsOf(clause, measure, style);
+    const isClear =
+      isMeasure(measure.name) &&
+      !mayShareRefusal(clause, measure, named) &&
+      isAccountedFor(clause, measure, named, style.clauseBelow);
+    const [demand] = isClear ? demandOf(clause, measure, style) : [];
+    return { measure, ...(demand ?? { isUnread: true, isCount: isCount(clause, measure) }) };
   });
 }

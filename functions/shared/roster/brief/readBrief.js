@@ -10,6 +10,7 @@ import { undoLayout } from './layout.js';
 import { readMeasures } from './measures.js';
 import { gatherNeighbours } from './neighbours.js';
 import { gatherNumerals } from './numerals.js';
+import { dropRivalled } from './rivals.js';
 import { splitRoles } from './roles.js';
 import { readTokens } from './tokens.js';
 import { readGenders, readTraits } from './traits.js';
@@ -61,7 +62,7 @@ export function readBrief(text, { cities, today }) {
     GATHERERS.reduce((gathered, gatherMore) => gatherMore(gathered, style), clause),
   );
   const isAboutSomeone = clauses.flat().some(({ gender }) => gender);
-  const demands = clauses.flatMap((clause, place) =>
+  const readings = clauses.flatMap((clause, place) =>
     READERS.flatMap((read) =>
       read(clause, {
         ...style,
@@ -69,8 +70,9 @@ export function readBrief(text, { cities, today }) {
         clauseAbove: clauses[place - 1] ?? [],
         clauseBelow: clauses[place + 1] ?? [],
       }),
-    ),
+    ).map((reading) => ({ ...reading, clausePlace: place })),
   );
+  const demands = dropRivalled(readings);
   if (demands.length > MOST_DEMANDS) return NO_BRIEF;
   const { shared, roles } = splitRoles(
     demands.sort((a, b) => a.start - b.start),

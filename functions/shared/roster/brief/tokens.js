@@ -3,9 +3,10 @@ import { openVocabulary } from './vocabulary/index.js';
 
 const anyOf = (...patterns) => patterns.map(({ source }) => source).join('|');
 
-/** A chat's stamp and sender, addresses, phone numbers and times of day. None may be read one part at a time. */
+/** A chat's stamp and sender, floor areas, addresses, phone numbers and times of day. None may be read one part at a time. */
 const OPAQUE = anyOf(
   /\[[\d ,./]{0,12}\d:\d\d[\d\s,./:apm]{0,16}\] [^:\n]{1,40}:/,
+  /\d{1,4} ?(?:m[2²]|sqm)(?!\d)/,
   /[\w.-]{1,64}@[\w.-]+|https?:\/\/\S+|www\.\S+|[@#][a-z]\w*/,
   /(?:\+\d{1,3}[ (]{0,2}0?|\(?0[ (]{0,2}|\(?(?=[2-5]))\d{3}[ ).-]{0,2}\d{3}[ .-]?\d\d[ .-]?\d\d(?!\d)/,
   /(?:\(\d{3}\) ?|[2-9]\d\d[ .-])\d{3}[ .-]\d{4}|\+\d\d?(?: \d{1,6}){2,5}(?![\d-])|0\d{3,}(?: \d{3,}){0,2}/,

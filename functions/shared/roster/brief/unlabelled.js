@@ -73,6 +73,17 @@ function isAmongTraits(clause, first, last, { clauseAbove, isAboutSomeone }) {
   return phraseAround(clause, first).every((token) => own.includes(token) || !saysSomething(token));
 }
 
+/** A bare number is a height only if its phrase is about someone, or says nothing that could be its subject instead. */
+function hasSignOfHeight(clause, { amount, bound, first }, { isAboutSomeone }) {
+  const isSign = (token) =>
+    describesSomeone(token) || token.pronoun || token.everyone || isMeasure(fieldNamedBy(token));
+  const phrase = phraseAround(clause, first);
+  if (amount.unit === 'ft' || phrase.some(isSign)) return true;
+  const isInDescription = isAboutSomeone || clause.some(isSign) || !clause.some(({ isUnknown }) => isUnknown);
+  const isShapedLikeOne = (bound && bound !== 'about') || (amount.unit && amount.isRange);
+  return isInDescription && (isShapedLikeOne || !phrase.some((token) => token.isUnknown || token.text === 'it'));
+}
+
 /** "Day rate (EUR): 160-190": the bracket keeps the number from a label that has no other. */
 function followsOtherLabel(clause, first) {
   const opening = clause.slice(0, first);
@@ -83,7 +94,8 @@ function followsOtherLabel(clause, first) {
 }
 
 /** The filter that an amount with no label can only be for, if there is one: "women 175-180", "18+", "UK 8-10". */
-export function guessField(clause, { amount, bound, first, last }, style) {
+export function guessField(clause, measure, style) {
+  const { amount, bound, first, last } = measure;
   const { usedLabels, hasChild, isTurkish } = style;
   if (amount.isGirths) return 'girths';
   if (amount.labels || (!amount.unit && followsOtherLabel(clause, first))) return null;
@@ -114,7 +126,7 @@ export function guessField(clause, { amount, bound, first, last }, style) {
   const couldBeShoe = clause.some(({ label }, place) => label === 'shoeSize' && !usedLabels.has(place));
   if (amount.country) return context.isCalmBefore && !couldBeShoe ? 'size' : null;
   if (amount.unit === 'fit') return context.isCalmBefore && amount.numbers[0] >= 38 ? 'suitSize' : null;
-  if (guessHeight(amount, bound, context)) return 'heightCm';
+  if (guessHeight(amount, bound, context) && hasSignOfHeight(clause, measure, style)) return 'heightCm';
   if (!couldBeShoe && guessSize(amount, context)) return 'size';
   return guessAge(amount, bound, context) ? 'age' : null;
 }

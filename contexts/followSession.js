@@ -1,8 +1,9 @@
 import { findSessionEnding, SESSION_ENDINGS } from '../functions/shared/member.js';
 import { wipeSavedFiles } from '../src/device/savedFiles';
 import { endSignIn, readClaims, watchSignIn } from '../src/firebase/auth';
+import { upcomingBookingsSource } from '../src/firebase/bookings';
 import { memberSource } from '../src/firebase/members';
-import { dropAllReads } from '../src/storage/liveReads';
+import { connectRead, dropAllReads } from '../src/storage/liveReads';
 import { loadCopy, readSaved, resetCopy, writeSaved } from '../src/storage/savedCopy';
 
 const RETRY_MS = 15 * 1000;
@@ -67,6 +68,8 @@ export function followSession(report) {
     // A phone restored from a backup may hold files that nobody is signed in to own.
     if (!owner) wipeSavedFiles();
     const saved = uid && readSaved(memberSource(uid).key);
+    // Asked for before anything is drawn, and so sent with the connection's first request: a call may have moved.
+    if (saved?.data.role === 'member') connectRead(upcomingBookingsSource(uid), { keep: true });
     if (saved) report({ isReady: true, uid, member: saved.data, savedAt: saved.savedAt });
     return watchSignIn(followSignIn);
   });

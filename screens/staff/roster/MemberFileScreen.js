@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { Badge } from '../../../components/Badge';
 import { Loaded } from '../../../components/Loaded';
 import { Page } from '../../../components/Page';
@@ -26,11 +28,32 @@ function callAction(member, openInApp) {
   return Boolean(phone) && { icon: 'call-outline', label, onPress: () => openInApp(`tel:${phone}`) };
 }
 
+// These two do not depend on the member's document, so a save does not redraw them.
+const DiaryAndNote = memo(function DiaryAndNote({ memberId }) {
+  return (
+    <>
+      <ComingDays memberId={memberId} />
+      <StaffNoteSection memberId={memberId} />
+    </>
+  );
+});
+
+const RecordLinks = memo(function RecordLinks({ memberId }) {
+  const navigation = useNavigation();
+  const open = (name) => () => navigation.navigate(name, { memberId });
+  return (
+    <>
+      <Row icon="document-text-outline" title={t('profile.file.contracts')} onPress={open('MemberContracts')} />
+      <Row icon="card-outline" title={t('profile.file.payments')} onPress={open('MemberPayments')} />
+      <Row icon="nutrition-outline" title={t('profile.link.nutrition')} onPress={open('Nutrition')} />
+    </>
+  );
+});
+
 export function MemberFileScreen({ navigation, route }) {
   const memberId = route.params.id;
   const profile = useProfile(memberId);
   const { openInApp } = useOpenLink();
-  const open = (name) => () => navigation.navigate(name, { memberId });
   return (
     <Page title={t('profile.file.title')}>
       <Loaded live={profile}>
@@ -45,24 +68,17 @@ export function MemberFileScreen({ navigation, route }) {
                 <AskForFresh member={member} topic="polaroids" />
                 <MeasurementsSection member={member} memberId={memberId} />
                 <AskForFresh member={member} topic="sizes" />
-                <ComingDays memberId={memberId} />
-                <StaffNoteSection memberId={memberId} />
+                <DiaryAndNote memberId={memberId} />
                 <SectionTitle title={t('profile.file.withAgency')} />
                 <SetcardRow member={member} />
-                <Row
-                  icon="document-text-outline"
-                  title={t('profile.file.contracts')}
-                  onPress={open('MemberContracts')}
-                />
-                <Row icon="card-outline" title={t('profile.file.payments')} onPress={open('MemberPayments')} />
-                <Row icon="nutrition-outline" title={t('profile.link.nutrition')} onPress={open('Nutrition')} />
+                <RecordLinks memberId={memberId} />
               </>
             )}
             <Row
               icon="key-outline"
               title={t('profile.file.account')}
               subtitle={t('profile.file.accountHint')}
-              onPress={open('Account')}
+              onPress={() => navigation.navigate('Account', { memberId })}
             />
             <ProfileSections member={member} memberId={memberId} />
           </>

@@ -17,6 +17,10 @@ function isHeading(clause) {
   return clause.filter(({ isWord }) => isWord).length <= 3 && clause.some(isOtherField) && !clause.some(hasValue);
 }
 
+/** "Murat Esmer": a surname can be a hair colour. */
+const isSignature = (clause) =>
+  clause.length <= 3 && clause[0].isUnknown && clause.at(-1).hair && clause.every(({ hasCapital }) => hasCapital);
+
 /** Lines and sentences, each a list of tokens. Nothing is read across two of them. */
 export function splitClauses(tokens) {
   const clauses = [[]];
@@ -34,7 +38,7 @@ export function splitClauses(tokens) {
     if (!isLineEnd && !token.stop) clause.push(isUnderRefusal ? { ...token, aside: true } : token);
     else if (!isHeading(clause) || fieldNamedBy(next) || next?.part) clauses.push([]);
   });
-  return clauses.filter((clause) => clause.length > 0);
+  return clauses.filter((clause) => clause.length > 0 && !isSignature(clause));
 }
 
 /** The tokens between the commas or brackets on either side of a place. */

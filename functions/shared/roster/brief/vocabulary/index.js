@@ -87,7 +87,9 @@ function lengthOfMatch({ words }, pieces, start) {
   for (const word of words) {
     if (place > start && word !== '-' && pieces[place]?.text === '-' && pieces[place].isJoined) place += 1;
     const piece = pieces[place];
-    if (!piece || !fits(word, /\w'/.test(word) ? `${piece.text}'${piece.ending}` : piece.text)) return 0;
+    // Most endings can be passed over, but "can't" is not "can".
+    const keepsEnding = /\w'/.test(word) || piece?.ending === 't';
+    if (!piece || !fits(word, keepsEnding ? `${piece.text}'${piece.ending}` : piece.text)) return 0;
     place += 1;
   }
   return place - start;

@@ -25,7 +25,7 @@ const SECTIONS = {
   },
 };
 
-const photoOn = ({ page }) => page.locator('img[src^="blob:"]').first();
+const photoOn = ({ page }) => page.locator('img[src^="data:"]').first();
 
 test('staff create a member, who fills the whole profile while they watch, and keeps it offline', async ({
   openPhone,

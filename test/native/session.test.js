@@ -79,8 +79,10 @@ describe('the session', () => {
     const app = await start();
     expect(app.current).toMatchObject({ isReady: true, member: IPEK });
     expect(wipeSavedFiles).not.toHaveBeenCalled();
+    expect(listenersOn('bookings')).toHaveLength(1);
 
     await signInAs('can');
+    expect(listenersOn('bookings')).toEqual([]);
     expect(app.current).toMatchObject({ uid: 'can', member: null });
     expect(listSavedKeys('')).toEqual([]);
     expect(wipeSavedFiles).toHaveBeenCalled();

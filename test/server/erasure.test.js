@@ -79,7 +79,7 @@ async function assertErased({ member, id, before }) {
     if (!theirs.includes(path)) assert.deepEqual(after[path], data);
     else if (others?.length > 0) assert.deepEqual(after[path].memberIds, others);
   }
-  const confirmations = (await mailTo(member.email)).filter(({ subject }) => subject.includes('has been deleted'));
+  const confirmations = (await mailTo(member.email)).filter(({ subject }) => subject === 'Kulis hesabınız silindi');
   assert.equal(confirmations.length, 1);
 }
 

@@ -28,6 +28,10 @@ function strayTextIn({ type, children }) {
   return (children ?? []).flatMap((child) => (typeof child === 'string' ? child : strayTextIn(child)));
 }
 
+/** A field's label is hidden from a screen reader, which hears it as the field's name. */
+const findFieldLabel = (words) =>
+  screen.queryAllByText(words, { includeHiddenElements: true }).find(({ props }) => props['aria-hidden']);
+
 test.each(['member', 'staff'])(
   'every %s screen renders its data with no warning',
   async (role) => {
@@ -38,8 +42,7 @@ test.each(['member', 'staff'])(
     await openApp(sample[role]);
     for (const stop of stops) {
       await visit(stop.path);
-      // A field's label is read out as the field's name, and hidden as text.
-      await waitFor(() => screen.queryAllByLabelText(stop.sees)[0] ?? screen.getAllByText(stop.sees));
+      await waitFor(() => findFieldLabel(stop.sees) ?? screen.getAllByText(stop.sees));
       expect([screen.toJSON()].flat().flatMap(strayTextIn)).toEqual([]);
       // Back to the root, or every query would also search all the earlier screens.
       await visit('');

@@ -9,6 +9,7 @@ export const sdk = {
   doc: (_, path, id) => ({ path: `${path}/${id}` }),
   query: (path, ...constraints) => ({ path, constraints }),
   where: (field, operator, value) => ({ field, operator, value }),
+  orderBy: (field) => ({ field }),
   onSnapshot(target, _, onSnapshot, onError) {
     const listener = { ...target, onSnapshot, onError, count: 0 };
     listeners.add(listener);

@@ -70,7 +70,7 @@ test('a Turkish brief becomes a PDF of eight free people in 13 taps, and five ar
   await desk.field(desk.words('roster.search.label')).click();
   await desk.page.keyboard.press('ControlOrMeta+V');
   await desk.tap('Uyanları bul');
-  for (const words of ['8 kişi uyuyor', '2 kişi o tarihte dolu', `${day} müsait`]) await desk.sees(words);
+  for (const words of ['8 kişi uygun', '2 kişi o tarihte dolu', `${day} müsait`]) await desk.sees(words);
   await expect(desk.button(/Ada Tunç/)).toContainText('Başka opsiyonu var');
   for (const name of FREE) await tick(name);
   await expect(desk.button(/Lara Kısa/)).toContainText('Boy 174 cm');

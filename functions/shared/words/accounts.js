@@ -216,7 +216,7 @@ export default {
     search: { en: 'Search by name', tr: 'İsimle arayın' },
     group: {
       waiting: { en: 'Not invited ({{count}})', tr: 'Davet edilmeyen ({{count}})' },
-      again: { en: 'To invite again ({{count}})', tr: 'Yeniden davet edilecek ({{count}})' },
+      again: { en: 'To invite again ({{count}})', tr: 'Yeniden davet ({{count}})' },
       invited: { en: 'Invited ({{count}})', tr: 'Davet edilen ({{count}})' },
     },
     empty: {

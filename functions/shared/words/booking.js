@@ -69,12 +69,12 @@ export default {
     photoLinks: { en: 'Remove photo link {{number}}', tr: '{{number}}. bağlantıyı kaldır' },
   },
   row: {
-    day: { en: 'Further day {{number}}', tr: 'Ek gün {{number}}' },
-    time: { en: 'Time {{number}}', tr: 'Saat {{number}}' },
+    day: { en: 'Further day {{number}}', tr: '{{number}}. ek gün' },
+    time: { en: 'Time {{number}}', tr: '{{number}}. saat' },
     whatHappens: { en: 'What happens', tr: 'Açıklama' },
-    person: { en: 'Person {{number}}', tr: 'Kişi {{number}}' },
+    person: { en: 'Person {{number}}', tr: '{{number}}. kişi' },
     ownCall: { en: 'Own call', tr: 'Özel saat' },
-    link: { en: 'Link {{number}}', tr: 'Bağlantı {{number}}' },
+    link: { en: 'Link {{number}}', tr: '{{number}}. bağlantı' },
     linkName: { en: 'Name of link {{number}}', tr: '{{number}}. bağlantının adı' },
   },
   shift: {

@@ -5,7 +5,7 @@ export default {
   typeToConfirm: { en: 'Type {{word}} to confirm', tr: 'Onaylamak için {{word}} yazın' },
   intro: {
     en: 'The agency deletes your account within {{days}} days, and you cannot make payments in the meantime. Save any document that you want to keep.',
-    tr: 'Ajans hesabınızı {{days}} gün içinde siler; bu sürede ödeme yapamazsınız. Saklamak istediğiniz belgeleri önceden kaydedin.',
+    tr: 'Hesabınız {{days}} gün içinde ajans tarafından silinir; bu sürede ödeme yapamazsınız. Saklamak istediğiniz belgeleri önceden kaydedin.',
   },
   request: { en: 'Request deletion', tr: 'Silme talebi gönder' },
   requested: { en: 'Deletion requested', tr: 'Silme talebiniz alındı' },

@@ -95,7 +95,7 @@ export default {
     replacedNotice: { en: 'You have a new setcard', tr: 'Set kartınız yenilendi' },
     noticeBody: {
       en: 'Open it once and it stays on your phone for castings.',
-      tr: 'Bir kez açmanız yeterli; casting sırasında internet olmasa da gösterebilirsiniz.',
+      tr: 'Bir kez açın, internet olmadan da gösterin.',
     },
   },
 };

@@ -281,7 +281,7 @@ export default {
     },
     total: { en: 'Total', tr: 'Toplam tutar' },
     balanceIs: { en: 'The balance is {{amount}}.', tr: 'Kalan borç: {{amount}}' },
-    count: { en: 'Monthly installments', tr: 'Aylık taksit sayısı' },
+    count: { en: 'Monthly installments', tr: 'Taksit sayısı (ay)' },
     firstDueDate: { en: 'First due date', tr: 'İlk taksit tarihi' },
     preview: { en: 'Schedule', tr: 'Ödeme takvimi' },
     end: { en: 'End current plan', tr: 'Mevcut planı sonlandır' },

@@ -82,7 +82,7 @@ export default {
   },
   count: {
     members: { en: { one: '{{count}} member', other: '{{count}} members' }, tr: '{{count}} üye' },
-    fitting: { en: { one: '{{count}} member', other: '{{count}} members' }, tr: '{{count}} kişi uyuyor' },
+    fitting: { en: { one: '{{count}} member', other: '{{count}} members' }, tr: '{{count}} kişi uygun' },
     accounts: { en: { one: '{{count}} account', other: '{{count}} accounts' }, tr: '{{count}} hesap' },
     others: { en: { one: '{{count}} other account', other: '{{count}} other accounts' }, tr: '{{count}} hesap daha' },
     busy: {
@@ -101,7 +101,7 @@ export default {
     },
   },
   busy: {
-    title: { en: 'They fit, but are busy', tr: 'Uyuyor ama dolu' },
+    title: { en: 'They fit, but are busy', tr: 'Uygun ama dolu' },
     otherOption: { en: 'Has another option', tr: 'Başka opsiyonu var' },
     checking: { en: 'Checking who is busy…', tr: 'Kimlerin dolu olduğuna bakılıyor…' },
     unchecked: { en: 'Who is busy could not be checked.', tr: 'Kimlerin dolu olduğu kontrol edilemedi.' },

@@ -6,12 +6,13 @@ import { MAX_PAGE_WIDTH, space } from '../../../components/theme';
 import { usePreference } from '../../../src/hooks/usePreference';
 import { RosterEntry } from './RosterEntry';
 
-const NARROWEST_TILE = 100;
+/** With its share of the margins. In a narrower tile a long surname breaks mid-word. */
+const NARROWEST_TILE = 120;
 const WIDEST_TILE = 160;
 
 export const useIsGrid = () => usePreference('rosterAsGrid', true);
 
-/** Three tiles on a phone; fewer with large text, and more on a tablet. */
+/** Three tiles on most phones; two on a narrow one or with large text, and more on a tablet. */
 function useColumns() {
   const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, MAX_PAGE_WIDTH);

@@ -14,6 +14,7 @@ export default function stops({ member, members, child }) {
     })),
     { name: 'polaroids', role: 'member', path: 'polaroids?slot=half', sees: t('polaroids.advice.half') },
     { name: 'polaroid', role: 'member', path: 'polaroids/full', sees: shown },
+    { name: 'member-polaroid', role: 'staff', path: `polaroids/full?memberId=${member.id}`, sees: shown },
     { name: 'setcard', role: 'member', path: 'setcard', sees: shown },
     { name: 'member-file', role: 'staff', path: `members/${member.id}`, sees: member.email },
     { name: 'member-file-child', role: 'staff', path: `members/${child.id}`, sees: child.guardian.name },

@@ -18,6 +18,18 @@ function withHeadings(records, groupOf) {
   });
 }
 
+/** A row can report its size just after the list has shrunk past it. FlashList then throws, though nothing is wrong. */
+export function ListCell({ onLayout, ...cell }) {
+  function reportSize(event) {
+    try {
+      onLayout(event);
+    } catch (error) {
+      if (!error.message.includes('not enough layouts')) throw error;
+    }
+  }
+  return <View {...cell} onLayout={reportSize} />;
+}
+
 export function MoreRows({ live }) {
   if (useIsOffline())
     return (
@@ -59,6 +71,7 @@ export function LiveList({ live, renderRow, empty, header, groupOf, scrollKey, a
               {item.groupHeading ? <SectionTitle title={item.groupHeading} /> : renderRow(item)}
             </View>
           )}
+          CellRendererComponent={ListCell}
           ListHeaderComponent={header ? <View style={styles.item}>{header}</View> : null}
           ListEmptyComponent={live.hasMore ? null : <EmptyState {...empty} />}
           ListFooterComponent={live.hasMore ? <MoreRows live={live} /> : null}

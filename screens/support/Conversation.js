@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { MoreRows } from '../../components/LiveList';
+import { ListCell, MoreRows } from '../../components/LiveList';
 import { Loaded } from '../../components/Loaded';
 import { useSession } from '../../contexts/SessionContext';
 import { t } from '../../functions/shared/language.js';
@@ -22,6 +22,7 @@ export function Conversation({ messages, memberName, listRef }) {
     <Loaded live={messages}>
       {() => (
         <FlashList
+          CellRendererComponent={ListCell}
           ref={listRef}
           data={inOrder}
           keyExtractor={({ id }) => id}

@@ -24,7 +24,7 @@ export function ListCell({ onLayout, ...cell }) {
     try {
       onLayout(event);
     } catch (error) {
-      if (!error.message.includes('not enough layouts')) throw error;
+      if (!/not enough layouts/.test(error.message)) throw error;
     }
   }
   return <View {...cell} onLayout={reportSize} />;

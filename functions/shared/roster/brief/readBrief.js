@@ -1,20 +1,24 @@
 import { LIMITS } from '../../limits.js';
-import { gatherAmounts } from './amounts.js';
-import { isSomeone, splitClauses } from './clauses.js';
-import { gatherColors, readColors } from './colors.js';
-import { gatherDays, readJobDays } from './dates.js';
-import { settleDemands } from './demands.js';
-import { gatherInitials } from './initials.js';
-import { gatherLabels } from './labels.js';
-import { undoLayout } from './layout.js';
-import { readMeasures } from './measures.js';
-import { gatherNeighbours } from './neighbours.js';
-import { gatherNumerals } from './numerals.js';
-import { dropRivalled } from './rivals.js';
-import { splitRoles } from './roles.js';
-import { readTokens } from './tokens.js';
-import { readGenders, readTraits } from './traits.js';
+import { settleDemands } from './meaning/demands.js';
+import { readGenders } from './meaning/genders.js';
+import { nameRivals } from './meaning/rivals.js';
+import { splitRoles } from './meaning/roles.js';
+import { readJobDays, readTraits } from './meaning/traits.js';
+import { readValues } from './meaning/values.js';
+import { isSomeone, isValue, splitClauses } from './text/clauses.js';
+import { undoLayout } from './text/layout.js';
+import { readTokens } from './text/tokens.js';
+import { gatherAmounts } from './values/amounts.js';
+import { gatherColors } from './values/colors.js';
+import { gatherDays } from './values/dates.js';
+import { gatherInitials } from './values/initials.js';
+import { gatherLabels } from './values/labels.js';
+import { gatherMeasures } from './values/measures.js';
+import { gatherNeighbours } from './values/neighbours.js';
+import { gatherNumerals } from './values/numerals.js';
+import { nameUnlabelled } from './values/unlabelled.js';
 
+/** Each makes single tokens of runs of a clause, and sees those that the ones before it made. */
 const GATHERERS = [
   gatherDays,
   gatherNumerals,
@@ -23,8 +27,8 @@ const GATHERERS = [
   gatherColors,
   gatherLabels,
   gatherNeighbours,
+  gatherMeasures,
 ];
-const READERS = [readGenders, readMeasures, readColors, readTraits, readJobDays];
 /** More than these is a pasted table, which would take seconds to read. */
 const MOST_NUMBERS = 200;
 const MOST_DEMANDS = 100;
@@ -57,22 +61,17 @@ export function readBrief(text, { cities, today }) {
     hasChild: tokens.some(({ child }) => child),
     namesGender: tokens.some(({ gender, label }) => gender && !label),
     paysTravel: tokens.some(({ travel }) => travel),
+    seeksReplacement: tokens.some(({ replacement }) => replacement),
   };
-  const clauses = splitClauses(undoLayout(tokens)).map((clause) =>
-    GATHERERS.reduce((gathered, gatherMore) => gatherMore(gathered, style), clause),
+  const gathered = splitClauses(undoLayout(tokens)).map((clause) =>
+    GATHERERS.reduce((partly, gatherMore) => gatherMore(partly, style), clause),
   );
-  const isAboutSomeone = clauses.flat().some(({ gender }) => gender);
-  const readings = clauses.flatMap((clause, place) =>
-    READERS.flatMap((read) =>
-      read(clause, {
-        ...style,
-        isAboutSomeone,
-        clauseAbove: clauses[place - 1] ?? [],
-        clauseBelow: clauses[place + 1] ?? [],
-      }),
-    ).map((reading) => ({ ...reading, clausePlace: place })),
-  );
-  const demands = dropRivalled(readings);
+  if (gathered.flat().filter((token) => isValue(token) || token.gender).length > MOST_NUMBERS) return NO_BRIEF;
+  const clauses = nameRivals(nameUnlabelled(gathered, style));
+  const demands = [
+    ...readValues(clauses, style),
+    ...clauses.flatMap((clause) => [readGenders, readTraits, readJobDays].flatMap((read) => read(clause, style))),
+  ];
   if (demands.length > MOST_DEMANDS) return NO_BRIEF;
   const { shared, roles } = splitRoles(
     demands.sort((a, b) => a.start - b.start),

@@ -8,22 +8,35 @@ import { TURKISH } from './turkish.js';
  * `unit: { cm: 'cm, cms' }` sets `token.unit` to 'cm'. A word can be of several kinds, and the longest phrase wins.
  * `beden+` also takes Turkish noun endings, `yüzebil*` any ending, and `*masın` any beginning.
  *
- * label, labelBefore, labelAfter   what a number beside it measures; weight, garment, other… keep it from the filters
- * before, after, than              what leaves a range open: "min 175", "175 üstü", "175'ten uzun"
- * gender, genderHint, bystander    a hint counts only where no gender is named; "male photographer" names none
- * pronoun                          a hint that never counts against a noun
- * color, part, hair                a colour needs its part ("yeşil göz"), unless it can only be hair ("sarışın")
- * not, notAfter                    turn the demand beside them round; further off they cast doubt on it
- * doubt, doubtAfter, indifferent   leave the demand beside them unread: "instead of", "too short", "fark etmez"
- * aside, dye, product              leave their whole phrase unread, or its colours: "last time", "blonde wig"
- * wish, wishAfter                  make it a preference
- * predicate                        starts a remark on the value before it: "185 is the floor"
- * feature                          takes a negation for itself: "no tattoos"
- * job, deadline, residence, travel tell the day of the job from other dates, and a home from a location
- * sender, resort                   a city beside the one, or that is the other, is rarely a home
- * numeral, genderInitial, ofAge    count only where their neighbours agree: "five foot", "F, 35-45", "older than 28"
- * filler, looks, person            may stand between the parts of a demand
- * nothing                          phrases that only look like a demand: "hi guys"
+ * What a value is
+ *   label, labelBefore, labelAfter   what a number beside it measures; weight, garment, other… keep it from the filters
+ *   before, after, than              what leaves a range open: "min 175", "175 üstü", "175'ten uzun"
+ *   limit, everyday                  those of them that cannot go with a range, and those that mostly compare nothing
+ *   color, part, hair                a colour needs its part ("yeşil göz"), unless it can only be hair ("sarışın")
+ *   numeral, genderInitial, ofAge    count only where their neighbours agree: "five foot", "F, 35-45", "older than 28"
+ *   wears, topic                     make a bare number a size, and a size a shoe's: "wears a 38", "foot model"
+ * Who is meant
+ *   gender, genderRole, pronoun, genderHint   signs of a gender, the surest first
+ *   bystander, thing, greeting       take the gender beside them: "male photographer", "hi guys"
+ *   asks, asksAfter                  mark a request: "we need", "lazım"
+ *   tells, tellsAfter                mark what is only told: "last time", "already cast"
+ *   our, owner, owned, predicate     mark a fact of something else: "our girl", "solistimiz", "ürün boyu", "the bed is"
+ *   replacement                      says that the one who is told of is to be replaced: "dropped out"
+ * How it is meant (a kind that ends in After follows what it acts on)
+ *   not, notAfter                    turn the value beside them round; further off they cast doubt on it
+ *   doubt, doubtAfter                speak against it without turning it round: "tired of", "too short"
+ *   waives, indifferent              say that it need not be: "not necessarily", "fark etmez"
+ *   wish, wishAfter, allows, allowsAfter   make it a preference, or one more choice
+ *   correction, adds                 let it replace an earlier value, or keep it from that: "sorry", "also"
+ *   dye                              leaves a colour unread: "blonde wig"
+ *   feature                          takes a negation for itself: "no tattoos"
+ * Days and places
+ *   job, deadline, residence, travel tell the day of the job from other dates, and a home from a location
+ *   sender, resort                   a city beside the one, or that is the other, is rarely a home
+ * Known to change nothing
+ *   filler, particle, preposition    may stand between the parts of a demand
+ *   person, looks                    describe whoever is wanted
+ *   nothing                          harmless words, and phrases that only look like a demand: "red carpet"
  */
 const SYMBOLS = {
   label: { other: '€, $, £, ₺, %' },
@@ -32,11 +45,19 @@ const SYMBOLS = {
   fraction: { 0.25: '1/4', 0.5: '1/2', 0.75: '3/4' },
   before: { least: '≥, > =', most: '≤, < =', over: '>', under: '<', about: '~, ≈' },
   after: { least: '+, ↑', most: '↓', vague: '±, +/-, +-' },
+  everyday: '+',
+  tolerance: '±, +/-, +-',
   link: { dash: '-, ~, …', slash: '/', and: '&' },
+  not: '❌, ✖, ⛔, 🚫',
   colon: ':, =, →',
   bracket: { open: '(, [', close: '), ]' },
-  stop: '., ;, !, ?, •, ·, |',
+  box: { empty: '( ), [ ], ☐', ticked: '( x ), [ x ], ( • ), [ • ], ☑, ☒' },
+  stop: '., ;, !, ?, •, ·, |, //',
+  cellEnd: '|',
 };
+
+/** A word of any of these kinds is a `filler` too. */
+export const FILLER_KINDS = ['filler', 'particle', 'preposition', 'predicate', 'asks', 'asksAfter', 'wears'];
 
 const NOUN_ENDINGS =
   /^(?:l[ae]r|l[iu]k?|n?[dt][ae]n?|[nsy]?[iu]n?|[ny]?[ae]|[iu]?[mn][iu]z|y?l[ae]|[dt][iu]r|ki){0,4}$/;

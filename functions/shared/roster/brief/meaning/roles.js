@@ -1,5 +1,6 @@
-import { phraseAround } from './clauses.js';
+import { phraseAround } from '../text/clauses.js';
 import { contradict } from './demands.js';
+import { chooseGenders, gendersOf, isNoun } from './genders.js';
 
 /** These are the job's, wherever in the brief they stand. */
 const OF_THE_JOB = ['freeOn', 'city'];
@@ -20,7 +21,7 @@ function joinNeighbours(genders, tokens) {
     const gap = previous && tokens.filter((token) => isInside({ start: previous.end, end: gender.start }, token));
     const isHeadCount = ({ amount }) => amount?.numbers.length === 1 && amount.numbers[0] < 100;
     const isNeighbour = gap?.every(
-      (token) => token.link || token.isComma || token.count || token.person || isHeadCount(token),
+      (token) => token.link || token.isComma || token.particle || token.count || token.person || isHeadCount(token),
     );
     if (!isNeighbour) return [...heads, { ...gender, genders: [gender] }];
     return [...heads.slice(0, -1), { ...previous, end: gender.end, genders: [...previous.genders, gender] }];
@@ -53,9 +54,6 @@ function findHead(demand, heads, demands, clauses) {
   return isOneSentence ? null : last;
 }
 
-const gendersOf = (demands) =>
-  [...new Set(demands.flatMap(({ name, choices }) => (name === 'gender' ? choices : [])))].sort().join();
-
 function splitByGender(genders, demands, clauses) {
   const tokens = clauses.flat();
   const heads = [
@@ -75,16 +73,6 @@ function splitByGender(genders, demands, clauses) {
   return roles.filter((role) => !(gendersOf(role).includes(',') && roles.length > 2 && isCommon(role)));
 }
 
-/** The genders that count: those named outright, else those hinted at. A pronoun never speaks against a noun. */
-function chooseGenders(mentions) {
-  const named = mentions.filter(({ isHint }) => !isHint);
-  const nouns = mentions.filter(({ isPronoun }) => !isPronoun);
-  const counted = (named.length > 0 ? named : mentions).filter(({ isDoubted }) => !isDoubted);
-  const isOutweighed =
-    nouns.length > 0 && counted.every(({ isPronoun }) => isPronoun) && gendersOf(counted) !== gendersOf(nouns);
-  return isOutweighed ? [] : counted;
-}
-
 /** Parts a brief's demands into `{ shared, roles }`. `roles` is empty unless it asks for different people. */
 export function splitRoles(all, clauses) {
   const mentions = all.filter(({ name }) => name === 'gender');
@@ -98,7 +86,7 @@ export function splitRoles(all, clauses) {
   });
   const isDescribed = (role) => role.some(({ name }) => name !== 'gender' && name !== 'talents');
   // A mother or a groom heads a role only when the demands cannot all be one person's.
-  const heads = contradict(personal, personal) ? mentions.filter(({ isDoubted }) => !isDoubted) : genders;
+  const heads = contradict(personal, personal) ? mentions.filter(isNoun) : genders;
   const roles = [numbered, splitByGender(genders, personal, clauses), splitByGender(heads, personal, clauses)]
     .map((split) => split.filter(isDescribed))
     .reduce((best, split) => (split.length > best.length ? split : best));
@@ -109,6 +97,6 @@ export function splitRoles(all, clauses) {
   const isOneGroup = joinNeighbours(genders, clauses.flat()).some(
     (head) => gendersOf(head.genders) === gendersOf(genders),
   );
-  const isOnlyHinted = genders.some(({ isHint }) => isHint) && gendersOf(genders).includes(',');
+  const isOnlyHinted = genders.some(({ doubt }) => doubt > 0) && gendersOf(genders).includes(',');
   return { roles: [], shared: isOneGroup && !isOnlyHinted ? [...genders, ...others] : others };
 }

@@ -1,6 +1,8 @@
-import { fieldNamedBy, isSomeone, phraseAround, stanceOn } from './clauses.js';
-import { isMeasure } from './scales.js';
-import { skip } from './tokens.js';
+import { isSomeone, phraseAround } from '../text/clauses.js';
+import { isMeasure } from '../values/scales.js';
+import { stanceOn } from './stance.js';
+
+const ASKED_FOR = ['wanted', 'allowed', 'wished'];
 
 const isAmongAlternatives = (clause, place) =>
   [clause[place - 1], clause[place + 1]].some((token) => token?.link === 'or' || token?.link === 'slash');
@@ -9,7 +11,7 @@ const isAmongAlternatives = (clause, place) =>
 function isHome(clause, place, { paysTravel }) {
   const phrase = phraseAround(clause, place);
   if (phrase.some(({ bystander, sender, travel }) => bystander || sender || travel)) return false;
-  const isAboutSomeone = clause.some((token) => isSomeone(token) || isMeasure(fieldNamedBy(token)));
+  const isAboutSomeone = clause.some((token) => isSomeone(token) || isMeasure(token.field));
   const saysFrom = clause[place].isAblative || phrase.some(({ text }) => text === 'from');
   if (saysFrom ? isAboutSomeone : phrase.some(({ residence }) => residence)) return true;
 
@@ -38,28 +40,22 @@ export function readTraits(clause, style) {
   return clause.flatMap(({ start, end }, place) =>
     Object.entries(TRAITS).flatMap(([name, choose]) => {
       const choice = choose(clause, place, style);
-      const stance = choice && stanceOn(clause, place, place);
-      if (stance !== 'wanted' && stance !== 'wished') return [];
-      return [{ name, choices: [choice], isWish: stance === 'wished', start, end }];
+      const stance = choice && stanceOn(clause, place).stance;
+      if (!ASKED_FOR.includes(stance)) return [];
+      return [{ name, choices: [choice], isWish: stance !== 'wanted', start, end }];
     }),
   );
 }
 
-function labelsHeight(clause, place) {
-  const beside = [place - 1, skip(clause, place + 1, 1, ({ colon, before }) => colon || before)];
-  return clause[place].label && beside.some((other) => clause[other]?.amount?.numbers[0] >= 100);
-}
-
-/** The genders that a clause names, or only hints at, as "womenswear" does. */
-export function readGenders(clause) {
-  return clause.flatMap(({ gender, genderHint, pronoun, start, end }, place) => {
-    const said = gender ?? genderHint ?? pronoun;
-    if (!said || (gender && clause[place + 1]?.bystander) || labelsHeight(clause, place)) return [];
-    const stance = stanceOn(clause, place, place);
-    if (stance === 'refused') return [];
-    const isDoubted = stance === 'unclear' || stance === 'doubted';
-    return [
-      { name: 'gender', choices: said.split(' '), isHint: !gender, isPronoun: Boolean(pronoun), isDoubted, start, end },
-    ];
+/** The days that could be the job's. A date that is called the shoot's ranks above a bare one, and that above "Tuesday". */
+export function readJobDays(clause, { today }) {
+  return clause.flatMap(({ day, start, end }, place) => {
+    if (!day || !ASKED_FOR.includes(stanceOn(clause, place).stance)) return [];
+    const phrase = phraseAround(clause, place);
+    // Today's date is when the mail or message was sent.
+    if (day.from < today || day.to === today || phrase.some(({ deadline }) => deadline)) return [];
+    const rank = (day.isRelative ? 0 : 2) + (phrase.some(({ job }) => job) ? 1 : 0);
+    const valueFor = () => (day.from && day.to ? { from: day.from, to: day.to } : null);
+    return [{ name: 'freeOn', valueFor, rank, start, end }];
   });
 }

@@ -1,6 +1,6 @@
-import { fieldNamedBy } from './clauses.js';
+import { fieldNamedBy } from '../text/clauses.js';
+import { gather, skip } from '../text/tokens.js';
 import { GIRTH_FILTERS, isHeight } from './scales.js';
-import { gather, skip } from './tokens.js';
 
 /** Bust or chest, waist and hips; göğüs, bel and kalça or basen. */
 const GIRTH_INITIALS = ['bwh', 'cwh', 'gbk', 'gbb'];

@@ -1,5 +1,5 @@
-import { fieldNamedBy } from './clauses.js';
-import { gather } from './tokens.js';
+import { fieldNamedBy } from '../text/clauses.js';
+import { gather } from '../text/tokens.js';
 
 /** "Thirty", "twenty-five" or "yirmi beş". A small number is mostly a head count, so it needs a unit: "five foot nine". */
 function readSpelled(tokens, start) {
@@ -8,7 +8,9 @@ function readSpelled(tokens, start) {
   if (!number) return null;
   const place = next?.link === 'dash' && next.isJoined ? start + 2 : start + 1;
   const ones = tokens[place];
-  if (number % 10 === 0 && ones?.numeral < 10) {
+  // In "bir yetmiş bir yetmiş beş", the second "bir" starts another height.
+  const startsHeight = Number(ones?.numeral) === 1 && tokens[place + 1]?.numeral >= 50;
+  if (number % 10 === 0 && ones?.numeral < 10 && !startsHeight) {
     // "Otuz altı" is 36, and also "under thirty".
     const isClear = !ones.after || fieldNamedBy(tokens[place + 1]);
     return { length: place - start + 1, ...(isClear ? { number: number + Number(ones.numeral) } : { isOpaque: true }) };
@@ -21,8 +23,9 @@ function readSpokenHeight(tokens, start) {
   const [previous, metre, rest, next] = [-1, 0, 1, 2].map((step) => tokens[start + step]);
   if (Number(metre.number ?? metre.numeral) !== 1 || !(rest?.number >= 50 && rest.number < 100)) return null;
   const isLabelled = [previous, next].some((token) => fieldNamedBy(token) === 'heightCm');
-  const isBounded = metre.number && !previous?.role && !previous?.person && next?.after && next.isWord;
-  return (isLabelled || isBounded) && { length: 2, number: 100 + rest.number };
+  const isBounded = !previous?.role && !previous?.person && next?.after && next.isWord;
+  const isSpoken = metre.numeral && !rest.text && !fieldNamedBy(next) && !next?.unit;
+  return (isLabelled || isBounded || isSpoken) && { length: 2, number: 100 + rest.number };
 }
 
 /** Makes one token, with its `number`, of each number that is written in words. */

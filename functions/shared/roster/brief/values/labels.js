@@ -1,9 +1,11 @@
+import { fieldNamedBy, isLooseDash, isSomeone } from '../text/clauses.js';
+import { gather, skip } from '../text/tokens.js';
 import { areAlike } from './amounts.js';
-import { fieldNamedBy, isLooseDash, isSomeone, pairUp } from './clauses.js';
+import { pairUp } from './pairs.js';
 import { BRIEF_SCALES, GIRTH_FILTERS, isMeasure } from './scales.js';
-import { gather, skip } from './tokens.js';
 
 const WORN = ['shoeSize', 'suitSize', 'braSize', 'garment'];
+const SIZES = ['size', 'anySize'];
 
 /** What speaks for a label and an amount belonging together, or against it. */
 const WEIGHTS = { possible: 10, colon: 6, touching: 4, range: 2, onlySide: 2, usualSide: 1, word: -0.25, stranger: -1 };
@@ -13,22 +15,23 @@ export const gatherLabels = (tokens, { isTurkish }) =>
   gather(tokens, (clause, start) => {
     const place = skip(clause, start + 1, 1, ({ colon, text }) => colon || text === 'in' || text === 'are');
     const [first, second] = [clause[start], clause[place]].map(fieldNamedBy);
-    const length = place - start + 1;
-    if (first === second && isMeasure(first)) return { length, label: first };
-    if (second === 'size' && [...WORN, ...GIRTH_FILTERS].includes(first)) {
+    const joined = (label) => ({ length: place - start + 1, label, isWord: true });
+    if (first === second && isMeasure(first)) return joined(first);
+    if (SIZES.includes(second) && [...WORN, ...GIRTH_FILTERS, ...SIZES].includes(first)) {
       const hasOwnAmount = isTurkish && clause[start - 1]?.amount && clause[place].text === 'beden';
-      return !hasOwnAmount && { length, label: first };
+      return !hasOwnAmount && joined(first);
     }
     const hasOwnAmount = clause[skip(clause, place + 1, 1, ({ colon }) => colon)]?.amount;
-    return first === 'size' && ['suitSize', 'garment'].includes(second) && !hasOwnAmount && { length, label: second };
+    return SIZES.includes(first) && ['suitSize', 'garment'].includes(second) && !hasOwnAmount && joined(second);
   });
 
 const isStranger = (token) =>
-  token.isWord && !['filler', 'between', 'before', 'wish', 'not', 'unit'].some((kind) => token[kind]);
+  token.isWord &&
+  !['filler', 'between', 'before', 'wish', 'not', 'unit', 'country', 'tells', 'person'].some((kind) => token[kind]);
 
 /** "Height for women is at least 1.75". Only a unit or a country lets a measure's label reach over other words. */
 function canLead({ label, value: { amount }, gap, hasColon }) {
-  if (label.labelAfter && !label.label && !hasColon) return false;
+  if (!label.label && !label.labelBefore && !hasColon) return false;
   if (gap.some(({ isComma, day, isOpaque }) => isComma || day || isOpaque)) return false;
   const strangers = gap.filter(isStranger).length;
   if (isMeasure(fieldNamedBy(label))) return strangers <= (amount.unit || amount.country ? 4 : 0);
@@ -37,7 +40,7 @@ function canLead({ label, value: { amount }, gap, hasColon }) {
 
 /** "175 ve üzeri boy", "7-year-old", "180 cm in height". */
 function canTrail({ label, gap, hasColon }) {
-  if ((label.labelBefore && !label.label) || hasColon) return false;
+  if ((!label.label && !label.labelAfter) || hasColon) return false;
   const belongs = (token, place) =>
     token.link
       ? gap[place + 1]?.after || (token.link === 'dash' && !isLooseDash(token))
@@ -48,7 +51,7 @@ function canTrail({ label, gap, hasColon }) {
 /** Turkish puts labels on either side, but a writer keeps to one. English puts them first, except in "size 40 shoes". */
 function usuallyLeads(clause, { label, place }, { isTurkish }) {
   if (isTurkish) return !clause.find((token) => token.amount || isMeasure(fieldNamedBy(token))).amount;
-  return !(WORN.includes(fieldNamedBy(label)) && clause[place - 1]?.label === 'size');
+  return !(WORN.includes(fieldNamedBy(label)) && clause[place - 1]?.label === 'anySize');
 }
 
 function weighPair(clause, pair, style) {

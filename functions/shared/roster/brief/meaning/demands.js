@@ -1,4 +1,4 @@
-import { ROSTER_FILTERS } from '../filters.js';
+import { ROSTER_FILTERS } from '../../filters.js';
 
 /*
  * A demand is one thing that a brief asks for: the filter's `name`, its `start` and `end` in the text, and either the
@@ -49,11 +49,12 @@ function widen(value, wish) {
 }
 
 function settleValues(demands, chart) {
+  if (demands.every(({ onlyWidens }) => onlyWidens)) return null;
   const rankOf = ({ rank, isWish }) => rank ?? (isWish ? 0 : 1);
   const highest = Math.max(...demands.map(rankOf));
   const used = demands.filter((demand) => rankOf(demand) === highest);
   const wishes = demands.filter((demand) => demand.isWish && !used.includes(demand));
-  const firm = used.map(({ valueFor }) => valueFor({ chart })).reduce(combine);
+  const firm = used.map(({ valueFor }) => valueFor({ chart, isExact: wishes.length > 0 })).reduce(combine);
   const value = wishes.map(({ valueFor }) => valueFor({ chart, isExact: true })).reduce(widen, firm);
   return value && { value, used: [...used, ...wishes] };
 }

@@ -1,5 +1,5 @@
-import { euSizeOf } from '../../measurements/charts.js';
-import { CM_PER_INCH } from '../../measurements/units.js';
+import { euSizeOf } from '../../../measurements/charts.js';
+import { CM_PER_INCH } from '../../../measurements/units.js';
 
 export const GIRTH_FILTERS = ['chestCm', 'waistCm', 'hipsCm'];
 
@@ -125,6 +125,7 @@ export const BRIEF_SCALES = {
   size,
   suitSize,
   braSize,
+  anySize: { ...size, takes: (amount) => size.takes(amount) || shoeSize.takes(amount) },
   garment: { takes: ({ numbers, labels, unit }) => labels || (unit !== 'years' && isWithin(numbers, 0, 70)) },
   weight: { takes: ({ numbers, unit }) => !unit && isWithin(numbers, 8, 400) },
   kilos: { takes: ({ numbers, unit }) => !unit && isWithin(numbers, 8, 149) },
@@ -133,6 +134,14 @@ export const BRIEF_SCALES = {
 };
 
 export const isMeasure = (name) => Boolean(BRIEF_SCALES[name]?.toValue);
+
+export const isSingle = ({ labels, numbers }) => (labels ?? numbers).length === 1;
+
+/** Whether a token is one number with no open end: "175", "about 175". */
+export const isExact = ({ amount, bound }) => amount?.numbers.length === 1 && (!bound || bound === 'about');
+
+/** Whether a token is "over" or "under" a number, which a negation turns round. */
+export const isComparison = ({ amount, bound }) => (bound === 'over' || bound === 'under') && isSingle(amount);
 
 /** Whether an amount looks like an adult's height by itself. */
 export const isHeight = (amount) => amount?.unit === 'ft' || (amount?.numbers[0] >= 150 && amount.numbers[0] < 200);

@@ -1,11 +1,12 @@
-import { plainSymbols } from '../../measurements/quantity.js';
-import { openVocabulary } from './vocabulary/index.js';
+import { plainSymbols } from '../../../measurements/quantity.js';
+import { FILLER_KINDS, openVocabulary } from '../vocabulary/index.js';
 
 const anyOf = (...patterns) => patterns.map(({ source }) => source).join('|');
 
 /** A chat's stamp and sender, floor areas, addresses, phone numbers and times of day. None may be read one part at a time. */
 const OPAQUE = anyOf(
   /\[[\d ,./]{0,12}\d:\d\d[\d\s,./:apm]{0,16}\] [^:\n]{1,40}:/,
+  /\d\d?[./]\d\d?[./]\d{2,4},? \d\d?:\d\d(?:\s[ap]m)? - [^:\n]{1,40}:/,
   /\d{1,4} ?(?:m[2²]|sqm)(?!\d)/,
   /[\w.-]{1,64}@[\w.-]+|https?:\/\/\S+|www\.\S+|[@#][a-z]\w*/,
   /(?:\+\d{1,3}[ (]{0,2}0?|\(?0[ (]{0,2}|\(?(?=[2-5]))\d{3}[ ).-]{0,2}\d{3}[ .-]?\d\d[ .-]?\d\d(?!\d)/,
@@ -22,7 +23,10 @@ const THOUSANDS = anyOf(/\d{1,3}(?:[.,]\d{3})+(?!\d)/);
 const NUMBER = anyOf(/[12],\d\d?(?!\d)|\d+,5(?![\d'’])|\d+\.\d\d?(?!\d)|\d+/);
 const WORD = anyOf(/[a-z\u00c0-\u00d6\u00d8-\u024f\u0300-\u036f]+/);
 // Emoji are left out as spaces are, but they part a message as bullets do.
-const SYMBOL = anyOf(/\+\/?-(?= ?\d\b)|''|’’|\.{2,}|[\n!-)+-/:-?[\]`|~£±´·¼-¾\u2010-\u2026′″€₺→↑↓−≈≤≥]/);
+const SYMBOL = anyOf(
+  /\+\/?-(?= ?\d(?!\d))|''|’’|\/\/|\.{2,}(?: ?:)?|[☐☑☒❌✖⛔]|🚫/,
+  /[\t\n!-)+-/:-?[\]`|~£±´·¼-¾\u2010-\u2026′″€₺→↑↓−≈≤≥]/,
+);
 const BULLET = anyOf(/[\u25a0-\u27bf\ud83c-\ud83e]/);
 const PIECE = new RegExp(
   `(?:(${OPAQUE})|(${DATE})|${FRACTION}|(${THOUSANDS})|(${NUMBER})|(${WORD}))(?:['’\`´](${WORD}))?|${SYMBOL}|(${BULLET})`,
@@ -31,7 +35,8 @@ const PIECE = new RegExp(
 
 function textOf(raw, bullet) {
   if (raw === '\n') return raw;
-  return bullet ? '•' : plainSymbols(raw).replace(/^\.{2,}$/, '…');
+  if (raw === '\t' || bullet) return bullet ? '•' : '|';
+  return plainSymbols(raw).replace(/^\.{2,} ?(:)?$/, (_, colon) => colon ?? '…');
 }
 
 function splitPieces(text) {
@@ -58,8 +63,8 @@ function splitPieces(text) {
 
 /** One token for a run of them, at the same place in the text. */
 export function joinTokens(run, meanings) {
-  const { ending, end, isAblative } = run.at(-1);
-  return { start: run[0].start, isJoined: run[0].isJoined, ending, end, isAblative, ...meanings };
+  const { ending, end, isAblative, isSetAside } = run.at(-1);
+  return { start: run[0].start, isJoined: run[0].isJoined, ending, end, isAblative, isSetAside, ...meanings };
 }
 
 /** Replaces each run that `read(tokens, start)` knows. It gives the run's `length` and what the new token means. */
@@ -107,7 +112,14 @@ export function readTokens(text, cities) {
     const lacksCapital = !token.hasCapital && entries.some(({ kind }) => kind === 'needsCapital');
     const meant = lacksCapital ? [] : entries.filter(({ language }) => !isOwnWord || language !== other);
     const meanings = Object.fromEntries(meant.map(({ kind, meaning }) => [kind, meaning]));
-    return { ...token, ...meanings, isComma: token.text === ',', isUnknown: token.isWord && meant.length === 0 };
+    const filler = FILLER_KINDS.some((kind) => meanings[kind]);
+    return {
+      ...token,
+      ...meanings,
+      filler,
+      isComma: token.text === ',',
+      isUnknown: token.isWord && meant.length === 0,
+    };
   });
   return { tokens, isTurkish };
 }

@@ -1,6 +1,6 @@
-import { fieldNamedBy } from './clauses.js';
+import { fieldNamedBy } from '../text/clauses.js';
+import { gather, skip } from '../text/tokens.js';
 import { isMeasure } from './scales.js';
-import { gather, skip } from './tokens.js';
 
 const isNumber = (token) => token?.number !== undefined;
 const isTightDash = (token) => token?.link === 'dash' && token.isJoined;
@@ -37,7 +37,7 @@ function readFeet(tokens, start) {
 function isUnitOf(number, { unit, text, isJoined } = {}, next, beyond) {
   const isWornIn = text === 'in' && /ize$/.test(next?.label) && !isNumber(beyond) && !beyond?.colon && !beyond?.label;
   if (unit === 'm') return number < 3;
-  if (unit === 'decade') return number % 10 === 0 && (isJoined || text !== 's');
+  if (unit === 'decade') return isJoined || (number % 10 === 0 && text !== 's');
   if (unit === 'fit' || text === 'in')
     return isJoined || !next?.isWord || Boolean(next.link || (next.label && !isWornIn));
   return Boolean(unit) && unit !== 'ft';
@@ -55,7 +55,8 @@ function readOne(tokens, start) {
     return { length: 2, amount: { numbers: [], labels: [token.number + second.text.toUpperCase()], unit: 'cup' } };
   }
   if (token.number === 1 && ['m', 'ft'].includes(second?.unit) && third?.isJoined && third.number >= 40) {
-    return { length: 3, amount: { numbers: [100 + third.number], unit: 'cm' } };
+    const length = /^c?m$/.test(tokens[start + 3]?.unit) ? 4 : 3;
+    return { length, amount: { numbers: [100 + third.number], unit: 'cm' } };
   }
   const feet = readFeet(tokens, start);
   if (feet) return feet;
@@ -67,8 +68,12 @@ function readOne(tokens, start) {
   // "1.75" and even "1,75 cm" are metres.
   const isMetres = number > 1 && number < 2.3 && !Number.isInteger(number) && written !== 'years';
   if (isMetres) return { length, amount: { numbers: [Math.round(number * 100)], unit: 'cm', isUnitGuessed: !written } };
-  const isDecade = number % 10 === 0 && /^(s|l[iu]|l[ae]r[iu]n\w*)$/.test(token.ending);
-  return { length, amount: { numbers: [number], unit: isDecade ? 'decade' : written } };
+  // "Under 18s" and "wears 43s" are plurals too.
+  const isPlural = written === 'decade' || /^(s|l[iu]|l[ae]r[iu]n\w*)$/.test(token.ending);
+  return {
+    length,
+    amount: { numbers: [number], unit: isPlural ? (number % 10 === 0 ? 'decade' : undefined) : written },
+  };
 }
 
 /** Whether two amounts could be the ends of one range or neighbours in one list. */
@@ -135,13 +140,26 @@ function readLinked(tokens, start) {
       link.text === 'up' ||
       (link.amount ? tokens[last].isAblative : link.ablative || (link.isAblative && fieldNamedBy(link))) ||
       (link.link === 'and' && (saysBetween(start - 1, -1) || saysBetween(place + 1, 1)));
-    const isRange = (link.link === 'dash' && isTight) || (saysRange && areAlike(amount, next, Infinity));
+    const isRange =
+      (link.link === 'dash' && isTight) || (saysRange && !amount.isRange && areAlike(amount, next, Infinity));
     const isChoice = (link.link === 'or' || (link.link === 'slash' && isTight)) && !isTightDash(tokens[place + 1]);
     if (!isRange && !(isChoice && (areAlike(amount, next, 15) || areAlike(next, amount, 2)))) break;
     amount = joinAmounts(amount, next, isRange || link.link === 'slash');
     last = place;
   }
   return last > start && { length: last - start + 1, amount };
+}
+
+/** "74 cm (+/- 2)" is 72 to 76. */
+function readTolerance(tokens, start) {
+  const { amount } = tokens[start];
+  const place = skip(tokens, start + 1, 1, ({ bracket }) => bracket === 'open');
+  const leeway = tokens[place]?.tolerance && tokens[place + 1]?.amount;
+  if (!leeway || amount?.numbers.length !== 1 || (leeway.unit ?? amount.unit) !== (amount.unit ?? leeway.unit))
+    return null;
+  const numbers = [-1, 1].map((sign) => amount.numbers[0] + sign * leeway.numbers[0]);
+  const length = place - start + (place > start + 1 && tokens[place + 2]?.bracket ? 3 : 2);
+  return { length, amount: { ...amount, numbers, isRange: true } };
 }
 
 /** "UK 8", "US dress size 4", "8 (UK)" and "a size 6 in America". */
@@ -155,7 +173,7 @@ function addCountries(tokens) {
     const before = tokens[skip(tokens, place - 1, -1, (other) => isBetween(other) || isSizeLabel(other))];
     const afterPlace = skip(tokens, place + 1, 1, isBetween);
     const [after, beyond] = tokens.slice(afterPlace, afterPlace + 2);
-    const following = tokens[skip(tokens, afterPlace + 1, 1, ({ label }) => label === 'size')];
+    const following = tokens[skip(tokens, afterPlace + 1, 1, ({ label }) => label === 'size' || label === 'anySize')];
     const isAboutNext =
       beyond?.isUnknown || beyond?.speaking || beyond?.residence || following?.amount?.numbers[0] <= 70;
     const named = [before, !isAboutNext && after].find((other) => other?.country && !taken.has(other));
@@ -172,4 +190,4 @@ function addCountries(tokens) {
  * `{ numbers, labels, unit, country, isRange }`: metres are given in cm, feet in inches, and S or 75B as `labels`.
  */
 export const gatherAmounts = (clause) =>
-  addCountries([readOpaque, readOne, readGirths, readRepeatedLabel, readLinked].reduce(gather, clause));
+  addCountries([readOpaque, readOne, readTolerance, readGirths, readRepeatedLabel, readLinked].reduce(gather, clause));

@@ -1,6 +1,6 @@
-import { daysBetween, readDay, shiftDay, weekdayOf } from '../../days.js';
-import { fieldNamedBy, phraseAround, stanceOn } from './clauses.js';
-import { gather, skip } from './tokens.js';
+import { daysBetween, readDay, shiftDay, weekdayOf } from '../../../days.js';
+
+import { gather, skip } from '../text/tokens.js';
 
 /** A day with no year that would be further off than this has just passed. */
 const FURTHEST_DAYS = 300;
@@ -33,7 +33,7 @@ function readDates(tokens, start) {
     const [link, next, beyond] = tokens.slice(afterDate(last), afterDate(last) + 3);
     const step = isDate(next) ? next.number - tokens[last].number : 0;
     const startsOther =
-      beyond?.unit || fieldNamedBy(beyond) || (!link?.isJoined || link.isComma ? isSpanLink(beyond) : false);
+      beyond?.unit || beyond?.labelAfter || (!link?.isJoined || link.isComma ? isSpanLink(beyond) : false);
     if (step <= 0 || !(link.link || (link.isComma && step === 1)) || (startsOther && !(link.isJoined && link.link)))
       break;
     hasGaps ||= step > 1 && !isSpanLink(link);
@@ -58,7 +58,7 @@ function readWithMonth(tokens, start, { today, isTurkish }) {
   return { length: (year ? yearPlace + 1 : end) - start, day: { from, to } };
 }
 
-/** "Yarın", "Tuesday" or "haftaya salı". */
+/** "Yarın", "Tuesday", "haftaya salı" or "Thursday 21st". */
 function readNearDay(tokens, start, { today }) {
   const { daysAhead, nextWeek } = tokens[start];
   const place = nextWeek ? skip(tokens, start + 1, 1, ({ text }) => text === 'on') : start;
@@ -67,7 +67,12 @@ function readNearDay(tokens, start, { today }) {
   const isNextWeek = nextWeek || tokens.some((token) => token.nextWeek);
   const ahead = weekday - weekdayOf(today);
   const day = shiftDay(today, Number(daysAhead ?? (isNextWeek || ahead <= 0 ? ahead + 7 : ahead)));
-  return { length: place - start + 1, day: { from: day, to: day, isRelative: true } };
+  const datePlace = skip(tokens, place + 1, 1, ({ text }) => text === 'the');
+  if (!weekday || !tokens[datePlace + 1]?.ordinal || readWithMonth(tokens, datePlace, { today }))
+    return { length: place - start + 1, day: { from: day, to: day, isRelative: true } };
+  const coming = [0, 7, 14, 21, 28].map((days) => shiftDay(today, ahead + days));
+  const dated = coming.find((other) => Number(other.slice(8)) === tokens[datePlace].number);
+  return { length: datePlace - start + 2, day: { from: dated, to: dated } };
 }
 
 /** "30 Ocak - 2 Şubat", and "Tuesday, April 13 and Wednesday, April 14". */
@@ -90,25 +95,4 @@ export function gatherDays(clause, style) {
     return { length: 1, day: { from: day, to: day } };
   });
   return gather(days, readSpan);
-}
-
-/** The days that could be the job's. A date that is called the shoot's ranks above a bare one, and that above "Tuesday". */
-export function readJobDays(clause, { today }) {
-  return clause.flatMap(({ day, start, end }, place) => {
-    if (!day) return [];
-    const phrase = phraseAround(clause, place);
-    const isWanted = ['wanted', 'wished'].includes(stanceOn(clause, place, place));
-    // Today's date is when the mail or message was sent.
-    if (!isWanted || day.from < today || day.to === today || phrase.some(({ deadline }) => deadline)) return [];
-    const rank = (day.isRelative ? 0 : 2) + (phrase.some(({ job }) => job) ? 1 : 0);
-    return [
-      {
-        name: 'freeOn',
-        valueFor: () => (day.from && day.to ? { from: day.from, to: day.to } : null),
-        rank,
-        start,
-        end,
-      },
-    ];
-  });
 }

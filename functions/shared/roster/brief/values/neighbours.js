@@ -1,7 +1,7 @@
-import { CM_PER_INCH } from '../../measurements/units.js';
+import { CM_PER_INCH } from '../../../measurements/units.js';
+import { joinTokens } from '../text/tokens.js';
 import { areAlike, joinAmounts } from './amounts.js';
 import { pairAmounts } from './labels.js';
-import { joinTokens } from './tokens.js';
 
 /** How far apart two numbers may be to belong together, by what stands between them. */
 const MOST_APART = { list: 2, dash: 50, space: 20 };
@@ -26,7 +26,7 @@ function breaksStep(first, second) {
 
 function joinTwo(first, link, second, hasColumns) {
   if (first.isGirths || second.isGirths) return null;
-  if (link && !link.isComma && isRestated(first, second)) {
+  if (link && !link.isComma && !areAlike(first, second, MOST_APART.list) && isRestated(first, second)) {
     return (isForeign(first) || first.unit === 'fit') && !isForeign(second) ? second : first;
   }
   const isList = link?.isComma || link?.link === 'and' || link?.link === 'or' || (link?.link === 'slash' && hasColumns);

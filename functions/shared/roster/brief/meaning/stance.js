@@ -1,0 +1,95 @@
+import { endsPhrase, isSomeone, isValue, phraseFrom } from '../text/clauses.js';
+import { isComparison, isExact } from '../values/scales.js';
+import { isTold } from './narration.js';
+
+/** The stance that each kind of word gives to what follows it, and to what precedes it. */
+const CUES_BEFORE = { waives: 'waived', wish: 'wished', allows: 'allowed', not: 'refused', doubt: 'doubted' };
+const CUES_AFTER = {
+  indifferent: 'waived',
+  wishAfter: 'wished',
+  allowsAfter: 'allowed',
+  notAfter: 'refused',
+  doubtAfter: 'doubted',
+};
+const STRONGEST_FIRST = ['waived', 'refused', 'doubted', 'wished', 'allowed'];
+
+const isItem = (token) => isValue(token) || token.feature || token.part || (token.label && !token.gender);
+const isTransparent = (token) =>
+  token.filler || token.colon || token.between || token.count || token.link === 'dash' || isSomeone(token);
+
+/** Nobody turns down "at least 175", "20-25" or "women" from afar, so only a word beside them counts. */
+const isSturdy = (token) =>
+  token.amount ? !isExact(token) && !isComparison(token) : Boolean(token.gender ?? token.genderRole ?? token.pronoun);
+
+/** Clients name the short, the young, the old and the large as often to turn them down as to ask for them. */
+export const isOftenRefused = (token) =>
+  isComparison(token) && (token.field === 'age' || token.bound === (token.field === 'heightCm' ? 'under' : 'over'));
+
+/** "168'den kısa, 180'den uzun olmasın" makes sense only if the one refusal is of both ends. */
+function areOuterEnds(one, other) {
+  if (!one.amount || !other.amount || one.field !== other.field) return false;
+  const [low, high] = one.amount.numbers[0] < other.amount.numbers[0] ? [one, other] : [other, one];
+  return low.bound === 'under' && high.bound === 'over';
+}
+
+function cueAt(clause, place, step) {
+  const [token, next] = [clause[place], clause[place + 1]];
+  // "Olmasın: kızıl" and "blondes: no" put the negation on the other side.
+  if (step < 0 && token.notAfter && next?.colon) return 'refused';
+  if (step > 0 && token.not && (!next || endsPhrase(next))) return 'doubted';
+  if (step > 0 && token.not && phraseFrom(clause, place, 1).some(isItem)) return undefined;
+  return Object.entries(step < 0 ? CUES_BEFORE : CUES_AFTER).find(([kind]) => token[kind])?.[1];
+}
+
+/** The nearest cue on one side, as `{ stance, cue }`. One cue can serve a list: "nobody under 176 or over 30". */
+function findCue(clause, start, step) {
+  const own = clause[start];
+  let [isBeside, isAsked, isListed, joiner] = [true, false, false, null];
+  for (let place = start + step; clause[place]; place += step) {
+    const [token, beyond] = [clause[place], clause[place + step]];
+    const stance = cueAt(clause, place, step);
+    if (stance) {
+      if ((isListed && stance !== 'refused') || (!isBeside && isSturdy(own) && !token.wish)) return null;
+      return { stance: stance === 'refused' && !isBeside ? 'doubted' : stance, cue: token };
+    }
+    if (step > 0 && token.asksAfter) return null;
+    if (isItem(token)) {
+      const isOneList = joiner === 'or' || (joiner === 'and' && isExact(own) && own.field === token.field);
+      const isShared = (isOneList && !isSturdy(own)) || areOuterEnds(own, token);
+      const mayBeShared = own.choices
+        ? joiner === 'and'
+        : isOftenRefused(own) && joiner && (joiner === 'and' || isComparison(token));
+      if (!isShared && !mayBeShared) return null;
+      [isBeside, isListed, joiner] = [isBeside && isShared, true, null];
+    } else if (
+      (token.isComma || (token.link && token.link !== 'dash')) &&
+      beyond &&
+      (isItem(beyond) || (token.link && beyond.isComma))
+    ) {
+      joiner ??= token.link === 'slash' && token.isJoined ? 'or' : (token.link ?? 'comma');
+    } else if (endsPhrase(token)) {
+      // "Blonde (preferred)" and "175+, if possible".
+      const isTag = step > 0 && beyond && cueAt(clause, place + 1, 1) && endsPhrase(clause[place + 2] ?? token);
+      if (!isTag) return null;
+    } else if (!isTransparent(token)) {
+      if (isAsked) return null;
+      isBeside = false;
+    }
+    isAsked ||= step < 0 && token.asks;
+  }
+  return null;
+}
+
+/**
+ * What the words around a token make of it, as `{ stance, cue }`. It is wanted, allowed ("38 is fine too"), wished,
+ * waived ("need not be"), refused, doubted (a negation that may be its own), told (of someone else) or unclear.
+ */
+export function stanceOn(clause, place) {
+  if (isTold(clause, place)) return { stance: 'told' };
+  const { words = [] } = clause[place];
+  const inside = words.map((_, at) => !words[at + 1]?.feature && { stance: cueAt(words, at, -1) });
+  const found = [findCue(clause, place, -1), findCue(clause, place, 1), ...inside];
+  const givers = (stance) => found.filter((one) => one?.stance === stance);
+  if (givers('refused').length > 1) return { stance: 'unclear' };
+  return STRONGEST_FIRST.flatMap(givers)[0] ?? { stance: 'wanted' };
+}

@@ -1,0 +1,55 @@
+import { isValue, phraseAround } from '../text/clauses.js';
+import { BRIEF_SCALES, GIRTH_FILTERS, isExact, isMeasure, isSingle } from '../values/scales.js';
+import { hasLeftover } from './leftovers.js';
+import { dropRivalled } from './rivals.js';
+import { stanceOn } from './stance.js';
+
+const OPPOSITES = { over: 'most', under: 'least' };
+const COUNTED = ['wanted', 'allowed', 'wished', 'refused'];
+
+const isFilter = ({ field, choices }) =>
+  choices ? field && field !== 'other' : isMeasure(field) || field === 'girths';
+
+/** "Sarışın da olur esmer de, saç rengi önemli değil". */
+const isPartWaived = (clause, field) =>
+  clause.some(({ part }, place) => part === field && phraseAround(clause, place).some((token) => token.indifferent));
+
+function judge(clause, place, clauseBelow) {
+  const value = clause[place];
+  const { stance, cue = value } = stanceOn(clause, place);
+  if (stance === 'wanted' && isPartWaived(clause, value.field)) return { ...value, stance: 'waived' };
+  const isUnclear = COUNTED.includes(stance) && (value.isStray || hasLeftover(clause, place, { stance, clauseBelow }));
+  // A refusal takes in its "no", or the marked words would say the opposite.
+  const span = stance === 'refused' && { start: Math.min(value.start, cue.start), end: Math.max(value.end, cue.end) };
+  return { ...value, ...span, stance: isUnclear ? (stance === 'wished' ? 'told' : 'unclear') : stance };
+}
+
+function demandsOf(value, style) {
+  const { field: name, amount, choices, stance, start, end } = value;
+  const isWish = stance === 'wished' || stance === 'allowed';
+  if (choices) return [{ name, choices, isRefusal: stance === 'refused', isWish, start, end }];
+  if (name === 'girths') {
+    const girths = GIRTH_FILTERS.flatMap((field, place) =>
+      demandsOf({ ...value, field, amount: { numbers: [amount.numbers[place]], unit: amount.unit } }, style),
+    );
+    return girths.length === GIRTH_FILTERS.length ? girths : [];
+  }
+  const stated = isSingle(amount) ? value.bound : undefined;
+  const bound = stance === 'refused' ? OPPOSITES[stated] : stated;
+  if ((stance === 'refused' && !bound) || !BRIEF_SCALES[name].takes(amount)) return [];
+  const valueFor = (reading) => BRIEF_SCALES[name].toValue(amount, bound, { ...style, ...reading });
+  // "170-175 olabilir" is all that is asked if nothing firmer is said.
+  return [{ name, valueFor, isWish, onlyWidens: stance === 'wished' || (isWish && isExact(value)), start, end }];
+}
+
+/** The demands for an age, a length, a size or a colour. */
+export function readValues(clauses, style) {
+  const values = clauses.flatMap((clause, line) =>
+    clause.flatMap((token, place) =>
+      isValue(token) && isFilter(token) ? judge(clause, place, clauses[line + 1] ?? []) : [],
+    ),
+  );
+  return dropRivalled(values)
+    .filter(({ stance }) => COUNTED.includes(stance))
+    .flatMap((value) => demandsOf(value, style));
+}

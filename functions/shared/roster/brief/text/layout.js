@@ -1,0 +1,93 @@
+import { fieldNamedBy } from './clauses.js';
+
+/** A shorter line was ended by its writer, and so was one that fills less of its paragraph's width. */
+const NARROWEST_WRAP = 40;
+const FULL_LINE = 0.75;
+const LINE_END = { text: '\n' };
+
+const isNumber = (token) => token?.number !== undefined;
+const isName = (token) => fieldNamedBy(token) || token.part;
+const widthOf = (line) => (line.length > 0 ? line.at(-1).end - line[0].start : 0);
+
+function splitAt(tokens, isCut) {
+  const parts = [[]];
+  for (const token of tokens) {
+    if (isCut(token)) parts.push([]);
+    else parts.at(-1).push(token);
+  }
+  return parts;
+}
+
+/** The ">" of quoted mail compares nothing. Only a single line such as "> 175 cm" keeps it. */
+function unquote(lines) {
+  const quoted = lines.filter(([first]) => first?.text === '>');
+  if (quoted.length === 1 && (isNumber(quoted[0][1]) || quoted[0][0].before !== 'over')) return lines;
+  return lines.map((line) => {
+    const start = line.findIndex(({ text }) => text !== '>');
+    return start < 0 ? [] : line.slice(start);
+  });
+}
+
+/** Takes out a list's "3)", and what a form leaves unticked: "( ) Kadın (X) Erkek". */
+function unmark(line) {
+  const isNumbered = line[0]?.number < 20 && line[1]?.bracket === 'close';
+  let isUnticked = false;
+  return (isNumbered ? [{ ...line[1], stop: true }, ...line.slice(2)] : line).filter(({ box, stop }) => {
+    if (box || stop) isUnticked = box === 'empty';
+    return !box && !isUnticked && !(line.at(-1).box && line.some((token) => token.box === 'empty'));
+  });
+}
+
+const cellsOf = (line) => splitAt(line, ({ cellEnd }) => cellEnd).filter((cell) => cell.length > 0);
+
+/** Words that stand elsewhere in a table, as if they were written just before `cell`. */
+const putBefore = (cell, words) => [
+  ...words.map((word) => ({ ...word, start: cell[0].start, end: cell[0].start })),
+  ...cell,
+];
+
+/** A table's row as labelled lines. Several values beside one name are a range under "Min | Max", else different people's. */
+function readRow(line, headings = []) {
+  const cells = cellsOf(line);
+  if (headings.filter((heading) => heading.some(isName)).length > 1 && cells.length === headings.length) {
+    const labelled = (cell, place) => [...putBefore(cell, [...headings[place], { colon: true }]), LINE_END];
+    return line.some(isNumber) ? cells.flatMap(labelled) : [];
+  }
+  const [name = [], ...values] = cells;
+  const isRow = name.some(isName) && !name.some((token) => isNumber(token) || token.color || token.hair);
+  if (!isRow || values.length === 0 || values.flat().some(({ label, part }) => label || part)) return line;
+  const row = [...name, ...putBefore(values[0], [{ colon: true }])];
+  const hasEnds = headings.flatMap((heading) => heading.flatMap(({ before }) => before ?? [])).join() === 'least,most';
+  if (hasEnds && values.length === 2 && values.every((cell) => cell.some(isNumber)))
+    return [...row, ...putBefore(values[1], [{ link: 'range' }])];
+  return !hasEnds && values.length === 1 ? row : [];
+}
+
+/** Whether a sentence goes on in the next line: its words cannot end or begin one, or it has only run out of room. */
+function wraps(line, next, width) {
+  const [last, first] = [line.at(-1), next[0]];
+  if (!last || !first || last.stop || last.colon || !(first.isWord || isNumber(first))) return false;
+  if ((first.hasCapital && !first.country) || line.at(-2)?.colon) return false;
+  const isLinked = [last, first].some((token) => (token.isWord && token.link) || token.text === 'than');
+  const lastPhrase = splitAt(line, ({ isComma }) => isComma).at(-1);
+  const isBoundAlone = last.before && !lastPhrase.slice(-5).some(isNumber) && (isNumber(first) || first.label);
+  const trails = first.notAfter || (first.after && !first.before && !first.numeral);
+  if (last.not || isLinked || isBoundAlone || (trails && !next.some(({ colon }) => colon))) return true;
+  const opensItem = next.slice(0, 3).some(({ colon }) => colon) || (first.label && !isNumber(last));
+  return !opensItem && widthOf(line) >= Math.max(NARROWEST_WRAP, width * FULL_LINE);
+}
+
+/** Undoes what mail programs, forms and tables do to a text, so that a line break is left only where it parts things. */
+export function undoLayout(tokens) {
+  const lines = unquote(splitAt(tokens, ({ text }) => text === '\n'));
+  return splitAt(lines, (line) => line.length === 0).flatMap((marked) => {
+    const paragraph = marked.map(unmark);
+    const width = Math.max(...paragraph.map(widthOf));
+    const headings = paragraph.map(cellsOf).find((cells) => cells.length > 2 && !cells.flat().some(isNumber));
+    const joined = paragraph.flatMap((line, place) => {
+      if (line.some(({ cellEnd }) => cellEnd)) return [...readRow(line, headings), LINE_END];
+      return wraps(line, paragraph[place + 1] ?? [], width) ? line : [...line, LINE_END];
+    });
+    return [...joined, LINE_END];
+  });
+}

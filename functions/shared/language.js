@@ -90,14 +90,20 @@ export function listWords(node, language, key) {
   return Object.entries(words).map(([form, text]) => [`${key}_${form}`, text]);
 }
 
+function loadCatalogue(language, name) {
+  if (!i18n.getDataByLanguage(language)?.[name]) {
+    const catalogue = Reflect.get(catalogues, name) ?? {};
+    i18n.addResourceBundle(language, name, Object.fromEntries(listWords(catalogue, language, name)));
+  }
+  return i18n.getDataByLanguage(language)[name];
+}
+
 /** Numbers among `values` take the language's marks, and `count` chooses the plural. */
 export function t(key, values = {}) {
   const [lng, [ns]] = [currentLanguage(), key.split('.', 1)];
-  if (!i18n.hasResourceBundle(lng, ns)) {
-    const catalogue = Reflect.get(catalogues, ns) ?? {};
-    i18n.addResourceBundle(lng, ns, Object.fromEntries(listWords(catalogue, lng, ns)));
-  }
-  return i18n.t(key, { lng, ns, count: values.count, replace: values });
+  const words = loadCatalogue(lng, ns)[key];
+  // Most words have nothing to fill in, and i18next would spend a fifth of a redraw on them.
+  return words?.includes('{{') === false ? words : i18n.t(key, { lng, ns, count: values.count, replace: values });
 }
 
 /** Words that are chosen when they are needed, for zod's `error` and other tables built at import. */

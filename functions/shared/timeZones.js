@@ -1,5 +1,5 @@
 import { labelsOf, t } from './language.js';
-import timeWords from './words/time.js';
+import { time as timeWords } from './words/time.js';
 
 /** The zones that an editor offers, each named for the city where this trade works in it. */
 const TIME_ZONES = labelsOf('time.zone', Object.keys(timeWords.zone));

@@ -1,4 +1,4 @@
-export default {
+export const accounts = {
   gender: {
     female: { en: 'Female', tr: 'Kadın' },
     male: { en: 'Male', tr: 'Erkek' },

@@ -1,4 +1,4 @@
-export default {
+export const agency = {
   perks: { en: 'Perks', tr: 'Ayrıcalıklar' },
   perksHint: { en: 'Services and partner offers for members', tr: 'Üyelere özel hizmetler ve anlaşmalı yerler' },
   bank: { en: 'Bank details', tr: 'Banka bilgileri' },

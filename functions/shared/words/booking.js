@@ -1,4 +1,4 @@
-export default {
+export const booking = {
   newShoot: { en: 'New shoot', tr: 'Yeni çekim' },
   editShoot: { en: 'Edit shoot', tr: 'Çekimi düzenle' },
   bookShoot: { en: 'Book a shoot', tr: 'Çekim ekle' },

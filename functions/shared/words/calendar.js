@@ -1,4 +1,4 @@
-export default {
+export const calendar = {
   title: { en: 'Calendar', tr: 'Takvim' },
   previous: { en: 'Previous month', tr: 'Önceki ay' },
   next: { en: 'Next month', tr: 'Sonraki ay' },

@@ -1,4 +1,4 @@
-export default {
+export const callSheet = {
   former: { en: 'was', tr: 'önceki' },
   yourCall: { en: 'Your call', tr: 'Set saatiniz' },
   yourCallOffSet: { en: 'Your call', tr: 'Geliş saatiniz' },

@@ -1,4 +1,4 @@
-export default {
+export const common = {
   save: { en: 'Save', tr: 'Kaydet' },
   saved: { en: 'Saved', tr: 'Kaydedildi' },
   cancel: { en: 'Cancel', tr: 'Vazgeç' },

@@ -1,4 +1,4 @@
-export default {
+export const contracts = {
   title: { en: 'Contracts', tr: 'Sözleşmeler' },
   kind: {
     renewal: { en: 'Renewal', tr: 'Yenileme' },

@@ -1,4 +1,4 @@
-export default {
+export const deletion = {
   title: { en: 'Delete my account', tr: 'Hesabımı sil' },
   word: { en: 'DELETE', tr: 'SİL' },
   typeTheWord: { en: 'Type the word {{word}}.', tr: 'Bu alana {{word}} yazın.' },

@@ -1,4 +1,4 @@
-export default {
+export const events = {
   title: { en: 'Event', tr: 'Etkinlik' },
   list: { en: 'Events', tr: 'Etkinlikler' },
   type: {

@@ -1,4 +1,4 @@
-export default {
+export const files = {
   empty: { en: 'This file is empty. Choose another.', tr: 'Bu dosya boş. Başka bir dosya seçin.' },
   tooLarge: {
     en: 'This file is {{megabytes}} MB. Choose one of at most {{max}} MB.',

@@ -1,4 +1,4 @@
-export default {
+export const freshness = {
   state: {
     fresh: { en: 'Up to date', tr: 'Güncel' },
     stale: { en: 'Out of date', tr: 'Güncel değil' },

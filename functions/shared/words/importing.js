@@ -1,4 +1,4 @@
-export default {
+export const importing = {
   title: { en: 'Import members', tr: 'Üyeleri aktar' },
   templateName: { en: 'Kulis member template', tr: 'Kulis üye şablonu' },
   start: {

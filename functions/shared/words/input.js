@@ -1,4 +1,4 @@
-export default {
+export const input = {
   needed: { en: 'This cannot be empty.', tr: 'Bu alan boş bırakılamaz.' },
   invalid: { en: 'This is not a valid value.', tr: 'Bu değer geçerli değil.' },
   tooLong: {

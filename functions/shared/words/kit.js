@@ -1,4 +1,4 @@
-export default {
+export const kit = {
   tabs: {
     Home: { en: 'Home', tr: 'Ana sayfa' },
     Work: { en: 'Work', tr: 'İşler' },

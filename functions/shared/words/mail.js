@@ -1,4 +1,4 @@
-export default {
+export const mail = {
   openForDetails: { en: 'Open Kulis for the details:\n{{link}}', tr: 'Ayrıntılar için Kulis’i açın:\n{{link}}' },
   openApp: { en: 'Open Kulis', tr: 'Kulis’i aç' },
   openOnPhone: {

@@ -21,7 +21,7 @@ const label = {
   marks: { en: 'Tattoos, piercings, scars', tr: 'Dövme, piercing, yara izi' },
 };
 
-export default {
+export const measurements = {
   title: { en: 'Measurements', tr: 'Ölçüler' },
   label,
   shortLabel: {

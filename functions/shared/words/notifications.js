@@ -1,4 +1,4 @@
-export default {
+export const notifications = {
   title: { en: 'Notifications', tr: 'Bildirimler' },
   bellUnread: { en: 'Notifications, {{unread}} unread', tr: 'Bildirimler, {{unread}} okunmamış' },
   unread: { en: '{{unread}} unread', tr: '{{unread}} okunmamış' },

@@ -1,4 +1,4 @@
-export default {
+export const nutrition = {
   title: { en: 'Nutrition card', tr: 'Beslenme kartı' },
   categories: { en: 'Categories', tr: 'Öğünler' },
   new: { en: 'New recommendation', tr: 'Yeni öneri' },

@@ -1,4 +1,4 @@
-export default {
+export const payments = {
   title: { en: 'Payments', tr: 'Ödemeler' },
   amount: { en: 'Amount', tr: 'Tutar' },
   type: {

@@ -1,4 +1,4 @@
-export default {
+export const perks = {
   title: { en: 'Perks', tr: 'Ayrıcalıklar' },
   one: { en: 'Perk', tr: 'Ayrıcalık' },
   new: { en: 'New perk', tr: 'Yeni ayrıcalık' },

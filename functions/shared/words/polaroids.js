@@ -1,4 +1,4 @@
-export default {
+export const polaroids = {
   title: { en: 'Polaroids', tr: 'Polaroidler' },
   slot: {
     face: { en: 'Face', tr: 'Yüz' },

@@ -1,4 +1,4 @@
-export default {
+export const print = {
   language: { en: 'Share in', tr: 'Paylaşım dili' },
   shareText: { en: 'Share as text', tr: 'Metin paylaş' },
   sharePdf: { en: 'Share PDF', tr: 'PDF paylaş' },

@@ -1,4 +1,4 @@
-export default {
+export const profile = {
   age: { en: { one: '{{count}} year old', other: '{{count}} years old' }, tr: '{{count}} yaş' },
   notSet: { en: 'Not set', tr: 'Belirtilmedi' },
   more: { en: 'More', tr: 'Diğer' },

@@ -1,4 +1,4 @@
-export default {
+export const projects = {
   title: { en: 'Project', tr: 'Proje' },
   list: { en: 'Projects', tr: 'Projeler' },
   dates: { en: 'Dates', tr: 'Tarihler' },

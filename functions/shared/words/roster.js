@@ -1,4 +1,4 @@
-export default {
+export const roster = {
   title: { en: 'Members', tr: 'Üyeler' },
   newAccount: { en: 'New account', tr: 'Yeni hesap' },
   either: { en: '{{first}} or {{second}}', tr: '{{first}} veya {{second}}' },

@@ -1,4 +1,4 @@
-export default {
+export const server = {
   forcedChange: { en: 'Change your password first.', tr: 'Önce şifrenizi değiştirin.' },
   staffOnly: { en: 'Only agency staff can do this.', tr: 'Bunu yalnızca ajans ekibi yapabilir.' },
   recentSignIn: { en: 'Enter your password again to do this.', tr: 'Bu işlem için şifrenizi yeniden girin.' },

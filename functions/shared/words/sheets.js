@@ -1,4 +1,4 @@
-export default {
+export const sheets = {
   title: {
     call: { en: 'Call sheet', tr: 'Çekim programı' },
     sizes: { en: 'Size sheet', tr: 'Ölçü listesi' },

@@ -1,4 +1,4 @@
-export default {
+export const shoots = {
   status: {
     option: { en: 'Option', tr: 'Opsiyon' },
     confirmed: { en: 'Confirmed', tr: 'Kesin' },

@@ -1,4 +1,4 @@
-export default {
+export const shortlist = {
   tick: { en: 'Tick {{name}}', tr: 'Seç: {{name}}' },
   tickAll: { en: 'Tick all', tr: 'Hepsini seç' },
   ticked: { en: { one: '{{count}} person ticked', other: '{{count}} people ticked' }, tr: '{{count}} kişi seçildi' },

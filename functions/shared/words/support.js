@@ -1,4 +1,4 @@
-export default {
+export const support = {
   title: { en: 'Support', tr: 'Destek' },
   category: {
     payment: { en: 'Payment', tr: 'Ödeme' },

@@ -1,4 +1,4 @@
-export default {
+export const talents = {
   talent: {
     model: { en: 'Model', tr: 'Model' },
     actor: { en: 'Actor', tr: 'Oyuncu' },

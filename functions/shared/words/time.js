@@ -1,4 +1,4 @@
-export default {
+export const time = {
   month: {
     1: { en: 'January', tr: 'Ocak' },
     2: { en: 'February', tr: 'Şubat' },

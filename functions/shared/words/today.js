@@ -1,4 +1,4 @@
-export default {
+export const today = {
   title: { en: 'Today', tr: 'Bugün' },
   tab: { en: '{{tab}}, {{badge}} to follow up', tr: '{{tab}}, takip bekleyen: {{badge}}' },
   clear: { en: 'Nothing to follow up', tr: 'Takip bekleyen bir şey yok' },

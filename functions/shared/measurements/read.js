@@ -66,23 +66,23 @@ function readQuantity(field, text, units) {
 
   const [{ amount }] = terms;
   const unit = unitOf(kind, terms, units);
-  const mixUp =
+  const mixUp = () =>
     terms.length === 1 && suggestOtherSystem(field, amount, IMPERIAL_UNITS.includes(unit) ? 'imperial' : 'metric');
   if (kind === 'height' && unit === 'ft' && !Number.isInteger(amount)) {
-    return { error: t('measurements.error.decimalFeet'), ...mixUp };
+    return { error: t('measurements.error.decimalFeet'), ...mixUp() };
   }
   if (unit === 'ft' && terms[1]?.amount >= 12) return { error: t('measurements.error.inchesOver12') };
   const exact = addUp(terms, unit, factors);
   if (exact === null) return unreadable();
   const value = roundToParts(exact, parts);
-  if (!isWithinLimits(field, value)) return { error: describeLimits(field, unit), ...mixUp };
+  if (!isWithinLimits(field, value)) return { error: describeLimits(field, unit), ...mixUp() };
   return kind === 'shoe' && value !== exact ? { error: t('measurements.error.shoeHalves') } : { value };
 }
 
 function readSize(field, text) {
-  const { maxLength, example } = MEASUREMENTS[field];
   const value = text.length <= LONGEST_TEXT && tidySizeLabel(text);
-  return value && value.length <= maxLength ? { value } : { error: t('measurements.error.label', { example }) };
+  if (value && value.length <= MEASUREMENTS[field].maxLength) return { value };
+  return { error: t('measurements.error.label', { example: MEASUREMENTS[field].example }) };
 }
 
 function readJeans(field, text) {

@@ -26,12 +26,16 @@ const COUNTRY_SPELLINGS = {
   FR: 'fransiz|french|fr',
   IT: 'ital[iy]an|it',
 };
+const FOREIGN_SIZES = Object.entries(COUNTRY_SPELLINGS).map(([country, name]) => [
+  country,
+  new RegExp(`^(?:${name})(?![a-z])[ .:-]*(.+)$|^(.*[^a-z])(?:${name})\\)?$`),
+]);
 
 /** "US 9" and "9 (us)" give `{ country: 'US', size: '9' }`. Null if no other country is named. */
 export function splitForeignSize(text) {
   const plain = plainSymbols(text).replace(/ (bedeni?|numara(si)?|size)$/, '');
-  for (const [country, name] of Object.entries(COUNTRY_SPELLINGS)) {
-    const match = new RegExp(`^(?:${name})(?![a-z])[ .:-]*(.+)$|^(.*[^a-z])(?:${name})\\)?$`).exec(plain);
+  for (const [country, pattern] of FOREIGN_SIZES) {
+    const match = pattern.exec(plain);
     if (match) return { country, size: (match[1] ?? match[2]).replace(/[ (]+$/, '') };
   }
   return null;

@@ -1,9 +1,16 @@
-// Staff's list of everyone, packed. Nothing waits for it: the app adds whoever has changed `since` it was made.
+// Staff's list of everyone, packed. No edit waits for it: the app adds whoever has changed `since` it was made.
 import { randomUUID } from 'node:crypto';
-import { db } from '../core/admin.js';
+import { db, Timestamp } from '../core/admin.js';
 import { recordsOf } from '../core/records.js';
 import { DAY_MS } from '../shared/days.js';
-import { applyChanges, ENTRY_FIELDS, packEntries, STAMP_LEAD_MS, unpackEntries } from '../shared/roster/entries.js';
+import {
+  applyChanges,
+  ENTRY_FIELDS,
+  packEntries,
+  rosterEntryOf,
+  STAMP_LEAD_MS,
+  unpackEntries,
+} from '../shared/roster/entries.js';
 
 const FIRST_ROWS = 25;
 const ENTRIES_PER_PART = 1000;
@@ -24,37 +31,50 @@ async function readMembers(query) {
   };
 }
 
-/** A new `edition` makes open lists start again, which is how they learn that someone is gone. */
+/** A new `edition` makes open lists start again, which is how they learn of an erasure or an import. */
+const startAfresh = () => ({
+  edition: randomUUID(),
+  layout: LAYOUT,
+  renewAt: Timestamp.fromMillis(Date.now() + DAY_MS),
+});
+
+const headOfNobody = () => ({ ...startAfresh(), since: new Date(0), size: 0, partCount: 0 });
+
 async function readEveryone() {
   const { changed, since } = await readMembers(members);
-  const edition = { edition: randomUUID(), layout: LAYOUT, renewAt: new Date(Date.now() + DAY_MS) };
-  return { ...edition, since, size: changed.length, entries: applyChanges([], changed) };
+  return { ...startAfresh(), since, size: changed.length, entries: applyChanges([], changed) };
 }
 
 /** The index with its changes, or null if it has none. */
-async function readUpdate(transaction, head) {
-  if (head?.layout !== LAYOUT || head.renewAt.toMillis() < Date.now()) return readEveryone();
-  const { changed, since } = await readMembers(members.where('updatedAt', '>', head.since).limit(MOST_CHANGES));
+async function readUpdate(transaction, head, arrivals = []) {
+  if (head.layout !== LAYOUT || head.renewAt.toMillis() < Date.now()) return readEveryone();
+  const [{ changed, since }, counted] = await Promise.all([
+    readMembers(members.where('updatedAt', '>', head.since).limit(MOST_CHANGES)),
+    members.count().get(),
+  ]);
   if (changed.length === MOST_CHANGES || changed.some(({ erasing }) => erasing)) return readEveryone();
 
-  const size = (await members.count().get()).data().count;
-  if (changed.length === 0 && size === head.size) return null;
+  const size = counted.data().count;
+  if (changed.length + arrivals.length === 0 && size === head.size) return null;
   const stored = (await transaction.get(parts)).docs.flatMap((part) => unpackEntries(part.get('bytes')));
-  const entries = applyChanges(stored, changed);
-  return entries.length === size ? { ...head, since, size, entries } : readEveryone();
+  const storedIds = new Set(stored.map(({ id }) => id));
+  const added = arrivals.filter(({ id }) => !storedIds.has(id)).map(rosterEntryOf);
+  const entries = applyChanges([...stored, ...added], changed);
+  if (entries.length !== size) return readEveryone();
+  return { ...head, ...(added.length > 0 && { edition: randomUUID() }), since, size, entries };
 }
 
 function writeIndex(read) {
   return db.runTransaction(async (transaction) => {
     // Reading the head makes runs take turns, so an older one cannot put back someone who was erased meanwhile.
-    const head = (await transaction.get(headRef)).data();
+    const head = (await transaction.get(headRef)).data() ?? headOfNobody();
     const update = await read(transaction, head);
     if (!update) return;
     const { entries, ...facts } = update;
     const pack = (start, count) => Buffer.from(packEntries(entries.slice(start, start + count)));
     const partCount = Math.ceil(entries.length / ENTRIES_PER_PART);
     transaction.set(headRef, { ...facts, partCount, bytes: pack(0, FIRST_ROWS) });
-    for (let place = 0; place < Math.max(partCount, head?.partCount ?? 0); place += 1) {
+    for (let place = 0; place < Math.max(partCount, head.partCount); place += 1) {
       const partRef = parts.doc(String(place));
       if (place < partCount) transaction.set(partRef, { bytes: pack(place * ENTRIES_PER_PART, ENTRIES_PER_PART) });
       else transaction.delete(partRef);
@@ -63,6 +83,10 @@ function writeIndex(read) {
 }
 
 export const refreshRosterIndex = () => writeIndex(readUpdate);
+
+/** Takes in members who were just made with no `updatedAt`, so that neither server nor phone reads each of them. */
+export const addToRosterIndex = (arrivals) =>
+  writeIndex((transaction, head) => readUpdate(transaction, head, arrivals));
 
 /** For after changes that did not set `updatedAt`. */
 export const rebuildRosterIndex = () => writeIndex(readEveryone);

@@ -6,9 +6,11 @@ import { speaking } from '../../functions/core/speaking.js';
 import { openFile } from '../../functions/importing/openFile.js';
 import { readRosterFile } from '../../functions/importing/readRosterFile.js';
 import { resumeImports, runImport } from '../../functions/importing/runImport.js';
+import { rebuildRosterIndex } from '../../functions/roster/rosterIndex.js';
 import { MINUTE_MS } from '../../functions/shared/days.js';
 import { guessColumns } from '../../functions/shared/importing/columns.js';
 import { LANGUAGE_CODES } from '../../functions/shared/language.js';
+import { unpackEntries } from '../../functions/shared/roster/entries.js';
 import { db, readAll, readRecord } from '../support/database.js';
 import { readEverything } from '../support/everything.js';
 import { actAs, addMembers, addStaff } from '../support/people.js';
@@ -21,8 +23,31 @@ const NOBODY = { created: 0, updated: 0, unchanged: 0, refused: 0 };
 const later = () => new Date(Date.now() + 5 * MINUTE_MS);
 const peopleIn = async (bytes) => (await readRosterFile(bytes)).rows.map(({ member }) => member);
 const listMembers = async () => (await readAll('members')).filter(({ role }) => role === 'member');
+const readRoster = async () => (await readAll('rosterParts')).flatMap(({ bytes }) => unpackEntries(bytes));
+
+const everyBatch = Object.getPrototypeOf(db.batch());
+
+function crash() {
+  throw new Error('killed');
+}
 
 let staff;
+
+/** A job that no trigger runs. */
+async function storeJob(people) {
+  const { id } = await withoutTriggers(() => actAs(staff, 'startImport', { people }));
+  return db.doc(`imports/${id}`).get();
+}
+
+/** Lets `meanwhile` happen just before the next call of a method. */
+function interrupt(context, owner, method, meanwhile) {
+  const original = owner[method];
+  async function delayed(...args) {
+    await Promise.resolve().then(meanwhile);
+    return original.apply(this, args);
+  }
+  context.mock.method(owner, method, delayed, { times: 1 });
+}
 
 /** Gives the finished import's counts. */
 async function importPeople(people, choices) {
@@ -106,22 +131,62 @@ describe('importing members', () => {
 
   test('after a crash, two runs at once finish the import with no second account', async (context) => {
     const people = await peopleIn(sampleRoster(300));
-    const { id } = await withoutTriggers(() => actAs(staff, 'startImport', { people }));
-    const job = await db.doc(`imports/${id}`).get();
-    context.mock.method(db, 'runTransaction').mock.mockImplementationOnce(() => Promise.reject(new Error('killed')), 1);
+    const job = await storeJob(people);
+    context.mock.method(everyBatch, 'commit').mock.mockImplementationOnce(crash, 1);
     await assert.rejects(runImport(job), /killed/);
     assert.equal((await listMembers()).length, 250);
     await assert.rejects(actAs(staff, 'startImport', { people }), /being imported/);
     await assert.rejects(actAs(staff, 'createAccount', { ...ECE, role: 'member' }), /being imported/);
 
     await Promise.all([resumeImports(later()), runImport(job)]);
-    const { status, counts } = await readRecord(`imports/${id}`);
+    const { status, counts } = await readRecord(job.ref.path);
     assert.deepEqual([status, counts, (await listMembers()).length], ['done', { ...NOBODY, created: 300 }, 300]);
+    assert.equal((await readRoster()).length, 301);
+  });
+
+  test('what a member saves while her row is on its way is not overwritten', async (context) => {
+    const [{ id }] = await addMembers([ECE]);
+    const job = await storeJob([{ ...ECE, heightCm: 172, size: '36' }]);
+    const save = () => actAs(staff, 'editMember', { memberId: id, changes: { heightCm: 175 } });
+    interrupt(context, everyBatch, 'commit', save);
+    await runImport(job);
+    const { heightCm, size } = await readRecord(`members/${id}`);
+    assert.deepEqual([heightCm, size], [175, '36']);
+    assert.deepEqual((await readRecord(job.ref.path)).counts, { ...NOBODY, updated: 1 });
+  });
+
+  test('newcomers reach open rosters in a new edition, and not as changes to fetch one by one', async () => {
+    await runSweep(new Date());
+    const before = await readRecord('rosterIndex/head');
+    await importPeople(await peopleIn(sampleRoster(300)));
+    const [{ edition, since }, packed] = [await readRecord('rosterIndex/head'), await readRoster()];
+    assert.notEqual(edition, before.edition);
+    const { docs: changed } = await db.collection('members').where('updatedAt', '>', since).get();
+    assert.ok(changed.every(({ id }) => id === staff.id));
+
+    await rebuildRosterIndex();
+    assert.equal(packed.length, 301);
+    const byId = (entries) => Object.fromEntries(entries.map((entry) => [entry.id, entry]));
+    assert.deepEqual(byId(packed), byId(await readRoster()));
+  });
+
+  test('a newcomer who is edited or erased before the import ends is not put back in the roster', async (context) => {
+    const job = await storeJob([ECE, { fullName: 'Naz Örnek', email: 'naz@example.com' }]);
+    interrupt(context, db, 'runTransaction', async () => {
+      const [edited, erased] = await listMembers();
+      await actAs(staff, 'editMember', { memberId: edited.id, changes: { fullName: 'Ada Acar' } });
+      await db.doc(`members/${erased.id}`).delete();
+    });
+    await runImport(job);
+    assert.deepEqual(
+      (await readRoster()).map(({ fullName }) => fullName),
+      ['Ada Acar', staff.fullName],
+    );
   });
 
   test('an import that keeps failing is given up, and its rows are dropped', async (context) => {
-    const { id } = await withoutTriggers(() => actAs(staff, 'startImport', { people: [ECE] }));
-    context.mock.method(db, 'runTransaction', () => Promise.reject(new Error('killed')), { times: 3 });
+    const { id } = await storeJob([ECE]);
+    context.mock.method(everyBatch, 'create', crash, { times: 3 });
     for (let sweep = 0; sweep < 3; sweep += 1) await assert.rejects(resumeImports(later()), /killed/);
     await resumeImports(later());
     assert.equal((await readRecord(`imports/${id}`)).status, 'stopped');

@@ -37,9 +37,7 @@ export function describeMember({
   };
 }
 
-/** Members who never sign in, written in bulk. */
-export async function addMembers(fieldsOfEach) {
-  const members = fieldsOfEach.map((fields) => describeMember(fields));
+export async function writeMembers(members) {
   for (let start = 0; start < members.length; start += 500) {
     const batch = db.batch();
     members.slice(start, start + 500).forEach(({ id, ...member }) => batch.set(db.doc(`members/${id}`), member));
@@ -47,6 +45,9 @@ export async function addMembers(fieldsOfEach) {
   }
   return members;
 }
+
+/** Members who never sign in, written in bulk. */
+export const addMembers = (fieldsOfEach) => writeMembers(fieldsOfEach.map((fields) => describeMember(fields)));
 
 /** An account that can sign in: its member document, with `id` and `password`. */
 export async function addPerson({ password = randomText(14), ...fields } = {}) {

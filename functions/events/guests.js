@@ -3,6 +3,7 @@ import { keepWritable, recordsOf } from '../core/records.js';
 import { agencyTimeZone } from '../core/settings.js';
 import { notify } from '../notifications/notify.js';
 import { eventTermsOf, invitationIdOf } from '../shared/events.js';
+import { eventFactsOf } from '../shared/notices/events.js';
 
 export const invitationRef = (eventId, memberId) => db.doc(`invitations/${invitationIdOf(eventId, memberId)}`);
 
@@ -14,8 +15,8 @@ export async function listInvitations(eventId, transaction) {
     ),
   );
   const invitedIds = invitations.map(({ memberId }) => memberId);
-  const stayingIds = await keepWritable(invitedIds, transaction);
-  return invitations.filter(({ memberId }) => stayingIds.includes(memberId));
+  const stayingIds = new Set(await keepWritable(invitedIds, transaction));
+  return invitations.filter(({ memberId }) => stayingIds.has(memberId));
 }
 
 /** Each invitation carries a copy of its event, so a member's list is one query and an answer locks nothing shared. */
@@ -26,7 +27,6 @@ export function storeEvent(transaction, { id, ...event }, invitations) {
 
 /** Each of `guests` is `{ memberId, seen }`, and is told the event's time and place beside the terms `seen`. */
 export function tellGuests(transaction, { input, now }, event, type, guests) {
-  const terms = eventTermsOf(event);
   const audiences = new Map();
   for (const { memberId, seen } of guests) {
     const oldTerms = eventTermsOf(seen);
@@ -35,17 +35,7 @@ export function tellGuests(transaction, { input, now }, event, type, guests) {
     audiences.get(key).memberIds.push(memberId);
   }
   for (const { oldTerms, memberIds } of audiences.values()) {
-    const isAtHome = [terms, oldTerms].every(({ timeZone }) => timeZone === agencyTimeZone());
-    const values = {
-      title: event.title,
-      day: terms.date,
-      time: terms.startTime,
-      oldDay: oldTerms.date,
-      oldTime: oldTerms.startTime,
-      timeZone: isAtHome ? null : terms.timeZone,
-      terms,
-      oldTerms,
-    };
+    const values = eventFactsOf(event, oldTerms, agencyTimeZone());
     notify(transaction, { id: `${type}-${input.requestId}`, memberIds, type, values, targetId: event.id, now });
   }
 }

@@ -89,6 +89,17 @@ describe('events', () => {
     );
   });
 
+  test("each guest's notice stores no term twice, since there may be a thousand", async () => {
+    await save({ ...AGREED, invite: [ipek.id] });
+    const [{ values }] = await noticesFor(ipek);
+    assert.deepEqual(values, {
+      title: 'Denim casting',
+      day: AGREED.date,
+      time: '14:00',
+      place: 'Atölye Bomonti, İstanbul',
+    });
+  });
+
   test('only the invited can answer, and they can change their mind', async () => {
     const id = await save({ invite: [ipek.id] });
     await assert.rejects(answer(can, id), /not invited/);

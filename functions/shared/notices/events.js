@@ -2,22 +2,36 @@ import { showDay } from '../days.js';
 import { t } from '../language.js';
 import { showZone } from '../timeZones.js';
 
-const besideOld = (to, from) => (from === to ? to : t('events.notice.change', { to, from }));
+const besideOld = (to, from) => (from ? t('events.notice.change', { to, from }) : to);
 const showWhen = (day, time) => `${showDay(day, { weekday: true })}, ${time}`;
-const showPlace = ({ venue, city }) => `${venue}, ${city}`;
-const showEnd = ({ endDate, endTime }) => showWhen(endDate, endTime);
+const placeOf = ({ venue, city }) => `${venue}, ${city}`;
+const endOf = ({ endDate, endTime }) => ({ day: endDate, time: endTime });
+const showEnd = ({ day, time }) => showWhen(day, time);
 
-/** `timeZone` is given unless it is, and was, the agency's. */
-function showStart({ day, time, oldDay, oldTime, timeZone }) {
-  const start = [showWhen(day, time), timeZone && showZone(timeZone)].filter(Boolean).join(' ');
-  if (day !== oldDay) return besideOld(start, showWhen(oldDay, oldTime));
-  return time === oldTime ? start : besideOld(start, oldTime);
+/** A notice's values. They are stored once for each guest, so they hold only those `old` terms that have changed. */
+export function eventFactsOf(event, old, agencyZone) {
+  const differs = (...fields) => fields.some((field) => event[field] !== old[field]);
+  return {
+    title: event.title,
+    day: event.date,
+    time: event.startTime,
+    place: placeOf(event),
+    ...(differs('date') && { oldDay: old.date }),
+    ...(differs('date', 'startTime') && { oldTime: old.startTime }),
+    ...(differs('venue', 'city') && { oldPlace: placeOf(old) }),
+    ...(differs('endDate', 'endTime') && !differs('date') && { end: endOf(event), oldEnd: endOf(old) }),
+    ...((differs('timeZone') || event.timeZone !== agencyZone) && { timeZone: event.timeZone }),
+  };
 }
 
-function describe({ title, terms, oldTerms }) {
-  const hasNewEnd = showEnd(terms) !== showEnd(oldTerms) && terms.date === oldTerms.date;
-  const end = hasNewEnd && t('events.notice.end', { when: besideOld(showEnd(terms), showEnd(oldTerms)) });
-  return [title, besideOld(showPlace(terms), showPlace(oldTerms)), end].filter(Boolean).join(' · ');
+function showStart({ day, time, oldDay, oldTime, timeZone }) {
+  const start = [showWhen(day, time), timeZone && showZone(timeZone)].filter(Boolean).join(' ');
+  return besideOld(start, oldDay ? showWhen(oldDay, oldTime) : oldTime);
+}
+
+function describe({ title, place, oldPlace, end, oldEnd }) {
+  const ending = end && t('events.notice.end', { when: besideOld(showEnd(end), showEnd(oldEnd)) });
+  return [title, besideOld(place, oldPlace), ending].filter(Boolean).join(' · ');
 }
 
 const eventNotice = (news, mailTopic) => ({

@@ -25,8 +25,8 @@ export const TEMPORARY_PASSWORD_HOURS = 72;
 /** Until they choose their own password, they see nothing in Kulis. */
 export const hasJoined = ({ mustChangePassword }) => !mustChangePassword;
 
-export const isInvitable = (member) =>
-  member.status === 'active' && !hasJoined(member) && member.invitation !== 'queued';
+/** Not while a password works or is on its way, since another invitation would void it. */
+export const isInvitable = (member) => ['notInvited', 'inviteFailed', 'inviteExpired'].includes(accountKindOf(member));
 
 /** They have never heard of Kulis, so it sends them no mail. */
 export const isUninvited = (member) => !hasJoined(member) && member.invitation === 'none';

@@ -97,7 +97,9 @@ test('the longest list is previewed, and its last row mended', async ({ openPhon
   await expect(desk.button('Import 5,000 people')).toBeEnabled();
 });
 
-test('staff invite again everyone whose password ran out', async ({ openPhone }) => {
+test('staff invite again everyone whose password ran out, and void a working one only from its account', async ({
+  openPhone,
+}) => {
   const late = await addMembers(['expired', 'failed'].map((invitation) => ({ mustChangePassword: true, invitation })));
   const desk = await openPhone(await addStaff());
   await desk.visit('/invitations');
@@ -106,4 +108,13 @@ test('staff invite again everyone whose password ran out', async ({ openPhone })
   await desk.answer('Invite');
   await desk.sees('Invited (2)');
   for (const { email } of late) expect(await latestTemporaryPassword(email)).toHaveLength(14);
+
+  await desk.role('tab', 'Invited (2)').click();
+  await desk.sees(/tap their name/);
+  await desk.seesNo(/^Invite all/);
+  await desk
+    .button(/^İpek Işık/)
+    .first()
+    .click();
+  await expect(desk.button('Issue a new password')).toBeVisible();
 });

@@ -282,7 +282,7 @@ describe('accounts', () => {
     assert.match(english.text, /Get the app:.*Temporary password: /s);
   });
 
-  test('inviting passes over those who have joined or left, and a repeat sends no second password', async () => {
+  test('inviting passes over those who have joined or left, or whose password still works', async () => {
     const uninvited = { mustChangePassword: true, invitation: 'none' };
     const [first, second, ...others] = await addMembers([
       uninvited,
@@ -297,7 +297,9 @@ describe('accounts', () => {
       assert.ok(await signInAsInvited(member.signInEmail));
     }
     await actAs(staff, 'inviteMembers', request);
+    assert.deepEqual(await actAs(staff, 'inviteMembers', { memberIds: request.memberIds }), { count: 0 });
     assert.equal(await invitationOf(first), 'sent');
+    assert.ok(await signInAsInvited(first.signInEmail));
     for (const { email } of others) assert.deepEqual(await mailTo(email), []);
 
     await runSweep(hoursOn(73));

@@ -203,8 +203,12 @@ export const accounts = {
       tr: { one: '{{name}} davet edilsin mi?', other: '{{count}} kişi davet edilsin mi?' },
     },
     effect: {
-      en: 'An invitation is an email with a temporary password, which works for {{hours}} hours and replaces any earlier one.',
-      tr: 'Davet e-postasındaki geçici şifre {{hours}} saat geçerlidir. Daha önce gönderilen şifreler iptal olur.',
+      en: 'An invitation is an email with a temporary password, which works for {{hours}} hours.',
+      tr: 'Davet e-postasındaki geçici şifre {{hours}} saat geçerlidir.',
+    },
+    notArrived: {
+      en: 'If someone’s email did not arrive, tap their name to check the address or issue a new password.',
+      tr: 'E-postası ulaşmayan varsa adına dokunun; adresini kontrol edebilir, yeni şifre gönderebilirsiniz.',
     },
     queued: {
       en: { one: '{{count}} invitation is on its way', other: '{{count}} invitations are on their way' },

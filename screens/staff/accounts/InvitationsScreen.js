@@ -3,8 +3,9 @@ import { Button } from '../../../components/Button';
 import { Input } from '../../../components/fields/Input';
 import { LiveList } from '../../../components/LiveList';
 import { Page } from '../../../components/Page';
-import { CheckRow } from '../../../components/Row';
+import { CheckRow, Row } from '../../../components/Row';
 import { Chips } from '../../../components/Segments';
+import { Text } from '../../../components/Text';
 import { t } from '../../../functions/shared/language.js';
 import { accountKindOf, isInvitable } from '../../../functions/shared/member.js';
 import { foldName } from '../../../functions/shared/names.js';
@@ -18,7 +19,7 @@ const GROUPS = {
   invited: ['inviting', 'invited'],
 };
 
-export function InvitationsScreen() {
+export function InvitationsScreen({ navigation }) {
   const roster = useRoster();
   const [group, setGroup] = useState('waiting');
   const [search, setSearch] = useState('');
@@ -34,6 +35,16 @@ export function InvitationsScreen() {
   const chosen = (ticked.length > 0 ? ticked : shown).filter(isInvitable);
   const invite = useInvite(chosen, { onDone: () => setTickedIds([]) });
   const tick = (id, isOn) => setTickedIds((ids) => (isOn ? [...ids, id] : ids.filter((other) => other !== id)));
+
+  function renderRow(member) {
+    const { id, fullName: title } = member;
+    const badge = group !== 'waiting' && accountBadge(member);
+    return isInvitable(member) ? (
+      <CheckRow title={title} badge={badge} isChecked={tickedIds.includes(id)} onChange={(isOn) => tick(id, isOn)} />
+    ) : (
+      <Row title={title} badge={badge} onPress={() => navigation.navigate('Account', { memberId: id })} />
+    );
+  }
 
   const button = chosen.length > 0 && (
     <Button
@@ -64,18 +75,11 @@ export function InvitationsScreen() {
               value={search}
               onChangeText={setSearch}
             />
+            {group === 'invited' && shown.length > 0 && <Text variant="hint">{t('accounts.invite.notArrived')}</Text>}
           </>
         }
         empty={{ icon: 'mail-outline', message: t(`accounts.invite.empty.${wanted ? 'search' : group}`) }}
-        renderRow={(member) => (
-          <CheckRow
-            title={member.fullName}
-            badge={group !== 'waiting' && accountBadge(member)}
-            disabled={!isInvitable(member)}
-            isChecked={tickedIds.includes(member.id)}
-            onChange={(isOn) => tick(member.id, isOn)}
-          />
-        )}
+        renderRow={renderRow}
       />
     </Page>
   );

@@ -1,7 +1,7 @@
 import { Notice } from '../../../components/Notice';
 import { useToast } from '../../../contexts/ToastContext';
 import { t } from '../../../functions/shared/language.js';
-import { accountKindOf, hasJoined, isInvitable, TEMPORARY_PASSWORD_HOURS } from '../../../functions/shared/member.js';
+import { hasJoined, isInvitable, TEMPORARY_PASSWORD_HOURS } from '../../../functions/shared/member.js';
 import { inviteMembers } from '../../../src/firebase/accounts';
 import { useSubmit } from '../../../src/hooks/useSubmit';
 import { showNames } from '../../../utils/words';
@@ -38,9 +38,7 @@ export function useInvite(members, { onDone } = {}) {
 /** Warns a booker that some of `members` will not hear of a booking through Kulis. */
 export function NotJoinedNotice({ members }) {
   const absent = members.filter((member) => member?.status === 'active' && !hasJoined(member));
-  // Another invitation would void a password that still works.
-  const uninvited = absent.filter((member) => isInvitable(member) && accountKindOf(member) !== 'invited');
-  const invite = useInvite(uninvited);
+  const invite = useInvite(absent);
   const count = absent.length;
   if (count === 0) return null;
   const names = showNames(absent);
@@ -48,7 +46,7 @@ export function NotJoinedNotice({ members }) {
     <Notice
       icon="eye-off-outline"
       message={t('accounts.invite.cannotSee', { count, names })}
-      action={uninvited.length > 0 && { label: t('accounts.invite.one'), onPress: invite.submit }}
+      action={absent.some(isInvitable) && { label: t('accounts.invite.one'), onPress: invite.submit }}
     />
   );
 }

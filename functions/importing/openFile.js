@@ -1,4 +1,4 @@
-// From a file's bytes to its tables, as `[{ name, lines: [{ number, cells }] }]` with every cell as text.
+// From a file's bytes to its tables, as `[{ name, isHidden, lines: [{ number, cells }] }]` with every cell as text.
 import chardet from 'chardet';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
@@ -15,6 +15,8 @@ const ZIP_SIGNATURE = '504b0304';
 const COMPOUND_SIGNATURE = 'd0cf11e0';
 const SEPARATORS = [';', ',', '\t', '|'];
 const ENCODINGS = /^(UTF-(8|16)|windows-1254|ISO-8859-9)/;
+/** What ı, ü, ş and ç become when Excel's MS-DOS or Macintosh CSV is read as Windows-1254. */
+const OTHER_CODE_PAGE = /[\u0081\u008dŸ‡]/;
 const ENCODING_SAMPLE_BYTES = 128 * 1024;
 /** Twice what the most rows take at sixty columns. */
 const MOST_UNPACKED_BYTES = 30 * MEGABYTE;
@@ -43,7 +45,7 @@ function textOfCell(cell) {
   // Exports guard text from Excel as ="0501" or '=text, and some write whole numbers as 36.0.
   return tidyLine(String(cell ?? '').slice(0, LONGEST_CELL))
     .replace(/\p{Cc}/gu, '')
-    .replace(/^="(.*)"$/, '$1')
+    .replace(/^=?"([^"]*)"$/, '$1')
     .replace(/^'(?=[=+\-@\d])/, '')
     .replace(/^\d(?:[.,](\d+))?e\+?(\d\d?)$/i, expandExponent)
     .replace(/^\d{1,3}(,\d{3}){2,}$/, (grouped) => grouped.replaceAll(',', ''))
@@ -95,14 +97,16 @@ function unpackWithinLimits(bytes) {
 }
 
 async function openWorkbook(bytes) {
-  const keep = limitLines();
+  const [keep, texts] = [limitLines(), unpackWithinLimits(bytes)];
+  const tabs = new Map(texts).get('xl/workbook.xml').match(/<(\w+:)?sheet\s[^<]*/g);
   // Marked as text, or the reader would give #REF! as an empty cell and nobody would hear of it.
-  const parts = unpackWithinLimits(bytes).map(([name, xml]) => [name, strToU8(xml.replaceAll(' t="e"', ' t="str"'))]);
+  const parts = texts.map(([name, xml]) => [name, strToU8(xml.replaceAll(' t="e"', ' t="str"'))]);
   const sheets = await readWorkbook(zipSync(Object.fromEntries(parts), { level: 0 }));
-  return sheets.map(({ sheet: name, data }) => {
+  // A tab that is only a chart has no data.
+  return sheets.map(({ sheet: name, data = [] }, order) => {
     const lines = [];
     data.forEach((row, place) => keep(lines, place + 1, row));
-    return { name, lines };
+    return { name, isHidden: /state=.(very)?hidden/i.test(tabs[order]), lines };
   });
 }
 
@@ -119,7 +123,8 @@ function chooseSeparator(text) {
 function openText(bytes) {
   const encoding = chardet.analyse(bytes.subarray(0, ENCODING_SAMPLE_BYTES)).find(({ name }) => ENCODINGS.test(name));
   const text = new TextDecoder(encoding?.name ?? 'windows-1254').decode(bytes).replace(/\r+\n?/g, '\n');
-  if (/^%PDF|\0\0/.test(text)) throw refuseFile('otherType');
+  if (/^%PDF|^\s*<[!?a-z]|\0\0/i.test(text)) throw refuseFile('otherType');
+  if (!encoding?.name.startsWith('UTF') && OTHER_CODE_PAGE.test(text)) throw refuseFile('oldEncoding');
   const [keep, lines] = [limitLines(), []];
   let number = 0;
   Papa.parse(text.trimEnd(), {
@@ -132,7 +137,7 @@ function openText(bytes) {
       keep(lines, number, data);
     },
   });
-  return [{ name: '', lines }];
+  return [{ name: '', isHidden: false, lines }];
 }
 
 /** Refuses, with what to do instead, a file that cannot be read or is too big to be. */

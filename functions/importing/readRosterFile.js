@@ -1,5 +1,4 @@
 import { describeDateOrder } from '../shared/importing/birthDates.js';
-import { guessColumns } from '../shared/importing/columns.js';
 import { listRows, placeRows, readRow } from '../shared/importing/preview.js';
 import { GENDER_TABS, OTHER_TABS } from '../shared/importing/vocabulary.js';
 import { t } from '../shared/language.js';
@@ -8,6 +7,7 @@ import { GENDERS } from '../shared/member.js';
 import { foldName } from '../shared/names.js';
 import { Refusal } from '../shared/refusal.js';
 import { findTables } from './findTables.js';
+import { guessColumns } from './guessColumns.js';
 import { openFile, refuseFile, tooManyRows } from './openFile.js';
 
 /** A tab named "Bayan" stands for a column of genders, which staff see and can leave out like any other. */
@@ -30,24 +30,22 @@ function toSheet(name, { headings, below }) {
   if (shifted) throw refuseFile('extraCells', { line: String(shifted.number) });
   const places = [...headings.keys()].filter((place) => body.some(({ cells }) => cells[place]));
   const pick = (cells) => places.map((place) => cells[place] ?? '');
-  return {
-    name,
-    columns: guessColumns(pick(headings)),
-    lines: body.map(({ number, cells }) => ({ number, cells: pick(cells) })),
-  };
+  const lines = body.map(({ number, cells }) => ({ number, cells: pick(cells) }));
+  return { name, columns: guessColumns(pick(headings), lines), lines };
 }
 
-function sheetsOfTab({ name, lines }) {
-  return findTables(lines).map((table, place, { length }) =>
-    withGenderOfTab(toSheet(length > 1 ? `${name} #${place + 1}`.trim() : name, table), name),
-  );
+function sheetsOfTab({ name, isHidden, lines }) {
+  return findTables(lines).map((table, place, { length }) => ({
+    ...withGenderOfTab(toSheet(length > 1 ? `${name} #${place + 1}`.trim() : name, table), name),
+    isHidden,
+  }));
 }
 
 const hasAddresses = ({ columns }) => columns.some(({ field }) => ['email', 'guardianEmail'].includes(field));
-const isOfMembers = ({ name }) => !OTHER_TABS.test(foldName(name));
+const isOfMembers = ({ name, isHidden }) => !isHidden && !OTHER_TABS.test(foldName(name));
 const preferring = (isBetter, sheets) => (sheets.some(isBetter) ? sheets.filter(isBetter) : sheets);
 
-/** The sheets of a file that list people. Those of clients or former members, or with no addresses, start as left out. */
+/** The sheets of a file that list people. Hidden ones, and those of non-members or with no addresses, start left out. */
 export async function readSheets(bytes) {
   const withHeadings = (await openFile(bytes)).flatMap(sheetsOfTab);
   if (withHeadings.length === 0) throw refuseFile('noHeadings');

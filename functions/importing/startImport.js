@@ -4,7 +4,7 @@ import { db } from '../core/admin.js';
 import { runOnce } from '../core/runOnce.js';
 import { accountLanguage } from '../shared/accounts.js';
 import { requestId } from '../shared/fields.js';
-import { t } from '../shared/language.js';
+import { saying, t } from '../shared/language.js';
 import { LIMITS } from '../shared/limits.js';
 import { contactSchema, editMemberSchema, personalSchema } from '../shared/profile.js';
 import { Refusal } from '../shared/refusal.js';
@@ -33,7 +33,10 @@ function splitIntoParts(people) {
 /** Only stores the work, which a trigger then does whether or not the app stays open. */
 export const startImport = {
   schema: z.object({
-    people: z.array(person).min(1).max(LIMITS.importRows),
+    people: z
+      .array(person)
+      .min(1)
+      .max(LIMITS.importRows, { error: saying('importing.refusal.tooManyRows', { max: LIMITS.importRows }) }),
     language: accountLanguage,
     overwrites: z.boolean().default(false),
     requestId,

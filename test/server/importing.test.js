@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, test } from 'node:test';
 import { runSweep, staffActions } from '../../functions/areas.js';
 import { speaking } from '../../functions/core/speaking.js';
+import { guessColumns } from '../../functions/importing/guessColumns.js';
 import { openFile } from '../../functions/importing/openFile.js';
 import { readRosterFile } from '../../functions/importing/readRosterFile.js';
 import { resumeImports, runImport } from '../../functions/importing/runImport.js';
 import { rebuildRosterIndex } from '../../functions/roster/rosterIndex.js';
 import { MINUTE_MS } from '../../functions/shared/days.js';
-import { guessColumns } from '../../functions/shared/importing/columns.js';
 import { LANGUAGE_CODES } from '../../functions/shared/language.js';
 import { unpackEntries } from '../../functions/shared/roster/entries.js';
 import { db, readAll, readRecord } from '../support/database.js';
@@ -103,6 +103,10 @@ describe('importing members', () => {
       (await listMembers()).map(({ email }) => email),
       ['ece@example.com'],
     );
+  });
+
+  test('sheets that staff tick past the limit are refused with what to do', async () => {
+    await assert.rejects(importPeople(Array(5001).fill(ECE)), /more than 5,000 rows. Split it/);
   });
 
   test('a member who is here is filled in, or overwritten if staff choose', async () => {
@@ -208,7 +212,7 @@ describe('importing members', () => {
       }
       const [{ lines }] = await openFile(await fileFrom('makeImportTemplate', language));
       assert.deepEqual(
-        guessColumns(lines[0].cells).filter(({ field }) => !field),
+        guessColumns(lines[0].cells, []).filter(({ field }) => !field),
         [],
       );
     }

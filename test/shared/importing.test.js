@@ -69,7 +69,7 @@ describe('reading a spreadsheet', () => {
         (text) => text.toUpperCase(),
       ),
       above: fc.subarray(['sep=;', 'Üyeler, 2027; güncel', '']),
-      below: fc.subarray(['', 'Toplam: 1 kişi', 'ERKEKLER']),
+      below: fc.subarray(['', 'Toplam: 1 kişi', 'ERKEKLER', 'BAYAN MODELLER']),
     });
     const isRead = async ({ separator, encode, lineEnd, recase, above, below }) => {
       const [headings, row] = table.map((cells) => cells.map((cell) => `"${cell}"`).join(separator));
@@ -96,11 +96,17 @@ describe('reading a spreadsheet', () => {
       'Kalça ölçüsü': 'hipsCm',
       'Göğüs/Bel/Basen': 'girths',
       'Instagram kullanıcı adınız': 'instagram',
+      'Göğüs / Bel / Basen ölçüleriniz (örn: 90-60-90)': 'girths',
+      'Çocuğunuzun adı': 'fullName',
+      'Çocuğun soyadı': 'lastName',
+      'Oyuncunun boyu': 'heightCm',
+      'Bildiğiniz yabancı diller': 'spokenLanguages',
+      'E-mail 1 - Value': 'email',
       'Velisinin telefonu': 'guardianPhone',
     };
     for (const [heading, field] of Object.entries(fields)) assert.equal(fieldOfHeading(heading), field, heading);
     const others =
-      'TC Kimlik No, Anne adı, Doğum yeri, Yaş, Sıra, No, S, #, Üye no, Instagram (takipçi), Acil durum telefonu';
+      'TC Kimlik No, Anne adı, Doğum yeri, Yaş, Sıra, No, S, #, Üye no, Instagram (takipçi), Acil durum telefonu, Oyuncu no, Çocuğun anne adı';
     for (const heading of others.split(', ')) assert.equal(fieldOfHeading(heading), null, heading);
   });
 
@@ -134,6 +140,8 @@ describe('reading a spreadsheet', () => {
       [{ 'Kilo/Boy': '57/178' }, { heightCm: 178, weightKg: 57 }],
       [{ 'İlçe/İl': 'Urla/İzmir' }, { address: { city: 'İzmir', district: 'Urla' } }],
       [{ 'Telefon (anne)': '5010000102' }, { guardian: { name: '', phone: '+905010000102', email: null } }],
+      [{ Instagram: 'Kullanmıyorum', TikTok: 'Var', Dövme: 'Hayır' }, {}],
+      [{ 'Kilo/Boy (örn: 55/170)': '57/178' }, { heightCm: 178, weightKg: 57 }],
       [{ 'Telefon (menajer)': '5010000102' }, {}],
       [{ Tel: '5,010,000,101' }, { phone: '+905010000101' }],
       [{ 'Shoe (US)': '8', 'Shoe (EU)': '39.0' }, { shoeSize: 39 }],
@@ -144,8 +152,35 @@ describe('reading a spreadsheet', () => {
     for (const [cells, member] of cases) assert.deepEqual(await readOne(cells), { member, problems: [] });
   });
 
+  test('what a column holds settles what its heading leaves open', async () => {
+    const cases = [
+      ['Ad;Kullanıcı adı;Boy', 'Ece;ece@example.com'],
+      ['Ad;Username;E-posta', 'Ece;anne@example.com;ece@example.com'],
+      ['Email;Adınız;E-posta adresiniz', 'anonymous;Ece;ece@example.com'],
+      ['Ad;Email Address;E-posta', 'Ece;;ece@example.com', 'Naz;naz@example.com;naz@example.com'],
+      ['Ad;Mail;Mail', 'Ece;ece@example.com;anne@example.com', 'Naz;;baba@example.com'],
+    ];
+    for (const lines of cases) {
+      assert.deepEqual(membersOf(await read(...lines))[0], { fullName: 'Ece', email: 'ece@example.com' }, lines[0]);
+    }
+  });
+
+  test('of two numbers or addresses in one cell, staff choose one', async () => {
+    const pairs = { Tel: ['0501 000 01 01', '0501 000 01 02'], 'Veli mail': ['anne@example.com', 'baba@example.com'] };
+    for (const [heading, pair] of Object.entries(pairs)) {
+      for (const between of [' ', ', ', '/', ' - ']) {
+        const [{ fixes }] = (await readOne({ [heading]: pair.join(between) })).problems;
+        assert.deepEqual(
+          fixes.map(({ label }) => label),
+          pair,
+        );
+      }
+    }
+  });
+
   test('a birth date is read in any spelling', async () => {
-    const spellings = '3.2.2001|03/02/01|2001-02-03T00:00:00|3 Şubat 2001|Feb 3rd, 2001|03-ŞUB-01|20010203|36925';
+    const spellings =
+      '3.2.2001|03/02/01|2001-02-03T00:00:00|3 Şubat 2001|Feb 3rd, 2001|03-ŞUB-01|20010203|03022001|36925';
     for (const Doğum of spellings.split('|')) {
       assert.deepEqual((await readOne({ Doğum })).member, { birthDate: '2001-02-03' }, Doğum);
     }
@@ -167,6 +202,8 @@ describe('reading a spreadsheet', () => {
       [{ Telefon: '905010000000' }, /rounded/],
       [{ Beden: '10.Ara' }, /into a date/],
       [{ Ayakkabı: '1938-05-01' }, /into a date/],
+      [{ Beden: '46731' }, /into a date/],
+      [{ Şehir: 'MuÄŸla' }, /letters were lost/],
       [{ Şehir: '#BAŞV!' }, /Excel error/],
       [{ Şehir: 'Mu?la' }, /letters were lost/],
       [{ Ölçüler: '84-60' }, /together/],
@@ -251,6 +288,18 @@ describe('reading a spreadsheet', () => {
     assert.match(rows[4].problems[0].message, /twice \(Liste, Row 4\)/);
   });
 
+  test('a hidden tab starts as left out, and a chart on a tab of its own is passed over', async () => {
+    const parts = unzipSync(withSecondSheet((xml) => xml));
+    const edited = (name, from, to) => zipSync({ ...parts, [name]: strToU8(strFromU8(parts[name]).replace(from, to)) });
+    const usesOf = async (bytes) => (await readSheets(bytes)).map(({ isUsed }) => isUsed);
+    assert.deepEqual(
+      await usesOf(edited('xl/workbook.xml', 'sheetId="2" state="visible"', 'sheetId="2" state="hidden"')),
+      [true, false],
+    );
+    const second = /worksheet(?=" Target="[^"]*sheet2)/;
+    assert.deepEqual(await usesOf(edited('xl/_rels/workbook.xml.rels', second, 'chartsheet')), [true]);
+  });
+
   test("a workbook's error cell is a named problem, and a line of totals is nobody", async () => {
     const broken = (xml) => xml.replace(/<c r="H4".*?<\/c>/, '<c r="H4" t="e"><v>#REF!</v></c>');
     assert.match((await readRosterFile(withSecondSheet(broken))).rows[4].problems[1].message, /Excel error/);
@@ -270,6 +319,9 @@ describe('reading a spreadsheet', () => {
       [Buffer.concat([compound, Buffer.from('EncryptedPackage', 'utf16le')]), /locked/],
       [fixture('titled.xlsx').subarray(0, 3000), /damaged/],
       [zipSync({ 'content.xml': strToU8('') }), /Save the list as Excel/],
+      [fileOf('<html><table><tr><td>Ad</td><td>Boy</td></tr></table>'), /Save the list as Excel/],
+      [Buffer.from('Ad;Boy\nG\x81l Y\x8dld\x8dz;178', 'latin1'), /spoils Turkish letters/],
+      [Buffer.from('Ad;Boy\nG\x9fl Y\xddld\xddz;178', 'latin1'), /spoils Turkish letters/],
       [fileOf('Ece;ece@example.com'), /No column headings/],
       [fileOf('Ad;E-posta'), /nobody under them/],
       [fileOf('Ad,Boy,Kilo', 'Ece,1,78,57'), /Row 2 has more cells/],

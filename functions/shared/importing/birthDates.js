@@ -6,14 +6,16 @@ import { MONTHS } from './vocabulary.js';
 
 /** Excel counts days from here, and shows the count when a cell loses its date format. */
 const EXCEL_DAY_ZERO = '1899-12-30';
+const DAY_COUNT = /^\d{5}$/;
 const TIME_OF_DAY = /[t, ]+\d\d?:\d\d.*$/;
+const RUN_TOGETHER = /^(\d\d)(\d\d)((?:19|20)\d\d)$/;
 
 const monthOf = (word) =>
   word.length < 3 ? 0 : 1 + MONTHS.findIndex((names) => wordsOf(names).some((name) => name.startsWith(word)));
 
 /** The `numbers` of a typed date as text, and its `month` if that is a word. */
 function splitDate(text) {
-  const words = wordsOf(foldName(text).replace(TIME_OF_DAY, ''));
+  const words = wordsOf(foldName(text).replace(TIME_OF_DAY, '').replace(RUN_TOGETHER, '$1 $2 $3'));
   const numbers = words.filter((word) => /\d/.test(word));
   return {
     numbers,
@@ -24,8 +26,9 @@ function splitDate(text) {
   };
 }
 
-/** "10.Ara" and "2027-12-10" are what Excel makes of the size 10/12. */
+/** "10.Ara", "2027-12-10" and 46731 are what Excel makes of the size 10/12. */
 export function looksLikeDate(text) {
+  if (DAY_COUNT.test(text)) return true;
   if (/^((19|20)\d\d([-./])\d\d?\3\d\d?|\d\d?([-./])\d\d?\4(19|20)\d\d)(?!\d)/.test(text)) return true;
   return /^(\d\d?[-. ]\p{L}{3}|\p{L}{3}[-. ]\d\d)$/u.test(text) && Boolean(splitDate(text).month);
 }
@@ -62,7 +65,7 @@ function orderParts({ numbers, month }, { isMonthFirst }) {
 
 /** A date however it was typed, as `{ value: 'YYYY-MM-DD' }` or `{ error }`. */
 export function readTypedDay(text, order) {
-  if (/^\d{5}$/.test(text)) return { value: shiftDay(EXCEL_DAY_ZERO, Number(text)) };
+  if (DAY_COUNT.test(text)) return { value: shiftDay(EXCEL_DAY_ZERO, Number(text)) };
   const parts = orderParts(splitDate(text), order);
   if (!parts) return { error: t('importing.problem.partialDate') };
   const [year, ...rest] = parts;

@@ -3,24 +3,31 @@ import { t } from '../language.js';
 import { MEASUREMENTS } from '../measurements/catalogue.js';
 import { GENDERS } from '../member.js';
 import { foldName } from '../names.js';
+import { PLATFORM_NAMES } from '../socials.js';
 import { WORK_LISTS } from '../talents.js';
 import { looksLikeDate } from './birthDates.js';
 import { inEachLanguage, JOINT_COLUMNS, spellingsOf, wordsOf } from './columns.js';
-import { CHOICES, NOTHING, QUALIFIERS } from './vocabulary.js';
+import { ANSWERED_NO, ANSWERED_YES, CHOICES, NOTHING, QUALIFIERS } from './vocabulary.js';
 
 const WORDED_FIELDS = ['fullName', 'guardianName', 'line', 'district', 'city'];
 const ROUNDED_NUMBER = /^\+?\d([.,]\d+)?e\+\d+$/i;
 /** What 9,05010E+11 becomes when the sheet is saved again. */
 const ROUNDED_PHONE = /^90\d{4}0{6}$/;
+/** Also "IÅŸÄ±k", which is what Excel makes of a UTF-8 file that it opens as Windows text. */
+const GARBLED = /\ufffd|Ã[§¶¼‡–œ]|Ä[±°Ÿž]|Å[Ÿž]/;
 const FORMULA_ERROR = /^#(#+|[\p{L}/\d]+[!?]|N\/A|YOK)$/u;
 /** Tried in turn, since a comma may also be a decimal one. */
 const JOINT_BREAKS = [/\s*[-–—/\\|*×·;]\s*|\s*x\s*(?=\d)/i, /,? (?=[\dL])/, /[,.]/];
 
 export const isNothing = (text) => !text || (text.length < 20 && NOTHING.test(foldName(text)));
 
+function isOnlyAnAnswer(field, text) {
+  if (field in PLATFORM_NAMES) return [ANSWERED_NO, ANSWERED_YES].some((answer) => answer.test(foldName(text)));
+  return field === 'marks' && ANSWERED_NO.test(foldName(text));
+}
+
 /** An Excel set to a Western language saves ş, ğ and ı in a CSV as question marks. */
-const hasLostLetters = (field, text) =>
-  text.includes('\ufffd') || (WORDED_FIELDS.includes(field) && text.includes('?'));
+const hasLostLetters = (field, text) => GARBLED.test(text) || (WORDED_FIELDS.includes(field) && text.includes('?'));
 
 /** What a spreadsheet program did to this cell, as a sentence, or null. */
 export function findDamage(field, text) {
@@ -49,7 +56,7 @@ function withUnit(field, text, unit) {
 /** `{ field: text }` for the cells that say something. */
 export function textsOfRow(cells, columns) {
   const entries = columns.flatMap(({ field, unit, orders }, place) => {
-    if (!field || isNothing(cells[place])) return [];
+    if (!field || isNothing(cells[place]) || isOnlyAnAnswer(field, cells[place])) return [];
     return Object.entries(splitJointCell(field, cells[place], orders[field])).map(([part, text]) => [
       part,
       withUnit(part, text, unit),

@@ -60,7 +60,8 @@ function listHeadings() {
 let headings;
 const knownHeadings = () => (headings ??= listHeadings());
 
-function lookUp(text) {
+/** The field that a heading names plainly, if any. */
+export function lookUp(text) {
   const { fields, fillers } = knownHeadings();
   const words = wordsOf(text);
   const withoutUnits = words.filter((word) => !unitOfWord(word) && !/\d/.test(word));
@@ -68,22 +69,27 @@ function lookUp(text) {
   return [words, withoutUnits, bare].map((some) => fields.get(keyOf(some))).find(Boolean);
 }
 
-/** The `joint` column whose `parts` a heading names, in whichever order: "Kilo/Boy". */
-function findJoint(heading) {
-  const parts = wordsOf(heading)
+const withoutAside = (heading) => heading.replace(/[([][^)\]]*[)\]]/g, ' ');
+
+function jointOf(text) {
+  const parts = wordsOf(text)
     .map(lookUp)
     .filter((field) => !(field in JOINT_COLUMNS));
   const hasParts = (fields) => fields.length === parts.length && fields.every((field) => parts.includes(field));
   return { joint: Object.keys(JOINT_COLUMNS).find((joint) => hasParts(JOINT_COLUMNS[joint])), parts };
 }
 
+/** The `joint` column whose `parts` a heading names, in whichever order: "Kilo/Boy". */
+export const findJoint = (heading) => [heading, withoutAside(heading)].map(jointOf).find(({ joint }) => joint) ?? {};
+
 function guessLoosely(heading) {
-  const withoutAside = heading.replace(/[([][^)\]]*[)\]]/g, ' ');
   const apart = heading.replace(/([a-zçğıöşü])(?=[A-ZÇĞİÖŞÜ])/g, '$1 ');
   // "Boy / Height" says one thing twice.
-  const [first, ...others] = withoutAside.split(/[/|]| - /).map(lookUp);
+  const [first, ...others] = withoutAside(heading)
+    .split(/[/|]| - /)
+    .map(lookUp);
   if (first && others.every((field) => field === first)) return first;
-  return lookUp(withoutAside) ?? lookUp(apart) ?? findJoint(heading).joint;
+  return lookUp(withoutAside(heading)) ?? lookUp(apart) ?? findJoint(heading).joint;
 }
 
 /** The field that a heading names, or null. */
@@ -93,31 +99,11 @@ export function fieldOfHeading(heading) {
   return lookUp(heading) ?? knownHeadings().vague.get(keyOf(wordsOf(heading))) ?? guessLoosely(heading) ?? null;
 }
 
-function unitOfHeading(heading) {
+export function unitOfHeading(heading) {
   const units = wordsOf(heading).map(unitOfWord);
   // In "Weight in kg", "in" is no unit.
   const unit = units.find((found) => found && found !== 'in') ?? units.find(Boolean);
   return unit && unit !== 'usual' ? unit : null;
-}
-
-const doubtOf = ({ heading, unit }) => (unit ? 1 : 0) + (lookUp(heading) ? 0 : 2);
-
-/** Gives `[{ heading, field, unit, orders }]`. Of several columns for one field, the plainest gets it. */
-export function guessColumns(headingCells) {
-  const columns = headingCells.map((heading) => {
-    const { joint, parts } = findJoint(heading);
-    return {
-      heading,
-      field: fieldOfHeading(heading),
-      unit: unitOfHeading(heading),
-      orders: joint ? { [joint]: parts } : {},
-    };
-  });
-  return columns.map((column) => {
-    const rivals = columns.filter(({ field }) => field === column.field);
-    const [plainest] = column.field ? rivals.sort((one, other) => doubtOf(one) - doubtOf(other)) : [];
-    return column === plainest ? column : { ...column, field: null };
-  });
 }
 
 /** The same columns with the one at `place` filling `field`, which any other gives up. */

@@ -16,6 +16,8 @@ import { LIST_BREAK } from './vocabulary.js';
 /** An account cannot be made without these. */
 export const NEEDED_FIELDS = ['fullName', 'email'];
 
+const CONTACT_BREAK = /[,;/]| - | (?=\+|05\d\d|\S+@)/;
+
 const SCHEMAS = {
   ...personalSchema.shape,
   ...contactSchema.shape,
@@ -49,6 +51,14 @@ function readOption(field, text) {
   return { error: t('importing.problem.notOnList', { items: text }), fixes };
 }
 
+/** The problem with a cell that holds two phone numbers or addresses, if this is one. */
+function offerEach(field, text) {
+  const pieces = /phone|email/i.test(field) ? text.split(CONTACT_BREAK).map(tidyLine) : [];
+  const whole = pieces.filter((piece) => SCHEMAS[field].safeParse(piece).data);
+  if (whole.length < 2) return null;
+  return { error: t('importing.problem.several'), fixes: whole.map((piece) => fixWith(field, piece)) };
+}
+
 /** `{ value, error, fixes }`, or `{ isSize }` for what must be judged beside the other sizes. */
 function readField(field, text, dateOrder) {
   const damage = findDamage(field, text);
@@ -60,7 +70,7 @@ function readField(field, text, dateOrder) {
   const typed = field === 'birthDate' ? readTypedDay(text, dateOrder) : { value: text };
   if (typed.error) return typed;
   const { data, error } = SCHEMAS[field].safeParse(typed.value);
-  return { value: data, error: error?.issues[0].message };
+  return error ? (offerEach(field, text) ?? { error: error.issues[0].message }) : { value: data };
 }
 
 function describeSizeProblem([field, { error, question, suggestion, choices }]) {

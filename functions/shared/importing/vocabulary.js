@@ -3,7 +3,7 @@
 /** Possessive endings do not matter either: "Boyunuz" is "boy". */
 export const HEADINGS = {
   fullName: `ad soyad, ad, isim, ism, isim soyisim, isim soyad, soyad ad, tam ad, üye ad, üye ad soyad, model ad,
-    model ad soyad, oyuncu ad, oyuncu ad soyad, manken ad, çocuğun ad soyad, name, full name, first name, given name,
+    model ad soyad, oyuncu ad, oyuncu ad soyad, manken ad, name, full name, first name, given name,
     forename, name surname, first last name, model name, talent name, member name`,
   lastName: 'soyad, soyisim, soyism, surname, last name, family name',
   email: 'e-posta, e-mail, mail, elektronik posta',
@@ -63,6 +63,9 @@ export const VAGUE_HEADINGS = {
     mail baba, e-posta baba`,
 };
 
+/** Folded headings that mean the email address when that is what their cells hold. */
+export const MAY_HOLD_EMAIL = /^(kullanici adi|user ?name|iletisim( bilgi\w+)?|contact|adres|address)$/;
+
 /** In a folded heading, these mean that it is not the member's own detail. */
 export const NOT_THEIRS = /takipci|follower|acil|emergency|menajer|manager|referans/;
 
@@ -79,7 +82,8 @@ export const AFTER_PLATFORM = 'kullanıcı adı, adı, hesabı, kanalı, profili
 
 /** Words that add nothing to a heading. */
 export const FILLERS = `no, numara, ölçü, çevre, uzunluğu, renk, rengi, adres, link, bağlantı, ve, veya, nedir, kaç,
-  bilgileri, lütfen, yazınız, giriniz, number, color, colour, address, url, circumference, and, or, your, what, the, please`;
+  bilgileri, lütfen, yazınız, giriniz, number, color, colour, address, url, circumference, and, or, your, what, the, please,
+  olarak, varsa, bildiğiniz, konuştuğunuz, çocuğun, çocuğunuzun, modelin, oyuncunun, üyenin, adayın, öğrencinin, value`;
 
 /** The units that a heading may name, folded. Those under `usual` are what a bare number means anyway. */
 export const HEADING_UNITS = {
@@ -102,8 +106,8 @@ const COLORS = {
 
 export const CHOICES = {
   gender: {
-    female: 'k, kadın, bayan, kız, kız çocuk, f, w, woman, girl',
-    male: 'e, erkek, bay, erkek çocuk, m, man, boy',
+    female: 'k, kadın, bayan, bn, hanım, kız, kız çocuk, f, w, woman, girl',
+    male: 'e, erkek, bay, bey, erkek çocuk, m, man, boy',
   },
   hairColor: { ...COLORS, blonde: 'sarı, sarışın, blond', red: 'kızıl, ginger', auburn: 'bakır', bald: 'kel, shaved' },
   eyeColor: COLORS,
@@ -136,10 +140,13 @@ export const MONTHS = [
   'aralık, december',
 ];
 
-/** Matched against folded text, like the two below. */
-export const NOTHING = /^([-–—_?.*]+|yok|bilinmiyor|belirtilmemis|n\/?a|nan|none|null|unknown)$/;
+/** Matched against folded text, like those below. */
+export const NOTHING = /^([-–—_?.*]+|yok\.?|bilinmiyor|belirtilmemis|n\/?a|nan|none|null|unknown)$/;
+/** A form's answers that would otherwise pass for a tattoo or an account's name. */
+export const ANSWERED_NO = /^(hayir|no|yoktur|kullanmiyor(um)?|(hesabim?|dovmem) yok)\.?$/;
+export const ANSWERED_YES = /^(evet|var|yes)\.?$/;
 
 /** What stands alone on a line that is about the list and not about a person. */
 export const CAPTION =
-  /[\d:]|^[^\p{L}]|^(kadin|bayan|erkek|bay|cocuk|model|oyuncu)(l[ae]r)?$|^(wom[ae]n|m[ae]n|kids|children)$/u;
+  /[\d:]|^[^\p{L}]|^((kadin|bayan|kiz|erkek|bay|cocuk|model|manken|oyuncu)(l[ae]r)? ?)+$|^((wom[ae]n|m[ae]n|(fe)?male|kids|children|models) ?)+$/u;
 export const TOTAL = /^((genel|ara|grand|sub) ?)?(toplam|total|ortalama|average)\b/;

@@ -176,6 +176,10 @@ export const importing = {
       en: 'Give bust, waist and hips together, such as 84-60-89.',
       tr: 'Göğüs, bel ve baseni birlikte yazın. Örnek: 84-60-89',
     },
+    several: {
+      en: 'This cell holds more than one. Choose which to keep.',
+      tr: 'Bu hücreye birden fazlası yazılmış. Birini seçin.',
+    },
     partialDate: { en: 'Give the day, the month and the year.', tr: 'Tarihi gün, ay ve yıl olarak yazın.' },
     noSuchDay: {
       dayFirst: {
@@ -219,6 +223,10 @@ export const importing = {
     oldExcel: {
       en: 'This is an old Excel file (.xls). Open it in Excel, and save it as .xlsx.',
       tr: 'Bu dosya eski Excel biçiminde (.xls). Excel ile açıp .xlsx olarak kaydedin.',
+    },
+    oldEncoding: {
+      en: 'This CSV was saved in a form that spoils Turkish letters. Save the list as .xlsx or “CSV UTF-8”.',
+      tr: 'Bu CSV, Türkçe harfleri bozan bir biçimde kaydedilmiş. Listeyi .xlsx ya da “CSV UTF-8” olarak kaydedin.',
     },
     locked: {
       en: 'This file is locked with a password. Save a copy without one, and choose that.',

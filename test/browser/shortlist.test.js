@@ -100,6 +100,27 @@ test('a Turkish brief becomes a PDF of eight free people in 13 taps, and five ar
   expect(await takeTaps()).toBe(6);
 });
 
+test('ticks outlast an option that is given up, and end with one that is saved', async ({ openPhone }) => {
+  await addMembers([FITTING]);
+  const desk = await openPhone(await addStaff());
+  const tick = desk.role('checkbox', 'Tick İpek Işık');
+  await tick.click();
+  await desk.tap('Option them');
+  await desk.fill({ 'Name of the job': 'Knitwear' });
+  await desk.tap('Back');
+  await desk.answer('Discard');
+  await desk.sees('1 person ticked');
+
+  await desk.tap('Review');
+  await desk.tap('Option them');
+  await desk.fill({ 'Name of the job': 'Knitwear', Day: dayFromToday(5) });
+  await desk.tap('Save');
+  await desk.sees('1 to answer');
+  await desk.tap('Back');
+  await expect(tick).not.toBeChecked();
+  await desk.seesNo('Send to client');
+});
+
 test('a PDF of 30 warns first, shows progress, can be cancelled, and names whoever’s photo failed', async ({
   openPhone,
 }, testInfo) => {

@@ -18,6 +18,7 @@ import { projectSource } from '../../../src/firebase/projects';
 import { saveShoot, shootSource } from '../../../src/firebase/shoots';
 import { useMergingEditor } from '../../../src/hooks/useMergingEditor';
 import { settings } from '../../../utils/settings';
+import { untickBooked } from '../shortlist/useShortlist';
 import { SHOOT_LABELS, useShownField } from './fieldWords';
 import { ShootFields } from './ShootFields';
 import { useDraftChecks } from './useDraftChecks';
@@ -25,11 +26,12 @@ import { useDraftChecks } from './useDraftChecks';
 const newDraft = (fields) => ({ ...EMPTY_SHOOT_DRAFT, timeZone: settings.timeZone, ...fields });
 
 /** A shortlist hands over its people as `cast`, with the brief's days. */
-function draftOfParams({ status = 'confirmed', cast, date, lastDate }) {
+function startOfParams({ status = 'confirmed', cast, date, lastDate }) {
   const [first = '', ...more] = date ? listDays(readDay(date).value, readDay(lastDate).value) : [];
   // One day past the limit is enough for the form to say that there are too many.
   const moreDays = more.slice(0, LIMITS.jobDays).map((day) => ({ date: day }));
-  return newDraft({ status, date: first, moreDays, memberIds: cast ? cast.split(',') : [] });
+  const tickedIds = cast ? cast.split(',') : [];
+  return { tickedIds, draft: newDraft({ status, date: first, moreDays, memberIds: tickedIds }) };
 }
 
 /** The record that the route's parameters start the form from, and how. */
@@ -58,7 +60,7 @@ function findOrigin({ id, copyOf, fittingFor, projectId }) {
 export function EditShootScreen({ route: { params = {} } }) {
   const title = params.id ? t('booking.editShoot') : t('booking.newShoot');
   const origin = findOrigin(params);
-  if (!origin) return <ShootForm title={title} start={{ draft: draftOfParams(params) }} />;
+  if (!origin) return <ShootForm title={title} start={startOfParams(params)} />;
   return (
     <FirstRead title={title} source={origin.source}>
       {(record) => <ShootForm title={title} start={origin.startOf(record)} />}
@@ -74,9 +76,11 @@ function ShootForm({ title, start }) {
     sourceOf: shootSource,
     draftOf: draftOfShoot,
     rowSubjects: ROW_SUBJECTS,
-    save(shoot) {
+    async save(shoot) {
       setRequestIds((sent) => [...sent, shoot.requestId]);
-      return saveShoot({ ...shoot, besideId: start.besideId });
+      const saved = await saveShoot({ ...shoot, besideId: start.besideId });
+      if (start.tickedIds) untickBooked(start.tickedIds);
+      return saved;
     },
     confirm: () => checks.question(),
     leave: ({ id }) => (id === start.id ? navigation.goBack() : navigation.replace('Shoot', { id })),

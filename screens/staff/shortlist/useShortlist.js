@@ -1,7 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import { isBookable } from '../../../functions/shared/freshness.js';
+
+const BOOKED = 'shortlistBooked';
+
+/** Unticks those for whom a shortlist's job has been saved, so that they do not go to the next client. */
+export const untickBooked = (ids) => DeviceEventEmitter.emit(BOOKED, ids);
+
+const without = (ticked, ids) => new Set([...ticked].filter((id) => !ids.includes(id)));
 
 /** Those of `accounts` whose id is among `ids` and who can still be booked, in the order of `ids`. */
 export function pickBookable(ids, accounts) {
@@ -16,6 +23,11 @@ export function useShortlist(accounts) {
   const members = useMemo(() => pickBookable([...ids], accounts ?? []), [ids, accounts]);
   if (isOpen && members.length === 0) setIsOpen(false);
 
+  useEffect(() => {
+    const bookings = DeviceEventEmitter.addListener(BOOKED, (booked) => setIds((ticked) => without(ticked, booked)));
+    return () => bookings.remove();
+  }, []);
+
   // On the first tab, Android's Back would otherwise leave the app.
   const closeOnBack = useCallback(() => {
     if (!isOpen || Platform.OS !== 'android') return;
@@ -28,7 +40,7 @@ export function useShortlist(accounts) {
   useFocusEffect(closeOnBack);
 
   const toggle = useCallback(
-    (id) => setIds((ticked) => new Set(ticked.has(id) ? [...ticked].filter((other) => other !== id) : [...ticked, id])),
+    (id) => setIds((ticked) => (ticked.has(id) ? without(ticked, [id]) : new Set([...ticked, id]))),
     [],
   );
   return {

@@ -8,7 +8,7 @@ const ToastStageContext = createContext(null);
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
-  const [sheets, setSheets] = useState([]);
+  const [hosts, setHosts] = useState([]);
 
   useEffect(() => {
     if (!toast) return;
@@ -17,7 +17,7 @@ export function ToastProvider({ children }) {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const stage = useMemo(() => ({ toast, topSheet: sheets.at(-1), setSheets }), [toast, sheets]);
+  const stage = useMemo(() => ({ toast, topHost: hosts.at(-1), setHosts }), [toast, hosts]);
   return (
     <SetToastContext value={setToast}>
       <ToastStageContext value={stage}>{children}</ToastStageContext>
@@ -44,5 +44,5 @@ export function useToast() {
   );
 }
 
-/** For the hosts: the `toast`, and the open sheets, whose topmost shows it in place of the page. */
+/** For the hosts: the `toast`, and those that would show it in place of the page, of which the latest does. */
 export const useToastStage = () => use(ToastStageContext);

@@ -1,10 +1,10 @@
 import { PushListener } from '../screens/notifications/PushListener';
 import { AgencyScreen } from '../screens/staff/agency/AgencyScreen';
 import { StaffInboxScreen } from '../screens/staff/inbox/StaffInboxScreen';
+import { useInboxBadge } from '../screens/staff/inbox/useInboxBadge';
 import { RosterScreen } from '../screens/staff/roster/RosterScreen';
 import { StaffWorkScreen } from '../screens/staff/work/StaffWorkScreen';
 import { useFollowUpBadge } from '../screens/staff/work/useFollowUps';
-import { useUnreadCount } from '../src/hooks/useUnreadCount';
 import { TabBar } from './TabBar';
 
 export const STAFF_TABS = {
@@ -17,7 +17,7 @@ export const STAFF_TABS = {
 export function StaffTabs() {
   return (
     <>
-      <TabBar tabs={STAFF_TABS} badges={{ Work: useFollowUpBadge(), Inbox: useUnreadCount() }} />
+      <TabBar tabs={STAFF_TABS} badges={{ Work: useFollowUpBadge(), Inbox: useInboxBadge() }} />
       <PushListener />
     </>
   );

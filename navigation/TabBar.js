@@ -12,7 +12,10 @@ const BAR_HEIGHT = 60;
 
 const nameTab = (name) => t(`kit.tabs.${name}`);
 
-/** `badges` maps a tab's name to the count on it. A tab's `badgeWords` say what is counted, if not unread news. */
+/**
+ * `badges` maps a tab's name to the `count` on it, and the `params` with which the tab shows what is counted.
+ * A tab's `badgeWords` say what that is, if not unread news.
+ */
 export function TabBar({ tabs, badges = {} }) {
   useLanguage();
   const { bottom } = useSafeAreaInsets();
@@ -26,8 +29,15 @@ export function TabBar({ tabs, badges = {} }) {
     tabBarBadgeStyle: styles.badge,
     tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
   };
+  const followBadge = ({ navigation, route: { name } }) => ({
+    tabPress(press) {
+      if (!badges[name]) return;
+      press.preventDefault();
+      navigation.navigate(name, badges[name].params);
+    },
+  });
   return (
-    <Tabs.Navigator screenOptions={look} screenLayout={layOutTab}>
+    <Tabs.Navigator screenOptions={look} screenListeners={followBadge} screenLayout={layOutTab}>
       {Object.entries(tabs).map(([name, { icon, screen, badgeWords = 'kit.unreadTab' }]) => (
         <Tabs.Screen
           key={name}
@@ -36,9 +46,9 @@ export function TabBar({ tabs, badges = {} }) {
           options={{
             title: nameTab(name),
             tabBarAccessibilityLabel: badges[name]
-              ? t(badgeWords, { tab: nameTab(name), badge: badges[name] })
+              ? t(badgeWords, { tab: nameTab(name), badge: badges[name].count })
               : nameTab(name),
-            tabBarBadge: badges[name],
+            tabBarBadge: badges[name]?.count,
             tabBarIcon: ({ focused }) => (
               <Icon name={focused ? icon : `${icon}-outline`} tone={focused ? 'accent' : 'idle'} size={24} />
             ),

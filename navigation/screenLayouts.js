@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Platform, StyleSheet, View } from 'react-native';
 import { CrashBoundary, CrashedScreen } from '../components/CrashBoundary';
+import { ReadMarker } from '../screens/notifications/ReadMarker';
 import { useLanguage } from '../src/hooks/useLanguage';
 
 // On web a covered screen keeps its layout: under the stack's own display: none, a list would mount every row.
@@ -20,6 +21,7 @@ function Contained({ route, children }) {
   return (
     <CrashBoundary key={KEEPS_STATE.includes(route.name) ? route.name : language} Fallback={CrashedScreen}>
       {children}
+      <ReadMarker route={route} />
     </CrashBoundary>
   );
 }

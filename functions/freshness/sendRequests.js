@@ -6,7 +6,7 @@ import { canBeAsked, doubtedUpTo } from '../shared/freshness.js';
 
 export const MEMBERS_PER_TRANSACTION = 150;
 
-function toMillis(value) {
+export function toMillis(value) {
   if (value?.constructor !== Object) return value?.toMillis?.() ?? value;
   return Object.fromEntries(Object.entries(value).map(([field, inner]) => [field, toMillis(inner)]));
 }

@@ -4,6 +4,7 @@ import { drain } from '../core/drain.js';
 import { bookkeeping, ownedRecords } from '../core/memberData.js';
 import { requireOwnRecord } from '../core/records.js';
 import { recordId } from '../shared/fields.js';
+import { markRead, unreadOf } from './markRead.js';
 
 const markNotificationRead = {
   schema: z.object({ id: recordId }),
@@ -14,15 +15,17 @@ const markNotificationRead = {
   },
 };
 
+const markScreenRead = {
+  schema: z.object({ screen: recordId, id: recordId.nullish(), upTo: z.number() }),
+  run: ({ caller, input }) => markRead(caller.id, input),
+};
+
 const markAllNotificationsRead = {
   schema: z.object({}),
-  run({ caller }) {
-    const unread = db.collection('notifications').where('memberId', '==', caller.id).where('read', '==', false);
-    return drain(unread, (transaction, { ref }) => transaction.update(ref, { read: true }));
-  },
+  run: ({ caller }) => drain(unreadOf(caller.id), (transaction, { ref }) => transaction.update(ref, { read: true })),
 };
 
 export default {
-  memberActions: { markNotificationRead, markAllNotificationsRead },
+  memberActions: { markNotificationRead, markScreenRead, markAllNotificationsRead },
   memberData: [ownedRecords('notifications'), bookkeeping(ownedRecords('notifications', { field: 'aboutMemberId' }))],
 };

@@ -8,6 +8,3 @@ export const THREAD_CATEGORIES = labelsOf('support.category', ['payment', 'contr
 export const messageSchema = z.object({ text: requiredNote(LIMITS.messageLength) });
 
 export const threadSchema = z.object({ subject: requiredLine(), category: requiredChoice(THREAD_CATEGORIES) });
-
-/** Everyone has one notification for each thread, or a chat would bury all other news. */
-export const threadOccasion = (threadId) => `support-${threadId}`;

@@ -2,6 +2,7 @@
 import * as z from 'zod';
 import { db } from '../core/admin.js';
 import { spendAllowance } from '../core/allowance.js';
+import { markRead } from '../notifications/markRead.js';
 import { recordId } from '../shared/fields.js';
 import { t } from '../shared/language.js';
 import { Refusal } from '../shared/refusal.js';
@@ -42,8 +43,8 @@ export const answerBookings = {
       .max(MOST_DAYS_AT_ONCE),
     answer: z.enum(['yes', 'no', 'seen']),
   }),
-  run: ({ caller, input: { days, answer, reason }, now }) =>
-    db.runTransaction(async (transaction) => {
+  async run({ caller, input: { days, answer, reason }, now }) {
+    await db.runTransaction(async (transaction) => {
       const stored = await Promise.all(days.map(({ id }) => requireBooking(id, caller.id, transaction)));
       const bookings = stored.map((booking, place) => answered(booking, { ...days[place], answer, reason }, now));
       const turned = stored.filter((old) => isNewsToStaff(old, { answer, reason }));
@@ -54,7 +55,10 @@ export const answerBookings = {
       for (const jobId of new Set(turned.map((booking) => booking.jobId))) {
         await tellStaff(transaction, { ...news, bookings: turned.filter((booking) => booking.jobId === jobId), now });
       }
-    }),
+    });
+    // An answer may come from Home, or cover days whose pages were never opened.
+    await Promise.all(days.map(({ id }) => markRead(caller.id, { screen: 'Shoot', id, upTo: now.getTime() })));
+  },
 };
 
 /** With null for `minutes`, the member will be on time after all. */

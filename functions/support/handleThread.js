@@ -7,8 +7,8 @@ import { readNotices } from '../notifications/notify.js';
 import { recordId, requestId } from '../shared/fields.js';
 import { t } from '../shared/language.js';
 import { Refusal } from '../shared/refusal.js';
-import { messageSchema, threadOccasion } from '../shared/support.js';
-import { notifyOfThread } from './receiveMessage.js';
+import { messageSchema } from '../shared/support.js';
+import { notifyOfThread, threadOccasion } from './receiveMessage.js';
 
 /** `lastSeenId` is the newest message that the caller had on screen. */
 const SEEN_THREAD = { threadId: recordId, lastSeenId: recordId };

@@ -1,7 +1,9 @@
 import { db } from '../core/admin.js';
 import { isWritable, recordOf } from '../core/records.js';
 import { listStaffIds, notify } from '../notifications/notify.js';
-import { threadOccasion } from '../shared/support.js';
+
+/** Everyone has one notification for each thread, or a chat would bury all other news. */
+export const threadOccasion = (threadId) => `support-${threadId}`;
 
 export function notifyOfThread(transaction, { id, subject }, notice) {
   notify(transaction, { id: threadOccasion(id), values: { subject }, targetId: id, ...notice });

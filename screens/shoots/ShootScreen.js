@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Button } from '../../components/Button';
 import { CalendarNotice } from '../../components/CalendarNotice';
@@ -15,6 +14,7 @@ import { nameShootDay } from '../../functions/shared/shoots/terms.js';
 import { bookingSource, markNewsSeen } from '../../src/firebase/bookings';
 import { useShareText } from '../../src/hooks/handOver';
 import { useCalendarEntry } from '../../src/hooks/useCalendarEntry';
+import { useIsInSight } from '../../src/hooks/useIsInSight';
 import { useLive } from '../../src/hooks/useLive';
 import { useNow } from '../../src/hooks/useNow';
 import { CallCard } from './CallCard';
@@ -69,8 +69,8 @@ function useNews({ shootId, news = [], newsAt }) {
   const fresh = news.filter((field) => !shown.includes(field));
   if (fresh.length > 0) setShown([...shown, ...fresh]);
 
-  const [isFocused, isOffline] = [useIsFocused(), useIsOffline()];
-  const isDue = news.length > 0 && isFocused && !isOffline;
+  const [isInSight, isOffline] = [useIsInSight(), useIsOffline()];
+  const isDue = news.length > 0 && isInSight && !isOffline;
   useEffect(() => {
     // If this fails, the marks show once more.
     if (isDue) markNewsSeen({ shootId, newsAt }).catch(() => {});

@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { LoadedPage } from '../../components/Loaded';
@@ -7,27 +6,19 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
-import { useIsOffline } from '../../contexts/ConnectionContext';
-import { useSession } from '../../contexts/SessionContext';
+import { InlineToastHost } from '../../components/ToastHost';
 import { t } from '../../functions/shared/language.js';
-import { markNotificationRead } from '../../src/firebase/notifications';
-import { latestMessagesSource, threadNoticeSource, threadSource } from '../../src/firebase/threads';
+import { latestMessagesSource, threadSource } from '../../src/firebase/threads';
 import { useLive } from '../../src/hooks/useLive';
 import { usePagedLive } from '../../src/hooks/usePagedLive';
 import { Composer } from './Composer';
 import { Conversation } from './Conversation';
 import { threadBadge } from './ThreadRow';
 
-/** Live reads of a `thread` and its `messages`. While they are on screen, the thread's notification counts as read. */
+/** Live reads of a `thread` and its `messages`. */
 export function useThread(threadId) {
   const thread = useLive(threadSource(threadId));
   const messages = usePagedLive((count) => latestMessagesSource(threadId, count));
-  const { data: notice } = useLive(threadNoticeSource(threadId, useSession().uid), { isKept: false });
-  const [isFocused, isOffline] = [useIsFocused(), useIsOffline()];
-  const unread = isFocused && !isOffline && messages.isLive && notice?.read === false && notice;
-  useEffect(() => {
-    if (unread) markNotificationRead(unread.id).catch(() => {});
-  }, [unread]);
   return { thread, messages };
 }
 
@@ -56,6 +47,7 @@ export function ThreadPage({ thread: live, messages, title, action, memberName, 
           {thread.status === 'closed' && <Text variant="hint">{t('support.reopens')}</Text>}
           {Boolean(warning) && <Notice message={warning} />}
           <Conversation messages={messages} memberName={memberName} listRef={list} />
+          <InlineToastHost />
         </Page>
       )}
     </LoadedPage>

@@ -17,4 +17,5 @@ export const unreadNotificationsSource = (memberId) =>
   ]);
 
 export const markNotificationRead = (id) => callAsMember('markNotificationRead', { id });
+export const markScreenRead = (shown) => callAsMember('markScreenRead', shown);
 export const markAllNotificationsRead = () => callAsMember('markAllNotificationsRead');

@@ -11,7 +11,6 @@ import {
 import { allowancePath, requireAllowance } from '../../functions/shared/allowances.js';
 import { t } from '../../functions/shared/language.js';
 import { Refusal } from '../../functions/shared/refusal.js';
-import { threadOccasion } from '../../functions/shared/support.js';
 import { callAsStaff } from './actions';
 import { firebase } from './client';
 import { documentSource, listSource, where } from './sources';
@@ -20,9 +19,6 @@ const latestThreads = (name, constraints, count) =>
   listSource('threads', `${name}&first=${count}`, [...constraints, orderBy('updatedAt', 'desc'), limit(count)]);
 
 export const threadSource = (threadId) => documentSource('threads', threadId);
-
-export const threadNoticeSource = (threadId, memberId) =>
-  documentSource('notifications', `${threadOccasion(threadId)}_${memberId}`);
 
 export const ownThreadsSource = (memberId, count) =>
   latestThreads(`member=${memberId}`, [where('memberId', '==', memberId)], count);

@@ -41,6 +41,7 @@ test('a booker asks one member and sees the answer, then asks all who are stale'
   await phone.tap('Back');
   await phone.tap('Still correct');
   await desk.seesNo(/No answer yet/);
+  await phone.button('Notifications').waitFor();
 
   await desk.tap('Back');
   await expect(desk.button(/Can Demir/)).toContainText('Out of date');

@@ -41,7 +41,7 @@ test("staff see a capped count on the Inbox tab and the member's name, and mark 
   await addNotifications(staff, [...Array(30).fill({}), { title: 'Offer accepted', aboutMemberId: member.id }]);
   const desk = await openPhone(staff);
   await desk.role('tab', 'Inbox, 9+ unread').click();
-  await desk.tapTab('Notifications');
+  await expect(desk.role('tab', 'Notifications (9+)')).toHaveAttribute('aria-selected', 'true');
   await expect(desk.button(/Offer accepted/)).toContainText('İpek Işık');
   await desk.tap('Mark all as read');
   await desk.role('tab', 'Inbox').waitFor();

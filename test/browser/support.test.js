@@ -19,6 +19,25 @@ async function send(phone, text) {
   await phone.tap('Send');
 }
 
+/** Stops the three-second timer of a success, so that only the app can take it away. */
+const holdToasts = ({ page }) =>
+  page.evaluate(() => {
+    const { setTimeout: start } = window;
+    window.setTimeout = (work, delay, ...rest) => (delay === 3000 ? 0 : start(work, delay, ...rest));
+  });
+
+/** The whole of a message shows, above the toast. */
+async function isClearOf(phone, toast, message) {
+  await expect(async () => {
+    const [below, above] = await Promise.all([
+      phone.page.getByRole('alert').filter({ hasText: toast }).boundingBox(),
+      phone.text(message).boundingBox(),
+    ]);
+    expect(above.y + above.height).toBeLessThan(below.y);
+  }).toPass();
+  await expect(phone.text(message)).toBeInViewport({ ratio: 1 });
+}
+
 const hasSent = (phone) => expect(phone.field('Message')).toHaveValue('');
 const textsOf = async ({ id }) => (await readAll(`threads/${id}/messages`)).map(({ text }) => text).sort();
 
@@ -53,6 +72,23 @@ test('a member asks with an image, staff answer and close, and a new message reo
   await send(phone, 'And April?');
   await desk.sees('And April?');
   await desk.sees('Open');
+});
+
+test('a toast covers no message, and good news stays on the page where it was read', async ({ openPhone }) => {
+  const phone = await openPhone(await addPerson());
+  await phone.visit('/new-request');
+  await phone.fill({ Subject: 'March dues', Message: 'Has it arrived?' });
+  await phone.choose('Category', 'Payment');
+  await holdToasts(phone);
+  await phone.tap('Send request');
+  await isClearOf(phone, 'Request sent', 'Has it arrived?');
+
+  await phone.tap('Back');
+  await phone.sees(/^Hello/);
+  await phone.sees('Request sent');
+  await phone.tapTab('Profile');
+  await phone.sees('Take polaroids');
+  await phone.seesNo('Request sent');
 });
 
 test('acceptance 11: offline, a message is blocked with a toast, and cached threads stay visible', async ({

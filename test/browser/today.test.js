@@ -15,6 +15,7 @@ test('Today counts what needs a booker, opens each list, and clears as they are 
   await book('Far option', { status: 'option', date: dayFromToday(9) });
   await book('Denim', { date: dayFromToday(-4) });
   const desk = await openPhone(staff);
+  await desk.visit('/work?part=events');
   await desk.role('tab', 'Work, 4 to follow up').click();
 
   await answer(can, soon, 'no', 'Fever');

@@ -26,10 +26,13 @@ export function useFollowUps() {
   };
 }
 
-/** The count on the Work tab, or undefined. Photos are left out: they take weeks, and the badge would never clear. */
+/** The Work tab's badge, which leads to Today. Photos are left out: they take weeks, and it would never clear. */
 export function useFollowUpBadge() {
   const { photos, ...urgent } = useFollowUps().data ?? {};
   const count = Object.values(urgent).flat().length;
   if (count === 0) return undefined;
-  return count > MOST_ON_BADGE ? `${MOST_ON_BADGE}+` : String(count);
+  return {
+    count: count > MOST_ON_BADGE ? `${MOST_ON_BADGE}+` : String(count),
+    params: { part: 'shoots', shoots: 'upcoming' },
+  };
 }

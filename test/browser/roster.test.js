@@ -40,7 +40,8 @@ async function openRoster(openPhone, extra = []) {
   ];
   await addMembers(members.map((fields) => ({ ...FITTING, ...fields })));
   const desk = await openPhone(await addStaff(FITTING));
-  await desk.sees(`${32 + extra.length} members · 2 other accounts`);
+  await desk.sees(`${32 + extra.length} members`);
+  await desk.sees('Also listed: 1 staff and 1 not active');
   return desk;
 }
 
@@ -73,7 +74,7 @@ test('a name finds any account without Turkish letters, in Turkish order, with s
   await expect(desk.button(/Zeynep Koç/)).toContainText('Inactive');
   await desk.fill({ [SEARCH]: 'xyz' });
   await desk.tap('Show everyone');
-  await desk.sees('32 members · 2 other accounts');
+  await desk.sees('32 members');
 });
 
 test('filters answer a brief, follow live changes, and come off one by one', async ({ openPhone }) => {
@@ -102,7 +103,7 @@ test('filters answer a brief, follow live changes, and come off one by one', asy
   await desk.tap('Show 4 members');
   await desk.sees('4 members');
   await desk.tap('Clear all');
-  await desk.sees('32 members · 2 other accounts');
+  await desk.sees('32 members');
 });
 
 test('a pasted brief is shown with what was understood, and stays at hand while a filter is corrected', async ({
@@ -195,14 +196,16 @@ test('a list longer than its first page follows a new name, a new account, a dea
   await addMembers(people.slice(3));
   const [staff, renamed, leaving, resting] = await Promise.all([addStaff(), ...people.slice(0, 3).map(addPerson)]);
   const desk = await openPhone(staff);
-  await desk.sees('30 members · 1 other account');
+  await desk.sees('30 members');
+  await desk.sees('Also listed: 1 staff');
 
   await actAs(staff, 'editMember', { memberId: renamed.id, changes: { fullName: 'Ada Yeni' } });
   await desk.sees('Ada Yeni');
   await actAs(staff, 'deactivateAccount', { memberId: resting.id });
-  await desk.sees('29 members · 2 other accounts');
+  await desk.sees('29 members');
+  await desk.sees('Also listed: 1 staff and 1 not active');
   await actAs(staff, 'completeDeletion', { id: await askForDeletion(leaving) });
-  await desk.sees('28 members · 2 other accounts');
+  await desk.sees('28 members');
   await actAs(staff, 'createAccount', { fullName: 'Aylin Genç', email: 'aylin@example.com', role: 'member' });
   await desk.sees('Aylin Genç');
 });

@@ -84,7 +84,9 @@ export const roster = {
     members: { en: { one: '{{count}} member', other: '{{count}} members' }, tr: '{{count}} üye' },
     fitting: { en: { one: '{{count}} member', other: '{{count}} members' }, tr: '{{count}} kişi uygun' },
     accounts: { en: { one: '{{count}} account', other: '{{count}} accounts' }, tr: '{{count}} hesap' },
-    others: { en: { one: '{{count}} other account', other: '{{count}} other accounts' }, tr: '{{count}} hesap daha' },
+    alsoListed: { en: 'Also listed: {{accounts}}', tr: 'Ayrıca {{accounts}}' },
+    staff: { en: '{{total}} staff', tr: '{{total}} ajans çalışanı' },
+    notActive: { en: '{{total}} not active', tr: 'aktif olmayan {{total}} üye' },
     busy: {
       en: { one: '{{count}} more is busy', other: '{{count}} more are busy' },
       tr: '{{count}} kişi o tarihte dolu',

@@ -5,14 +5,21 @@ import { Text } from '../../../components/Text';
 import { space } from '../../../components/theme';
 import { useIsOffline } from '../../../contexts/ConnectionContext';
 import { isBookable } from '../../../functions/shared/freshness.js';
-import { t } from '../../../functions/shared/language.js';
-import { joinFacts } from '../../../utils/words';
+import { showList, t } from '../../../functions/shared/language.js';
 import { AskStaleNotice } from '../freshness/AskStaleNotice';
 import { useIsGrid } from './RosterList';
 import { RosterToolsSheet } from './RosterToolsSheet';
 
 export const countFound = (count, filters) =>
   filters.account ? t('roster.count.accounts', { count }) : t('roster.count.members', { count });
+
+/** Names the listed accounts that the count of members leaves out. */
+function describeOthers(others) {
+  const staff = others.filter(({ role }) => role === 'staff').length;
+  const totals = Object.entries({ staff, notActive: others.length - staff }).filter(([, total]) => total > 0);
+  const accounts = showList(totals.map(([kind, total]) => t(`roster.count.${kind}`, { total })));
+  return t('roster.count.alsoListed', { accounts });
+}
 
 /** How many were found, and what can be done with them all. Until the whole roster is here, it gives no count. */
 export function RosterSummary({ search: { roster, found, filters, isFiltered, clock }, shortlist }) {
@@ -21,12 +28,9 @@ export function RosterSummary({ search: { roster, found, filters, isFiltered, cl
   const isCutShort = useIsOffline() || roster.error;
 
   const members = filters.account ? found.exact : found.exact.filter(isBookable);
-  const others = found.exact.length - members.length;
+  const others = filters.account || !roster.isWhole ? [] : found.exact.filter((account) => !isBookable(account));
   const counted = countFound(members.length, filters);
-  const count = joinFacts(
-    isFiltered && !filters.account ? t('roster.count.fitting', { count: members.length }) : counted,
-    others > 0 && t('roster.count.others', { count: others }),
-  );
+  const count = isFiltered && !filters.account ? t('roster.count.fitting', { count: members.length }) : counted;
   const unfinished = isCutShort ? t('roster.count.cutShort') : t('roster.count.loading');
 
   return (
@@ -34,6 +38,7 @@ export function RosterSummary({ search: { roster, found, filters, isFiltered, cl
       <View style={styles.line}>
         <View role="status" style={styles.words}>
           <Text variant={isFiltered ? 'heading' : 'body'}>{roster.isWhole ? count : unfinished}</Text>
+          {others.length > 0 && <Text variant="hint">{describeOthers(others)}</Text>}
           {found.busy.length > 0 && <Text variant="hint">{t('roster.count.busy', { count: found.busy.length })}</Text>}
         </View>
         {isFiltered && (

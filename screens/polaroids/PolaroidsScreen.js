@@ -41,6 +41,7 @@ function PolaroidsPage({ profile, firstSlot }) {
   const replacements = usePolaroids(profile);
   const { choose, clear, unsaved, isBusy } = replacements[slot];
   const unsent = Object.values(replacements).filter((each) => each.unsaved && !each.isBusy);
+  const sending = Object.values(replacements).filter((each) => each.unsaved && each.isBusy);
   const stored = member.polaroids ?? {};
   const isStale = Boolean(stored[slot]) && isStaleSince(stored[slot].takenAt, member, now, 'polaroids');
   const isDue = (name) => dueSlots.includes(name) && !replacements[name].unsaved;
@@ -72,6 +73,9 @@ function PolaroidsPage({ profile, firstSlot }) {
   return (
     <Page title={isOwn ? t('polaroids.title') : member.fullName} action={removal} footer={footer}>
       <SlotStrip member={member} replacements={replacements} chosen={slot} onChoose={setSlot} />
+      {sending.length > 0 && (
+        <Notice icon="cloud-upload-outline" message={t('polaroids.sending', { count: sending.length })} />
+      )}
       {unsent.length > 0 && (
         <Notice
           icon="alert-circle-outline"

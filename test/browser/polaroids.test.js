@@ -35,6 +35,7 @@ test('five polaroids take five taps, the next while the last is on its way, and 
     if (slot !== 'Face') await phone.sees(`Polaroid saved: ${slot}`);
   }
   expect(await slotsOf(member)).toEqual(['half', 'full', 'hairUp', 'side']);
+  await phone.sees('Sending 1 photo. Keep Kulis open until it is saved.');
 
   await phone.tap('Back');
   await phone.sees(/on its way/i);
@@ -111,10 +112,10 @@ test('a picture taken with no signal, or cut off on its way, is kept until it is
   await phone.seesNo('Offline');
   await failNextUpload(phone);
   await chooseFile(phone, 'Take photo', PNG);
-  await phone.sees('2 photos have not been saved yet.');
+  await phone.sees('2 photos have not reached the agency. They are lost if you leave this page or close Kulis.');
   await phone.tap('Send again');
   await expect.poll(() => slotsOf(member)).toEqual(['face', 'half']);
-  await phone.seesNo(/not been saved yet/);
+  await phone.seesNo(/not reached the agency|Keep Kulis open/);
 });
 
 test('leaving tells of both a failed picture and a slow one, and the slow one never undoes its retake', async ({
@@ -124,7 +125,7 @@ test('leaving tells of both a failed picture and a slow one, and the slow one ne
   const phone = await openPolaroids(openPhone, member);
   await failNextUpload(phone);
   await chooseFile(phone, 'Take photo', PNG);
-  await phone.sees('1 photo has not been saved yet.');
+  await phone.sees(/^1 photo has not reached the agency/);
   const release = await holdNextUpload(phone);
   await chooseFile(phone, 'Take photo', PNG);
   await isAt(phone, 'Full length');

@@ -53,9 +53,19 @@ export const polaroids = {
     tr: 'Fotoğraf silinir ve müşterilere giden kartlarda yer almaz.',
   },
   uploading: { en: 'Uploading', tr: 'Yükleniyor' },
+  sending: {
+    en: {
+      one: 'Sending {{count}} photo. Keep Kulis open until it is saved.',
+      other: 'Sending {{count}} photos. Keep Kulis open until they are saved.',
+    },
+    tr: '{{count}} fotoğraf gönderiliyor. Bitene kadar uygulamayı kapatmayın.',
+  },
   notSent: {
-    en: { one: '{{count}} photo has not been saved yet.', other: '{{count}} photos have not been saved yet.' },
-    tr: '{{count}} fotoğraf henüz kaydedilmedi.',
+    en: {
+      one: '{{count}} photo has not reached the agency. It is lost if you leave this page or close Kulis.',
+      other: '{{count}} photos have not reached the agency. They are lost if you leave this page or close Kulis.',
+    },
+    tr: '{{count}} fotoğraf ajansa ulaşmadı. Bu sayfadan çıkarsanız ya da uygulamayı kapatırsanız kaybolur.',
   },
   sendAgain: { en: 'Send again', tr: 'Yeniden gönder' },
   saved: { en: 'Polaroid saved: {{slot}}', tr: 'Polaroid kaydedildi: {{slot}}' },

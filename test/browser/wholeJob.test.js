@@ -51,7 +51,7 @@ test('one job, from five options to its photos', async ({ openPhone }) => {
     await nils.sees(/^This does not cancel the booking/);
     for (const member of [cagla, zeynep, ada]) await answer(member, shoot);
     await desk.sees("Can't make it: “Exam that day”");
-    await desk.sees("1 can't make it · 4 on option");
+    await desk.sees("1 can't make it · 4 holding the day");
   });
 
   await test.step('two are confirmed, one is held and two are released', async () => {
@@ -62,13 +62,15 @@ test('one job, from five options to its photos', async ({ openPhone }) => {
       await desk.sees('2 people confirmed');
     });
     expect(taps).toBe(3);
+    await desk.sees('Has not answered the confirmation');
     await tick(nil);
     await tick(ada);
     await desk.tap('Release');
+    for (const { fullName } of [nil, ada]) await expect(desk.page.getByRole('dialog')).toContainText(fullName);
     await desk.answer('Release');
     await nils.sees('Option released');
     await nils.tap('Got it');
-    await desk.sees('2 to answer · 1 on option · 1 let go and yet to see it');
+    await desk.sees('2 to answer · 1 holding the day · 1 let go and yet to see it');
   });
 
   await test.step('a fitting and three more days are added, and answered at once', async () => {

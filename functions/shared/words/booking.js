@@ -107,8 +107,8 @@ export const booking = {
     late: { en: '{{total}} running late', tr: '{{total}} gecikiyor' },
     declined: { en: "{{total}} can't make it", tr: '{{total}} gelemiyor' },
     waiting: { en: '{{total}} to answer', tr: '{{total}} yanıt bekleniyor' },
-    holding: { en: '{{total}} on option', tr: '{{total}} opsiyonda' },
-    unaware: { en: '{{total}} let go and yet to see it', tr: 'kadrodan çıkan {{total}} kişi henüz görmedi' },
+    holding: { en: '{{total}} holding the day', tr: '{{total}} kişi günü boş tutuyor' },
+    unaware: { en: '{{total}} let go and yet to see it', tr: 'kadrodan çıkarılan {{total}} kişi teyit etmedi' },
     seen: { en: '{{total}} informed', tr: '{{total}} kişi gördü' },
   },
   answer: {
@@ -121,13 +121,14 @@ export const booking = {
   declinedBecause: { en: "Can't make it: “{{reason}}”", tr: 'Gelemiyor: “{{reason}}”' },
   unanswered: {
     first: { en: 'Has not answered yet', tr: 'Henüz yanıtlamadı' },
+    confirmation: { en: 'Has not answered the confirmation', tr: 'Kesinleşen işi henüz yanıtlamadı' },
     date: { en: 'Has not answered the new day', tr: 'Yeni günü henüz yanıtlamadı' },
     callTime: { en: 'Has not answered the new call time', tr: 'Yeni saati henüz yanıtlamadı' },
     location: { en: 'Has not answered the new place', tr: 'Yeni yeri henüz yanıtlamadı' },
     change: { en: 'Has not answered the last change', tr: 'Son değişikliği henüz yanıtlamadı' },
-    cancelled: { en: 'Has not acknowledged the cancellation', tr: 'İptali henüz görmedi' },
-    released: { en: 'Has not acknowledged the release', tr: 'Opsiyonun kalktığını henüz görmedi' },
-    removed: { en: 'Has not acknowledged being taken off', tr: 'Kadrodan çıktığını henüz görmedi' },
+    cancelled: { en: 'Has not acknowledged the cancellation', tr: 'İptali henüz teyit etmedi' },
+    released: { en: 'Has not acknowledged the release', tr: 'Opsiyonun kalktığını henüz teyit etmedi' },
+    removed: { en: 'Has not acknowledged being taken off', tr: 'Kadrodan çıkarıldığını henüz teyit etmedi' },
   },
   reminded: { en: 'reminded {{when}}', tr: 'son hatırlatma: {{when}}' },
   remind: { en: { one: 'Remind {{count}} person', other: 'Remind {{count}} people' }, tr: '{{count}} kişiye hatırlat' },
@@ -151,9 +152,9 @@ export const booking = {
     option: { en: 'Put on option', tr: 'Opsiyona al' },
     offEveryDay: {
       en: 'This is for all their coming days of this job. They are told at once.',
-      tr: 'Bu işte kalan bütün günleri için geçerlidir. Kendilerine hemen haber verilir.',
+      tr: 'Bu işte kalan bütün günleri için geçerlidir. Hemen haber verilir.',
     },
-    toldAtOnce: { en: 'They are told at once.', tr: 'Kendilerine hemen haber verilir.' },
+    toldAtOnce: { en: 'They are told at once.', tr: 'Hemen haber verilir.' },
   },
   leave: {
     release: { en: 'Release', tr: 'Opsiyonu kaldır' },
@@ -180,7 +181,7 @@ export const booking = {
     },
     released: {
       en: { one: '{{count}} person released', other: '{{count}} people released' },
-      tr: '{{count}} kişi kadrodan çıktı',
+      tr: '{{count}} kişi kadrodan çıkarıldı',
     },
   },
   photo: {

@@ -131,7 +131,7 @@ export const callSheet = {
   home: {
     next: { en: 'Next shoot', tr: 'Sıradaki çekim' },
     current: { en: 'Your shoot', tr: 'Çekiminiz' },
-    seeChange: { en: 'See what changed', tr: 'Değişikliği gör' },
+    seeChange: { en: 'See what changed', tr: 'Değişikliği gör ve yanıtla' },
     seeBooking: { en: 'See the booking', tr: 'İncele ve yanıtla' },
     open: { en: 'Open call sheet', tr: 'Programı aç' },
     more: {

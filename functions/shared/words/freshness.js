@@ -83,7 +83,7 @@ export const freshness = {
     },
     needMeasuring: {
       en: { one: '{{count}} needs measuring', other: '{{count}} need measuring' },
-      tr: '{{count}} kişinin ölçüsü güncel değil',
+      tr: '{{count}} kişinin ölçüsü kontrol edilmeli',
     },
     askThem: { en: 'Ask them', tr: 'Ölçü iste' },
     asking: { en: 'Asking…', tr: 'Gönderiliyor…' },

@@ -289,12 +289,12 @@ export const measurements = {
     showWeight: { en: 'Show weight', tr: 'Kiloyu göster' },
     hideWeight: { en: 'Hide weight', tr: 'Kiloyu gizle' },
     ownPrivacy: {
-      en: 'Only you and agency staff can see your measurements.',
-      tr: 'Ölçülerinizi yalnızca siz ve ajans ekibi görebilir.',
+      en: 'Other members cannot see these. The agency may send a client your sizes, but never your weight.',
+      tr: 'Diğer üyeler göremez. Ajans, kilonuz dışındaki ölçülerinizi müşterilere gönderebilir.',
     },
     privacy: {
-      en: 'Only the member and agency staff can see these.',
-      tr: 'Bunları yalnızca üye ve ajans ekibi görebilir.',
+      en: 'Other members cannot see these, and weight never goes to a client.',
+      tr: 'Diğer üyeler göremez. Kilo müşteriye gönderilmez.',
     },
   },
   steps: {

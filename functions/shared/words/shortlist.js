@@ -34,7 +34,7 @@ export const shortlist = {
   },
   check: {
     busy: { en: 'Busy on the job’s days: {{names}}', tr: 'İşin tarihinde dolu: {{names}}' },
-    sizes: { en: 'Sizes not up to date: {{names}}', tr: 'Ölçüleri güncel değil: {{names}}' },
+    sizes: { en: 'Sizes not up to date: {{names}}', tr: 'Ölçüleri kontrol edilmeli: {{names}}' },
     noPhoto: { en: 'No photo: {{names}}', tr: 'Fotoğrafı yok: {{names}}' },
     oldPolaroids: { en: 'Old polaroids: {{names}}', tr: 'Polaroidleri eski: {{names}}' },
     minor: { en: 'Under 18: {{names}}', tr: '18 yaşından küçük: {{names}}' },

@@ -7,7 +7,7 @@ import { Text } from '../../../components/Text';
 import { t } from '../../../functions/shared/language.js';
 import { setCastStatus } from '../../../src/firebase/bookings';
 import { useSubmit } from '../../../src/hooks/useSubmit';
-import { joinFacts } from '../../../utils/words';
+import { joinFacts, showNames } from '../../../utils/words';
 import { listClashes } from './useClashes';
 
 /** What can be done with the people who are ticked in the cast list. */
@@ -19,6 +19,8 @@ export function CastActions({ shoot, cast }) {
   const change = { id: shoot.id, memberIds, wholeJob, onDone: () => cast.tick([]) };
   const isConfirmed = (booking) => booking.shoot.status === 'confirmed';
   const leaving = ticked.some(isConfirmed) ? 'takeOff' : 'release';
+  const names = showNames(memberIds.flatMap((id) => findMember(id) ?? []));
+  const effect = wholeJob && comingDays.length > 1 ? t('booking.cast.offEveryDay') : t('booking.cast.toldAtOnce');
 
   /** Confirming asks nothing unless someone has said no or is taken elsewhere. */
   function questionConfirming() {
@@ -49,7 +51,7 @@ export function CastActions({ shoot, cast }) {
             label={t(`booking.leave.${leaving}`)}
             confirm={{
               title: t(`booking.leaveQuestion.${leaving}`, { count }),
-              message: wholeJob && comingDays.length > 1 ? t('booking.cast.offEveryDay') : t('booking.cast.toldAtOnce'),
+              message: `${names}\n${effect}`,
               confirmLabel: t(`booking.leave.${leaving}`),
               isDestructive: true,
             }}

@@ -29,7 +29,9 @@ export function CastRow({ booking, member, clash, isTicked, onTick }) {
   const { shoot, memberId, isCast } = booking;
   const name = member?.fullName ?? '…';
   const phone = member?.phone ?? member?.guardian?.phone;
-  const facts = isCast && joinFacts(callOf(shoot, memberId).time, member && showKeySizes(member, units));
+  const { time } = callOf(shoot, memberId);
+  const ownCall = time !== shoot.callTime && `${t('booking.row.ownCall')} ${time}`;
+  const facts = isCast && joinFacts(ownCall, member && showKeySizes(member, units));
   const account = member && accountBadge(member);
   const photo = <Portrait member={member ?? { fullName: name }} style={styles.photo} />;
   return (

@@ -16,7 +16,8 @@ function nameUnanswered({ shoot, memberId, seen, answeredAt }) {
   if (isCalledOff(shoot)) return shoot.status;
   if (!answeredAt) return 'first';
   const [change] = findTermChanges(seen, callTermsOf(shoot, memberId));
-  return ['date', 'callTime', 'location'].includes(change?.field) ? change.field : 'change';
+  if (['date', 'callTime', 'location'].includes(change?.field)) return change.field;
+  return seen.status === 'option' && shoot.status === 'confirmed' ? 'confirmation' : 'change';
 }
 
 function describeAnswer(booking, state) {

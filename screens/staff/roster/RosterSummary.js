@@ -70,5 +70,5 @@ export function RosterSummary({ search: { roster, found, filters, isFiltered, cl
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1, marginRight: space.xs },
+  words: { flex: 1, marginRight: space.xs, paddingVertical: space.xs },
 });

@@ -54,6 +54,7 @@ function couldBeName(text, tokens, marks) {
 export function readBrief(text, { cities, today }) {
   const { tokens, isTurkish } = readTokens(text.slice(0, LIMITS.noteLength), cities);
   if (tokens.filter(({ number }) => number !== undefined).length > MOST_NUMBERS) return NO_BRIEF;
+  if (tokens.some(({ applicant }) => applicant)) return NO_BRIEF;
   const style = {
     today,
     isTurkish,

@@ -1,4 +1,6 @@
+import { ROSTER_FILTERS } from '../../filters.js';
 import { isSomeone, isValue, phraseFrom } from '../text/clauses.js';
+import { footingOf } from './narration.js';
 import { stanceOn } from './stance.js';
 
 /** The kinds of word that give a gender away, the surest first: "women", "mother", "she", "womenswear". */
@@ -27,8 +29,11 @@ export function readGenders(clause, { seeksReplacement }) {
       return [];
     const { start, end } = token;
     const choices = token[SIGNS[sign]].split(' ');
+    const isDescribed =
+      clause[place + 1]?.person || clause.some((other) => isValue(other) && other.field in ROSTER_FILTERS);
+    const isPassing = stance === 'wanted' && !isDescribed && footingOf(clause, place) === 'passing';
     const isWish = stance === 'wished' || stance === 'waived';
-    return [{ name: 'gender', choices, doubt: isReplaced ? REPLACED : sign, isWish, start, end }];
+    return [{ name: 'gender', choices, doubt: isReplaced ? REPLACED : sign + Number(isPassing), isWish, start, end }];
   });
 }
 
@@ -38,9 +43,10 @@ export const gendersOf = (demands) =>
 /** Whether a sign of gender is a person, who can head a role. */
 export const isNoun = ({ doubt }) => doubt <= SIGNS.indexOf('genderRole');
 
-/** The surest of a brief's signs of gender. Those that are no nouns count only if they all agree. */
+/** The surest of a brief's signs of gender. Unless it is named outright, the next surest must agree. */
 export function chooseGenders(signs) {
   const least = Math.min(...signs.map(({ doubt }) => doubt));
   const surest = signs.filter(({ doubt }) => doubt === least);
-  return surest.every(isNoun) || !gendersOf(signs).includes(',') ? surest : [];
+  const doubters = signs.filter(({ doubt }) => doubt <= least + 1);
+  return least === 0 || gendersOf(doubters) === gendersOf(surest) ? surest : [];
 }

@@ -1,6 +1,6 @@
 import { endsPhrase, isSomeone, isValue, phraseAround, phraseFrom } from '../text/clauses.js';
 import { skip } from '../text/tokens.js';
-import { isComparison, isExact, isSingle } from '../values/scales.js';
+import { isComparison, isExact, isMeasure, isOneAgeOrHeight, isSingle } from '../values/scales.js';
 import { isOftenRefused } from './stance.js';
 
 /*
@@ -9,22 +9,26 @@ import { isOftenRefused } from './stance.js';
  * says whether it has found such a leftover.
  */
 
-const isOneAgeOrHeight = (value) => isExact(value) && (value.field === 'age' || value.field === 'heightCm');
 const canBeTurned = (value) => value.choices || isExact(value) || isComparison(value);
 
-/** "Yaş sınırı 25" and "min 175-180" do not say which end they mean. */
+/** "Yaş sınırı 25", "min 175-180" and "inseam minimaal 88 cm" do not say which end they mean. */
 function hasUnclearBound(clause, place) {
   const { amount, bound, words } = clause[place];
-  return bound === 'vague' || (amount && !isSingle(amount) && words.some((word) => word.limit));
+  if (!amount) return false;
+  if (!isSingle(amount) && amount.unit !== 'decade') return words.some(({ limit, tolerance }) => limit || tolerance);
+  if (bound === 'vague') return true;
+  return !bound && words.some(({ isUnknown, before }) => isUnknown || before);
 }
 
 /** "Honey or brown hair", "185 and such", "30 to maybe 45" and "175-" are each part of something longer. */
 function hasLooseJoiner(clause, place) {
   const value = clause[place];
   return [-1, 1].some((step) => {
-    const [joiner, other, beyond] = [1, 2, 3].map((far) => clause[place + far * step]);
+    const side = step > 0 ? clause.slice(place + 1) : clause.slice(0, place).reverse();
+    const [joiner, other, beyond] = side.filter(({ particle }) => !particle);
     const isUnread = other?.isUnknown || other?.shade;
     if (value.choices) return isUnread && (joiner.link === 'or' || (joiner.link === 'slash' && joiner.isJoined));
+    if (joiner?.link === 'or' && other?.amount && !other.field) return true;
     if (step < 0 || !joiner?.link || !isExact(value)) return false;
     if (joiner.link === 'range') return Boolean(beyond?.amount);
     return joiner.isWord ? isUnread && (!beyond || endsPhrase(beyond) || beyond.filler) : joiner.isJoined && !other;
@@ -48,7 +52,11 @@ function hasLooseComparison(clause, place, { clauseBelow }) {
     ...clause,
     ...(clauseBelow.some(isOtherTopic) || clauseBelow[0]?.isUnknown ? [] : clauseBelow.slice(0, 3)),
   ];
-  const end = skip(run, place + 1, 1, (token) => !isOtherTopic(token));
+  const phraseEnd = place + phraseFrom(clause, place, 1).length + 1;
+  const end = Math.min(
+    skip(run, place + 1, 1, (token) => !isOtherTopic(token)),
+    skip(run, phraseEnd + 2, 1, (token) => !endsPhrase(token)),
+  );
   return run.slice(0, end).some(({ before, after, than, hairStyle, looks, everyday }, at) => {
     // "Uzun" and "genç" mostly describe.
     const compares = at > place && than && (run[at - 1].text === 'daha' || (!hairStyle && !looks));
@@ -57,28 +65,27 @@ function hasLooseComparison(clause, place, { clauseBelow }) {
   });
 }
 
-/** "Don't send, as you did, anyone under 175" and "Blondes? No.": a negation with nothing of its own to refuse. */
-function hasLooseNegation(clause, place, { stance, clauseBelow }) {
-  const isBare = (token) => token.not || token.notAfter || token.filler;
-  const isLoose = (run) => (token, at) => (token.not || token.notAfter) && phraseAround(run, at).every(isBare);
-  const isAnswer = clauseBelow.every(isBare) && clauseBelow.some(isLoose(clauseBelow));
-  return stance !== 'refused' && canBeTurned(clause[place]) && (isAnswer || clause.some(isLoose(clause)));
+/** "Don't send, as you did, anyone under 175" : a negation with nothing of its own to refuse. */
+function hasLooseNegation(clause, place, { stance }) {
+  const isBare = (token) => token.not || token.notAfter || token.filler || token.bystander;
+  const isLoose = (token, at) => (token.not || token.notAfter) && phraseAround(clause, at).every(isBare);
+  return stance !== 'refused' && canBeTurned(clause[place]) && clause.some(isLoose);
 }
 
-/** "185 is the floor", "170 altını boşuna yorma" and "blondes bore us" say of a value something that is not known. */
+/** "185 is the baseline", "170 altını boşuna yorma" and "blondes bore us" say of a value something that is not known. */
 function hasLooseRemark(clause, place, { stance }) {
   const value = clause[place];
   if (!canBeTurned(value) || stance !== 'wanted') return false;
   const [before, after] = [-1, 1].map((step) => phraseFrom(clause, place, step));
   const next = after.find((token) => token.asksAfter || token.preposition || !(token.filler || isSomeone(token)));
-  if (isOneAgeOrHeight(value))
-    return after[0]?.predicate || [next, ...value.words].some((token) => token?.isUnknown || token?.our);
+  if (isOneAgeOrHeight(value)) return after[0]?.predicate || next?.isUnknown || next?.our;
 
-  const goesOnDescribing = (token) => token.asksAfter || token.gender || isValue(token) || token.feature || token.looks;
-  if (before.some(({ asks }) => asks) || after.some(goesOnDescribing)) return false;
+  const goesOnDescribing = (token) => token.gender || token.person || isValue(token) || token.feature || token.looks;
+  if (before.some(({ asks }) => asks) || next?.asksAfter || after.slice(after.indexOf(next)).some(goesOnDescribing))
+    return false;
   if (after[0]?.predicate) return Boolean(next);
   if (isOftenRefused(value))
-    return next?.isUnknown || before.find(({ filler, person }) => !filler && !person)?.isUnknown;
+    return next?.isUnknown || next?.adds || before.find(({ filler, person }) => !filler && !person)?.isUnknown;
   const fewest = value.words.at(-1).isPlural ? 1 : 2;
   return !isExact(value) && next?.isUnknown && after.filter(({ isUnknown }) => isUnknown).length >= fewest;
 }
@@ -90,7 +97,17 @@ function hasUnclearColor(clause, place, { stance }) {
   return choices && phraseAround(clause, place).some(({ dye }) => dye);
 }
 
+/** "36 beden iki elbise stüdyoda kalmış": a sentence that asks for nothing, and describes nobody, may be about anything. */
+function isUnanchored(clause, place, { stance, footing }) {
+  if (footing !== 'passing' || stance !== 'wanted') return false;
+  const isAnchor = (token, at) =>
+    at !== place && (token.wears || isMeasure(token.field) || token.choices || (isSomeone(token) && !token.pronoun));
+  const strangers = phraseAround(clause, place).filter(({ isUnknown, speaker }) => isUnknown || speaker);
+  return strangers.length > 1 && !clause.some(isAnchor) && !clause[place].words.some(({ colon }) => colon);
+}
+
 const CHECKS = [
+  isUnanchored,
   hasUnclearBound,
   hasUnclearColor,
   hasLooseJoiner,
@@ -100,5 +117,5 @@ const CHECKS = [
   hasLooseRemark,
 ];
 
-/** Whether something beside the value at `place` could change what it asks for. `context` is `{ stance, clauseBelow }`. */
+/** Whether something beside the value at `place` could change what it asks for. `context` is `{ stance, footing, clauseBelow }`. */
 export const hasLeftover = (clause, place, context) => CHECKS.some((check) => check(clause, place, context));

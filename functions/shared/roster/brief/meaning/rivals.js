@@ -1,4 +1,4 @@
-import { isSomeone, isValue, phraseAround } from '../text/clauses.js';
+import { isSomeone, isValue, phraseAround, phraseFrom } from '../text/clauses.js';
 import { canBeOf } from '../values/colors.js';
 import { BRIEF_SCALES, isExact, isMeasure, isSingle } from '../values/scales.js';
 
@@ -41,9 +41,10 @@ export function nameRivals(clauses) {
       const opening = [...above, ...clause.slice(0, place)];
       value.isCorrection = followsCorrection(opening);
       if (value.field || isClaimed(clause, place)) return;
-      value.isStray = clause[place - 1]?.preposition || phraseAround(clause, place).some(({ isUnknown }) => isUnknown);
+      const around = value.bound ? phraseFrom(clause, place, 1).slice(0, 1) : phraseAround(clause, place);
+      value.isStray = clause[place - 1]?.preposition || around.some(({ isUnknown }) => isUnknown);
       const earlier = opening.filter(isValue).reverse();
-      const later = !value.isStray && clause.slice(place + 1).find(isValue);
+      const later = (!value.isStray || value.bound) && clause.slice(place + 1).find(isValue);
       const neighbours = value.isCorrection ? earlier : [earlier[0], later];
       value.field = neighbours.find((other) => other?.field && couldChange(other, value))?.field;
     });
@@ -56,35 +57,41 @@ const SIDES = { least: 1, over: 1, most: -1, under: -1 };
 /** The side that a value leaves open: 1 for "175+" and "not under 175", -1 for "up to 175", 0 if it is no limit. */
 const openSideOf = ({ bound, stance }) => (SIDES[bound] ?? 0) * (stance === 'refused' ? -1 : 1);
 
-const replaces = (later, earlier) =>
-  later.isCorrection &&
-  later.start > earlier.start &&
-  !earlier.isCorrection &&
-  later.stance === 'wanted' &&
-  earlier.stance === 'wanted' &&
-  openSideOf(later) * openSideOf(earlier) >= 0;
+const compete = (one, other) => one !== other && one.field === other.field && openSideOf(one) * openSideOf(other) >= 0;
 
-/** A value that is probably turned down leaves a list of what is wanted whole, but not a limit or another refusal. */
-function castsDoubt(other, value) {
-  if (
-    value.amount &&
-    `${other.amount.numbers}${other.bound}` === `${value.amount.numbers}${value.bound}` &&
-    other.isStray
-  )
-    return false;
-  if (other.stance === 'unclear') return couldChange(value, other);
-  if (other.stance === 'waived') return Boolean(value.choices) && value.stance !== 'refused';
-  if (other.stance !== 'doubted') return false;
-  if (value.choices) return value.stance === 'refused' && other.choices.some((one) => !value.choices.includes(one));
-  return isSingle(value.amount) && !isExact(other) && isSingle(other.amount);
+const corrects = (later, earlier) =>
+  later.isCorrection && later.start > earlier.start && !earlier.isCorrection && earlier.stance === 'wanted';
+
+/** What is mentioned in passing gives way to a request that follows it, and to a firmer value that is nothing like it. */
+function outweighs(other, value) {
+  const isAside = value.footing === 'passing' && !value.isCorrection && !value.hasHead && value.stance !== 'refused';
+  if (!isAside || other.footing === 'passing' || value.stance === 'allowed') return false;
+  return (other.footing === 'asked' && other.start > value.start) || (isExact(value) && !couldChange(other, value));
 }
 
-/** Keeps the values that no other one corrects or casts doubt on, so that half of a demand never stands for the whole. */
-export const dropRivalled = (values) =>
-  values.filter(
-    (value) =>
-      !values.some(
-        (other) =>
-          other !== value && other.field === value.field && (replaces(other, value) || castsDoubt(other, value)),
-      ),
-  );
+function castsDoubt(other, value) {
+  if (value.choices) {
+    const differs = other.choices.some((choice) => !value.choices.includes(choice));
+    // A colour that is probably turned down leaves a list of what is wanted whole, but not another refusal.
+    if (value.stance === 'refused') return differs && (other.stance === 'doubted' || other.stance === 'unclear');
+    if (other.stance === 'wanted')
+      return (
+        differs && value.stance === 'wanted' && other.statement !== value.statement && !(other.hasHead && value.hasHead)
+      );
+    return other.stance === 'waived' || (differs && other.stance === 'unclear');
+  }
+  if (other.stance === 'doubted') return isSingle(value.amount) && isSingle(other.amount) && !isExact(other);
+  const repeats = other.isStray && String(other.amount.numbers) === String(value.amount.numbers) && !other.bound;
+  return other.stance === 'unclear' && !repeats && couldChange(value, other);
+}
+
+/** Keeps the values that no other one replaces or casts doubt on, so that half of a demand never stands for the whole. */
+export function dropRivalled(all) {
+  const replaces = (other, value) =>
+    compete(other, value) && other.stance === 'wanted' && (corrects(other, value) || outweighs(other, value));
+  const values = all.filter((value) => !all.some((other) => replaces(other, value)));
+  const isInDoubt = (value) =>
+    values.some((other) => other !== value && other.field === value.field && castsDoubt(other, value));
+  const doubtful = values.filter((value) => ['wanted', 'refused'].includes(value.stance) && isInDoubt(value));
+  return values.filter((value) => !doubtful.some(({ field }) => field === value.field));
+}

@@ -94,7 +94,7 @@ export function splitRoles(all, clauses) {
     return { roles, shared: others.filter((demand) => !roles.some((role) => role.includes(demand))) };
 
   // Two genders that are not named together may be the model and someone else.
-  const isOneGroup = joinNeighbours(genders, clauses.flat()).some(
+  const isOneGroup = joinNeighbours(genders, clauses.flat()).every(
     (head) => gendersOf(head.genders) === gendersOf(genders),
   );
   const isOnlyHinted = genders.some(({ doubt }) => doubt > 0) && gendersOf(genders).includes(',');

@@ -36,6 +36,7 @@ function cueAt(clause, place, step) {
   const [token, next] = [clause[place], clause[place + 1]];
   // "Olmasın: kızıl" and "blondes: no" put the negation on the other side.
   if (step < 0 && token.notAfter && next?.colon) return 'refused';
+  if (step > 0 && token.not && next?.asksAfter) return 'waived';
   if (step > 0 && token.not && (!next || endsPhrase(next))) return 'doubted';
   if (step > 0 && token.not && phraseFrom(clause, place, 1).some(isItem)) return undefined;
   return Object.entries(step < 0 ? CUES_BEFORE : CUES_AFTER).find(([kind]) => token[kind])?.[1];
@@ -50,9 +51,11 @@ function findCue(clause, start, step) {
     const stance = cueAt(clause, place, step);
     if (stance) {
       if ((isListed && stance !== 'refused') || (!isBeside && isSturdy(own) && !token.wish)) return null;
-      return { stance: stance === 'refused' && !isBeside ? 'doubted' : stance, cue: token };
+      // Whatever speaks against "under 170" turns it down.
+      const isRefusal = stance === 'refused' || (stance === 'doubted' && isOftenRefused(own) && own.field !== 'age');
+      return { stance: isRefusal ? (isBeside ? 'refused' : 'doubted') : stance, cue: token };
     }
-    if (step > 0 && token.asksAfter) return null;
+    if (step > 0 && (token.asksAfter || (token.link === 'and' && beyond?.not))) return null;
     if (isItem(token)) {
       const isOneList = joiner === 'or' || (joiner === 'and' && isExact(own) && own.field === token.field);
       const isShared = (isOneList && !isSturdy(own)) || areOuterEnds(own, token);
@@ -80,6 +83,13 @@ function findCue(clause, start, step) {
   return null;
 }
 
+/** The cue of "Avoid: blondes, redheads" may be meant for the whole list. */
+function findHeading(clause, place) {
+  const colon = clause.slice(0, place).findLastIndex((token) => token.colon);
+  const stance = colon > 0 && (cueAt(clause, colon - 1, -1) ?? cueAt(clause, colon - 1, 1));
+  return { stance: stance === 'refused' ? 'doubted' : stance };
+}
+
 /**
  * What the words around a token make of it, as `{ stance, cue }`. It is wanted, allowed ("38 is fine too"), wished,
  * waived ("need not be"), refused, doubted (a negation that may be its own), told (of someone else) or unclear.
@@ -88,7 +98,7 @@ export function stanceOn(clause, place) {
   if (isTold(clause, place)) return { stance: 'told' };
   const { words = [] } = clause[place];
   const inside = words.map((_, at) => !words[at + 1]?.feature && { stance: cueAt(words, at, -1) });
-  const found = [findCue(clause, place, -1), findCue(clause, place, 1), ...inside];
+  const found = [findCue(clause, place, -1) ?? findHeading(clause, place), findCue(clause, place, 1), ...inside];
   const givers = (stance) => found.filter((one) => one?.stance === stance);
   if (givers('refused').length > 1) return { stance: 'unclear' };
   return STRONGEST_FIRST.flatMap(givers)[0] ?? { stance: 'wanted' };

@@ -1,8 +1,10 @@
 import { isValue, phraseAround } from '../text/clauses.js';
-import { BRIEF_SCALES, GIRTH_FILTERS, isExact, isMeasure, isSingle } from '../values/scales.js';
+import { skip } from '../text/tokens.js';
+import { BRIEF_SCALES, GIRTH_FILTERS, isMeasure, isSingle } from '../values/scales.js';
 import { hasLeftover } from './leftovers.js';
+import { footingOf } from './narration.js';
 import { dropRivalled } from './rivals.js';
-import { stanceOn } from './stance.js';
+import { isOftenRefused, stanceOn } from './stance.js';
 
 const OPPOSITES = { over: 'most', under: 'least' };
 const COUNTED = ['wanted', 'allowed', 'wished', 'refused'];
@@ -18,15 +20,26 @@ function judge(clause, place, clauseBelow) {
   const value = clause[place];
   const { stance, cue = value } = stanceOn(clause, place);
   if (stance === 'wanted' && isPartWaived(clause, value.field)) return { ...value, stance: 'waived' };
-  const isUnclear = COUNTED.includes(stance) && (value.isStray || hasLeftover(clause, place, { stance, clauseBelow }));
+  const footing = footingOf(clause, place);
+  const isUnclear =
+    COUNTED.includes(stance) && (value.isStray || hasLeftover(clause, place, { stance, footing, clauseBelow }));
   // A refusal takes in its "no", or the marked words would say the opposite.
   const span = stance === 'refused' && { start: Math.min(value.start, cue.start), end: Math.max(value.end, cue.end) };
-  return { ...value, ...span, stance: isUnclear ? (stance === 'wished' ? 'told' : 'unclear') : stance };
+  const statement = clause[skip(clause, place, -1, ({ pause }) => !pause) + 1];
+  const hasHead = clause.some(({ gender, genderRole }) => gender || genderRole);
+  return {
+    ...value,
+    ...span,
+    footing,
+    statement,
+    hasHead,
+    stance: isUnclear ? (stance === 'wished' ? 'told' : 'unclear') : stance,
+  };
 }
 
 function demandsOf(value, style) {
   const { field: name, amount, choices, stance, start, end } = value;
-  const isWish = stance === 'wished' || stance === 'allowed';
+  const isWish = stance === 'wished' || (stance === 'allowed' && (!value.bound || isOftenRefused(value)));
   if (choices) return [{ name, choices, isRefusal: stance === 'refused', isWish, start, end }];
   if (name === 'girths') {
     const girths = GIRTH_FILTERS.flatMap((field, place) =>
@@ -39,7 +52,7 @@ function demandsOf(value, style) {
   if ((stance === 'refused' && !bound) || !BRIEF_SCALES[name].takes(amount)) return [];
   const valueFor = (reading) => BRIEF_SCALES[name].toValue(amount, bound, { ...style, ...reading });
   // "170-175 olabilir" is all that is asked if nothing firmer is said.
-  return [{ name, valueFor, isWish, onlyWidens: stance === 'wished' || (isWish && isExact(value)), start, end }];
+  return [{ name, valueFor, isWish, onlyWidens: stance === 'wished' || (isWish && isSingle(amount)), start, end }];
 }
 
 /** The demands for an age, a length, a size or a colour. */

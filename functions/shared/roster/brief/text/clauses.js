@@ -46,21 +46,30 @@ const setsAside = (heading) =>
     (token) => token.not || token.notAfter || token.wish || token.wishAfter || (token.tells && heading.length < 7),
   );
 
-/** Lines and sentences, each a list of tokens. */
+/** "Not wanted" and "İSTEDİKLERİMİZ" head a list even without a colon. */
+const isTitle = (line) =>
+  line.length > 0 &&
+  line.every((token) => token.filler || token.not || token.notAfter || token.wish || token.wishAfter);
+
+/** Lines and sentences, each a list of tokens. What a heading or an answer takes back `isSetAside`. */
 export function splitClauses(tokens) {
   const clauses = [[]];
+  const setAside = (token) => ({ ...token, isSetAside: true });
   let isSetAside = false;
   tokens.forEach((token, place) => {
     const [clause, previous, next] = [clauses.at(-1), tokens[place - 1], tokens[place + 1]];
     const isLineEnd = token.text === '\n';
-    if (isLineEnd && previous?.colon) isSetAside = setsAside(clause);
+    if (isLineEnd && (previous?.colon || isTitle(clause))) isSetAside = setsAside(clause);
     else if ((token.colon && isSomeone(previous)) || (isLineEnd && previous?.text === '\n')) isSetAside = false;
+    // "Blue eyes only? No."
+    if (token.text === '?' && next?.answer && !tokens[place + 2]?.isWord) clauses.push(clauses.pop().map(setAside));
 
     // "165. bölüm".
     const isOrdinal = previous?.number && next?.labelAfter === 'other';
-    if (token.text === '.' && (previous?.abbreviation || isOrdinal) && !next?.hasCapital) return;
-    if (!isLineEnd && !token.stop) clause.push(isSetAside ? { ...token, isSetAside } : token);
-    else if (!isHeading(clause) || (!isLineEnd && !previous.colon) || next?.label || next?.part) clauses.push([]);
+    const goesOn = !next?.hasCapital || (previous?.before && !clause.slice(-4).some(({ number }) => number));
+    if (token.text === '.' && (previous?.abbreviation || isOrdinal) && goesOn) return;
+    if (!isLineEnd && !token.stop) clause.push(isSetAside ? setAside(token) : token);
+    else if (!isHeading(clause) || token.text === '.' || next?.label || next?.part) clauses.push([]);
   });
   return clauses.filter((clause) => clause.length > 0 && !isSignature(clause));
 }

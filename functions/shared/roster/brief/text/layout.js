@@ -1,4 +1,5 @@
-import { fieldNamedBy } from './clauses.js';
+import { fieldNamedBy, isLooseDash } from './clauses.js';
+import { skip } from './tokens.js';
 
 /** A shorter line was ended by its writer, and so was one that fills less of its paragraph's width. */
 const NARROWEST_WRAP = 40;
@@ -38,6 +39,16 @@ function unmark(line) {
   });
 }
 
+/** Takes out quotation marks, which are no inches, and titles in them: "The Girl with Green Eyes". */
+function untitle(line) {
+  const start = line.findIndex(({ text, isJoined }, place) => text === '"' && !(isJoined && isNumber(line[place - 1])));
+  const end = line.findIndex(({ text }, place) => text === '"' && place > start);
+  if (start < 0 || end < 0 || !line[start + 1].isJoined) return line;
+  const quoted = line.slice(start + 1, end);
+  const isTitle = quoted.length > 1 && quoted.every(({ hasCapital, filler }) => hasCapital || filler);
+  return [...line.slice(0, start), ...(isTitle ? [] : quoted), ...untitle(line.slice(end + 1))];
+}
+
 const cellsOf = (line) => splitAt(line, ({ cellEnd }) => cellEnd).filter((cell) => cell.length > 0);
 
 /** Words that stand elsewhere in a table, as if they were written just before `cell`. */
@@ -46,13 +57,33 @@ const putBefore = (cell, words) => [
   ...cell,
 ];
 
+const labelEach = (cells, names) =>
+  cells.flatMap((cell, place) => [...putBefore(cell, [...names[place], { colon: true }]), LINE_END]);
+
+/** "Bust/waist/hips: 84-88 / 60-64 / 88-92" gives each name its own value, and "Hair/eyes: brown" the same one. */
+function unzip(line) {
+  const isLink = (token) => token.link && !isLooseDash(token);
+  const start = line.findIndex(
+    (token, at) => isName(token) && isLink(line[at + 1] ?? {}) && isName(line[at + 2] ?? {}),
+  );
+  const end = skip(line, start, 1, (token) => isName(token) || isLink(token) || token.particle);
+  const opensItem = start === 0 || line[start - 1]?.stop || line[start - 1]?.isComma;
+  if (!opensItem || !(line[end]?.colon || isNumber(line[end]))) return line;
+  const names = splitAt(line.slice(start, end), isLink);
+  const last = skip(line, end + 1, 1, ({ stop, isComma }) => !stop && !isComma);
+  const values = line.slice(end, last).filter(({ colon }) => !colon);
+  const parted = [({ link, isJoined }) => link === 'slash' && !isJoined, ({ link }) => link === 'slash']
+    .map((isCut) => splitAt(values, isCut))
+    .find((cells) => cells.length === names.length && cells.every((cell) => cell.length > 0));
+  const cells = parted ?? (values.length > 0 && !values.some(isNumber) && names.map(() => values));
+  return [...line.slice(0, start), ...(cells ? labelEach(cells, names) : values), ...line.slice(last)];
+}
+
 /** A table's row as labelled lines. Several values beside one name are a range under "Min | Max", else different people's. */
 function readRow(line, headings = []) {
   const cells = cellsOf(line);
-  if (headings.filter((heading) => heading.some(isName)).length > 1 && cells.length === headings.length) {
-    const labelled = (cell, place) => [...putBefore(cell, [...headings[place], { colon: true }]), LINE_END];
-    return line.some(isNumber) ? cells.flatMap(labelled) : [];
-  }
+  if (headings.filter((heading) => heading.some(isName)).length > 1 && cells.length === headings.length)
+    return line.some(isNumber) ? labelEach(cells, headings) : [];
   const [name = [], ...values] = cells;
   const isRow = name.some(isName) && !name.some((token) => isNumber(token) || token.color || token.hair);
   if (!isRow || values.length === 0 || values.flat().some(({ label, part }) => label || part)) return line;
@@ -72,7 +103,8 @@ function wraps(line, next, width) {
   const lastPhrase = splitAt(line, ({ isComma }) => isComma).at(-1);
   const isBoundAlone = last.before && !lastPhrase.slice(-5).some(isNumber) && (isNumber(first) || first.label);
   const trails = first.notAfter || (first.after && !first.before && !first.numeral);
-  if (last.not || isLinked || isBoundAlone || (trails && !next.some(({ colon }) => colon))) return true;
+  if ((last.not && last.isWord) || isLinked || isBoundAlone || (trails && !next.some(({ colon }) => colon)))
+    return true;
   const opensItem = next.slice(0, 3).some(({ colon }) => colon) || (first.label && !isNumber(last));
   return !opensItem && widthOf(line) >= Math.max(NARROWEST_WRAP, width * FULL_LINE);
 }
@@ -81,12 +113,12 @@ function wraps(line, next, width) {
 export function undoLayout(tokens) {
   const lines = unquote(splitAt(tokens, ({ text }) => text === '\n'));
   return splitAt(lines, (line) => line.length === 0).flatMap((marked) => {
-    const paragraph = marked.map(unmark);
+    const paragraph = marked.map(unmark).map(untitle);
     const width = Math.max(...paragraph.map(widthOf));
     const headings = paragraph.map(cellsOf).find((cells) => cells.length > 2 && !cells.flat().some(isNumber));
     const joined = paragraph.flatMap((line, place) => {
       if (line.some(({ cellEnd }) => cellEnd)) return [...readRow(line, headings), LINE_END];
-      return wraps(line, paragraph[place + 1] ?? [], width) ? line : [...line, LINE_END];
+      return wraps(line, paragraph[place + 1] ?? [], width) ? line : [...unzip(line), LINE_END];
     });
     return [...joined, LINE_END];
   });

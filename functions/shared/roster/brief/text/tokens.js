@@ -27,10 +27,10 @@ const SYMBOL = anyOf(
   /\+\/?-(?= ?\d(?!\d))|''|’’|\/\/|\.{2,}(?: ?:)?|[☐☑☒❌✖⛔]|🚫/,
   /[\t\n!-)+-/:-?[\]`|~£±´·¼-¾\u2010-\u2026′″€₺→↑↓−≈≤≥]/,
 );
-const BULLET = anyOf(/[\u25a0-\u27bf\ud83c-\ud83e]/);
+const BULLET = anyOf(/[\u25a0-\u27bf\ud83c-\ud83e]|^\*(?= )/);
 const PIECE = new RegExp(
   `(?:(${OPAQUE})|(${DATE})|${FRACTION}|(${THOUSANDS})|(${NUMBER})|(${WORD}))(?:['’\`´](${WORD}))?|${SYMBOL}|(${BULLET})`,
-  'gi',
+  'gim',
 );
 
 function textOf(raw, bullet) {
@@ -64,7 +64,8 @@ function splitPieces(text) {
 /** One token for a run of them, at the same place in the text. */
 export function joinTokens(run, meanings) {
   const { ending, end, isAblative, isSetAside } = run.at(-1);
-  return { start: run[0].start, isJoined: run[0].isJoined, ending, end, isAblative, isSetAside, ...meanings };
+  const start = Math.min(...run.map((token) => token.start));
+  return { start, isJoined: run[0].isJoined, ending, end, isAblative, isSetAside, ...meanings };
 }
 
 /** Replaces each run that `read(tokens, start)` knows. It gives the run's `length` and what the new token means. */

@@ -20,7 +20,14 @@ function readFeet(tokens, start) {
   const feet = tokens[start].number;
   take(isTightDash);
   const mark = take(({ unit, isWord }) => unit === 'ft' || (unit === 'in' && !isWord && tokens[place + 1]?.isJoined));
-  if (!mark || !Number.isInteger(feet) || feet < 3 || feet > 7) return null;
+  if (
+    !mark ||
+    (mark.label && tokens[start - 1]?.label === 'anySize') ||
+    !Number.isInteger(feet) ||
+    feet < 3 ||
+    feet > 7
+  )
+    return null;
   const wholeFeet = mark.unit === 'ft' && { length: place - start, amount: { numbers: [feet * 12], unit: 'ft' } };
 
   const gap = take((token) => token.isComma || token.link === 'and' || isTightDash(token));
@@ -130,7 +137,7 @@ function readLinked(tokens, start) {
       tokens,
       link?.amount ? last + 1 : last + 2,
       1,
-      ({ country }) => country && link.link === 'range',
+      ({ country, particle }) => (country && link.link === 'range') || (particle && link.link),
     );
     const next = tokens[place]?.amount;
     if (!next || next.isGirths || Boolean(next.labels) !== Boolean(amount.labels)) break;
@@ -166,7 +173,7 @@ function readTolerance(tokens, start) {
 function addCountries(tokens) {
   const taken = new Set();
   const isSizeLabel = (token) => /ize$/.test(token?.label);
-  const isBetween = (token) => !token.country && (token.filler || token.colon || token.bracket);
+  const isBetween = (token) => !token.country && (token.particle || token.preposition || token.colon || token.bracket);
   const withCountries = tokens.map((token, place) => {
     if (!token.amount || ['cm', 'ft', 'years'].includes(token.amount.unit) || token.amount.numbers[0] > 70)
       return token;

@@ -30,10 +30,11 @@ function girthAt(clause, place) {
 /** A capital that opens a description or follows its age: "F, 35-45", "25-35 K". */
 function genderAt(clause, place) {
   const { genderInitial, hasCapital, text } = clause[place];
-  if (!genderInitial || !hasCapital) return null;
-  // Alone in a cell, an "M" may be a size, but an "F" is nothing else.
-  if (clause.length === 1) return text === 'f' && genderInitial;
+  if (!genderInitial) return null;
   const [before, after] = [-1, 1].map((step) => placeBeside(clause, place, step));
+  if (clause[before]?.genderLabel) return genderInitial;
+  // An "M" may be a size or a metre, but an "F" is nothing else.
+  if (clause.length === 1 || (!hasCapital && text !== 'f')) return text === 'f' && genderInitial;
   const [previous, next] = [clause[place - 1], clause[place + 1]];
   const isSize = /ize$|garment/.test(clause[before]?.label) || [before, after].some((at) => clause[at]?.amount?.labels);
   const isWaist = text === 'w' && !(clause[after]?.amount?.numbers[0] < 50);

@@ -44,7 +44,7 @@ function canTrail({ label, gap, hasColon }) {
   const belongs = (token, place) =>
     token.link
       ? gap[place + 1]?.after || (token.link === 'dash' && !isLooseDash(token))
-      : token.after || token.between || token.text === 'in';
+      : token.after || token.than || token.between || token.text === 'in';
   return gap.every(belongs);
 }
 

@@ -1,4 +1,5 @@
 import { CM_PER_INCH } from '../../../measurements/units.js';
+import { fieldNamedBy } from '../text/clauses.js';
 import { joinTokens } from '../text/tokens.js';
 import { areAlike, joinAmounts } from './amounts.js';
 import { pairAmounts } from './labels.js';
@@ -31,7 +32,13 @@ function joinTwo(first, link, second, hasColumns) {
   }
   const isList = link?.isComma || link?.link === 'and' || link?.link === 'or' || (link?.link === 'slash' && hasColumns);
   const gap = isList ? 'list' : link?.link === 'dash' ? 'dash' : 'space';
-  if (link?.bracket || breaksStep(first, second) || (first.isRange && gap === 'dash')) return null;
+  if (
+    link?.bracket ||
+    (!link && second.country && !first.country) ||
+    breaksStep(first, second) ||
+    (first.isRange && gap === 'dash')
+  )
+    return null;
   return areAlike(first, second, MOST_APART[gap]) ? joinAmounts(first, second, !isList) : null;
 }
 
@@ -46,14 +53,15 @@ function joinInTurn(clause, style, { needsLink }) {
     const previous = joined.at(-1);
     const reach = previous?.isComma || previous?.link || previous?.bracket === 'open' ? 2 : 1;
     const [first, link] = joined.slice(-reach);
-    const isLabelled = pairs.has(place);
-    const canJoin = (link || !needsLink) && token.amount && first?.amount && !(isLabelled && first.isLabelled);
+    const named = fieldNamedBy(clause[pairs.get(place)]);
+    const canJoin =
+      (link || !needsLink) && token.amount && first?.amount && (!named || (first.named ?? named) === named);
     const amount = canJoin && joinTwo(first.amount, link, token.amount, hasColumns);
     if (amount) {
-      const meanings = { amount, isLabelled: isLabelled || first.isLabelled, isInBracket: link?.bracket };
+      const meanings = { amount, named: named ?? first.named, isInBracket: link?.bracket };
       joined.splice(-reach, reach, joinTokens([first, token], meanings));
     } else if (token.bracket === 'close' && previous?.isInBracket) previous.end = token.end;
-    else joined.push({ ...token, isLabelled });
+    else joined.push({ ...token, named });
   });
   return joined;
 }

@@ -7,24 +7,27 @@ function readSpelled(tokens, start) {
   const number = Number(token.numeral);
   if (!number) return null;
   const place = next?.link === 'dash' && next.isJoined ? start + 2 : start + 1;
-  const ones = tokens[place];
+  const [ones, beyond] = tokens.slice(place, place + 2);
   // In "bir yetmiş bir yetmiş beş", the second "bir" starts another height.
-  const startsHeight = Number(ones?.numeral) === 1 && tokens[place + 1]?.numeral >= 50;
+  const startsHeight = Number(ones?.numeral) === 1 && beyond?.numeral >= 50;
   if (number % 10 === 0 && ones?.numeral < 10 && !startsHeight) {
     // "Otuz altı" is 36, and also "under thirty".
-    const isClear = !ones.after || fieldNamedBy(tokens[place + 1]);
+    const goesOn = fieldNamedBy(beyond) || beyond?.link || beyond?.between || beyond?.after || beyond?.numeral;
+    const isClear = !ones.after || goesOn || /ize$/.test(previous?.label);
     return { length: place - start + 1, ...(isClear ? { number: number + Number(ones.numeral) } : { isOpaque: true }) };
   }
-  return (number > 12 || next?.unit === 'ft' || previous?.unit === 'ft') && { length: 1, number };
+  const hasUnit = next?.unit === 'ft' || previous?.unit === 'ft' || previous?.country;
+  return (number > 12 || hasUnit) && { length: 1, number };
 }
 
-/** A height as it is spoken: "bir yetmiş beş boyunda", "1 70 üstü". */
+/** A height as it is spoken: "bir yetmiş beş boyunda", "yüz seksen", "one seventy", "1 70 üstü". */
 function readSpokenHeight(tokens, start) {
   const [previous, metre, rest, next] = [-1, 0, 1, 2].map((step) => tokens[start + step]);
-  if (Number(metre.number ?? metre.numeral) !== 1 || !(rest?.number >= 50 && rest.number < 100)) return null;
+  const isMetre = metre.hundred || Number(metre.number ?? metre.numeral) === 1;
+  if (!isMetre || !(rest?.number >= 50 && rest.number < 100)) return null;
   const isLabelled = [previous, next].some((token) => fieldNamedBy(token) === 'heightCm');
   const isBounded = !previous?.role && !previous?.person && next?.after && next.isWord;
-  const isSpoken = metre.numeral && !rest.text && !fieldNamedBy(next) && !next?.unit;
+  const isSpoken = metre.isWord && !rest.text && !next?.unit && !next?.labelAfter && next?.label !== 'age';
   return (isLabelled || isBounded || isSpoken) && { length: 2, number: 100 + rest.number };
 }
 

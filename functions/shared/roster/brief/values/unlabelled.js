@@ -1,4 +1,5 @@
-import { isSomeone, phraseAround, phraseFrom } from '../text/clauses.js';
+import { isSomeone, isValue, phraseAround, phraseFrom } from '../text/clauses.js';
+import { canBeOf } from './colors.js';
 import { BRIEF_SCALES, isMeasure } from './scales.js';
 
 const describesSomeone = (token) =>
@@ -8,7 +9,7 @@ const describesSomeone = (token) =>
 function claims(token, amount, side) {
   if (!token || describesSomeone(token)) return false;
   const field = token.label ?? token[side];
-  if (field) return !isMeasure(field) && BRIEF_SCALES[field].takes(amount);
+  if (field) return isMeasure(field) ? token.thing : BRIEF_SCALES[field].takes(amount);
   return Boolean(token.isUnknown || token.job || token.travel || token.month);
 }
 
@@ -33,6 +34,8 @@ function lookAround(clause, place, { isAboutSomeone, hasChild }) {
     isFree: isFreeBefore && isFreeAfter && !previous?.preposition && (!previous?.not || previous.everyone),
     isDescription: isOfSomeone || previous?.asks || next?.asksAfter || !clause.some((token) => claims(token, amount)),
     subject: isSomeone(lastWord) && lastWord,
+    isAsked: previous?.asks,
+    followsSize: /ize$/.test(opening.findLast(isValue)?.field),
     isHeadCount: isSomeone(next) && !next.pronoun,
     isDuration: previous?.purpose || previous?.tells || next?.preposition || next?.text === 'of',
     isWorn: [...before.slice(0, 4), next].some((token) => token?.wears),
@@ -47,7 +50,8 @@ function looksLikeHeight({ numbers, unit, isUnitGuessed }, bound, around) {
   if (unit === 'cm' && min < 145) return hasChild && !isUnitGuessed && isFree;
   if ((unit && unit !== 'cm') || min < (unit ? 145 : 150) || min > 205 || max - min > 30) return false;
   if (isFree) return isDescription || (isAboutSomeone && isLimit);
-  return (isOfSomeone || isAboutSomeone) && isLimit && (unit ? isFreeBefore || isFreeAfter : bound && isFreeAfter);
+  if (around.subject && isLimit && min >= 160 && max - min < 10) return true;
+  return isAboutSomeone && isLimit && (unit ? isFreeBefore || isFreeAfter : bound && isFreeAfter);
 }
 
 function looksLikeAge({ numbers, unit, isRange }, bound, around) {
@@ -63,7 +67,8 @@ function looksLikeAge({ numbers, unit, isRange }, bound, around) {
   if (unit || min < 2 || max > 90) return false;
   if (isLimit && (min === 18 || min === 21) && bound !== 'most') return isFree;
   if (!isTrait || isHeadCount) return false;
-  if (isLimit) return isOfSomeone && min >= 16 && (min <= 30 || min % 5 === 0);
+  if (isLimit)
+    return (isOfSomeone || around.isAsked) && min >= 16 && (min <= 30 || (min % 5 === 0 && !around.followsSize));
   // Girls "8-10" may be a British size.
   if (min < 16) return isRange && subject.child && (subject.gender !== 'female' || (min % 2) + (max % 2) > 0);
   // A narrower range could be a clothing size, a shoe or a weight.
@@ -105,11 +110,18 @@ function chooseSize(clause, place, { topics, namesShoeSize }) {
   const isNamed = (field) => fits(field) && phraseAround(clause, place).some(({ label }) => label === field);
   if (isNamed('suitSize') && amount.numbers[0] >= 46) return 'suitSize';
   const couldBeShoe = !namesShoeSize && fits('shoeSize') && (topics.length > 0 || isNamed('shoeSize'));
-  if (!couldBeShoe) return fits('size') ? 'size' : undefined;
-  return topics.includes('feet') || !fits('size') ? 'shoeSize' : undefined;
+  if (!fits('size')) return couldBeShoe || (amount.country === 'EU' && fits('shoeSize')) ? 'shoeSize' : undefined;
+  if (!couldBeShoe) return 'size';
+  return topics.includes('feet') ? 'shoeSize' : undefined;
 }
 
-/** Gives a `field` to each amount that has no label but can only be one thing: "women 175-180", "18+", "UK 8-10". */
+/** "Hair: any, except red". */
+function findDistantPart(clause, place) {
+  const { part } = clause.slice(0, place).findLast((token) => token.part || token.isUnknown || isValue(token)) ?? {};
+  return part && canBeOf(part, clause[place]) && !clause[place + 1]?.isUnknown ? part : undefined;
+}
+
+/** Gives a `field` to each value that has no label but can only be one thing: "women 175-180", "18+", "UK 8-10". */
 export function nameUnlabelled(clauses, style) {
   const tokens = clauses.flat();
   const brief = {
@@ -120,6 +132,7 @@ export function nameUnlabelled(clauses, style) {
   };
   return clauses.map((clause) =>
     clause.map((token, place) => {
+      if (token.choices) return { ...token, field: token.field ?? findDistantPart(clause, place) };
       if (!token.amount) return token;
       const field = token.field ?? guessField(clause, place, brief);
       return { ...token, field: field === 'anySize' ? chooseSize(clause, place, brief) : field };

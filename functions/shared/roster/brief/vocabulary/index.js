@@ -6,7 +6,7 @@ import { TURKISH } from './turkish.js';
 /*
  * A table gives each kind of word its spellings: `person: 'model, models'` sets `token.person`, and
  * `unit: { cm: 'cm, cms' }` sets `token.unit` to 'cm'. A word can be of several kinds, and the longest phrase wins.
- * `beden+` also takes Turkish noun endings, `yüzebil*` any ending, and `*masın` any beginning.
+ * `beden+` also takes Turkish noun endings, `yüzebil*` any ending, `*masın` any beginning, and `height~` a slip.
  *
  * What a value is
  *   label, labelBefore, labelAfter   what a number beside it measures; weight, garment, other… keep it from the filters
@@ -60,7 +60,7 @@ const SYMBOLS = {
 export const FILLER_KINDS = ['filler', 'particle', 'preposition', 'predicate', 'asks', 'asksAfter', 'wears'];
 
 const NOUN_ENDINGS =
-  /^(?:l[ae]r|l[iu]k?|n?[dt][ae]n?|[nsy]?[iu]n?|[ny]?[ae]|[iu]?[mn][iu]z|y?l[ae]|[dt][iu]r|ki){0,4}$/;
+  /^(?:l[ae]r|l[iu]k?|n?[dt][ae]n?|[nsy]?[iu]n?|[ny]?[ae]|[iu]?[mn][iu]z|y?l[ae]|[dt][iu]r|ki|s[ae]n){0,4}$/;
 
 function fits(spelling, word) {
   if (spelling === word || spelling.length === 1) return spelling === word;
@@ -69,15 +69,28 @@ function fits(spelling, word) {
   return word.startsWith(stem) && (mark === '*' || (mark === '+' && NOUN_ENDINGS.test(word.slice(stem.length))));
 }
 
+/** `height~` is also "hieght" and "hight": two letters swapped, or a vowel left out. */
+function withSlips(spelling) {
+  if (!/.~$/.test(spelling)) return spelling;
+  const word = foldName(spelling.slice(0, -1));
+  return [...word].flatMap((letter, at) => {
+    const swapped = word.slice(0, at) + word.slice(at + 1, at + 2) + letter + word.slice(at + 2);
+    return at === 0 ? [] : /[aeiou]/.test(letter) ? [swapped, word.slice(0, at) + word.slice(at + 1)] : swapped;
+  });
+}
+
 function entriesOf(table, language) {
   return Object.entries(table).flatMap(([kind, words]) =>
     (typeof words === 'string' ? [[true, words]] : Object.entries(words)).flatMap(([meaning, spellings]) =>
-      spellings.split(/,\s+/).map((spelling) => ({
-        kind,
-        meaning,
-        language,
-        words: foldName(spelling).split(' '),
-      })),
+      spellings
+        .split(/,\s+/)
+        .flatMap(withSlips)
+        .map((spelling) => ({
+          kind,
+          meaning,
+          language,
+          words: foldName(spelling).split(' '),
+        })),
     ),
   );
 }

@@ -30,7 +30,7 @@ describe('money is never lost or counted twice', () => {
   beforeEach(async () => {
     await resetAgency();
     [staff, member] = await addMembers([{ role: 'staff' }, {}]);
-    await addDebt(staff, member, '2027-03-15');
+    await addDebt(staff, member, '2097-03-15');
   });
   afterEach(() => setGatewayOutage(false));
 

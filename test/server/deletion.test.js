@@ -8,11 +8,11 @@ import { DAY_MS } from '../../functions/shared/days.js';
 import { wordNotice } from '../../functions/shared/notices/index.js';
 import { db, readAll, readRecord } from '../support/database.js';
 import { askForDeletion } from '../support/deletion.js';
-import { findTraces, readEverything } from '../support/everything.js';
+import { findTraces, readOnceQuiet } from '../support/everything.js';
 import { mailTo } from '../support/mailbox.js';
 import { addDebt } from '../support/payments.js';
 import { actAs, addPerson, addStaff } from '../support/people.js';
-import { eventually, resetAgency } from '../support/stack.js';
+import { resetAgency } from '../support/stack.js';
 
 let member, staff;
 
@@ -106,7 +106,7 @@ describe('deletion requests', () => {
     await assert.rejects(complete(id), /last active staff/);
     await db.doc(`members/${colleague.id}`).update({ status: 'active' });
     await complete(id, colleague);
-    assert.deepEqual(findTraces(await readEverything(), staff), []);
+    assert.deepEqual(findTraces(await readOnceQuiet(), staff), []);
   });
 
   test('staff erase a former member unasked, but not one who is active, and no mail claims that they asked', async () => {
@@ -117,7 +117,7 @@ describe('deletion requests', () => {
     await actAs(staff, 'deactivateAccount', { memberId: member.id });
     await Promise.all([erase(), erase()]);
     await erase();
-    await eventually(async () => assert.deepEqual(findTraces(await readEverything(), member), []));
+    assert.deepEqual(findTraces(await readOnceQuiet(), member), []);
     assert.deepEqual(
       (await readAll('deletionRequests')).map(({ status }) => status),
       ['done'],

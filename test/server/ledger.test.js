@@ -45,7 +45,7 @@ describe('the ledger', () => {
   beforeEach(async () => {
     await resetAgency();
     [staff, member] = await addMembers([{ role: 'staff' }, {}]);
-    chargeId = await addDebt(staff, member, '2027-03-15');
+    chargeId = await addDebt(staff, member, '2097-03-15');
   });
 
   test('credits cover installments oldest first, and only a whole one is paid', async () => {
@@ -63,8 +63,8 @@ describe('the ledger', () => {
 
   test("an installment is overdue, by its remainder, from the agency's midnight", async () => {
     await transfer('200');
-    assert.equal((await readDues(member, Date.parse('2027-03-15T23:59:59+03:00'))).overdue, 0);
-    assert.equal((await readDues(member, Date.parse('2027-03-16T00:00:00+03:00'))).overdue, 30000);
+    assert.equal((await readDues(member, Date.parse('2097-03-15T23:59:59+03:00'))).overdue, 0);
+    assert.equal((await readDues(member, Date.parse('2097-03-16T00:00:00+03:00'))).overdue, 30000);
   });
 
   test('a retried save makes one entry', async () => {
@@ -89,15 +89,15 @@ describe('the ledger', () => {
   test('a reversed charge leaves nothing overdue, and a later charge does not bring its plan back', async () => {
     await onBooks('reverseEntry', { id: chargeId });
     await onBooks('recordCharge', { amount: '300', description: 'Setcard printing' });
-    const { owed, overdue } = await readDues(member, Date.parse('2028-01-01'));
+    const { owed, overdue } = await readDues(member, Date.parse('2098-01-01'));
     assert.deepEqual({ owed, overdue }, { owed: 30000, overdue: 0 });
-    await remindOfInstallments(new Date('2027-03-13'));
+    await remindOfInstallments(new Date('2097-03-13'));
     assert.deepEqual(await noticesLike(/^An installment/), []);
   });
 
   test('a deposit or a charge that is reversed and entered again leaves the plan as it was', async () => {
     const deposit = await transfer('600');
-    await onBooks('setInstallmentPlan', { total: '900', count: '3', firstDueDate: '2027-03-15' });
+    await onBooks('setInstallmentPlan', { total: '900', count: '3', firstDueDate: '2097-03-15' });
     await transfer('400');
     await onBooks('reverseEntry', deposit);
     await transfer('600');
@@ -109,7 +109,7 @@ describe('the ledger', () => {
 
   test('an entry corrects the reversed one that it names, once, and any other pays installments', async () => {
     const { id } = await transfer('600');
-    await onBooks('setInstallmentPlan', { total: '900', count: '3', firstDueDate: '2027-03-15' });
+    await onBooks('setInstallmentPlan', { total: '900', count: '3', firstDueDate: '2097-03-15' });
     await assert.rejects(transfer('650', { replaces: id }), /no longer be corrected/);
     await onBooks('reverseEntry', { id });
     await transfer('300');
@@ -144,7 +144,7 @@ describe('the ledger', () => {
   });
 
   test('a plan cannot ask for more than the balance, and ending it leaves the balance', async () => {
-    const terms = { total: '1500,01', count: '2', firstDueDate: '2027-05-01' };
+    const terms = { total: '1500,01', count: '2', firstDueDate: '2097-05-01' };
     await assert.rejects(onBooks('setInstallmentPlan', terms), /more than the balance of ₺1,500.00/);
     await onBooks('endInstallmentPlan');
     assert.deepEqual(await remainders(), []);
@@ -156,23 +156,23 @@ describe('the ledger', () => {
       for (const time of times) await remindOfInstallments(new Date(`${time}:00+03:00`));
       return (await noticesLike(/^An installment/)).map(({ body }) => body);
     }
-    assert.deepEqual(await remindersBy('2027-03-12T08:59'), []);
-    const soon = '₺500.00 is due on 15 March 2027.';
-    assert.deepEqual(await remindersBy('2027-03-12T09:00'), [soon]);
+    assert.deepEqual(await remindersBy('2097-03-12T08:59'), []);
+    const soon = '₺500.00 is due on 15 March 2097.';
+    assert.deepEqual(await remindersBy('2097-03-12T09:00'), [soon]);
     await transfer('100');
-    assert.deepEqual(await remindersBy('2027-03-12T09:05', '2027-03-16T03:00'), [soon]);
-    const late = '₺400.00 was due on 15 March 2027.';
-    assert.deepEqual(await remindersBy('2027-03-16T09:00'), [soon, late]);
+    assert.deepEqual(await remindersBy('2097-03-12T09:05', '2097-03-16T03:00'), [soon]);
+    const late = '₺400.00 was due on 15 March 2097.';
+    assert.deepEqual(await remindersBy('2097-03-16T09:00'), [soon, late]);
     await transfer('900');
-    assert.deepEqual(await remindersBy('2027-04-12T09:00', '2027-04-16T09:00'), [soon, late]);
-    assert.deepEqual(await remindersBy('2027-05-13T09:00'), [soon, late, '₺500.00 is due on 15 May 2027.']);
+    assert.deepEqual(await remindersBy('2097-04-12T09:00', '2097-04-16T09:00'), [soon, late]);
+    assert.deepEqual(await remindersBy('2097-05-13T09:00'), [soon, late, '₺500.00 is due on 15 May 2097.']);
   });
 
   test('a reminder that is still queued is not mailed once its installment is paid', async () => {
     const queued = async () => (await readAll('outbox')).filter(({ id }) => id.includes('installment')).length;
     await eventually(async () => assert.deepEqual(await readAll('outbox'), []));
     await withoutTriggers(async () => {
-      await remindOfInstallments(new Date('2027-03-17'));
+      await remindOfInstallments(new Date('2097-03-17'));
       await transfer('499');
       assert.equal(await queued(), 1);
       await transfer('1');
@@ -184,7 +184,7 @@ describe('the ledger', () => {
     await db.doc(`members/${member.id}`).update({ erasing: true });
     await assert.rejects(transfer('100'), /being erased/);
     await assert.rejects(onBooks('reverseEntry', { id: chargeId }), /being erased/);
-    await remindOfInstallments(new Date('2027-03-13'));
+    await remindOfInstallments(new Date('2097-03-13'));
     assert.deepEqual(await noticesLike(/^An installment/), []);
   });
 

@@ -11,7 +11,7 @@ import { readTokens } from './text/tokens.js';
 import { gatherAmounts } from './values/amounts.js';
 import { gatherColors } from './values/colors.js';
 import { gatherDays } from './values/dates.js';
-import { gatherInitials } from './values/initials.js';
+import { gatherInitials, labelGirthInitials } from './values/initials.js';
 import { gatherLabels } from './values/labels.js';
 import { gatherMeasures } from './values/measures.js';
 import { gatherNeighbours } from './values/neighbours.js';
@@ -52,9 +52,10 @@ function couldBeName(text, tokens, marks) {
  * booker sees a missing filter, but would trust a wrong one.
  */
 export function readBrief(text, { cities, today }) {
-  const { tokens, isTurkish } = readTokens(text.slice(0, LIMITS.noteLength), cities);
-  if (tokens.filter(({ number }) => number !== undefined).length > MOST_NUMBERS) return NO_BRIEF;
-  if (tokens.some(({ applicant }) => applicant)) return NO_BRIEF;
+  const { tokens: written, isTurkish } = readTokens(text.slice(0, LIMITS.noteLength), cities);
+  if (written.filter(({ number }) => number !== undefined).length > MOST_NUMBERS) return NO_BRIEF;
+  if (written.some(({ applicant }) => applicant)) return NO_BRIEF;
+  const tokens = labelGirthInitials(undoLayout(written));
   const style = {
     today,
     isTurkish,
@@ -64,7 +65,7 @@ export function readBrief(text, { cities, today }) {
     paysTravel: tokens.some(({ travel }) => travel),
     seeksReplacement: tokens.some(({ replacement }) => replacement),
   };
-  const gathered = splitClauses(undoLayout(tokens)).map((clause) =>
+  const gathered = splitClauses(tokens).map((clause) =>
     GATHERERS.reduce((partly, gatherMore) => gatherMore(partly, style), clause),
   );
   if (gathered.flat().filter((token) => isValue(token) || token.gender).length > MOST_NUMBERS) return NO_BRIEF;
@@ -79,5 +80,5 @@ export function readBrief(text, { cities, today }) {
     clauses,
   );
   const brief = { ...settleDemands(shared), roles: roles.map((own) => settleDemands([...shared, ...own])) };
-  return roles.length === 0 && couldBeName(text, tokens, brief.marks) ? NO_BRIEF : brief;
+  return roles.length === 0 && couldBeName(text, written, brief.marks) ? NO_BRIEF : brief;
 }

@@ -1,5 +1,6 @@
 import { ROSTER_FILTERS } from '../../filters.js';
 import { isSomeone, isValue, phraseFrom } from '../text/clauses.js';
+import { skip } from '../text/tokens.js';
 import { footingOf } from './narration.js';
 import { stanceOn } from './stance.js';
 
@@ -8,32 +9,68 @@ const SIGNS = ['gender', 'genderRole', 'pronoun', 'genderHint'];
 /** The girl who dropped out says as little of the next one as the clothes do. */
 const REPLACED = SIGNS.indexOf('genderHint');
 
-/** "Male photographer", "kadın parfümü için" and "Kızlar günaydın" describe nobody who is wanted. */
+/** The Turkish ending that makes one thing of two nouns: "erkek kesimi". */
+const COMPOUND_ENDING = /[^lc][iu]$/;
+
+/** "Male photographer", "the groom's sister", "kadın parfümü için" and "Guys, we need" describe nobody who is wanted. */
 function isOfSomethingElse(clause, place) {
+  const [previous, { pronoun, genderHint, ending }] = [clause[place - 1], clause[place]];
   const after = phraseFrom(clause, place, 1);
   const [next] = after;
-  if (next?.bystander || next?.thing || next?.owner || (place === 0 && next?.greeting)) return true;
-  if (clause[place - 1]?.greeting && !next && !isValue(clause[place + 2])) return true;
+  if (genderHint) return false;
+  if (next?.bystander || next?.thing || next?.owner) return true;
+  // "He wants someone", "she knows the brief".
+  if (pronoun) return (next?.asks && after.slice(1, 3).some(isSomeone)) || (next?.isUnknown && !after.some(isValue));
+  const following = clause[skip(clause, place + 1, 1, ({ isComma }) => isComma)];
+  const isAddressed = previous
+    ? previous.greeting && !next && !isValue(following)
+    : following?.greeting || following?.speaker;
   const end = after.find((token) => !token.isUnknown && !token.bystander && !token.job);
-  return Boolean(next?.isUnknown && end?.purposeAfter && !isSomeone(clause[place - 1]) && !isValue(clause[place - 1]));
+  return (
+    ending === 's' ||
+    isAddressed ||
+    (next?.isUnknown && end?.purposeAfter && !isSomeone(previous) && !isValue(previous) && !previous?.asksAfter)
+  );
 }
 
-/** The genders that a clause names or hints at, each with the `doubt` of its sign: 0 for one that is named outright. */
+/** "Mum" is surer where she is asked for, and "woman" less sure in a sentence that describes nobody. */
+function doubtOf(clause, place, sign) {
+  const [token, next] = [clause[place], clause[place + 1]];
+  const footing = footingOf(clause, place);
+  if (next?.isUnknown && COMPOUND_ENDING.test(next.text)) return sign + 1;
+  if (footing === 'asked') return token.genderRole && next?.asksAfter ? 0 : sign;
+  const describes = (other) => other.field in ROSTER_FILTERS || other.adds || (other.gender && other !== token);
+  const isDescribed = next?.person || next?.addsAfter || clause.some(describes);
+  return (
+    sign + Number(!isDescribed && (footing === 'passing' || clause.filter(({ isUnknown }) => isUnknown).length > 2))
+  );
+}
+
+/** The genders that a clause names or hints at, each with its `doubt`: 0 for one that is named outright. */
 export function readGenders(clause, { seeksReplacement }) {
   return clause.flatMap((token, place) => {
     const sign = SIGNS.findIndex((kind) => token[kind]);
-    if (sign < 0 || (!token.pronoun && !token.genderHint && isOfSomethingElse(clause, place))) return [];
+    if (sign < 0 || isOfSomethingElse(clause, place)) return [];
     const { stance } = stanceOn(clause, place);
-    const isReplaced = stance === 'told' && seeksReplacement;
-    if ((token.pronoun ? ['told'] : ['told', 'refused', 'doubted', 'unclear']).includes(stance) && !isReplaced)
+    if (stance === 'told' ? !seeksReplacement : !token.pronoun && ['refused', 'doubted', 'unclear'].includes(stance))
       return [];
-    const { start, end } = token;
-    const choices = token[SIGNS[sign]].split(' ');
-    const isDescribed =
-      clause[place + 1]?.person || clause.some((other) => isValue(other) && other.field in ROSTER_FILTERS);
-    const isPassing = stance === 'wanted' && !isDescribed && footingOf(clause, place) === 'passing';
-    const isWish = stance === 'wished' || stance === 'waived';
-    return [{ name: 'gender', choices, doubt: isReplaced ? REPLACED : sign + Number(isPassing), isWish, start, end }];
+    // "Kız erkek" and "men or women" stand or fall together.
+    const partners = [-1, 1].map(
+      (step) => clause[skip(clause, place + step, step, ({ link }) => link && link !== 'dash')],
+    );
+    const said = [token[SIGNS[sign]], ...partners.map((other) => token.gender && other?.gender)];
+    const choices = said.filter(Boolean).join(' ').split(' ');
+    const doubt = stance === 'told' ? REPLACED : stance === 'wanted' ? doubtOf(clause, place, sign) : sign;
+    return [
+      {
+        name: 'gender',
+        choices,
+        doubt,
+        isWish: stance === 'wished' || stance === 'waived',
+        start: token.start,
+        end: token.end,
+      },
+    ];
   });
 }
 
@@ -43,10 +80,11 @@ export const gendersOf = (demands) =>
 /** Whether a sign of gender is a person, who can head a role. */
 export const isNoun = ({ doubt }) => doubt <= SIGNS.indexOf('genderRole');
 
-/** The surest of a brief's signs of gender. Unless it is named outright, the next surest must agree. */
+/** The surest of a brief's signs of gender. Unless it is named outright, the next surest must not all speak against it. */
 export function chooseGenders(signs) {
   const least = Math.min(...signs.map(({ doubt }) => doubt));
   const surest = signs.filter(({ doubt }) => doubt === least);
-  const doubters = signs.filter(({ doubt }) => doubt <= least + 1);
-  return least === 0 || gendersOf(doubters) === gendersOf(surest) ? surest : [];
+  const nextSurest = signs.filter(({ doubt }) => doubt === least + 1);
+  const isBacked = nextSurest.length === 0 || nextSurest.some((sign) => gendersOf([sign]) === gendersOf(surest));
+  return least === 0 || isBacked ? surest : [];
 }

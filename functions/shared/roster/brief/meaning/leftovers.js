@@ -17,7 +17,7 @@ function hasUnclearBound(clause, place) {
   if (!amount) return false;
   if (!isSingle(amount) && amount.unit !== 'decade') return words.some(({ limit, tolerance }) => limit || tolerance);
   if (bound === 'vague') return true;
-  return !bound && words.some(({ isUnknown, before }) => isUnknown || before);
+  return !bound && words.some(({ isUnknown, before }) => (isUnknown && !amount.country) || before);
 }
 
 /** "Honey or brown hair", "185 and such", "30 to maybe 45" and "175-" are each part of something longer. */
@@ -28,7 +28,8 @@ function hasLooseJoiner(clause, place) {
     const [joiner, other, beyond] = side.filter(({ particle }) => !particle);
     const isUnread = other?.isUnknown || other?.shade;
     if (value.choices) return isUnread && (joiner.link === 'or' || (joiner.link === 'slash' && joiner.isJoined));
-    if (joiner?.link === 'or' && other?.amount && !other.field) return true;
+    const beside = joiner?.link === 'or' ? other : isOneAgeOrHeight(value) && joiner;
+    if (beside?.amount && !beside.field && beside.amount.numbers[0] > 9) return true;
     if (step < 0 || !joiner?.link || !isExact(value)) return false;
     if (joiner.link === 'range') return Boolean(beyond?.amount);
     return joiner.isWord ? isUnread && (!beyond || endsPhrase(beyond) || beyond.filler) : joiner.isJoined && !other;
@@ -67,8 +68,9 @@ function hasLooseComparison(clause, place, { clauseBelow }) {
 
 /** "Don't send, as you did, anyone under 175" : a negation with nothing of its own to refuse. */
 function hasLooseNegation(clause, place, { stance }) {
-  const isBare = (token) => token.not || token.notAfter || token.filler || token.bystander;
-  const isLoose = (token, at) => (token.not || token.notAfter) && phraseAround(clause, at).every(isBare);
+  const denies = (token) => token.not || token.notAfter || token.indifferent;
+  const isBare = (token) => denies(token) || token.filler || token.bystander;
+  const isLoose = (token, at) => denies(token) && phraseAround(clause, at).every(isBare);
   return stance !== 'refused' && canBeTurned(clause[place]) && clause.some(isLoose);
 }
 
@@ -80,10 +82,19 @@ function hasLooseRemark(clause, place, { stance }) {
   const next = after.find((token) => token.asksAfter || token.preposition || !(token.filler || isSomeone(token)));
   if (isOneAgeOrHeight(value)) return after[0]?.predicate || next?.isUnknown || next?.our;
 
-  const goesOnDescribing = (token) => token.gender || token.person || isValue(token) || token.feature || token.looks;
-  if (before.some(({ asks }) => asks) || next?.asksAfter || after.slice(after.indexOf(next)).some(goesOnDescribing))
-    return false;
-  if (after[0]?.predicate) return Boolean(next);
+  const goesOnDescribing = (token) =>
+    token.gender || token.person || token.choices || isMeasure(token.field) || token.feature || token.looks;
+  // "Go easy on the blondes": an unknown verb has the value for its object.
+  const verb = before.findIndex(({ isUnknown }) => isUnknown);
+  const isGoverned =
+    verb > 0 &&
+    !before.some(({ pronoun }) => pronoun) &&
+    (before[verb - 1].preposition || before[verb - 1].link === 'range');
+  if (isGoverned && !isExact(value) && ![...before, ...after].some(goesOnDescribing)) return true;
+  if (before.some(({ asks }) => asks) || !next || next.asksAfter) return false;
+  if (after[0].predicate) return !goesOnDescribing(next);
+  const reach = isOftenRefused(value) && value.field !== 'age' ? 1 : 4;
+  if (after.slice(after.indexOf(next)).slice(0, reach).some(goesOnDescribing)) return false;
   if (isOftenRefused(value))
     return next?.isUnknown || next?.adds || before.find(({ filler, person }) => !filler && !person)?.isUnknown;
   const fewest = value.words.at(-1).isPlural ? 1 : 2;
@@ -99,10 +110,13 @@ function hasUnclearColor(clause, place, { stance }) {
 
 /** "36 beden iki elbise stüdyoda kalmış": a sentence that asks for nothing, and describes nobody, may be about anything. */
 function isUnanchored(clause, place, { stance, footing }) {
-  if (footing !== 'passing' || stance !== 'wanted') return false;
+  const isFrail = isOneAgeOrHeight(clause[place]) || isOftenRefused(clause[place]);
+  if (footing === 'asked' || stance !== 'wanted') return false;
   const isAnchor = (token, at) =>
     at !== place && (token.wears || isMeasure(token.field) || token.choices || (isSomeone(token) && !token.pronoun));
-  const strangers = phraseAround(clause, place).filter(({ isUnknown, speaker }) => isUnknown || speaker);
+  const strangers = (isFrail ? clause : phraseAround(clause, place)).filter(
+    ({ isUnknown, speaker }) => isUnknown || speaker,
+  );
   return strangers.length > 1 && !clause.some(isAnchor) && !clause[place].words.some(({ colon }) => colon);
 }
 

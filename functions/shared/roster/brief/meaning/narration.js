@@ -21,8 +21,8 @@ function opensStatement(clause, place) {
   const before = phraseFrom(clause, place, -1);
   if (our)
     return !before.some(({ asks, purpose }) => asks || purpose) && clause.slice(place + 1, place + 3).some(isSomeone);
-  const [{ isUnknown, bystander, thing, feature } = {}] = before;
-  return (isUnknown || bystander || thing || feature) && !before.some(({ asks, role }) => asks || role);
+  const [{ isUnknown, bystander, thing, feature, skill } = {}] = before;
+  return (isUnknown || bystander || thing || feature || skill) && !before.some(({ asks, role }) => asks || role);
 }
 
 const endsStatement = (token) =>
@@ -82,7 +82,11 @@ export function isTold(clause, place) {
   const verb = findVerbAfter(clause, place);
   if (verb?.tellsAfter || verb?.asksAfter || verb?.notAfter) return Boolean(verb.tellsAfter);
   const host = hostOf(clause, place);
-  const isOfHost = clause[host]?.isWord && hostOf(clause, host) < 0 && isTold(clause, host);
+  const isOfHost =
+    ((clause[host]?.bystander || clause[host]?.thing) &&
+      !(clause[place].gender && clause[place + 1]?.bracket) &&
+      !/ize$/.test(clause[place].field)) ||
+    (clause[host]?.isWord && hostOf(clause, host) < 0 && isTold(clause, host));
   return Boolean(isOfHost || hasOtherOwner(clause, place) || isInStatement(clause, place));
 }
 

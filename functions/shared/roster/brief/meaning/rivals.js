@@ -1,9 +1,12 @@
 import { isSomeone, isValue, phraseAround, phraseFrom } from '../text/clauses.js';
+import { skip } from '../text/tokens.js';
 import { canBeOf } from '../values/colors.js';
-import { BRIEF_SCALES, isExact, isMeasure, isSingle } from '../values/scales.js';
+import { BRIEF_SCALES, isExact, isMeasure, isOneAgeOrHeight, isSingle } from '../values/scales.js';
 
 /** How far from a single value its other end may lie, and how far from a range a number that extends it. */
 const REACH = { shoeSize: [2, 1], size: [6, 2], suitSize: [6, 2], other: [30, 5] };
+
+const SIDES = { least: 1, over: 1, most: -1, under: -1 };
 
 /** Whether `other` could be the other end of `value`, one more of its choices, or take its place. */
 export function couldChange(value, other) {
@@ -12,7 +15,8 @@ export function couldChange(value, other) {
   const [own, others] = [value.amount.numbers, other.amount.numbers];
   const gap = Math.max(Math.min(...own) - Math.max(...others), Math.min(...others) - Math.max(...own));
   const [wide, narrow] = REACH[value.field] ?? REACH.other;
-  if ((isSingle(value.amount) && isSingle(other.amount)) || other.isCorrection) return gap <= wide;
+  if ((isSingle(value.amount) && isSingle(other.amount)) || other.isCorrection)
+    return gap <= wide && gap <= Math.min(own[0], others[0]);
   return gap <= narrow && (gap > 0 || !isSingle(other.amount));
 }
 
@@ -21,8 +25,28 @@ function isClaimed(clause, place) {
   const { amount, bound, ending } = clause[place];
   const [previous, next] = [clause[place - 1], clause[place + 1]];
   if (!amount) return previous?.isUnknown || next?.isUnknown || next?.label || next?.labelAfter || next?.thing;
-  return !amount.unit && !bound && !ending && (previous?.role || next?.isUnknown || (isSomeone(next) && !next.pronoun));
+  return (
+    !amount.unit &&
+    !bound &&
+    !ending &&
+    (previous?.role || next?.isUnknown || next?.thing || (isSomeone(next) && !next.pronoun))
+  );
 }
+
+const closes = (limit, other) => (other.amount.numbers[0] - limit.amount.numbers[0]) * SIDES[limit.bound] > 0;
+
+/** The labelled value that a bare limit touches and closes: "en az 40 en çok 44 beden", "shoe 39, max 40". */
+const findOtherEnd = (clause, place) =>
+  [-1, 1]
+    .map((step) => clause[skip(clause, place + step, step, ({ isComma, link }) => isComma || link)])
+    .find(
+      (other) =>
+        other?.amount &&
+        !other.isGuessed &&
+        isSingle(other.amount) &&
+        couldChange(other, clause[place]) &&
+        closes(clause[place], other),
+    );
 
 /** Whether only a word such as "sorry" or "pardon", and what it takes back, come before a value. */
 const followsCorrection = (opening) =>
@@ -40,6 +64,7 @@ export function nameRivals(clauses) {
       if (!isValue(value)) return;
       const opening = [...above, ...clause.slice(0, place)];
       value.isCorrection = followsCorrection(opening);
+      if (value.isGuessed && value.bound) value.field = findOtherEnd(clause, place)?.field ?? value.field;
       if (value.field || isClaimed(clause, place)) return;
       const around = value.bound ? phraseFrom(clause, place, 1).slice(0, 1) : phraseAround(clause, place);
       value.isStray = clause[place - 1]?.preposition || around.some(({ isUnknown }) => isUnknown);
@@ -51,8 +76,6 @@ export function nameRivals(clauses) {
   });
   return named;
 }
-
-const SIDES = { least: 1, over: 1, most: -1, under: -1 };
 
 /** The side that a value leaves open: 1 for "175+" and "not under 175", -1 for "up to 175", 0 if it is no limit. */
 const openSideOf = ({ bound, stance }) => (SIDES[bound] ?? 0) * (stance === 'refused' ? -1 : 1);
@@ -67,6 +90,17 @@ function outweighs(other, value) {
   const isAside = value.footing === 'passing' && !value.isCorrection && !value.hasHead && value.stance !== 'refused';
   if (!isAside || other.footing === 'passing' || value.stance === 'allowed') return false;
   return (other.footing === 'asked' && other.start > value.start) || (isExact(value) && !couldChange(other, value));
+}
+
+/** Beside a range elsewhere, one age or height opens a description of somebody else: "partneri 1.70, kumral". */
+function describesAnother(value, all) {
+  const isStated = value.stance === 'wanted' && value.footing !== 'asked' && !value.isCorrection;
+  const isDemand = (other) =>
+    other.field === value.field &&
+    !isExact(other) &&
+    other.statement !== value.statement &&
+    (other.stance === 'told' || !value.hasHead);
+  return isOneAgeOrHeight(value) && isStated && value.start > value.statement.start && all.some(isDemand);
 }
 
 function castsDoubt(other, value) {
@@ -89,7 +123,10 @@ function castsDoubt(other, value) {
 export function dropRivalled(all) {
   const replaces = (other, value) =>
     compete(other, value) && other.stance === 'wanted' && (corrects(other, value) || outweighs(other, value));
-  const values = all.filter((value) => !all.some((other) => replaces(other, value)));
+  const asides = all.filter((value) => describesAnother(value, all)).map(({ statement }) => statement);
+  const values = all.filter(
+    (value) => !asides.includes(value.statement) && !all.some((other) => replaces(other, value)),
+  );
   const isInDoubt = (value) =>
     values.some((other) => other !== value && other.field === value.field && castsDoubt(other, value));
   const doubtful = values.filter((value) => ['wanted', 'refused'].includes(value.stance) && isInDoubt(value));

@@ -11,7 +11,7 @@ const CUES_AFTER = {
   notAfter: 'refused',
   doubtAfter: 'doubted',
 };
-const STRONGEST_FIRST = ['waived', 'refused', 'doubted', 'wished', 'allowed'];
+const STRONGEST_FIRST = ['unclear', 'waived', 'refused', 'doubted', 'wished', 'allowed'];
 
 const isItem = (token) => isValue(token) || token.feature || token.part || (token.label && !token.gender);
 const isTransparent = (token) =>
@@ -51,11 +51,20 @@ function findCue(clause, start, step) {
     const stance = cueAt(clause, place, step);
     if (stance) {
       if ((isListed && stance !== 'refused') || (!isBeside && isSturdy(own) && !token.wish)) return null;
+      // "Yeşil gözlü olmayanları yollamayın".
+      const further = phraseFrom(clause, place, step).find((other) => !isTransparent(other));
+      if (step > 0 ? further?.notAfter || further?.doubtAfter : further?.not) return { stance: 'unclear' };
       // Whatever speaks against "under 170" turns it down.
       const isRefusal = stance === 'refused' || (stance === 'doubted' && isOftenRefused(own) && own.field !== 'age');
       return { stance: isRefusal ? (isBeside ? 'refused' : 'doubted') : stance, cue: token };
     }
-    if (step > 0 && (token.asksAfter || (token.link === 'and' && beyond?.not))) return null;
+    if (
+      step > 0 &&
+      ((token.asksAfter && !beyond?.notAfter && !beyond?.indifferent) ||
+        (token.link === 'and' && beyond?.not) ||
+        (token.looks && beyond?.notAfter))
+    )
+      return null;
     if (isItem(token)) {
       const isOneList = joiner === 'or' || (joiner === 'and' && isExact(own) && own.field === token.field);
       const isShared = (isOneList && !isSturdy(own)) || areOuterEnds(own, token);

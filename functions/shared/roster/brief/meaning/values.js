@@ -1,4 +1,4 @@
-import { isValue, phraseAround } from '../text/clauses.js';
+import { isValue } from '../text/clauses.js';
 import { skip } from '../text/tokens.js';
 import { BRIEF_SCALES, GIRTH_FILTERS, isMeasure, isSingle } from '../values/scales.js';
 import { hasLeftover } from './leftovers.js';
@@ -12,14 +12,10 @@ const COUNTED = ['wanted', 'allowed', 'wished', 'refused'];
 const isFilter = ({ field, choices }) =>
   choices ? field && field !== 'other' : isMeasure(field) || field === 'girths';
 
-/** "Sarışın da olur esmer de, saç rengi önemli değil". */
-const isPartWaived = (clause, field) =>
-  clause.some(({ part }, place) => part === field && phraseAround(clause, place).some((token) => token.indifferent));
-
 function judge(clause, place, clauseBelow) {
   const value = clause[place];
   const { stance, cue = value } = stanceOn(clause, place);
-  if (stance === 'wanted' && isPartWaived(clause, value.field)) return { ...value, stance: 'waived' };
+
   const footing = footingOf(clause, place);
   const isUnclear =
     COUNTED.includes(stance) && (value.isStray || hasLeftover(clause, place, { stance, footing, clauseBelow }));
@@ -55,6 +51,10 @@ function demandsOf(value, style) {
   return [{ name, valueFor, isWish, onlyWidens: stance === 'wished' || (isWish && isSingle(amount)), start, end }];
 }
 
+/** The labels that have no value and are said not to matter: "boy şartı yok", "forget the hair colour". */
+const findWaivers = (clause) =>
+  clause.filter(({ label, part }, place) => (label || part) && stanceOn(clause, place).stance === 'waived');
+
 /** The demands for an age, a length, a size or a colour. */
 export function readValues(clauses, style) {
   const values = clauses.flatMap((clause, line) =>
@@ -62,7 +62,12 @@ export function readValues(clauses, style) {
       isValue(token) && isFilter(token) ? judge(clause, place, clauses[line + 1] ?? []) : [],
     ),
   );
+  const waivers = clauses.flatMap(findWaivers);
+  // "Any hair colour but red" is no contradiction.
+  const isTakenBack = ({ field, start, stance, choices }) =>
+    !(choices && stance === 'refused') &&
+    waivers.some((word) => word.start > start && (word.part ?? word.label) === field);
   return dropRivalled(values)
-    .filter(({ stance }) => COUNTED.includes(stance))
+    .filter((value) => COUNTED.includes(value.stance) && !isTakenBack(value))
     .flatMap((value) => demandsOf(value, style));
 }

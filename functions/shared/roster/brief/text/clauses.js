@@ -51,6 +51,12 @@ const isTitle = (line) =>
   line.length > 0 &&
   line.every((token) => token.filler || token.not || token.notAfter || token.wish || token.wishAfter);
 
+/** "Blue eyes only? No." and "Male or female? Male." ask for nothing themselves. */
+function isOpenQuestion(question, following) {
+  const [answer, beyond] = following.slice(following[0]?.text === '\n' ? 1 : 0);
+  return answer?.gender ? question.filter(({ gender }) => gender).length > 1 : answer?.answer && !beyond?.isWord;
+}
+
 /** Lines and sentences, each a list of tokens. What a heading or an answer takes back `isSetAside`. */
 export function splitClauses(tokens) {
   const clauses = [[]];
@@ -61,8 +67,8 @@ export function splitClauses(tokens) {
     const isLineEnd = token.text === '\n';
     if (isLineEnd && (previous?.colon || isTitle(clause))) isSetAside = setsAside(clause);
     else if ((token.colon && isSomeone(previous)) || (isLineEnd && previous?.text === '\n')) isSetAside = false;
-    // "Blue eyes only? No."
-    if (token.text === '?' && next?.answer && !tokens[place + 2]?.isWord) clauses.push(clauses.pop().map(setAside));
+    if (token.text === '?' && isOpenQuestion(clause, tokens.slice(place + 1, place + 4)))
+      clauses.push(clauses.pop().map(setAside));
 
     // "165. bölüm".
     const isOrdinal = previous?.number && next?.labelAfter === 'other';

@@ -39,6 +39,17 @@ function unmark(line) {
   });
 }
 
+/** Takes out a form's own examples: "Age (e.g. 20-25): 45-52", "Sex (M/F): M". */
+function unprompt(line) {
+  const start = line.findIndex(({ bracket }) => bracket === 'open');
+  const end = line.findIndex(({ colon }) => colon);
+  const isPrompt = line.slice(0, start).some((token) => isName(token) || token.genderLabel) && line[end - 1]?.bracket;
+  const hasExample = line
+    .slice(start, end)
+    .some((token) => isNumber(token) || token.color || token.hair || token.gender);
+  return start > 0 && isPrompt && hasExample ? [...line.slice(0, start), ...line.slice(end)] : line;
+}
+
 /** Takes out quotation marks, which are no inches, and titles in them: "The Girl with Green Eyes". */
 function untitle(line) {
   const start = line.findIndex(({ text, isJoined }, place) => text === '"' && !(isJoined && isNumber(line[place - 1])));
@@ -113,7 +124,7 @@ function wraps(line, next, width) {
 export function undoLayout(tokens) {
   const lines = unquote(splitAt(tokens, ({ text }) => text === '\n'));
   return splitAt(lines, (line) => line.length === 0).flatMap((marked) => {
-    const paragraph = marked.map(unmark).map(untitle);
+    const paragraph = marked.map(unmark).map(unprompt).map(untitle);
     const width = Math.max(...paragraph.map(widthOf));
     const headings = paragraph.map(cellsOf).find((cells) => cells.length > 2 && !cells.flat().some(isNumber));
     const joined = paragraph.flatMap((line, place) => {

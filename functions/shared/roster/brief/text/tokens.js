@@ -24,10 +24,10 @@ const NUMBER = anyOf(/[12],\d\d?(?!\d)|\d+,5(?![\d'’])|\d+\.\d\d?(?!\d)|\d+/);
 const WORD = anyOf(/[a-z\u00c0-\u00d6\u00d8-\u024f\u0300-\u036f]+/);
 // Emoji are left out as spaces are, but they part a message as bullets do.
 const SYMBOL = anyOf(
-  /\+\/?-(?= ?\d(?!\d))|''|’’|\/\/|\.{2,}(?: ?:)?|[☐☑☒❌✖⛔]|🚫/,
+  /\+\/?-(?= ?\d(?!\d))|''|’’|\/\/|\.{2,}(?: ?:)?|[☐☑☒❌✖⛔]|🚫|👟|👠|👞|🎂/,
   /[\t\n!-)+-/:-?[\]`|~£±´·¼-¾\u2010-\u2026′″€₺→↑↓−≈≤≥]/,
 );
-const BULLET = anyOf(/[\u25a0-\u27bf\ud83c-\ud83e]|^\*(?= )/);
+const BULLET = anyOf(/[‼\u25a0-\u27bf\ud83c-\ud83e]|^\*(?= )/);
 const PIECE = new RegExp(
   `(?:(${OPAQUE})|(${DATE})|${FRACTION}|(${THOUSANDS})|(${NUMBER})|(${WORD}))(?:['’\`´](${WORD}))?|${SYMBOL}|(${BULLET})`,
   'gim',

@@ -1,3 +1,4 @@
+import { ADULT_AGE } from '../../../guardian.js';
 import { fieldNamedBy } from '../text/clauses.js';
 import { gather, skip } from '../text/tokens.js';
 import { isMeasure } from './scales.js';
@@ -56,6 +57,7 @@ function readOne(tokens, start) {
     const { text, hasCapital, genderInitial } = token;
     return { length: 1, text, hasCapital, genderInitial, amount: { numbers: [], labels: [token.letter] } };
   }
+  if (token.ofLegalAge) return { length: 1, bound: 'least', amount: { numbers: [ADULT_AGE], unit: 'years' } };
   if (token.decade) return { length: 1, amount: { numbers: [Number(token.decade)], unit: 'decade' } };
   if (!isNumber(token)) return null;
   if (second?.isJoined && /^([a-g])\1?$/.test(second.text) && token.number >= 28 && token.number <= 120) {
@@ -73,7 +75,7 @@ function readOne(tokens, start) {
   const written = isUnitOf(number, ...tokens.slice(place, place + 3)) ? tokens[place].unit : undefined;
   const length = place - start + (written ? 1 : 0);
   // "1.75" and even "1,75 cm" are metres.
-  const isMetres = number > 1 && number < 2.3 && !Number.isInteger(number) && written !== 'years';
+  const isMetres = number > 1 && number < 2.3 && /[.,]/.test(token.text) && written !== 'years';
   if (isMetres) return { length, amount: { numbers: [Math.round(number * 100)], unit: 'cm', isUnitGuessed: !written } };
   // "Under 18s" and "wears 43s" are plurals too.
   const isPlural = written === 'decade' || /^(s|l[iu]|l[ae]r[iu]n\w*)$/.test(token.ending);
@@ -144,7 +146,7 @@ function readLinked(tokens, start) {
     const isTight = link.isJoined && tokens[place].isJoined;
     const saysRange =
       link.link === 'range' ||
-      link.text === 'up' ||
+      link.spans ||
       (link.amount ? tokens[last].isAblative : link.ablative || (link.isAblative && fieldNamedBy(link))) ||
       (link.link === 'and' && (saysBetween(start - 1, -1) || saysBetween(place + 1, 1)));
     const isRange =

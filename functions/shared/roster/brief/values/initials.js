@@ -3,7 +3,7 @@ import { gather, skip } from '../text/tokens.js';
 import { GIRTH_FILTERS, isHeight } from './scales.js';
 
 /** Bust or chest, waist and hips; göğüs, bel and kalça or basen. */
-const GIRTH_INITIALS = ['bwh', 'cwh', 'gbk', 'gbb'];
+const GIRTH_INITIALS = /[bc]wh|gb[kb]/;
 
 const isSeparator = (token) => token.isComma || token.colon || token.bracket || (token.link && !token.isWord);
 const placeBeside = (clause, place, step) => skip(clause, place + step, step, isSeparator);
@@ -15,16 +15,23 @@ function isAge(clause, place) {
   return numbers[0] <= 70 && (isSaid || (!unit && isRange && numbers.at(-1) - numbers[0] >= 5));
 }
 
-/** The three letters of "B 84 W 60 H 88" explain each other. */
-function girthAt(clause, place) {
-  const letters = [...clause.keys()].filter(
-    (other) => /^[a-z]$/.test(clause[other].text) && clause[placeBeside(clause, other, 1)]?.amount,
-  );
-  const spelled = letters.map((other) => clause[other].text).join('');
-  const own = letters.indexOf(place);
-  return GIRTH_FILTERS.find(
-    (_, rank) => own >= rank && GIRTH_INITIALS.some((all) => spelled.startsWith(all, own - rank)),
-  );
+/** The letters of "B 84 W 60 H 88" explain each other, also across lines and beside a whole word. */
+export function labelGirthInitials(tokens) {
+  const isPassed = (token) => isSeparator(token) || token.before || token.stop;
+  const isInitial = ({ text, label }, place) =>
+    (/^[a-z]$/.test(text) || GIRTH_FILTERS.includes(label)) && tokens[skip(tokens, place + 1, 1, isPassed)]?.number;
+  const initials = tokens.filter(isInitial);
+  const first = initials
+    .map(({ text }) => text[0])
+    .join('')
+    .search(GIRTH_INITIALS);
+  const girths = first < 0 ? [] : initials.slice(first, first + 3);
+  return tokens.map((token) => {
+    const { start, end, isJoined } = token;
+    return girths.includes(token) && !token.label
+      ? { start, end, isJoined, isWord: true, label: GIRTH_FILTERS[girths.indexOf(token)] }
+      : token;
+  });
 }
 
 /** A capital that opens a description or follows its age: "F, 35-45", "25-35 K". */
@@ -52,7 +59,7 @@ function readInitial(clause, place, { namesGender }) {
   const { text } = clause[place];
   if (text?.length !== 1) return null;
   const isOfHeight = text === 'h' && isHeight(clause[skip(clause, place + 1, 1, ({ colon }) => colon)]?.amount);
-  const label = girthAt(clause, place) ?? (isOfHeight && !(clause[place - 1]?.amount?.numbers[0] <= 12) && 'heightCm');
+  const label = isOfHeight && !(clause[place - 1]?.amount?.numbers[0] <= 12) && 'heightCm';
   const isThousands =
     text === 'k' &&
     clause[place - 1]?.amount &&

@@ -32,19 +32,20 @@ const isStranger = (token) =>
 /** "Height for women is at least 1.75". Only a unit or a country lets a measure's label reach over other words. */
 function canLead({ label, value: { amount }, gap, hasColon }) {
   if (!label.label && !label.labelBefore && !hasColon) return false;
-  if (gap.some(({ isComma, day, isOpaque }) => isComma || day || isOpaque)) return false;
+  if (gap.some(({ isComma, pause, filler, day, isOpaque }) => isComma || (pause && !filler) || day || isOpaque))
+    return false;
   const strangers = gap.filter(isStranger).length;
   if (isMeasure(fieldNamedBy(label))) return strangers <= (amount.unit || amount.country ? 4 : 0);
   return !gap.some(isSomeone) && strangers <= (label.labelBefore ? 3 : 0);
 }
 
 /** "175 ve üzeri boy", "7-year-old", "180 cm in height". */
-function canTrail({ label, gap, hasColon }) {
+function canTrail({ label, value, gap, hasColon }) {
   if ((!label.label && !label.labelAfter) || hasColon) return false;
   const belongs = (token, place) =>
     token.link
       ? gap[place + 1]?.after || (token.link === 'dash' && !isLooseDash(token))
-      : token.after || token.than || token.between || token.text === 'in';
+      : token.after || token.than || token.between || token.text === 'in' || (value.amount.unit && token.measuredAt);
   return gap.every(belongs);
 }
 

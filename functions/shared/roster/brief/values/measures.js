@@ -57,10 +57,13 @@ export function gatherMeasures(clause, style) {
   const pairs = pairAmounts(clause, style);
   const taken = new Set();
   // From the right, so that in "over 175 and under 25 years" the age has "under" before the height can ask for it.
-  const runs = clause.reduceRight((later, { amount }, place) => {
+  const runs = clause.reduceRight((later, { amount, bound }, place) => {
     if (!amount) return later;
     const extent = findExtent(clause, place, pairs.get(place) ?? place, taken);
-    return [{ ...extent, amount, field: fieldNamedBy(clause[pairs.get(place)]) }, ...later];
+    return [
+      { ...extent, bound: bound ?? extent.bound, amount, field: fieldNamedBy(clause[pairs.get(place)]) },
+      ...later,
+    ];
   }, []);
   return foldRuns(clause, runs);
 }

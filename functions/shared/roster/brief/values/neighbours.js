@@ -53,7 +53,7 @@ function joinInTurn(clause, style, { needsLink }) {
     const previous = joined.at(-1);
     const reach = previous?.isComma || previous?.link || previous?.bracket === 'open' ? 2 : 1;
     const [first, link] = joined.slice(-reach);
-    const named = fieldNamedBy(clause[pairs.get(place)]);
+    const named = fieldNamedBy(clause[pairs.get(place)])?.replace('suitSize', 'size');
     const canJoin =
       (link || !needsLink) && token.amount && first?.amount && (!named || (first.named ?? named) === named);
     const amount = canJoin && joinTwo(first.amount, link, token.amount, hasColumns);

@@ -16,7 +16,7 @@ function readSpelled(tokens, start) {
     const isClear = !ones.after || goesOn || /ize$/.test(previous?.label);
     return { length: place - start + 1, ...(isClear ? { number: number + Number(ones.numeral) } : { isOpaque: true }) };
   }
-  const hasUnit = next?.unit === 'ft' || previous?.unit === 'ft' || previous?.country;
+  const hasUnit = next?.unit === 'ft' || previous?.unit === 'ft' || previous?.country || previous?.label === 'anySize';
   return (number > 12 || hasUnit) && { length: 1, number };
 }
 
@@ -25,9 +25,13 @@ function readSpokenHeight(tokens, start) {
   const [previous, metre, rest, next] = [-1, 0, 1, 2].map((step) => tokens[start + step]);
   const isMetre = metre.hundred || Number(metre.number ?? metre.numeral) === 1;
   if (!isMetre || !(rest?.number >= 50 && rest.number < 100)) return null;
-  const isLabelled = [previous, next].some((token) => fieldNamedBy(token) === 'heightCm');
+  const isLabelled = next?.number === 1 || [previous, next].some((token) => fieldNamedBy(token) === 'heightCm');
   const isBounded = !previous?.role && !previous?.person && next?.after && next.isWord;
-  const isSpoken = metre.isWord && !rest.text && !next?.unit && !next?.labelAfter && next?.label !== 'age';
+  const isSpoken =
+    (metre.number ? metre.hundred : !rest.text) &&
+    (next?.unit ?? 'cm') === 'cm' &&
+    !next?.labelAfter &&
+    next?.label !== 'age';
   return (isLabelled || isBounded || isSpoken) && { length: 2, number: 100 + rest.number };
 }
 

@@ -141,7 +141,8 @@ export const isSingle = ({ labels, numbers }) => (labels ?? numbers).length === 
 export const isExact = ({ amount, bound }) => amount?.numbers.length === 1 && (!bound || bound === 'about');
 
 /** Few clients mean one exact age or height, so it is often a limit in unknown words, or somebody else's. */
-export const isOneAgeOrHeight = (token) => isExact(token) && (token.field === 'age' || token.field === 'heightCm');
+export const isOneAgeOrHeight = (token) =>
+  isExact(token) && token.amount.unit !== 'decade' && (token.field === 'age' || token.field === 'heightCm');
 
 /** Whether a token is "over" or "under" a number, which a negation turns round. */
 export const isComparison = ({ amount, bound }) => (bound === 'over' || bound === 'under') && isSingle(amount);

@@ -26,16 +26,22 @@ function lookAround(clause, place, { isAboutSomeone, hasChild }) {
   const isOtherTopic = topic?.month || (topic?.labelBefore === 'other' && !topic.labelAfter);
   const isOfSomeone = clause.some(describesSomeone);
   const [isFreeBefore, isFreeAfter] = [
-    !claims(previous, amount, 'labelBefore') && !isOtherTopic,
+    !claims(previous, amount, before.length === 1 && previous?.labelAfter ? 'labelAfter' : 'labelBefore') &&
+      !isOtherTopic,
     !claims(next, amount, 'labelAfter'),
   ];
   return {
     ...{ isOfSomeone, isFreeBefore, isFreeAfter, hasChild, isAboutSomeone },
-    isFree: isFreeBefore && isFreeAfter && !previous?.preposition && (!previous?.not || previous.everyone),
+    isFree:
+      isFreeBefore &&
+      isFreeAfter &&
+      (!previous?.preposition || after[0]?.between) &&
+      (!previous?.not || previous.everyone),
     isDescription: isOfSomeone || previous?.asks || next?.asksAfter || !clause.some((token) => claims(token, amount)),
     subject: isSomeone(lastWord) && lastWord,
     isAsked: previous?.asks,
-    followsSize: /ize$/.test(opening.findLast(isValue)?.field),
+    followsSize: /ize$/.test(previous?.label),
+    isBetween: before[0]?.between,
     isHeadCount: isSomeone(next) && !next.pronoun,
     isDuration: previous?.purpose || previous?.tells || next?.preposition || next?.text === 'of',
     isWorn: [...before.slice(0, 4), next].some((token) => token?.wears),
@@ -58,8 +64,8 @@ function looksLikeAge({ numbers, unit, isRange }, bound, around) {
   const { isFree, isFreeAfter, isOfSomeone, isAboutSomeone, subject, isHeadCount, hasChild } = around;
   const [min, max] = [numbers[0], numbers.at(-1)];
   const isLimit = min === max && /^(least|over|most|under)$/.test(bound);
-  const isTrait = isFree && isAboutSomeone && around.isDescription;
-  if (unit === 'decade') return isTrait && max <= 60 && (!isHeadCount || min <= 40);
+  const isTrait = (isFree && isAboutSomeone && around.isDescription) || (subject && around.isBetween);
+  if (unit === 'decade') return isTrait && !around.followsSize && (!isHeadCount || min <= 40);
   if (unit === 'years') {
     if (min < 16) return hasChild && isTrait && !bound && (subject || (isRange && min > 3));
     return min < max ? isFreeAfter : !around.isDuration && (isLimit ? isFreeAfter : isTrait && subject);
@@ -67,8 +73,7 @@ function looksLikeAge({ numbers, unit, isRange }, bound, around) {
   if (unit || min < 2 || max > 90) return false;
   if (isLimit && (min === 18 || min === 21) && bound !== 'most') return isFree;
   if (!isTrait || isHeadCount) return false;
-  if (isLimit)
-    return (isOfSomeone || around.isAsked) && min >= 16 && (min <= 30 || (min % 5 === 0 && !around.followsSize));
+  if (isLimit) return (isOfSomeone || around.isAsked) && min >= 16 && (min <= 30 || min % 5 === 0);
   // Girls "8-10" may be a British size.
   if (min < 16) return isRange && subject.child && (subject.gender !== 'female' || (min % 2) + (max % 2) > 0);
   // A narrower range could be a clothing size, a shoe or a weight.
@@ -95,7 +100,7 @@ function guessField(clause, place, style) {
   const around = lookAround(clause, place, style);
   if (amount.isGirths) return 'girths';
   if (amount.labels) return undefined;
-  if (amount.unit === 'fit') return amount.numbers[0] >= 36 && around.isFreeBefore ? 'suitSize' : undefined;
+  if (amount.unit === 'fit') return amount.numbers[0] >= 38 ? 'suitSize' : undefined;
   if (words.some(({ ofAge }) => ofAge) && amount.numbers[0] >= 16) return 'age';
   if (looksLikeHeight(amount, bound, around)) return 'heightCm';
   if (!amount.country && looksLikeAge(amount, bound, around)) return 'age';
@@ -126,7 +131,7 @@ export function nameUnlabelled(clauses, style) {
   const tokens = clauses.flat();
   const brief = {
     ...style,
-    isAboutSomeone: tokens.some((token) => isSomeone(token) || isMeasure(token.field)),
+    isAboutSomeone: tokens.some((token) => isSomeone(token) || isMeasure(token.field) || token.isHair),
     namesShoeSize: tokens.some(({ field }) => field === 'shoeSize'),
     topics: tokens.flatMap(({ topic }) => topic ?? []),
   };
@@ -135,7 +140,11 @@ export function nameUnlabelled(clauses, style) {
       if (token.choices) return { ...token, field: token.field ?? findDistantPart(clause, place) };
       if (!token.amount) return token;
       const field = token.field ?? guessField(clause, place, brief);
-      return { ...token, field: field === 'anySize' ? chooseSize(clause, place, brief) : field };
+      return {
+        ...token,
+        isGuessed: !token.field,
+        field: field === 'anySize' ? chooseSize(clause, place, brief) : field,
+      };
     }),
   );
 }

@@ -40,6 +40,7 @@ import { TURKISH } from './turkish.js';
  */
 const SYMBOLS = {
   label: { other: '€, $, £, ₺, %' },
+  labelBefore: { shoeSize: '👟, 👠, 👞', age: '🎂' },
   genderInitial: { female: 'f, w, k', male: 'm, e' },
   unit: { ft: "'", in: '"' },
   fraction: { 0.25: '1/4', 0.5: '1/2', 0.75: '3/4' },
@@ -52,7 +53,7 @@ const SYMBOLS = {
   colon: ':, =, →',
   bracket: { open: '(, [', close: '), ]' },
   box: { empty: '( ), [ ], ☐', ticked: '( x ), [ x ], ( • ), [ • ], ☑, ☒' },
-  stop: '., ;, !, ?, •, ·, |, //',
+  stop: '., ;, !, ?, •, ·, |, //, : ), : - )',
   cellEnd: '|',
 };
 

@@ -1,5 +1,7 @@
+import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { portsFrom } from '../emulators/ports.js';
+import { db, readRecord } from './database.js';
 
 const ports = portsFrom(process.env.KULIS_PORT);
 const project = process.env.GCLOUD_PROJECT;
@@ -7,14 +9,19 @@ const project = process.env.GCLOUD_PROJECT;
 export const urlOf = (service) => `http://127.0.0.1:${ports[service]}`;
 export const functionsUrl = `${urlOf('functions')}/${project}/${process.env.KULIS_REGION}`;
 
+export const mailRunEnds = () => eventually(async () => assert.ok(!(await readRecord('sweeps/mail'))?.heldUntil));
+
 /** Empties the database, the accounts and the mailbox. */
-export function resetAgency() {
+export async function resetAgency() {
+  // A mail run that outlived its turn would send beside the next one, and into the emptied mailbox.
+  await db.recursiveDelete(db.collection('outbox'));
+  await mailRunEnds();
   const places = [
     `${urlOf('firestore')}/emulator/v1/projects/${project}/databases/(default)/documents`,
     `${urlOf('auth')}/emulator/v1/projects/${project}/accounts`,
     urlOf('mailbox'),
   ];
-  return Promise.all(
+  await Promise.all(
     places.map((place) =>
       eventually(async () => {
         const response = await fetch(place, { method: 'DELETE' });

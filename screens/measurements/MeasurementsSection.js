@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { Button, ButtonRow } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -7,16 +8,23 @@ import { HEADLINE_SIZES } from '../../functions/shared/measurements/catalogue.js
 import { describeMeasurement } from '../../functions/shared/measurements/show.js';
 import { hasAnyKeySize } from '../../functions/shared/measurements/wearer.js';
 import { useUnits } from '../../src/hooks/usePreference';
+import { useProfile } from '../../src/hooks/useProfile';
 import { describeConfirmation } from './confirmation';
 import { SizeTiles } from './SizeTiles';
 
 const LinkRow = (row) => <Row aria-label={row.title} {...row} />;
 
 /** The key sizes as their member sees them, or as staff do when `memberId` is given. */
-export function MeasurementsSection({ member, memberId }) {
+export function MeasurementsSection({ memberId }) {
   const navigation = useNavigation();
   const [units] = useUnits();
-  const open = (screen) => (field) => navigation.navigate(screen, { memberId, field });
+  const member = useProfile(memberId).data;
+  const edit = useCallback(
+    (field) => navigation.navigate('EditMeasurements', { memberId, field }),
+    [navigation, memberId],
+  );
+  if (!member) return null;
+  const open = (screen) => () => navigation.navigate(screen, { memberId });
   const tiles = HEADLINE_SIZES.map((field) => describeMeasurement(field, member, units, { short: true }));
   const hasSizes = hasAnyKeySize(member);
   const measure = memberId ? t('measurements.section.measure') : t('measurements.section.measureOwn');
@@ -27,9 +35,9 @@ export function MeasurementsSection({ member, memberId }) {
       <SectionTitle
         title={t('measurements.title')}
         note={describeConfirmation(member, !memberId)}
-        action={{ icon: 'create-outline', label: t('measurements.section.edit'), onPress: open('EditMeasurements') }}
+        action={{ icon: 'create-outline', label: t('measurements.section.edit'), onPress: edit }}
       />
-      <SizeTiles tiles={tiles} onPress={open('EditMeasurements')} />
+      <SizeTiles tiles={tiles} onPress={edit} />
       <ButtonRow minWidth={130}>
         <Button label={t('measurements.section.setcard')} onPress={open('Setcard')} />
         <Button

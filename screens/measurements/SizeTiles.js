@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { colors, fontSize, radius, space } from '../../components/theme';
@@ -8,23 +9,29 @@ const NARROWEST_TILE = 98;
 const LONGEST_AT_FULL_SIZE = 6;
 const LONGEST_NOTE = 15;
 
-/** `tiles` are described measurements. Three stand in a row, or fewer on a narrow phone or with large text. */
-export function SizeTiles({ tiles, onPress }) {
+const Tile = memo(function Tile({ field, label, shown, beside, onPress }) {
   const minWidth = NARROWEST_TILE * useWindowDimensions().fontScale;
   return (
+    <Touchable onPress={() => onPress(field)} style={[styles.tile, { minWidth }]}>
+      <Text variant="label">{label}</Text>
+      <Text
+        variant="figure"
+        tone={shown ? 'strong' : 'idle'}
+        style={[styles.value, shown.length > LONGEST_AT_FULL_SIZE && styles.long]}
+      >
+        {shown || '–'}
+      </Text>
+      <Text variant="hint">{beside.length > LONGEST_NOTE ? beside.replace(' · ', '\n') : beside}</Text>
+    </Touchable>
+  );
+});
+
+/** `tiles` are described measurements. Three stand in a row, or fewer on a narrow phone or with large text. */
+export function SizeTiles({ tiles, onPress }) {
+  return (
     <View style={styles.grid}>
-      {tiles.map(({ field, label, shown, beside }) => (
-        <Touchable key={field} onPress={() => onPress(field)} style={[styles.tile, { minWidth }]}>
-          <Text variant="label">{label}</Text>
-          <Text
-            variant="figure"
-            tone={shown ? 'strong' : 'idle'}
-            style={[styles.value, shown.length > LONGEST_AT_FULL_SIZE && styles.long]}
-          >
-            {shown || '–'}
-          </Text>
-          <Text variant="hint">{beside.length > LONGEST_NOTE ? beside.replace(' · ', '\n') : beside}</Text>
-        </Touchable>
+      {tiles.map((tile) => (
+        <Tile key={tile.field} {...tile} onPress={onPress} />
       ))}
     </View>
   );

@@ -22,7 +22,7 @@ export function OwnProfileScreen({ navigation }) {
       />
       <CopyAge live={profile} />
       <PolaroidsSection member={member} />
-      <MeasurementsSection member={member} />
+      <MeasurementsSection />
       <ProfileSections member={member} />
       <SectionTitle title={t('profile.more')} />
       <Row {...setcard} title={t('files.setcard.title')} />

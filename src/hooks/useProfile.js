@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useSession } from '../../contexts/SessionContext';
 import { keepUnknownEntries } from '../../functions/shared/profile.js';
 import { memberSource, saveMemberAsStaff, saveOwnProfile } from '../firebase/members';
@@ -12,12 +13,14 @@ export function useProfile(memberId) {
   const isOwn = !isStaff || !memberId;
   const other = useLive(!isOwn && memberSource(memberId));
 
-  async function save(changes, options) {
-    if (Object.keys(changes).length === 0 && !options?.confirmsSizes) return;
-    await (isOwn
-      ? saveOwnProfile(member.id, keepUnknownEntries(changes, member), options)
-      : saveMemberAsStaff(memberId, changes, options));
-  }
+  return useMemo(() => {
+    async function save(changes, options) {
+      if (Object.keys(changes).length === 0 && !options?.confirmsSizes) return;
+      await (isOwn
+        ? saveOwnProfile(member.id, keepUnknownEntries(changes, member), options)
+        : saveMemberAsStaff(memberId, changes, options));
+    }
 
-  return { ...(isOwn ? { data: member, savedAt } : other), isOwn, save };
+    return { ...(isOwn ? { data: member, savedAt } : other), isOwn, save };
+  }, [member, savedAt, other, isOwn, memberId]);
 }

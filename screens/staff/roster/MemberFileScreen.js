@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { Badge } from '../../../components/Badge';
 import { Loaded } from '../../../components/Loaded';
 import { Page } from '../../../components/Page';
@@ -50,9 +50,8 @@ const RecordLinks = memo(function RecordLinks({ memberId }) {
   );
 });
 
-export function MemberFileScreen({ navigation, route }) {
-  const memberId = route.params.id;
-  const profile = useProfile(memberId);
+const MemberFile = memo(function MemberFile({ profile, memberId }) {
+  const navigation = useNavigation();
   const { openInApp } = useOpenLink();
   return (
     <Page title={t('profile.file.title')}>
@@ -66,7 +65,7 @@ export function MemberFileScreen({ navigation, route }) {
               <>
                 <PolaroidsSection member={member} memberId={memberId} />
                 <AskForFresh member={member} topic="polaroids" />
-                <MeasurementsSection member={member} memberId={memberId} />
+                <MeasurementsSection memberId={memberId} />
                 <AskForFresh member={member} topic="sizes" />
                 <DiaryAndNote memberId={memberId} />
                 <SectionTitle title={t('profile.file.withAgency')} />
@@ -86,4 +85,10 @@ export function MemberFileScreen({ navigation, route }) {
       </Loaded>
     </Page>
   );
+});
+
+/** The sizes follow the member by themselves, so they do not wait for the rest of this long page to be redrawn. */
+export function MemberFileScreen({ route }) {
+  const memberId = route.params.id;
+  return <MemberFile profile={useDeferredValue(useProfile(memberId))} memberId={memberId} />;
 }

@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { Gradually } from '../components/Gradually';
 import { colors } from '../components/theme';
 import { useSession } from '../contexts/SessionContext';
 import { useLanguage, useReportedLanguage } from '../src/hooks/useLanguage';
@@ -21,7 +22,15 @@ export function KulisNavigation() {
   const isReady = Boolean(useLanguage()) && session.isReady;
   useReportedLanguage();
   // A new container for each area, so no screen of one is left under another.
-  return useMemo(() => isReady && <AreaNavigation key={area.name} area={area} />, [isReady, area]);
+  return useMemo(
+    () =>
+      isReady && (
+        <Gradually>
+          <AreaNavigation key={area.name} area={area} />
+        </Gradually>
+      ),
+    [isReady, area],
+  );
 }
 
 const recordIdOf = ({ params }) => params?.id ?? params?.memberId;

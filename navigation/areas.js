@@ -3,7 +3,7 @@ import { ChangePasswordScreen } from '../screens/auth/ChangePasswordScreen';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { OpeningAccountScreen } from '../screens/auth/OpeningAccountScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
-import { takeLaunchLink, watchLinks } from '../src/device/launchLink';
+import { readLaunchLink, watchLinks } from '../src/device/launchLink';
 import { MEMBER_TABS, MemberTabs } from './MemberTabs';
 import { routesFor } from './routes';
 import { STAFF_TABS, StaffTabs } from './StaffTabs';
@@ -55,6 +55,6 @@ export function linkingOf({ routes }) {
     prefixes: ['kulis://'],
     getStateFromPath: stateOfLink,
     config: { initialRouteName: Object.keys(routes)[0], screens: pathsOf(routes) },
-    ...(routes.Tabs && { getInitialURL: takeLaunchLink, subscribe: watchLinks }),
+    ...(routes.Tabs && { getInitialURL: readLaunchLink, subscribe: watchLinks }),
   };
 }

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { Gradually } from '../../components/Gradually';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
@@ -30,11 +31,13 @@ export function MemberHomeScreen() {
         <NotificationBell />
       </View>
       <NextShootCard />
-      <FreshnessCards />
-      <ProfileGapsCard />
-      <PendingOfferCards />
-      <EventCards />
-      <BalanceCard />
+      <Gradually>
+        <FreshnessCards />
+        <ProfileGapsCard />
+        <PendingOfferCards />
+        <EventCards />
+        <BalanceCard />
+      </Gradually>
     </Page>
   );
 }

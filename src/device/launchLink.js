@@ -2,16 +2,19 @@
 // not again after a crash, nor for the next person to sign in.
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 
-export function takeLaunchLink() {
-  const link = getLinkingURL();
-  clearInitialURL();
-  return link;
-}
+let launchLink = null;
+
+/** It clears nothing, since React may throw a first drawing away and begin again. */
+export const readLaunchLink = () => (launchLink = getLinkingURL());
 
 export function watchLinks(follow) {
-  const links = addEventListener('url', ({ url }) => {
+  function take(url) {
     clearInitialURL();
-    follow(url);
-  });
+    if (url) follow(url);
+  }
+  // Another may have come while the first screen was being drawn.
+  const held = getLinkingURL();
+  take(held !== launchLink && held);
+  const links = addEventListener('url', ({ url }) => take(url));
   return () => links.remove();
 }

@@ -1,7 +1,5 @@
 // A booking is one member's place on one day, with their answer and, as `shoot`, their own copy of the call sheet.
-import * as z from 'zod';
 import { HOUR_MS } from '../days.js';
-import { optionalLine } from '../fields.js';
 import { callInstantOf, callOf, SHORTEST_SHOOT_HOURS, spanOf } from './schedule.js';
 import { isCalledOff, isExpected, isOn, statusOf } from './terms.js';
 
@@ -13,8 +11,6 @@ const LATE_UNTIL_MS = 2 * HOUR_MS;
 export const NOTE_FIELDS = ['directions', 'prepNotes', 'costumeNotes', 'embargoDate'];
 
 export const bookingIdOf = (shootId, memberId) => `${shootId}_${memberId}`;
-
-export const declineSchema = z.object({ reason: optionalLine() });
 
 /** A call that is to be confirmed comes after the known ones of its day. */
 const callAt = ({ shoot, memberId }) =>

@@ -113,3 +113,5 @@ export const projectSchema = z
     path: ['endDate'],
     error: saying('shoots.refusal.lastDayFirst'),
   });
+
+export const declineSchema = z.object({ reason: optionalLine() });

@@ -1,11 +1,17 @@
 import { render, screen } from '@testing-library/react-native';
 import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import App from '../../../App';
+import { readLaunchLink, watchLinks } from '../../../src/device/launchLink';
 import { endSignIn } from '../../../src/firebase/auth';
 import * as unread from '../../../src/hooks/useUnreadCount';
 import { openApp, sees, signIn, tap, type, visit } from '../support/app';
 import { backend } from '../support/backend';
 import { takeComplaints } from '../support/complaints';
+
+function holdLink(link) {
+  getLinkingURL.mockReturnValue(link);
+  clearInitialURL.mockImplementation(() => getLinkingURL.mockReturnValue(null));
+}
 
 test('the signed-out and forced-change screens render with no warning', async () => {
   const member = await backend.addPerson({ mustChangePassword: true });
@@ -19,9 +25,7 @@ test('the signed-out and forced-change screens render with no warning', async ()
 });
 
 test('a link that started the app waits for sign-in, and is followed only once', async () => {
-  let held = 'kulis://settings';
-  getLinkingURL.mockImplementation(() => held);
-  clearInitialURL.mockImplementation(() => (held = null));
+  holdLink('kulis://settings');
   const member = await backend.addPerson();
   render(<App />);
   await signIn(member);
@@ -31,6 +35,15 @@ test('a link that started the app waits for sign-in, and is followed only once',
   await signIn(member);
   await screen.findByLabelText('Work');
   expect(screen.queryByText('Sign out')).toBeNull();
+});
+
+test('a link outlasts a first drawing that begins again, and one that comes during it is followed', () => {
+  holdLink('kulis://settings');
+  expect([readLaunchLink(), readLaunchLink()]).toEqual(['kulis://settings', 'kulis://settings']);
+  holdLink('kulis://work');
+  const follow = jest.fn();
+  watchLinks(follow)();
+  expect([follow.mock.calls, readLaunchLink()]).toEqual([[['kulis://work']], null]);
 });
 
 test('a link to a record that is open further down goes back to it, and reorders nothing', async () => {

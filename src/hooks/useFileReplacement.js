@@ -26,7 +26,7 @@ export function useFileReplacement({ currentKey, place, pick, attach, confirm: q
   const [isPicking, setIsPicking] = useState(false);
   const [unsaved, setUnsaved] = useState(null);
   const placeId = JSON.stringify(place);
-  const retry = () => lastChoices.get(placeId) && submit(lastChoices.get(placeId));
+  const retry = () => lastChoices.get(placeId) && send(lastChoices.get(placeId));
 
   async function replace(picked, requestId) {
     const key = picked && (await upload(picked, place));
@@ -53,6 +53,11 @@ export function useFileReplacement({ currentKey, place, pick, attach, confirm: q
     onFailure: explain,
   });
 
+  function send(picked) {
+    showToast(null);
+    submit(picked);
+  }
+
   /** Resolves to whether the user went on. */
   async function want(picked) {
     const question = questionFor?.(picked);
@@ -63,7 +68,7 @@ export function useFileReplacement({ currentKey, place, pick, attach, confirm: q
     lastChoices.set(placeId, picked);
     // Drawn together with the busy state, or the file would first look as if it had failed.
     startTransition(() => setUnsaved(picked));
-    submit(picked);
+    send(picked);
     return true;
   }
 

@@ -118,6 +118,19 @@ test('a picture taken with no signal, or cut off on its way, is kept until it is
   await phone.seesNo(/not reached the agency|Keep Kulis open/);
 });
 
+test('sending again takes the last failure off the screen', async ({ openPhone }) => {
+  const phone = await openPolaroids(openPhone, await addPerson());
+  await failNextUpload(phone);
+  await chooseFile(phone, 'Take photo', PNG);
+  await phone.sees(/could not be reached/);
+  const release = await holdNextUpload(phone);
+  await phone.tap('Send again');
+  await phone.sees(/^Sending 1 photo/);
+  expect(await phone.text(/could not be reached/).count()).toBe(0);
+  await release();
+  await phone.sees('Polaroid saved: Face');
+});
+
 test('leaving tells of both a failed picture and a slow one, and the slow one never undoes its retake', async ({
   openPhone,
 }) => {

@@ -16,13 +16,11 @@ const withoutForbiddenSizes = (fields, member) =>
 function buildNewcomer(id, person, { language, startedAt }) {
   const { fullName, email, address } = person;
   const blank = buildMember({ id, fullName, email, role: 'member', language }, startedAt);
-  return {
-    ...blank,
-    ...withoutForbiddenSizes(person, person),
+  const isMeasured = Object.keys(person).some((field) => field in MEASUREMENTS);
+  return Object.assign(blank, withoutForbiddenSizes(person, person), isMeasured && { measuredBy: 'staff' }, {
     address: { ...blank.address, ...address },
-    ...(Object.keys(person).some((field) => field in MEASUREMENTS) && { measuredBy: 'staff' }),
     updatedAt: null,
-  };
+  });
 }
 
 function createMember(batch, id, newcomer) {

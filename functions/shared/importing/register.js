@@ -2,8 +2,8 @@ import { foldName } from '../names.js';
 
 export const signInOf = ({ signInEmail, email }) => signInEmail ?? email;
 
-const agreeOn = (field, one, other) => Boolean(one[field]) && one[field] === other[field];
-const differOn = (field, one, other) => Boolean(one[field] && other[field]) && one[field] !== other[field];
+const agree = (one, other) => Boolean(one) && one === other;
+const differ = (one, other) => Boolean(one && other) && one !== other;
 
 /** A middle or married name comes and goes. A sibling has a name that the other lacks. */
 function isSameName(one, other) {
@@ -17,7 +17,7 @@ export function openRegister(accounts) {
   const shelf = (index, key) => index.get(key) ?? index.set(key, []).get(key);
 
   function add(account) {
-    const entry = { account, name: foldName(account.fullName) };
+    const entry = { account, name: foldName(account.fullName), phone: account.phone, birthDate: account.birthDate };
     for (const address of new Set([account.email, signInOf(account)])) shelf(byAddress, address).push(entry);
     shelf(byName, entry.name).push(entry);
     bySignIn.set(signInOf(account), account);
@@ -27,8 +27,8 @@ export function openRegister(accounts) {
   function find(person) {
     const name = foldName(person.fullName);
     const housemates = [person.email, signInOf(person)].flatMap((address) => byAddress.get(address) ?? []);
-    const mayBe = ({ account }) => !differOn('birthDate', account, person);
-    const sharesDetail = ({ account }) => ['phone', 'birthDate'].some((field) => agreeOn(field, account, person));
+    const mayBe = ({ birthDate }) => !differ(birthDate, person.birthDate);
+    const sharesDetail = ({ phone, birthDate }) => agree(phone, person.phone) || agree(birthDate, person.birthDate);
     const same =
       housemates.find((entry) => entry.name === name) ??
       housemates.find((entry) => mayBe(entry) && isSameName(entry.name, name)) ??

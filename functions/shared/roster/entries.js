@@ -52,7 +52,7 @@ export function packEntries(entries) {
     photos: columnOf(({ id, photoKey }) => photoKey?.slice(folderOf(id).length)),
     mailCauses: columnOf(({ mailProblem }) => mailProblem?.cause),
   };
-  return deflateSync(strToU8(JSON.stringify(table)), { level: 9 });
+  return deflateSync(strToU8(JSON.stringify(table)));
 }
 
 export function unpackEntries(bytes) {

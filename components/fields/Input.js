@@ -7,13 +7,16 @@ import { colors, space } from '../theme';
 import { controlLook, FieldFrame } from './FieldFrame';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+const CODE = { autoCapitalize: 'characters', autoCorrect: false };
 
 const KEYBOARDS = {
   text: {},
   name: { autoCapitalize: 'words', autoCorrect: false },
   // iOS lifts a box above the keyboard only if the box does not scroll itself.
   note: { multiline: true, scrollEnabled: false },
-  code: { autoCapitalize: 'characters', autoCorrect: false },
+  code: CODE,
+  // Checked by eye, so it wraps rather than hide its end. React Native for web knows only `blurOnSubmit`.
+  longCode: { ...CODE, multiline: true, scrollEnabled: false, submitBehavior: 'blurAndSubmit', blurOnSubmit: true },
   email: { ...VERBATIM, inputMode: 'email' },
   link: { ...VERBATIM, inputMode: 'url' },
   password: VERBATIM,
@@ -45,7 +48,7 @@ export function Input({ label, hidesLabel, hint, error, suffix, kind = 'text', o
           setIsFocused(false);
           onBlur?.();
         }}
-        style={[styles.input, kind === 'note' && styles.note, style]}
+        style={[styles.input, styles[kind], style]}
         {...KEYBOARDS[kind]}
         {...props}
       />
@@ -70,5 +73,6 @@ const styles = StyleSheet.create({
   // The frame shows the focus.
   input: { ...controlLook, outlineWidth: 0, outlineStyle: 'solid' },
   note: { minHeight: 110, paddingVertical: 12, textAlignVertical: 'top' },
+  longCode: { paddingVertical: 14, fieldSizing: 'content' },
   suffix: { maxWidth: '50%', paddingRight: space.md, textAlign: 'right' },
 });

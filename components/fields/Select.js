@@ -22,11 +22,12 @@ export function Select({ ref, label, hint, error, options, emptyLabel, value, on
     <Picker
       accessibilityLabel={label}
       prompt={label}
+      numberOfLines={2}
       selectedValue={value ?? ''}
       onValueChange={(chosen) => onChange(chosen)}
       dropdownIconColor={colors.accent}
       itemStyle={styles.wheelItem}
-      style={!isWheel && styles.inline}
+      style={!isWheel && [styles.inline, styles.wrapping]}
     >
       {choices.map(([choice, name]) => (
         <Picker.Item key={choice} value={choice} label={name} />
@@ -61,5 +62,7 @@ export function SelectField({ name, ...props }) {
 
 const styles = StyleSheet.create({
   inline: { ...controlLook, fontFamily: SYSTEM_FONT, paddingLeft: space.sm, marginRight: space.sm },
+  // What `numberOfLines` does on a phone.
+  wrapping: Platform.select({ web: { whiteSpace: 'normal', fieldSizing: 'content' }, default: {} }),
   wheelItem: { color: colors.strong },
 });

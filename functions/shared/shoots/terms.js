@@ -24,7 +24,7 @@ export const statusOf = ({ status, optionIds = [] }, memberId) =>
 /** "Fitting", or "Shoot · Day 2 of 3". */
 export function nameShootDay({ kind, dayNumber, dayCount }) {
   const name = Object.hasOwn(SHOOT_KINDS, kind) ? SHOOT_KINDS[kind] : t('shoots.kind.other');
-  return dayNumber ? t('shoots.numberedDay', { kind: name, number: dayNumber, total: dayCount }) : name;
+  return dayNumber ? `${name} · ${t('callSheet.dayOf', { number: dayNumber, total: dayCount })}` : name;
 }
 
 /** What one member is asked to answer: their own day, times and status, and the place. */

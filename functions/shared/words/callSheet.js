@@ -6,7 +6,7 @@ export const callSheet = {
   call: { en: 'Call', tr: 'Set saati' },
   end: { en: 'Expected end', tr: 'Tahmini bitiş' },
   until: { en: 'Until about {{time}}', tr: 'Tahmini bitiş {{time}}' },
-  dayOf: { en: 'Day {{number}} of {{total}}', tr: '{{number}}.\u00a0gün (toplam\u00a0{{total}})' },
+  dayOf: { en: 'Day {{number}} of {{total}}', tr: 'Gün\u00a0{{number}}/{{total}}' },
   noTime: { en: 'Time to be confirmed', tr: 'Saati belli değil' },
   noPlace: { en: 'Place to be confirmed', tr: 'Yeri belli değil' },
   dayBefore: { en: 'day before', tr: 'önceki gün' },

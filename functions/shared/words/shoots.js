@@ -21,10 +21,6 @@ export const shoots = {
     show: { en: 'show', tr: 'Defile' },
     other: { en: 'job', tr: 'İş' },
   },
-  numberedDay: {
-    en: '{{kind}} · Day {{number}} of {{total}}',
-    tr: '{{kind}} · {{number}}. gün (toplam {{total}})',
-  },
   toBeConfirmed: { en: 'To be confirmed', tr: 'Henüz belli değil' },
   lineRemoved: { en: 'Removed', tr: 'Kaldırıldı' },
   field: {

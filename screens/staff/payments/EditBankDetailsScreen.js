@@ -35,7 +35,7 @@ function BankDetailsForm({ bankName, holder, iban }) {
       <Text>{t('payments.bank.seenByAll')}</Text>
       <TextField name="bankName" label={t('payments.bank.name')} kind="name" />
       <TextField name="holder" label={t('payments.bank.holder')} kind="name" />
-      <TextField name="iban" label={t('payments.bank.iban')} kind="code" />
+      <TextField name="iban" label={t('payments.bank.iban')} kind="longCode" />
       <ConfirmPasswordField />
     </FormPage>
   );

@@ -78,7 +78,7 @@ test('a calendar that was never opened shows its shoots offline, and says what m
   await phone.visit('/');
   await openCalendar(phone);
   await phone.sees(/^Not all of this month is saved/);
-  expect(await marksOn(phone)).toEqual(['11 Booked']);
+  await expect.poll(() => marksOn(phone)).toEqual(['11 Booked']);
 });
 
 test('marking booked days says so, and leads to one "I can\'t make it" for them all', async ({ openPhone }) => {

@@ -75,7 +75,7 @@ test('staff reject a request with a reason, then complete the next, and sign-in 
 
   await phone.enterCredentials(member);
   await phone.sees('Check your details or contact the agency');
-  expect(await phone.page.evaluate(() => JSON.stringify(localStorage))).not.toContain(member.id);
+  await expect.poll(() => phone.page.evaluate(() => JSON.stringify(localStorage))).not.toContain(member.id);
 });
 
 async function download(phone, { password }) {

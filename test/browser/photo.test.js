@@ -102,11 +102,14 @@ test('saved files that nobody owns, as on a restored phone, are wiped at start',
   const phone = await openPhone();
   await phone.button('Sign in').waitFor();
   const key = newFileKey('ipek', 'contract');
-  await phone.page.evaluate(
-    async (path) => (await caches.open('kulis-saved-files')).put(path, new Response('%PDF')),
-    `/${key}`,
-  );
-  expect(await listSavedFiles(phone)).toEqual([key]);
+  // The first start's own wipe may still be under way.
+  await expect(async () => {
+    await phone.page.evaluate(
+      async (path) => (await caches.open('kulis-saved-files')).put(path, new Response('%PDF')),
+      `/${key}`,
+    );
+    expect(await listSavedFiles(phone)).toEqual([key]);
+  }).toPass();
   await phone.visit('/');
   await expect.poll(() => listSavedFiles(phone)).toEqual([]);
 });

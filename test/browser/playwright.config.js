@@ -1,5 +1,8 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions } from '../support/chromium.js';
+import { launchOptions, PHONE } from '../support/chromium.js';
+
+// A test words days and works out ages as its phones do, also while only one of the two zones is in a new year.
+process.env.TZ = PHONE.timezoneId;
 
 export default defineConfig({
   testMatch: '**/*.test.js',

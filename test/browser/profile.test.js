@@ -22,9 +22,22 @@ test('acceptance 2: a height of 250 gets an inline error and nothing is saved', 
 });
 
 test('a save is one write of the changed fields, and no query', async ({ openPhone }) => {
-  const phone = await openEditor(openPhone, await addPerson({ heightCm: 178 }), 'Edit measurements');
+  const phone = await openPhone();
+  const answers = [];
+  phone.page.on(
+    'request',
+    (request) => request.method() === 'POST' && answers.push(request.response().catch(() => {})),
+  );
+  await phone.signIn(await addPerson({ heightCm: 178 }));
+  await phone.tapTab('Profile');
+  await phone.tap('Edit measurements');
   await phone.fill({ Waist: '60,5' });
-  await phone.page.waitForTimeout(1000);
+  // The screens' own queries go out in turn, each once the one before it is answered.
+  while (answers.length > 0) {
+    await Promise.all(answers.splice(0));
+    await phone.page.evaluate(() => new Promise((idle) => requestIdleCallback(idle)));
+  }
+
   const sent = [];
   phone.page.on('request', (request) => {
     if (request.url().startsWith(urlOf('functions'))) sent.push({ call: request.url() });

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
-import { colors, SYSTEM_FONT } from '../components/theme';
+import { colors, radius } from '../components/theme';
 import { t } from '../functions/shared/language.js';
 import { useLanguage } from '../src/hooks/useLanguage';
 import { layOutTab } from './screenLayouts';
@@ -11,6 +11,22 @@ const Tabs = createBottomTabNavigator();
 const BAR_HEIGHT = 60;
 
 const nameTab = (name) => t(`kit.tabs.${name}`);
+
+/** The count follows the word, as in the tab's spoken name. The navigator's own badge would come before it. */
+function TabLabel({ name, color, count }) {
+  return (
+    <>
+      <Text allowFontScaling={false} numberOfLines={1} style={[styles.label, { color }]}>
+        {nameTab(name)}
+      </Text>
+      {Boolean(count) && (
+        <Text allowFontScaling={false} style={styles.badge}>
+          {count}
+        </Text>
+      )}
+    </>
+  );
+}
 
 /**
  * `badges` maps a tab's name to the `count` on it, and the `params` with which the tab shows what is counted.
@@ -23,10 +39,7 @@ export function TabBar({ tabs, badges = {} }) {
     headerShown: false,
     tabBarActiveTintColor: colors.accent,
     tabBarInactiveTintColor: colors.idle,
-    tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: styles.label,
-    tabBarBadgeStyle: styles.badge,
     tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
   };
   const followBadge = ({ navigation, route: { name } }) => ({
@@ -48,7 +61,7 @@ export function TabBar({ tabs, badges = {} }) {
             tabBarAccessibilityLabel: badges[name]
               ? t(badgeWords, { tab: nameTab(name), badge: badges[name].count })
               : nameTab(name),
-            tabBarBadge: badges[name]?.count,
+            tabBarLabel: ({ color }) => <TabLabel name={name} color={color} count={badges[name]?.count} />,
             tabBarIcon: ({ focused }) => (
               <Icon name={focused ? icon : `${icon}-outline`} tone={focused ? 'accent' : 'idle'} size={24} />
             ),
@@ -62,11 +75,20 @@ export function TabBar({ tabs, badges = {} }) {
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.surface, borderTopWidth: 0, paddingTop: 3 },
   badge: {
+    position: 'absolute',
+    top: 2,
+    left: '50%',
+    marginLeft: 2,
+    minWidth: 18,
+    paddingHorizontal: 4,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
     backgroundColor: colors.danger,
     color: colors.onBright,
-    fontFamily: SYSTEM_FONT,
     fontSize: 11,
+    lineHeight: 18,
+    textAlign: 'center',
     fontWeight: 'bold',
   },
-  label: { fontFamily: SYSTEM_FONT, fontSize: 11, lineHeight: 15 },
+  label: { fontWeight: '500', fontSize: 11, lineHeight: 15 },
 });

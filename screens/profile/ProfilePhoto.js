@@ -30,21 +30,25 @@ export function ProfilePhoto({ profile }) {
 
   return (
     <>
-      <Touchable
-        aria-label={t('profile.photo.change')}
-        aria-busy={isBusy}
-        disabled={isBusy}
-        onPress={() => setIsOpen(true)}
-      >
+      <View>
         <Avatar member={member} size={76} />
-        <View style={styles.disc}>
-          {isBusy ? (
-            <ActivityIndicator aria-hidden color={colors.onBright} />
-          ) : (
-            <Icon name="camera" tone="onBright" size={14} />
-          )}
-        </View>
-      </Touchable>
+        {/* Over the picture and not around it, whose initials would pass for the button's label. */}
+        <Touchable
+          style={StyleSheet.absoluteFill}
+          aria-label={t('profile.photo.change')}
+          aria-busy={isBusy}
+          disabled={isBusy}
+          onPress={() => setIsOpen(true)}
+        >
+          <View style={styles.disc}>
+            {isBusy ? (
+              <ActivityIndicator aria-hidden color={colors.onBright} />
+            ) : (
+              <Icon name="camera" tone="onBright" size={14} />
+            )}
+          </View>
+        </Touchable>
+      </View>
       {isOpen && (
         <Sheet
           title={t('profile.photo.title')}

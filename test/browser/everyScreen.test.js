@@ -47,9 +47,15 @@ function inspectPage() {
   const shortened = onTop('[dir=auto]:not(input, textarea)').filter(
     (node) => node.scrollWidth > node.clientWidth + 1 || node.scrollHeight > node.clientHeight + 4,
   );
+  // A chosen value cannot be scrolled, and a code is checked as a whole.
+  const clipped = onTop('select, [autocapitalize=characters]').filter(
+    (node) => node.scrollWidth > node.clientWidth + 1 || node.scrollHeight > node.clientHeight + 1,
+  );
+  // One that keeps to a line reports no overflow.
+  const unwrapped = onTop('select').filter((node) => getComputedStyle(node).whiteSpace !== 'normal');
   return {
     small: small.map(nameOf),
-    cutOff: cutOff.map(nameOf),
+    cutOff: [...cutOff, ...clipped, ...unwrapped].map(nameOf),
     shortened: shortened.map(nameOf),
     readable: [
       ...onTop('[dir=auto], [aria-label]').map(nameOf),
@@ -59,14 +65,13 @@ function inspectPage() {
   };
 }
 
-// That rule would have a badge's count and an avatar's initials lead their controls' names.
-const AXE_OPTIONS = { resultTypes: ['violations'], rules: { 'label-content-name-mismatch': { enabled: false } } };
+const AXE_OPTIONS = { resultTypes: ['violations'] };
 
 async function findAxeFaults(page) {
   if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
   const violations = await page.evaluate(async (options) => (await window.axe.run(options)).violations, AXE_OPTIONS);
   const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-  return serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+  return serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 }
 
 async function audit({ page, language }, screen) {

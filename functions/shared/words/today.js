@@ -1,6 +1,6 @@
 export const today = {
   title: { en: 'Today', tr: 'Bugün' },
-  tab: { en: '{{tab}}, {{badge}} to follow up', tr: '{{tab}}, takip bekleyen: {{badge}}' },
+  tab: { en: '{{tab}}, {{badge}} to follow up', tr: '{{tab}}, {{badge}} konu takip bekliyor' },
   clear: { en: 'Nothing to follow up', tr: 'Takip bekleyen bir şey yok' },
   list: {
     absences: { en: 'Said no or running late', tr: 'Gelemeyen ya da geciken' },

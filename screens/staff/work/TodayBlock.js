@@ -23,12 +23,7 @@ export function TodayBlock() {
       )}
       {!error && lists.length === 0 && <Text variant="hint">{t('today.clear')}</Text>}
       {lists.map(([list, { length }]) => (
-        <Touchable
-          key={list}
-          aria-label={`${t(`today.list.${list}`)}: ${length}`}
-          onPress={() => navigation.navigate('FollowUps', { list })}
-          style={styles.line}
-        >
+        <Touchable key={list} onPress={() => navigation.navigate('FollowUps', { list })} style={styles.line}>
           <Text variant="heading" tone={TONES[list]} style={styles.count}>
             {length}
           </Text>

@@ -146,6 +146,37 @@ describe('a fee, date, time, phone number or weight never changes the other filt
   }
 });
 
+describe('a word that the vocabulary lacks can lose a filter, but never changes one', () => {
+  const BRIEFS = [
+    'Women aged 23 «to» 35 with brown «or» black hair, «no» «shorter» than 172 cm',
+    'Men, «no» «younger» than 30 and «no» «older» than 42, waist «no» bigger than 84 cm',
+    'Girls, «nobody» under 175, shoe 38 «or» 39, «no» blondes',
+    'Female\n«Min» age: 25\n«Max» age: 34\n«At least» 175 tall\nWaist 66 cm or «less»',
+    'Kadın, 20 «ila» 28 yaş, 168 cm ve «üzeri», 36 «veya» 38 beden, kızıl saç «olmasın»',
+    'Erkek, 24 yaşından «küçük», 35 yaşından «büyük» «olmayan», «en az» 182 boyunda, göğüs 108 cm «üstü»',
+    'Bayan, «en az» 60, «en çok» 72 yaşında, gözleri mavi «ya da» «yeşil», 170 altı «göndermeyin»',
+  ];
+  for (const marked of BRIEFS) {
+    const filtersOf = (text) => wordsOf(read(text.replace(/[«»]/g, '')).filters).split(' | ');
+    test(marked.replace(/\s+/g, ' '), () => {
+      const whole = filtersOf(marked);
+      assert.ok(whole.length >= 3, whole.join());
+      for (const { 0: word, index } of marked.matchAll(/«.+?»/g)) {
+        const text = `${marked.slice(0, index)}zorp${marked.slice(index + word.length)}`;
+        assert.deepEqual(
+          filtersOf(text).filter((filter) => !whole.includes(filter)),
+          [],
+          text,
+        );
+      }
+    });
+  }
+});
+
+test('a pasted table is no brief', () => {
+  for (const row of ['kadın 175 36\n', 'she is blonde\n']) assert.deepEqual(read(row.repeat(150)).filters, {});
+});
+
 test('any jumble gives filters that survive a link, and marks that lie in order within the text', () => {
   const PIECES =
     `175|1,8|36|5'9|"|½|-|+|/|,|.|:| | | |\n|cm|in|size|shoe|yaş|waist|hair|red|or|ve|min|no|m|izmir|(|)|UK|men|kız|Ocak|salı|rol|olmasın|13.01|S|75B|\ud83d`.split(

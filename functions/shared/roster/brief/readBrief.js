@@ -1,11 +1,10 @@
 import { LIMITS } from '../../limits.js';
 import { settleDemands } from './meaning/demands.js';
 import { readGenders } from './meaning/genders.js';
-import { nameRivals } from './meaning/rivals.js';
 import { splitRoles } from './meaning/roles.js';
 import { readJobDays, readTraits } from './meaning/traits.js';
 import { readValues } from './meaning/values.js';
-import { isSomeone, isValue, splitClauses } from './text/clauses.js';
+import { isSomeone, splitClauses } from './text/clauses.js';
 import { undoLayout } from './text/layout.js';
 import { readTokens } from './text/tokens.js';
 import { gatherAmounts } from './values/amounts.js';
@@ -16,6 +15,7 @@ import { gatherLabels } from './values/labels.js';
 import { gatherMeasures } from './values/measures.js';
 import { gatherNeighbours } from './values/neighbours.js';
 import { gatherNumerals } from './values/numerals.js';
+import { nameRivals } from './values/rivals.js';
 import { nameUnlabelled } from './values/unlabelled.js';
 
 /** Each makes single tokens of runs of a clause, and sees those that the ones before it made. */
@@ -30,9 +30,12 @@ const GATHERERS = [
   gatherMeasures,
 ];
 /** More than these is a pasted table, which would take seconds to read. */
-const MOST_NUMBERS = 200;
+const MOST_WORDS = 200;
 const MOST_DEMANDS = 100;
+const DEMANDING_KINDS = ['gender', 'genderRole', 'pronoun', 'color', 'hair', 'talent', 'skill', 'city', 'weekday'];
 const NO_BRIEF = { filters: {}, marks: [], roles: [] };
+
+const mayDemand = (token) => token.number !== undefined || DEMANDING_KINDS.some((kind) => token[kind]);
 
 /** "Can Erkek" and "Aydın Kumral" are people. "Kumral erkek" is a brief, since every word of it describes someone. */
 function couldBeName(text, tokens, marks) {
@@ -53,7 +56,7 @@ function couldBeName(text, tokens, marks) {
  */
 export function readBrief(text, { cities, today }) {
   const { tokens: written, isTurkish } = readTokens(text.slice(0, LIMITS.noteLength), cities);
-  if (written.filter(({ number }) => number !== undefined).length > MOST_NUMBERS) return NO_BRIEF;
+  if (written.filter(mayDemand).length > MOST_WORDS) return NO_BRIEF;
   if (written.some(({ applicant }) => applicant)) return NO_BRIEF;
   const tokens = labelGirthInitials(undoLayout(written));
   const style = {
@@ -68,7 +71,6 @@ export function readBrief(text, { cities, today }) {
   const gathered = splitClauses(tokens).map((clause) =>
     GATHERERS.reduce((partly, gatherMore) => gatherMore(partly, style), clause),
   );
-  if (gathered.flat().filter((token) => isValue(token) || token.gender).length > MOST_NUMBERS) return NO_BRIEF;
   const clauses = nameRivals(nameUnlabelled(gathered, style));
   const demands = [
     ...readValues(clauses, style),

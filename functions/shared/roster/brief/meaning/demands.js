@@ -15,12 +15,16 @@ function settleChoices(name, demands) {
   const refused = chosenBy(demands.filter(({ isRefusal }) => isRefusal));
   const asking = demands.filter(({ isRefusal }) => !isRefusal);
   // A wish widens a list of alternatives, but never makes a filter or adds to what everyone must have.
-  const isFirm = asking.some(({ isWish }) => !isWish);
+  const firm = asking.filter(({ isWish }) => !isWish);
+  const isFirm = firm.length > 0;
   const used = demands.filter(({ isWish }) => !isWish || (isFirm && !ROSTER_FILTERS[name].needsAll));
   const asked = isFirm
     ? chosenBy(used.filter(({ isRefusal }) => !isRefusal))
     : Object.keys(ROSTER_FILTERS[name].options ?? {});
   const value = asked.filter((choice) => !refused.includes(choice));
+  // Colours that are not listed together must say the same.
+  if (firm.some(({ list }) => chosenBy(firm.filter((other) => other.list === list)).length < chosenBy(firm).length))
+    return null;
   // Clients call anyone a model, so the word asks for no kind of work.
   return used.length > 0 && value.length > 0 && !value.includes('model') && { value, used };
 }

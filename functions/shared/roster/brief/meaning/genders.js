@@ -48,29 +48,20 @@ function doubtOf(clause, place, sign) {
 
 /** The genders that a clause names or hints at, each with its `doubt`: 0 for one that is named outright. */
 export function readGenders(clause, { seeksReplacement }) {
-  return clause.flatMap((token, place) => {
+  return clause.flatMap(({ start, end, ...token }, place) => {
     const sign = SIGNS.findIndex((kind) => token[kind]);
     if (sign < 0 || isOfSomethingElse(clause, place)) return [];
     const { stance } = stanceOn(clause, place);
-    if (stance === 'told' ? !seeksReplacement : !token.pronoun && ['refused', 'doubted', 'unclear'].includes(stance))
-      return [];
-    // "Kız erkek" and "men or women" stand or fall together.
-    const partners = [-1, 1].map(
-      (step) => clause[skip(clause, place + step, step, ({ link }) => link && link !== 'dash')],
-    );
-    const said = [token[SIGNS[sign]], ...partners.map((other) => token.gender && other?.gender)];
-    const choices = said.filter(Boolean).join(' ').split(' ');
+    const isDenied = !token.pronoun && ['refused', 'doubted', 'unclear'].includes(stance);
+    if (isDenied || (stance === 'told' && !seeksReplacement)) return [];
+
+    // "Kız erkek" stand or fall together, and so do "guy or" and an unknown word.
+    const sides = [-1, 1].map((step) => phraseFrom(clause, place, step));
+    const partners = sides.map((side) => token.gender && side.find(({ link }) => !link)?.gender);
+    const isHalf = sides.some(([link, other]) => link?.link === 'or' && other?.isUnknown) || sides[1][0]?.addsAfter;
+    const choices = [token[SIGNS[sign]], ...partners].filter(Boolean).flatMap((said) => said.split(' '));
     const doubt = stance === 'told' ? REPLACED : stance === 'wanted' ? doubtOf(clause, place, sign) : sign;
-    return [
-      {
-        name: 'gender',
-        choices,
-        doubt,
-        isWish: stance === 'wished' || stance === 'waived',
-        start: token.start,
-        end: token.end,
-      },
-    ];
+    return { name: 'gender', choices, doubt, isWish: isHalf || stance === 'wished' || stance === 'waived', start, end };
   });
 }
 

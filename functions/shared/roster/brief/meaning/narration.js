@@ -1,6 +1,6 @@
 import { isLooseDash, isSomeone, isValue, phraseAround, phraseFrom } from '../text/clauses.js';
 import { skip } from '../text/tokens.js';
-import { isComparison, isOneAgeOrHeight } from '../values/scales.js';
+import { isComparison, isOneAgeOrHeight, isSizeField } from '../values/scales.js';
 
 /** The Turkish "was" on a number: "1.70'ti". */
 const PAST = /^y?[dt][iu]$/;
@@ -42,8 +42,9 @@ function isInStatement(clause, place) {
 function hasOtherOwner(clause, place) {
   const before = phraseFrom(clause, place, -1);
   const subject = before.find(({ filler, asks, asksAfter }) => !filler || asks || asksAfter);
-  const isOwned = clause[place].words?.[0].owned && (subject?.thing || /ize$|garment/.test(subject?.label));
-  const isStated = isOneAgeOrHeight(clause[place]) && before[0]?.predicate && !before.some(({ asks }) => asks);
+  const isOwned = clause[place].words?.[0].owned && (subject?.thing || isSizeField(subject?.label));
+  const isStated =
+    isOneAgeOrHeight(clause[place]) && (before[0]?.predicate || subject?.bystander) && !before.some(({ asks }) => asks);
   return (subject?.owner && !subject.asks) || isOwned || isStated;
 }
 
@@ -68,8 +69,15 @@ function findVerbAfter(clause, place) {
 }
 
 /** "Sizes 34-52" are a collection's: no one model is wanted in any of them. */
-function isWholeRun({ field, amount }) {
-  return amount && amount.numbers.at(-1) - amount.numbers[0] >= WHOLE_RUNS[field];
+const isWholeRun = ({ field, amount }) => amount && amount.numbers.at(-1) - amount.numbers[0] >= WHOLE_RUNS[field];
+
+/** A bracket describes the word before it: "our founder (62, grey hair)". "Cabin crew (female)" is whom they want. */
+function isOfToldHost(clause, place) {
+  const hostPlace = hostOf(clause, place);
+  const host = clause[hostPlace];
+  if (!host?.isWord) return false;
+  const isDemand = (clause[place].gender && clause[place + 1]?.bracket) || isSizeField(clause[place].field);
+  return ((host.bystander || host.thing) && !isDemand) || (hostOf(clause, hostPlace) < 0 && isTold(clause, hostPlace));
 }
 
 /** Whether the token at `place` is told of someone or something else, or of another time, rather than asked for. */
@@ -81,13 +89,7 @@ export function isTold(clause, place) {
 
   const verb = findVerbAfter(clause, place);
   if (verb?.tellsAfter || verb?.asksAfter || verb?.notAfter) return Boolean(verb.tellsAfter);
-  const host = hostOf(clause, place);
-  const isOfHost =
-    ((clause[host]?.bystander || clause[host]?.thing) &&
-      !(clause[place].gender && clause[place + 1]?.bracket) &&
-      !/ize$/.test(clause[place].field)) ||
-    (clause[host]?.isWord && hostOf(clause, host) < 0 && isTold(clause, host));
-  return Boolean(isOfHost || hasOtherOwner(clause, place) || isInStatement(clause, place));
+  return Boolean(isOfToldHost(clause, place) || hasOtherOwner(clause, place) || isInStatement(clause, place));
 }
 
 /**

@@ -6,7 +6,7 @@ import { chooseGenders, gendersOf, isNoun } from './genders.js';
 const OF_THE_JOB = ['freeOn', 'city'];
 
 const isInside = (span, { start, end }) => start >= span.start && end <= span.end;
-const spanOf = (tokens) => ({ start: tokens[0].start, end: tokens.at(-1).end });
+const spanOf = (tokens) => ({ start: tokens[0].start, end: Math.max(...tokens.map(({ end }) => end)) });
 
 /** "Rol 2" and "Character B". */
 function findNumberedRoles(clauses) {

@@ -1,4 +1,5 @@
 import { endsPhrase, isSomeone, isValue, phraseFrom } from '../text/clauses.js';
+import { skip } from '../text/tokens.js';
 import { isComparison, isExact } from '../values/scales.js';
 import { isTold } from './narration.js';
 
@@ -42,42 +43,33 @@ function cueAt(clause, place, step) {
   return Object.entries(step < 0 ? CUES_BEFORE : CUES_AFTER).find(([kind]) => token[kind])?.[1];
 }
 
-/** The nearest cue on one side, as `{ stance, cue }`. One cue can serve a list: "nobody under 176 or over 30". */
+/** "175 olsun", "US 4 and can't be altered" and "42 çok yakışıklı olmasın" have said all that they say of the value. */
+const closesRemark = (token, next) =>
+  token.asksAfter
+    ? !next?.notAfter && !next?.indifferent
+    : (token.link === 'and' && next?.not) || (token.looks && next?.notAfter);
+
+/** Whether a negation beyond `other` is of `own` too: surely in "nobody under 176 or over 30", and maybe with "and". */
+function sharingOf(own, joiner, other) {
+  const isOneList = joiner === 'or' || (joiner === 'and' && isExact(own) && own.field === other.field);
+  if ((isOneList && !isSturdy(own)) || areOuterEnds(own, other)) return 'surely';
+  if (joiner === 'and') return (own.choices || isOftenRefused(own)) && 'maybe';
+  return joiner && isOftenRefused(own) && isComparison(other) && 'maybe';
+}
+
+/** Walks to the nearest cue on one side. It `isBeside` if nothing of weight lies between, and `isShared` by a list. */
 function findCue(clause, start, step) {
-  const own = clause[start];
-  let [isBeside, isAsked, isListed, joiner] = [true, false, false, null];
+  let [isBeside, isShared, isAsked, joiner] = [true, false, false, null];
   for (let place = start + step; clause[place]; place += step) {
     const [token, beyond] = [clause[place], clause[place + step]];
-    const stance = cueAt(clause, place, step);
-    if (stance) {
-      if ((isListed && stance !== 'refused') || (!isBeside && isSturdy(own) && !token.wish)) return null;
-      // "Yeşil gözlü olmayanları yollamayın".
-      const further = phraseFrom(clause, place, step).find((other) => !isTransparent(other));
-      if (step > 0 ? further?.notAfter || further?.doubtAfter : further?.not) return { stance: 'unclear' };
-      // Whatever speaks against "under 170" turns it down.
-      const isRefusal = stance === 'refused' || (stance === 'doubted' && isOftenRefused(own) && own.field !== 'age');
-      return { stance: isRefusal ? (isBeside ? 'refused' : 'doubted') : stance, cue: token };
-    }
-    if (
-      step > 0 &&
-      ((token.asksAfter && !beyond?.notAfter && !beyond?.indifferent) ||
-        (token.link === 'and' && beyond?.not) ||
-        (token.looks && beyond?.notAfter))
-    )
-      return null;
+    if (cueAt(clause, place, step)) return { place, isBeside, isShared };
+    if (step > 0 && closesRemark(token, beyond)) return null;
+    const isJoiner = token.isComma || (token.link && token.link !== 'dash');
     if (isItem(token)) {
-      const isOneList = joiner === 'or' || (joiner === 'and' && isExact(own) && own.field === token.field);
-      const isShared = (isOneList && !isSturdy(own)) || areOuterEnds(own, token);
-      const mayBeShared = own.choices
-        ? joiner === 'and'
-        : isOftenRefused(own) && joiner && (joiner === 'and' || isComparison(token));
-      if (!isShared && !mayBeShared) return null;
-      [isBeside, isListed, joiner] = [isBeside && isShared, true, null];
-    } else if (
-      (token.isComma || (token.link && token.link !== 'dash')) &&
-      beyond &&
-      (isItem(beyond) || (token.link && beyond.isComma))
-    ) {
+      const sharing = sharingOf(clause[start], joiner, token);
+      if (!sharing) return null;
+      [isBeside, isShared, joiner] = [isBeside && sharing === 'surely', true, null];
+    } else if (isJoiner && beyond && (isItem(beyond) || (token.link && beyond.isComma))) {
       joiner ??= token.link === 'slash' && token.isJoined ? 'or' : (token.link ?? 'comma');
     } else if (endsPhrase(token)) {
       // "Blonde (preferred)" and "175+, if possible".
@@ -92,10 +84,24 @@ function findCue(clause, start, step) {
   return null;
 }
 
+function stanceFromSide(clause, start, step) {
+  const { place, isBeside, isShared } = findCue(clause, start, step) ?? {};
+  const [own, cue] = [clause[start], clause[place]];
+  const stance = cue && cueAt(clause, place, step);
+  if (!cue || (isShared && stance !== 'refused') || (!isBeside && isSturdy(own) && !cue.wish)) return null;
+  // "Yeşil gözlü olmayanları yollamayın".
+  const further = phraseFrom(clause, place, step).find((token) => !isTransparent(token));
+  if (step > 0 ? further?.notAfter || further?.doubtAfter : further?.not) return { stance: 'unclear' };
+  // Whatever speaks against "under 170" turns it down.
+  const isRefusal = stance === 'refused' || (stance === 'doubted' && isOftenRefused(own) && own.field !== 'age');
+  return { stance: isRefusal ? (isBeside ? 'refused' : 'doubted') : stance, cue };
+}
+
 /** The cue of "Avoid: blondes, redheads" may be meant for the whole list. */
-function findHeading(clause, place) {
+function stanceFromHeading(clause, place) {
   const colon = clause.slice(0, place).findLastIndex((token) => token.colon);
-  const stance = colon > 0 && (cueAt(clause, colon - 1, -1) ?? cueAt(clause, colon - 1, 1));
+  const cue = skip(clause, colon - 1, -1, ({ filler }) => filler);
+  const stance = cue >= 0 && (cueAt(clause, cue, -1) ?? cueAt(clause, cue, 1));
   return { stance: stance === 'refused' ? 'doubted' : stance };
 }
 
@@ -107,7 +113,8 @@ export function stanceOn(clause, place) {
   if (isTold(clause, place)) return { stance: 'told' };
   const { words = [] } = clause[place];
   const inside = words.map((_, at) => !words[at + 1]?.feature && { stance: cueAt(words, at, -1) });
-  const found = [findCue(clause, place, -1) ?? findHeading(clause, place), findCue(clause, place, 1), ...inside];
+  const [before, after] = [-1, 1].map((step) => stanceFromSide(clause, place, step));
+  const found = [before ?? stanceFromHeading(clause, place), after, ...inside];
   const givers = (stance) => found.filter((one) => one?.stance === stance);
   if (givers('refused').length > 1) return { stance: 'unclear' };
   return STRONGEST_FIRST.flatMap(givers)[0] ?? { stance: 'wanted' };

@@ -1,9 +1,9 @@
 import { isValue } from '../text/clauses.js';
 import { skip } from '../text/tokens.js';
 import { BRIEF_SCALES, GIRTH_FILTERS, isMeasure, isSingle } from '../values/scales.js';
+import { dropDoubtful } from './doubts.js';
 import { hasLeftover } from './leftovers.js';
 import { footingOf } from './narration.js';
-import { dropRivalled } from './rivals.js';
 import { isOftenRefused, stanceOn } from './stance.js';
 
 const OPPOSITES = { over: 'most', under: 'least' };
@@ -12,31 +12,30 @@ const COUNTED = ['wanted', 'allowed', 'wished', 'refused'];
 const isFilter = ({ field, choices }) =>
   choices ? field && field !== 'other' : isMeasure(field) || field === 'girths';
 
+/** A value with its `stance` and `footing`, and the first tokens of the `statement` and the `list` that it is in. */
 function judge(clause, place, clauseBelow) {
   const value = clause[place];
   const { stance, cue = value } = stanceOn(clause, place);
-
-  const footing = footingOf(clause, place);
-  const isUnclear =
-    COUNTED.includes(stance) && (value.isStray || hasLeftover(clause, place, { stance, footing, clauseBelow }));
-  // A refusal takes in its "no", or the marked words would say the opposite.
-  const span = stance === 'refused' && { start: Math.min(value.start, cue.start), end: Math.max(value.end, cue.end) };
-  const statement = clause[skip(clause, place, -1, ({ pause }) => !pause) + 1];
-  const hasHead = clause.some(({ gender, genderRole }) => gender || genderRole);
-  return {
+  const startOf = (belongs) => clause[skip(clause, place, -1, belongs) + 1];
+  const judged = {
     ...value,
-    ...span,
-    footing,
-    statement,
-    hasHead,
-    stance: isUnclear ? (stance === 'wished' ? 'told' : 'unclear') : stance,
+    stance,
+    footing: footingOf(clause, place),
+    statement: startOf(({ pause }) => !pause),
+    list: startOf(({ choices, link, isComma, filler }) => choices || link || isComma || filler),
+    hasHead: clause.some(({ gender, genderRole }) => gender || genderRole),
   };
+  if (COUNTED.includes(stance) && (value.isStray || hasLeftover(clause, place, { ...judged, clauseBelow })))
+    return stance === 'wished' ? [] : { ...judged, stance: 'unclear' };
+  if (stance !== 'refused') return judged;
+  // A refusal takes in its "no", or the marked words would say the opposite.
+  return { ...judged, start: Math.min(value.start, cue.start), end: Math.max(value.end, cue.end) };
 }
 
 function demandsOf(value, style) {
   const { field: name, amount, choices, stance, start, end } = value;
   const isWish = stance === 'wished' || (stance === 'allowed' && (!value.bound || isOftenRefused(value)));
-  if (choices) return [{ name, choices, isRefusal: stance === 'refused', isWish, start, end }];
+  if (choices) return [{ name, choices, isRefusal: stance === 'refused', isWish, list: value.list, start, end }];
   if (name === 'girths') {
     const girths = GIRTH_FILTERS.flatMap((field, place) =>
       demandsOf({ ...value, field, amount: { numbers: [amount.numbers[place]], unit: amount.unit } }, style),
@@ -67,7 +66,7 @@ export function readValues(clauses, style) {
   const isTakenBack = ({ field, start, stance, choices }) =>
     !(choices && stance === 'refused') &&
     waivers.some((word) => word.start > start && (word.part ?? word.label) === field);
-  return dropRivalled(values)
+  return dropDoubtful(values)
     .filter((value) => COUNTED.includes(value.stance) && !isTakenBack(value))
     .flatMap((value) => demandsOf(value, style));
 }

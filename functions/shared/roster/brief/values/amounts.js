@@ -1,7 +1,7 @@
 import { ADULT_AGE } from '../../../guardian.js';
 import { fieldNamedBy } from '../text/clauses.js';
 import { gather, skip } from '../text/tokens.js';
-import { isMeasure } from './scales.js';
+import { isMeasure, isSizeField } from './scales.js';
 
 const isNumber = (token) => token?.number !== undefined;
 const isTightDash = (token) => token?.link === 'dash' && token.isJoined;
@@ -43,7 +43,7 @@ function readFeet(tokens, start) {
 
 /** Most units are other words too: "36 in Paris", "37 in shoes", "size 38 M", "36 long hair". */
 function isUnitOf(number, { unit, text, isJoined } = {}, next, beyond) {
-  const isWornIn = text === 'in' && /ize$/.test(next?.label) && !isNumber(beyond) && !beyond?.colon && !beyond?.label;
+  const isWornIn = text === 'in' && isSizeField(next?.label) && !isNumber(beyond) && !beyond?.colon && !beyond?.label;
   if (unit === 'm') return number < 3;
   if (unit === 'decade') return isJoined || (number % 10 === 0 && text !== 's');
   if (unit === 'fit' || text === 'in')
@@ -174,7 +174,7 @@ function readTolerance(tokens, start) {
 /** "UK 8", "US dress size 4", "8 (UK)" and "a size 6 in America". */
 function addCountries(tokens) {
   const taken = new Set();
-  const isSizeLabel = (token) => /ize$/.test(token?.label);
+  const isSizeLabel = (token) => isSizeField(token?.label);
   const isBetween = (token) => !token.country && (token.particle || token.preposition || token.colon || token.bracket);
   const withCountries = tokens.map((token, place) => {
     if (!token.amount || ['cm', 'ft', 'years'].includes(token.amount.unit) || token.amount.numbers[0] > 70)

@@ -34,7 +34,8 @@ function readColorList(tokens, start) {
     // "Kumral kahverengi gözlü" and "brunette and brown eyes" are two demands.
     const isOwnDemand =
       list.isHair && !next?.isHair && tokens[place + 1]?.part && tokens[place + 1].part !== 'hairColor';
-    if (!joined || isOwnDemand || !(canBeOf('hairColor', joined) || canBeOf('eyeColor', joined))) break;
+    if (!joined || isOwnDemand || !(canBeOf('hairColor', joined) || (!joined.isHair && canBeOf('eyeColor', joined))))
+      break;
     [list, last] = [joined, place];
   }
   const isClosed = last > start && tokens[last - 1].link === 'or';

@@ -1,6 +1,6 @@
 import { fieldNamedBy } from '../text/clauses.js';
 import { gather, skip } from '../text/tokens.js';
-import { GIRTH_FILTERS, isHeight } from './scales.js';
+import { GIRTH_FILTERS, isHeight, isSizeField } from './scales.js';
 
 /** Bust or chest, waist and hips; göğüs, bel and kalça or basen. */
 const GIRTH_INITIALS = /[bc]wh|gb[kb]/;
@@ -43,7 +43,7 @@ function genderAt(clause, place) {
   // An "M" may be a size or a metre, but an "F" is nothing else.
   if (clause.length === 1 || (!hasCapital && text !== 'f')) return text === 'f' && genderInitial;
   const [previous, next] = [clause[place - 1], clause[place + 1]];
-  const isSize = /ize$|garment/.test(clause[before]?.label) || [before, after].some((at) => clause[at]?.amount?.labels);
+  const isSize = isSizeField(clause[before]?.label) || [before, after].some((at) => clause[at]?.amount?.labels);
   const isWaist = text === 'w' && !(clause[after]?.amount?.numbers[0] < 50);
   if (isSize || isWaist || (previous?.isWord && !previous.person && previous.text !== 'x')) return null;
   const isFirst = !clause.slice(0, place).some(({ amount }, at) => amount?.numbers[0] > 12 && !isAge(clause, at));

@@ -8,7 +8,17 @@ const WORN = ['shoeSize', 'suitSize', 'braSize', 'garment'];
 const SIZES = ['size', 'anySize'];
 
 /** What speaks for a label and an amount belonging together, or against it. */
-const WEIGHTS = { possible: 10, colon: 6, touching: 4, range: 2, onlySide: 2, usualSide: 1, word: -0.25, stranger: -1 };
+const WEIGHTS = {
+  possible: 10,
+  colon: 6,
+  touching: 4,
+  range: 2,
+  onlySide: 2,
+  usualSide: 1,
+  word: -0.25,
+  stranger: -1,
+  headCount: -6,
+};
 
 /** Makes one of two labels that name one thing: "shoe size", "39 numara ayakkabı", "50 beden takım". */
 export const gatherLabels = (tokens, { isTurkish }) =>
@@ -29,11 +39,13 @@ const isStranger = (token) =>
   token.isWord &&
   !['filler', 'between', 'before', 'wish', 'not', 'unit', 'country', 'tells', 'person'].some((kind) => token[kind]);
 
+const partsLabel = (token) =>
+  token.isComma || (token.pause && !token.filler) || token.day || token.isOpaque || token.choices;
+
 /** "Height for women is at least 1.75". Only a unit or a country lets a measure's label reach over other words. */
 function canLead({ label, value: { amount }, gap, hasColon }) {
   if (!label.label && !label.labelBefore && !hasColon) return false;
-  if (gap.some(({ isComma, pause, filler, day, isOpaque }) => isComma || (pause && !filler) || day || isOpaque))
-    return false;
+  if (gap.some(partsLabel)) return false;
   const strangers = gap.filter(isStranger).length;
   if (isMeasure(fieldNamedBy(label))) return strangers <= (amount.unit || amount.country ? 4 : 0);
   return !gap.some(isSomeone) && strangers <= (label.labelBefore ? 3 : 0);
@@ -58,7 +70,8 @@ function usuallyLeads(clause, { label, place }, { isTurkish }) {
 function weighPair(clause, pair, style) {
   const { label, value, place, leads, gap, hasColon } = pair;
   const field = fieldNamedBy(label);
-  const takes = (amount) => amount && BRIEF_SCALES[field].takes(amount) && (!amount.isGirths || field === 'other');
+  const takes = (amount) =>
+    amount && BRIEF_SCALES[field].takes(amount) && (!amount.isGirths || (field === 'other' && label.isWord));
   if (!takes(value.amount) || !(leads ? canLead(pair) : canTrail(pair))) return 0;
 
   const isUsualSide = leads === usuallyLeads(clause, pair, style);
@@ -75,6 +88,7 @@ function weighPair(clause, pair, style) {
     onlySide: !leads && (!label.label || (isUsualSide && !style.isTurkish)),
     usualSide: isUsualSide,
     word: gap.length,
+    headCount: leads && value.amount.numbers.at(-1) < 13 && isSomeone(clause[place + 1]),
     stranger: leads && gap.filter(isStranger).length,
   };
   return Object.entries(signs).reduce((sum, [sign, count]) => sum + WEIGHTS[sign] * (count || 0), 0);

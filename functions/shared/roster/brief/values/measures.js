@@ -2,6 +2,7 @@ import { fieldNamedBy } from '../text/clauses.js';
 import { skip } from '../text/tokens.js';
 import { pairAmounts } from './labels.js';
 import { foldRuns } from './pairs.js';
+import { isMeasure, isSingle } from './scales.js';
 
 /** "25 and under" takes in 25. */
 const INCLUSIVE = { over: 'least', under: 'most' };
@@ -23,11 +24,13 @@ function findBoundAfter(clause, last) {
   return { place, bound: (clause[last + 1].link && INCLUSIVE[bound]) || bound };
 }
 
-function findBoundBefore(clause, first) {
+function findBoundBefore(clause, first, isClosed) {
   const isPassed = ({ particle, predicate, colon, bracket, isJoined, link }) =>
     particle || predicate || colon || bracket === 'close' || (isJoined && link);
   const place = skip(clause, first - 1, -1, (token) => !token.before && isPassed(token));
   const token = clause[place];
+  // A range needs no bound, so in "177 or over 40-41 shoe" the word closes the number before it.
+  if (isClosed && clause[skip(clause, place - 1, -1, isAndOr)]?.amount && !token.everyday) return null;
   const isPlus = token?.text === '+' && clause[first].isJoined && !token.isJoined;
   return (isPlus || token?.before) && { place, bound: isPlus ? 'least' : token.before };
 }
@@ -35,11 +38,13 @@ function findBoundBefore(clause, first) {
 /** Widens a value over its label and bounding words. Those go into `taken`, so that none serves two values. */
 function findExtent(clause, place, labelPlace, taken) {
   const [first, last] = [Math.min(place, labelPlace), Math.max(place, labelPlace)];
+  const field = fieldNamedBy(clause[labelPlace]);
+  const isClosed = !isSingle(clause[place].amount) && (!field || isMeasure(field));
   const found = [
-    findBoundBefore(clause, place),
+    findBoundBefore(clause, place, isClosed),
     findBoundAfter(clause, place),
     findBoundAfter(clause, last),
-    findBoundBefore(clause, first),
+    findBoundBefore(clause, first, isClosed),
   ].filter((candidate) => candidate && !taken.has(candidate.place));
   const isUpward = ({ bound }) => bound === 'least' || bound === 'over';
   const isFirm = ({ bound }) => bound !== 'about';

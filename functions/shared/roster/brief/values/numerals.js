@@ -1,5 +1,6 @@
 import { fieldNamedBy } from '../text/clauses.js';
 import { gather } from '../text/tokens.js';
+import { isSizeField } from './scales.js';
 
 /** "Thirty", "twenty-five" or "yirmi beş". A small number is mostly a head count, so it needs a unit: "five foot nine". */
 function readSpelled(tokens, start) {
@@ -13,7 +14,7 @@ function readSpelled(tokens, start) {
   if (number % 10 === 0 && ones?.numeral < 10 && !startsHeight) {
     // "Otuz altı" is 36, and also "under thirty".
     const goesOn = fieldNamedBy(beyond) || beyond?.link || beyond?.between || beyond?.after || beyond?.numeral;
-    const isClear = !ones.after || goesOn || /ize$/.test(previous?.label);
+    const isClear = !ones.after || goesOn || isSizeField(previous?.label);
     return { length: place - start + 1, ...(isClear ? { number: number + Number(ones.numeral) } : { isOpaque: true }) };
   }
   const hasUnit = next?.unit === 'ft' || previous?.unit === 'ft' || previous?.country || previous?.label === 'anySize';

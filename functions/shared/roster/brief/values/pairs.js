@@ -1,4 +1,7 @@
+import { fieldNamedBy } from '../text/clauses.js';
 import { joinTokens, skip } from '../text/tokens.js';
+
+const STAYING_KINDS = ['gender', 'genderRole', 'talent', 'skill', 'language', 'city'];
 
 function describePair(clause, labelPlace, place) {
   const afterLabel = clause[skip(clause, labelPlace + 1, 1, ({ filler, between }) => filler || between)];
@@ -28,12 +31,12 @@ export function pairUp(clause, { isLabel, isValue, weigh }) {
 
 /**
  * Makes one token of each run `{ first, last, ...meanings }`, with the `words` that it took in. Whatever stays in the
- * clause is thus unexplained. Only a gender stays as well: "height for women 175".
+ * clause is thus unexplained. Demands of other kinds stay as well: "height for women 175".
  */
 export function foldRuns(clause, runs) {
   return clause.flatMap((token, place) => {
     const run = runs.find(({ first, last }) => place >= first && place <= last);
-    if (!run || (token.gender && !token.label)) return [token];
+    if (!run || (!fieldNamedBy(token) && STAYING_KINDS.some((kind) => token[kind]))) return [token];
     const { first, last, ...meanings } = run;
     const words = clause.slice(first, last + 1);
     return place === last ? [joinTokens(words, { ...meanings, words })] : [];

@@ -135,6 +135,8 @@ export const BRIEF_SCALES = {
 
 export const isMeasure = (name) => Boolean(BRIEF_SCALES[name]?.toValue);
 
+export const isSizeField = (name) => /ize$|garment/.test(name);
+
 export const isSingle = ({ labels, numbers }) => (labels ?? numbers).length === 1;
 
 /** Whether a token is one number with no open end: "175", "about 175". */

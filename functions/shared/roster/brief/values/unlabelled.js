@@ -1,6 +1,6 @@
 import { isSomeone, isValue, phraseAround, phraseFrom } from '../text/clauses.js';
 import { canBeOf } from './colors.js';
-import { BRIEF_SCALES, isMeasure } from './scales.js';
+import { BRIEF_SCALES, isMeasure, isSizeField } from './scales.js';
 
 const describesSomeone = (token) =>
   isSomeone(token) || isMeasure(token.field) || token.looks || token.choices || token.part || token.everyone;
@@ -19,28 +19,25 @@ function lookAround(clause, place, { isAboutSomeone, hasChild }) {
   const [before, after] = [-1, 1].map((step) => phraseFrom(clause, place, step));
   const isSlight = (token) => token.between || token.colon || token.wish || (token.not && !token.everyone && bound);
   const previous = before.find((token) => token.asks || token.preposition || !(token.filler || isSlight(token)));
-  const next = after.find(({ between }) => !between);
+  const isBeforeDay = after.slice(0, 3).some(({ day }) => day) && !after[0].isUnknown && !isSomeone(after[0]);
+  const next = isBeforeDay ? undefined : after.find(({ between }) => !between);
   const opening = clause.slice(0, place);
   const topic = opening.findLast((token) => token.amount || token.month || token.labelBefore || isSomeone(token));
   const lastWord = opening.findLast((token) => token.amount || (token.isWord && !token.filler));
   const isOtherTopic = topic?.month || (topic?.labelBefore === 'other' && !topic.labelAfter);
   const isOfSomeone = clause.some(describesSomeone);
-  const [isFreeBefore, isFreeAfter] = [
-    !claims(previous, amount, before.length === 1 && previous?.labelAfter ? 'labelAfter' : 'labelBefore') &&
-      !isOtherTopic,
-    !claims(next, amount, 'labelAfter'),
-  ];
+  // A word that opens the phrase has no number of its own before it: "frames 165-190".
+  const side = before.length === 1 && previous?.labelAfter ? 'labelAfter' : 'labelBefore';
+  const isFreeBefore = !claims(previous, amount, side) && !isOtherTopic;
+  const isFreeAfter = !claims(next, amount, 'labelAfter');
+  const isGoverned = (previous?.preposition && !after[0]?.between) || (previous?.not && !previous.everyone);
   return {
     ...{ isOfSomeone, isFreeBefore, isFreeAfter, hasChild, isAboutSomeone },
-    isFree:
-      isFreeBefore &&
-      isFreeAfter &&
-      (!previous?.preposition || after[0]?.between) &&
-      (!previous?.not || previous.everyone),
+    isFree: isFreeBefore && isFreeAfter && !isGoverned,
     isDescription: isOfSomeone || previous?.asks || next?.asksAfter || !clause.some((token) => claims(token, amount)),
     subject: isSomeone(lastWord) && lastWord,
     isAsked: previous?.asks,
-    followsSize: /ize$/.test(previous?.label),
+    followsSize: isSizeField(previous?.label),
     isBetween: before[0]?.between,
     isHeadCount: isSomeone(next) && !next.pronoun,
     isDuration: previous?.purpose || previous?.tells || next?.preposition || next?.text === 'of',

@@ -135,9 +135,9 @@ export const ENGLISH = {
 
   gender: {
     female: `females, girl, girls, lady, ladies, gals, fem, womans, womens model, gal, femal, femme, lass, lasses,
-      girlies, ( f ), female~, woman~, women~`,
+      girlies, ( f ), female~, woman~, women~, chicks, femmes, mujer, mujeres, damen, frauen`,
     male: `man, men, male, males, boy, boys, guy, guys, gentleman, gentlemen, gents, lad, lads, bloke, blokes, chap,
-      chaps, dudes, gent, fella, fellas, mans, dude`,
+      chaps, dudes, gent, fella, fellas, mans, dude, homme, hommes, uomo, hombre, herren, männer`,
     'female male': 'm / f, f / m, any gender, all genders, both genders, either gender, mixed gender',
   },
   genderRole: {
@@ -172,7 +172,7 @@ export const ENGLISH = {
   everyone: 'all, both, everyone, everybody, for all, for both, nobody, no one',
 
   part: {
-    hairColor: 'hair, haired, hair color, hair colour, hair colors, hair colours',
+    hairColor: 'hair, haired, hair color, hair colour, hair colors, hair colours, hairs',
     eyeColor: 'eye, eyes, eyed, eye color, eye colour, eye colors, eye colours',
     other: 'skin, skinned, complexion, beard, bearded, eyebrows, lips',
   },
@@ -238,7 +238,7 @@ export const ENGLISH = {
 
   not: `no, not, non, never, without, except, excluding, avoid, anything but, anyone but, all but, any colour but,
     any color but, any hair but, any hair colour but, any hair color but, other than, apart from, nobody, no one,
-    nothing, neither, avoiding, exclude, unless, no longer, none, bar, besides, any shade but, everything but,
+    nothing, neither, avoiding, exclude, unless, no longer, none, besides, any shade but, everything but,
     any eye colour but, ${NEGATED_VERBS}, ruled out, rule out, ruling out, rules out, vetoed, banned`,
   notAfter: `need not apply, not accepted, not allowed, not wanted, not suitable, not ok, is out, are out, is a no,
     are a no, a no go, no go, no thanks, are excluded, excluded, will be rejected, will be declined,
@@ -290,7 +290,8 @@ export const ENGLISH = {
     after a, after an, after one, after two, after someone, heart set on, set on, keen on, keen to, has asked,
     has requested, has in mind, in mind, fancy, fancies, envisage, imagining, imagine, hunting, scouting, recruiting,
     sourcing, source, calling all, open call, on the lookout, in need of, chasing, pull, arrange, provide us,
-    her heart set on, his heart set on, hire, needing, calls for, should like`,
+    her heart set on, his heart set on, hire, needing, calls for, should like, looking for, looking at,
+    interested in, now wants, now want, now need, now needs`,
   asksAfter: `needed, wanted, required, only, please, pls, plz, a must, must have, essential, mandatory, non negotiable,
     sought, compulsory, is key, is crucial, is vital`,
   tells: `had, used to, aimed at, targeting, last time, last year, last season, last week, last month, last campaign,
@@ -361,8 +362,8 @@ export const ENGLISH = {
   daysAhead: { 1: 'tomorrow, tmrw', 2: 'day after tomorrow' },
   nextWeek: 'next, next week',
   ordinal: 'st, nd, rd, th',
-  job: `shoot, shoots, shooting, filming, films, show, showroom, event, date, dates, when, where, location, venue, available,
-    availability, free, days, nights`,
+  job: `shoot, shoots, shooting, filming, films, show, showroom, event, date, dates, when, where, location, venue,
+    available, availability, free, days, nights, job, booking, project, campaign, gig`,
   deadline: `deadline, by, before, until, due, apply, applications, submit, submissions, send, reply, sent, born, airs,
     call you, talk, let you know, get back, wrote`,
   residence: 'based, living, live, lives, local, locals, resident, residents, residing, city',
@@ -377,9 +378,9 @@ export const ENGLISH = {
     measuring, measure, measures, circumference, parameters, stats, somewhere, anywhere, they, we, i, you, very,
     absolute, absolutely, visible, either, region, take, can be, could, we can take, we can go, we can do, important,
     really, just, still, definitely, all, both, body, total, natural, actual, current, currently, now, again, do,
-    does, use, think, go, going, get, see, look at, looking at, looking for, interested in, like, quite, hard,
-    strict, firm, solid, genuine, proper, number, sadly, unfortunately, obviously, basically, legally, typically,
-    usually, mostly, mainly, um, uh, kindly, wise, something, anything, more`,
+    does, use, think, go, going, get, see, look at, like, quite, hard, strict, firm, solid, genuine, proper, number,
+    sadly, unfortunately, obviously, basically, legally, typically, usually, mostly, mainly, um, uh, kindly, wise,
+    something, anything, more`,
   particle: 'a, an, the, of, than, then, ( cm ), ( years ), in cm',
   preposition: `in, on, at, with, w /, by, for, into, as, if, around the, round the, at the, on the, in the,
     across the`,

@@ -14,6 +14,7 @@ import { TURKISH } from './turkish.js';
  *   limit, everyday                  those of them that cannot go with a range, and those that mostly compare nothing
  *   color, part, hair                a colour needs its part ("yeşil göz"), unless it can only be hair ("sarışın")
  *   numeral, genderInitial, ofAge    count only where their neighbours agree: "five foot", "F, 35-45", "older than 28"
+ *   spans, tolerance, measuredAt     join the parts of a value: "80 ile 88", "74 ± 2", "42 in around the chest"
  *   wears, topic                     make a bare number a size, and a size a shoe's: "wears a 38", "foot model"
  * Who is meant
  *   gender, genderRole, pronoun, genderHint   signs of a gender, the surest first
@@ -21,6 +22,7 @@ import { TURKISH } from './turkish.js';
  *   asks, asksAfter                  mark a request: "we need", "lazım"
  *   tells, tellsAfter                mark what is only told: "last time", "already cast"
  *   our, owner, owned, predicate     mark a fact of something else: "our girl", "solistimiz", "ürün boyu", "the bed is"
+ *   speaker, answer, applicant       mark the writer's own words: "we", "Blonde? No.", "join your agency"
  *   replacement                      says that the one who is told of is to be replaced: "dropped out"
  * How it is meant (a kind that ends in After follows what it acts on)
  *   not, notAfter                    turn the value beside them round; further off they cast doubt on it
@@ -116,11 +118,16 @@ function cityEntries(names) {
 // Built at the first brief, so that it costs nothing at start-up.
 let standardShelves;
 
-/** How many pieces from `start` spell the entry, or 0. A hyphen may stand for a space: "year-old". */
+/** How many pieces from `start` spell the entry, or 0. A hyphen or a wrap may stand for a space: "year-old". */
 function lengthOfMatch({ words }, pieces, start) {
   let place = start;
   for (const word of words) {
-    if (place > start && word !== '-' && pieces[place]?.text === '-' && pieces[place].isJoined) place += 1;
+    const { text, isJoined } = (place > start && pieces[place]) || {};
+    if (
+      (text === '-' && word !== '-' && isJoined) ||
+      (text === '\n' && pieces[place + 1]?.isWord && !pieces[place + 1].hasCapital)
+    )
+      place += 1;
     const piece = pieces[place];
     // Most endings can be passed over, but "can't" is not "can".
     const keepsEnding = /\w'/.test(word) || piece?.ending === 't';

@@ -33,7 +33,7 @@ function isInStatement(clause, place) {
   let start = place - 1;
   while (clause[start] && !opensStatement(clause, start) && !endsStatement(clause[start])) start -= 1;
   if (!clause[start] || !opensStatement(clause, start)) return false;
-  if (clause[start].predicate && clause.slice(start, place).some(({ colon }) => colon)) return false;
+  if (clause.slice(start + (clause[start].predicate ? 0 : 2), place).some(({ colon }) => colon)) return false;
   const rest = phraseFrom(clause, start, 1);
   return start + rest.length >= place || rest.some(isValue);
 }
@@ -44,7 +44,9 @@ function hasOtherOwner(clause, place) {
   const subject = before.find(({ filler, asks, asksAfter }) => !filler || asks || asksAfter);
   const isOwned = clause[place].words?.[0].owned && (subject?.thing || isSizeField(subject?.label));
   const isStated =
-    isOneAgeOrHeight(clause[place]) && (before[0]?.predicate || subject?.bystander) && !before.some(({ asks }) => asks);
+    isOneAgeOrHeight(clause[place]) &&
+    (before[0]?.predicate || before[0]?.pronoun || subject?.bystander) &&
+    !before.some(({ asks }) => asks);
   return (subject?.owner && !subject.asks) || isOwned || isStated;
 }
 

@@ -148,7 +148,7 @@ function readLinked(tokens, start) {
       link.link === 'range' ||
       link.spans ||
       (link.amount ? tokens[last].isAblative : link.ablative || (link.isAblative && fieldNamedBy(link))) ||
-      (link.link === 'and' && (saysBetween(start - 1, -1) || saysBetween(place + 1, 1)));
+      (link.link === 'and' && (amount.unit === 'decade' || saysBetween(start - 1, -1) || saysBetween(place + 1, 1)));
     const isRange =
       (link.link === 'dash' && isTight) || (saysRange && !amount.isRange && areAlike(amount, next, Infinity));
     const isChoice = (link.link === 'or' || (link.link === 'slash' && isTight)) && !isTightDash(tokens[place + 1]);

@@ -88,7 +88,7 @@ function weighPair(clause, pair, style) {
     onlySide: !leads && (!label.label || (isUsualSide && !style.isTurkish)),
     usualSide: isUsualSide,
     word: gap.length,
-    headCount: leads && value.amount.numbers.at(-1) < 13 && isSomeone(clause[place + 1]),
+    headCount: leads && value.amount.numbers.at(-1) <= 15 && isSomeone(clause[place + 1]),
     stranger: leads && gap.filter(isStranger).length,
   };
   return Object.entries(signs).reduce((sum, [sign, count]) => sum + WEIGHTS[sign] * (count || 0), 0);

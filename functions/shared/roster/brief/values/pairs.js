@@ -1,7 +1,7 @@
 import { fieldNamedBy } from '../text/clauses.js';
 import { joinTokens, skip } from '../text/tokens.js';
 
-const STAYING_KINDS = ['gender', 'genderRole', 'talent', 'skill', 'language', 'city'];
+const STAYING_KINDS = ['gender', 'genderRole', 'genderHint', 'talent', 'skill', 'language', 'city'];
 
 function describePair(clause, labelPlace, place) {
   const afterLabel = clause[skip(clause, labelPlace + 1, 1, ({ filler, between }) => filler || between)];

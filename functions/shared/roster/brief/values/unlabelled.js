@@ -3,7 +3,13 @@ import { canBeOf } from './colors.js';
 import { BRIEF_SCALES, isMeasure, isSizeField } from './scales.js';
 
 const describesSomeone = (token) =>
-  isSomeone(token) || isMeasure(token.field) || token.looks || token.choices || token.part || token.everyone;
+  isSomeone(token) ||
+  isMeasure(token.field) ||
+  token.looks ||
+  token.choices ||
+  token.part ||
+  token.everyone ||
+  token.role;
 
 /** Whether a word beside a bare number could be what it counts or names: "Room 180", "150 ürün". */
 function claims(token, amount, side) {
@@ -36,7 +42,7 @@ function lookAround(clause, place, { isAboutSomeone, hasChild }) {
     isFree: isFreeBefore && isFreeAfter && !isGoverned,
     isDescription: isOfSomeone || previous?.asks || next?.asksAfter || !clause.some((token) => claims(token, amount)),
     subject: isSomeone(lastWord) && lastWord,
-    isAsked: previous?.asks,
+    isAsked: previous?.asks || next?.asksAfter,
     followsSize: isSizeField(previous?.label),
     isBetween: before[0]?.between,
     isHeadCount: isSomeone(next) && !next.pronoun,
@@ -106,12 +112,14 @@ function guessField(clause, place, style) {
 }
 
 /** "Size 38" and "EU 38" are of clothes, unless the job is about shoes or a suit is named beside them. */
-function chooseSize(clause, place, { topics, namesShoeSize }) {
-  const { amount } = clause[place];
+function chooseSize(clause, place, { topics, shoeSizes }) {
+  const { amount, field: label } = clause[place];
+  // "Numuneler 38, yani ayağı 38".
+  if (!label && !amount.country && shoeSizes.includes(amount.numbers[0])) return undefined;
   const fits = (field) => BRIEF_SCALES[field].takes(amount);
   const isNamed = (field) => fits(field) && phraseAround(clause, place).some(({ label }) => label === field);
   if (isNamed('suitSize') && amount.numbers[0] >= 46) return 'suitSize';
-  const couldBeShoe = !namesShoeSize && fits('shoeSize') && (topics.length > 0 || isNamed('shoeSize'));
+  const couldBeShoe = shoeSizes.length === 0 && fits('shoeSize') && (topics.length > 0 || isNamed('shoeSize'));
   if (!fits('size')) return couldBeShoe || (amount.country === 'EU' && fits('shoeSize')) ? 'shoeSize' : undefined;
   if (!couldBeShoe) return 'size';
   return topics.includes('feet') ? 'shoeSize' : undefined;
@@ -129,7 +137,7 @@ export function nameUnlabelled(clauses, style) {
   const brief = {
     ...style,
     isAboutSomeone: tokens.some((token) => isSomeone(token) || isMeasure(token.field) || token.isHair),
-    namesShoeSize: tokens.some(({ field }) => field === 'shoeSize'),
+    shoeSizes: tokens.flatMap(({ field, amount }) => (field === 'shoeSize' ? amount.numbers : [])),
     topics: tokens.flatMap(({ topic }) => topic ?? []),
   };
   return clauses.map((clause) =>

@@ -67,10 +67,8 @@ function hasLooseComparison({ value, clause, place, before, after, clauseBelow }
   if (!isExact(value)) return false;
 
   const isOtherTopic = (token) => isValue(token) || token.label || token.part || token.feature;
-  const run = [
-    ...clause,
-    ...(clauseBelow.some(isOtherTopic) || clauseBelow[0]?.isUnknown ? [] : clauseBelow.slice(0, 3)),
-  ];
+  const sequel = phraseFrom(clauseBelow, -1, 1);
+  const run = [...clause, ...(sequel.some(isOtherTopic) || sequel[0]?.isUnknown ? [] : sequel.slice(0, 3))];
   const start = Math.max(
     skip(run, place - 1, -1, (token) => !isOtherTopic(token)),
     place - before.length - 1,

@@ -73,7 +73,7 @@ export function splitClauses(tokens) {
     // "165. bölüm".
     const isOrdinal = previous?.number && next?.labelAfter === 'other';
     const goesOn = !next?.hasCapital || (previous?.before && !clause.slice(-4).some(({ number }) => number));
-    if (token.text === '.' && (previous?.abbreviation || isOrdinal) && goesOn) return;
+    if (token.text === '.' && (previous?.abbreviation || previous?.unit || isOrdinal) && goesOn) return;
     if (!isLineEnd && !token.stop) clause.push(isSetAside ? setAside(token) : token);
     else if (!isHeading(clause) || token.text === '.' || next?.label || next?.part) clauses.push([]);
   });

@@ -30,11 +30,11 @@ function unquote(lines) {
 }
 
 /** Takes out a list's "3)", and what a form leaves unticked: "( ) Kadın (X) Erkek". */
-function unmark(line) {
+function unmark(line, isFilledIn) {
   const isNumbered = line[0]?.number < 20 && line[1]?.bracket === 'close';
   let isUnticked = false;
   return (isNumbered ? [{ ...line[1], stop: true }, ...line.slice(2)] : line).filter(({ box, stop }) => {
-    if (box || stop) isUnticked = box === 'empty';
+    if (box || stop) isUnticked = box === 'empty' && isFilledIn;
     return !box && !isUnticked && !(line.at(-1).box && line.some((token) => token.box === 'empty'));
   });
 }
@@ -122,9 +122,10 @@ function wraps(line, next, width) {
 
 /** Undoes what mail programs, forms and tables do to a text, so that a line break is left only where it parts things. */
 export function undoLayout(tokens) {
+  const isFilledIn = tokens.some(({ box, text }) => box === 'ticked' || text === '•');
   const lines = unquote(splitAt(tokens, ({ text }) => text === '\n'));
   return splitAt(lines, (line) => line.length === 0).flatMap((marked) => {
-    const paragraph = marked.map(unmark).map(unprompt).map(untitle);
+    const paragraph = marked.map((line) => untitle(unprompt(unmark(line, isFilledIn))));
     const width = Math.max(...paragraph.map(widthOf));
     const headings = paragraph.map(cellsOf).find((cells) => cells.length > 2 && !cells.flat().some(isNumber));
     const joined = paragraph.flatMap((line, place) => {

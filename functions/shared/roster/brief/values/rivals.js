@@ -31,7 +31,13 @@ function isClaimed(clause, place, rival) {
   if (value.choices) return previous?.isUnknown || next?.isUnknown || next?.label || next?.labelAfter || next?.thing;
   if (value.amount.unit || value.bound || value.ending) return false;
   const isAwaited = clause.includes(rival) && (isComparison(rival) || closes(value, rival));
-  return previous?.role || next?.thing || (isSomeone(next) && !next.pronoun) || (next?.isUnknown && !isAwaited);
+  return (
+    previous?.role ||
+    next?.thing ||
+    next?.ordinal ||
+    (isSomeone(next) && !next.pronoun) ||
+    (next?.isUnknown && !isAwaited)
+  );
 }
 
 /** A guess gives way to the labelled value that it touches and closes: "en az 40 en çok 44 beden", "shoe 39, max 40". */

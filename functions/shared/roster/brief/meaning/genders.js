@@ -55,10 +55,12 @@ export function readGenders(clause, { seeksReplacement }) {
     const isDenied = !token.pronoun && ['refused', 'doubted', 'unclear'].includes(stance);
     if (isDenied || (stance === 'told' && !seeksReplacement)) return [];
 
-    // "Kız erkek" stand or fall together, and so do "guy or" and an unknown word.
+    // "Kız erkek" stand or fall together, and so do "lads and" and an unknown word.
     const sides = [-1, 1].map((step) => phraseFrom(clause, place, step));
     const partners = sides.map((side) => token.gender && side.find(({ link }) => !link)?.gender);
-    const isHalf = sides.some(([link, other]) => link?.link === 'or' && other?.isUnknown) || sides[1][0]?.addsAfter;
+    const goesOn = ([joiner, other, beyond]) =>
+      other?.isUnknown && (joiner.link === 'or' || (joiner.link === 'and' && !beyond));
+    const isHalf = sides.some(goesOn) || sides[1][0]?.addsAfter;
     const choices = [token[SIGNS[sign]], ...partners].filter(Boolean).flatMap((said) => said.split(' '));
     const doubt = stance === 'told' ? REPLACED : stance === 'wanted' ? doubtOf(clause, place, sign) : sign;
     return { name: 'gender', choices, doubt, isWish: isHalf || stance === 'wished' || stance === 'waived', start, end };

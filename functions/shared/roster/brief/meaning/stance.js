@@ -43,7 +43,7 @@ function cueAt(clause, place, step) {
   return Object.entries(step < 0 ? CUES_BEFORE : CUES_AFTER).find(([kind]) => token[kind])?.[1];
 }
 
-/** "175 olsun", "US 4 and can't be altered" and "42 çok yakışıklı olmasın" have said all that they say of the value. */
+/** "175 olsun", "US 4 and can't be altered" and "42 çok yakışıklı olmasın" say no more of the value. */
 const closesRemark = (token, next) =>
   token.asksAfter
     ? !next?.notAfter && !next?.indifferent

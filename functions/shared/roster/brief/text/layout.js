@@ -90,7 +90,7 @@ function unzip(line) {
   return [...line.slice(0, start), ...(cells ? labelEach(cells, names) : values), ...line.slice(last)];
 }
 
-/** A table's row as labelled lines. Several values beside one name are a range under "Min | Max", else different people's. */
+/** A row as labelled lines. Two values beside one name are a range under "Min | Max", else different people's. */
 function readRow(line, headings = []) {
   const cells = cellsOf(line);
   if (headings.filter((heading) => heading.some(isName)).length > 1 && cells.length === headings.length)

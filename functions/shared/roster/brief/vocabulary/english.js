@@ -127,7 +127,8 @@ export const ENGLISH = {
   count: 'one, two, three, four, five, six, seven, eight, nine, ten, twelve, twenty, any',
 
   gender: {
-    female: 'females, girl, girls, lady, ladies, gals, fem, womans, gal, femal, ( f ), female~, woman~, women~',
+    female: `females, girl, girls, lady, ladies, gals, fem, womans, gal, femal, ( f ), female~, woman~, women~,
+      lasses`,
     male: `man, men, male, males, boy, boys, guy, guys, gentleman, gentlemen, gents, lad, lads, bloke, blokes, chap,
       chaps, dudes, gent, fella, fellas, mans, dude`,
     'female male': 'm / f, f / m, any gender, all genders, both genders, either gender, mixed gender',

@@ -3,10 +3,13 @@ import { wipeSavedFiles } from '../src/device/savedFiles';
 import { endSignIn, readClaims, watchSignIn } from '../src/firebase/auth';
 import { upcomingBookingsSource } from '../src/firebase/bookings';
 import { memberSource } from '../src/firebase/members';
+import { ROSTER } from '../src/firebase/roster';
 import { connectRead, dropAllReads } from '../src/storage/liveReads';
 import { loadCopy, readSaved, resetCopy, writeSaved } from '../src/storage/savedCopy';
 
 const RETRY_MS = 15 * 1000;
+/** A quick phone draws its saved copy in this time, undisturbed. On a weak line, Auth takes as long anyway. */
+const HEAD_START_MS = 300;
 
 /**
  * Keeps who is signed in, their member document and the saved copy in step.
@@ -62,15 +65,20 @@ export function followSession(report) {
   }
 
   // Auth can take 30 s to restore a user on a bad connection, so the saved copy shows first.
-  const started = loadCopy().then((owner) => {
+  const started = loadCopy().then(async (owner) => {
     if (isStopped) return null;
     uid = owner;
     // A phone restored from a backup may hold files that nobody is signed in to own.
     if (!owner) wipeSavedFiles();
     const saved = uid && readSaved(memberSource(uid).key);
-    // Asked for before anything is drawn, and so sent with the connection's first request: a call may have moved.
-    if (saved?.data.role === 'member') connectRead(upcomingBookingsSource(uid), { keep: true });
-    if (saved) report({ isReady: true, uid, member: saved.data, savedAt: saved.savedAt });
+    if (saved) {
+      report({ isReady: true, uid, member: saved.data, savedAt: saved.savedAt });
+      await new Promise((resolve) => setTimeout(resolve, HEAD_START_MS));
+      if (isStopped) return null;
+      // What the first screen leads with goes in the connection's first request, even if that is still being drawn.
+      const isStaff = saved.data.role === 'staff';
+      if (uid) connectRead(isStaff ? ROSTER : upcomingBookingsSource(uid), { keep: !isStaff });
+    }
     return watchSignIn(followSignIn);
   });
 

@@ -10,6 +10,12 @@ export const changedMembersSource = (since) =>
 
 const entriesOf = ({ bytes }) => unpackEntries(bytes.toUint8Array());
 
+/** An entry that is on screen and unchanged keeps its identity, so it is not drawn again. */
+const keepDrawn = (entries, drawn) =>
+  entries.map((entry, place) =>
+    drawn[place] && JSON.stringify(drawn[place]) === JSON.stringify(entry) ? drawn[place] : entry,
+  );
+
 /** The screens that are showing the roster now, and what to call when that changes. */
 const audience = { count: 0, onChange: null };
 
@@ -30,6 +36,7 @@ function followRoster(onData, onError) {
   /** The edition in memory: its `entries` once they are here, and the time `since` which they may have changed. */
   let held = null;
   let changed = null;
+  let firstRows = [];
   let hasBeenWhole = false;
 
   function listen(job, source, onRecords) {
@@ -49,7 +56,7 @@ function followRoster(onData, onError) {
     held = { edition: head.edition, since: head.since, entries: null };
     listen('parts', listSource('rosterParts', 'all', []), (parts) => {
       listen('parts', null);
-      held.entries = parts.flatMap(entriesOf);
+      held.entries = keepDrawn(parts.flatMap(entriesOf), firstRows);
       publishIfWhole();
     });
   }
@@ -69,7 +76,7 @@ function followRoster(onData, onError) {
     const earlier = head;
     head = stored ?? NO_INDEX;
     if (head.edition !== earlier?.edition) catchUp();
-    if (stored && !hasBeenWhole) publish(entriesOf(stored), false);
+    if (stored && !hasBeenWhole) publish((firstRows = entriesOf(stored)), false);
   });
 
   function stop() {

@@ -1,8 +1,9 @@
-import { useCallback, useMemo, useState, useSyncExternalStore } from 'react';
+import { useMemo, useState, useSyncExternalStore } from 'react';
 import { useSession } from '../../contexts/SessionContext';
-import { connectRead, stateOfRead, watchRead } from '../storage/liveReads';
+import { connectRead, storeOf } from '../storage/liveReads';
 
 const IDLE = { isLive: false };
+const NO_STORE = { getState: () => IDLE, subscribe: () => () => {} };
 
 /** Sources are rebuilt on each render, and only a new key means a new read. */
 function useStableSource(source) {
@@ -20,7 +21,7 @@ export function useLive(wanted, { isKept = true } = {}) {
   const source = useStableSource(wanted || null);
   // A staff phone keeps no copy of other people's data.
   const keep = !useSession().isStaff && isKept;
-  const subscribe = useCallback((notify) => (source ? watchRead(source, { keep }, notify) : () => {}), [source, keep]);
-  const state = useSyncExternalStore(subscribe, () => (source ? stateOfRead(source) : IDLE));
+  const { subscribe, getState } = useMemo(() => (source ? storeOf(source, { keep }) : NO_STORE), [source, keep]);
+  const state = useSyncExternalStore(subscribe, getState);
   return useMemo(() => ({ ...state, retry: () => connectRead(source, { keep }) }), [state, source, keep]);
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
 import { LANGUAGE_CODES, takeLanguageFrom } from '../../functions/shared/language.js';
+import { listPhoneLanguages } from '../../utils/phoneLanguages';
 
 /** Outside the saved copy's keys, which sign-out wipes. */
 const CHOICE_KEY = 'kulis-language';
@@ -9,9 +9,7 @@ const watchers = new Set();
 let language;
 
 function speak(chosen) {
-  language = [chosen, ...getLocales().map(({ languageCode }) => languageCode), 'en'].find((code) =>
-    LANGUAGE_CODES.includes(code),
-  );
+  language = [chosen, ...listPhoneLanguages(), 'en'].find((code) => LANGUAGE_CODES.includes(code));
   watchers.forEach((notifyWatcher) => notifyWatcher());
 }
 

@@ -87,8 +87,6 @@ export function connectRead(source, { keep }) {
   );
 }
 
-export const stateOfRead = (source) => readOf(source).state;
-
 export function watchRead(source, options, notifyWatcher) {
   const read = readOf(source);
   clearTimeout(read.timer);
@@ -99,6 +97,18 @@ export function watchRead(source, options, notifyWatcher) {
     if (read.watchers.size > 0 || reads.get(source.key) !== read) return;
     if (read.isRefused) drop(read);
     else dropLater(read);
+  };
+}
+
+/** A read as React follows it. Its state stands still until it is watched, or React would begin a sliced drawing again. */
+export function storeOf(source, options) {
+  let untilWatched = readOf(source).state;
+  return {
+    getState: () => untilWatched ?? readOf(source).state,
+    subscribe(notifyWatcher) {
+      untilWatched = null;
+      return watchRead(source, options, notifyWatcher);
+    },
   };
 }
 

@@ -50,6 +50,15 @@ test.each(['index', 'changes'])('it is whole only with both the index and the ch
   expect(shown()).toBe('Can,Nil,Zehra');
 });
 
+test('a first row keeps its identity in the whole list, unless the index has it otherwise', () => {
+  answer(HEAD, { edition: 'first', since: HOUR_MS, ...packed([ADA, CAN]) });
+  const [[drawn]] = onData.mock.lastCall;
+  sendParts(ADA, named('Can', 'Cem'));
+  answer(CHANGES, []);
+  expect(onData.mock.lastCall[0][0]).toBe(drawn);
+  expect(shown()).toBe('Ada,Cem');
+});
+
 test('with no index, everyone is read as changed', () => {
   answer(HEAD, null);
   sendParts();

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { documentSource, listSource, where } from '../../src/firebase/sources';
-import { dropAllReads, forgetUnwatchedReads, stateOfRead, watchRead } from '../../src/storage/liveReads';
+import { dropAllReads, forgetUnwatchedReads, storeOf, watchRead } from '../../src/storage/liveReads';
 import { readPreference, writePreference } from '../../src/storage/preferences';
 import {
   copyMentions,
@@ -28,7 +28,7 @@ const CONFIRMED = listSource('shoots', 'confirmed', [where('status', '==', 'conf
 const PAGE = documentSource('shoots', 'dawn');
 
 const open = (source, keep = true) => watchRead(source, { keep }, () => {});
-const shown = (source) => stateOfRead(source).data;
+const shown = (source) => storeOf(source).getState().data;
 
 function show(source, data, keep) {
   const close = open(source, keep);
@@ -93,7 +93,7 @@ test('two screens on one source share a listener, and a failure keeps the data',
   show(PROJECT, [DAWN]);
   expect(listenersOn('shoots')).toHaveLength(1);
   fail('shoots', 'internal');
-  expect(stateOfRead(PROJECT)).toMatchObject({ data: [DAWN], error: { code: 'internal' } });
+  expect(storeOf(PROJECT).getState()).toMatchObject({ data: [DAWN], error: { code: 'internal' } });
 });
 
 describe('a record has one saved state', () => {
@@ -120,7 +120,7 @@ describe('a record has one saved state', () => {
     await restart();
     open(PAGE);
     show(UPCOMING, [{ ...DAWN, callTime: '05:00' }]);
-    expect(stateOfRead(PAGE)).toMatchObject({ data: { callTime: '05:00' }, isLive: false });
+    expect(storeOf(PAGE).getState()).toMatchObject({ data: { callTime: '05:00' }, isLive: false });
   });
 
   test('and leaves a saved list that it has stopped fitting', async () => {

@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, renderHook } from '@testing-library/react-native';
+import { useLayoutEffect } from 'react';
 import { AppState } from 'react-native';
 import { ConnectionProvider, useIsClockWrong, useIsOffline } from '../../contexts/ConnectionContext';
 import { SessionProvider, useSession } from '../../contexts/SessionContext';
@@ -7,6 +8,9 @@ import { HOUR_MS, MINUTE_MS } from '../../functions/shared/days.js';
 import { wipeSavedFiles } from '../../src/device/savedFiles';
 import { endSignIn, readClaims, watchSignIn } from '../../src/firebase/auth';
 import { firebase, reconnect } from '../../src/firebase/client';
+import { documentSource } from '../../src/firebase/sources';
+import { useLive } from '../../src/hooks/useLive';
+import { connectRead } from '../../src/storage/liveReads';
 import { listSavedKeys, resetCopy, writeSaved } from '../../src/storage/savedCopy';
 import { answer, fail, listenersOn } from './support/firestoreStandIn';
 
@@ -72,6 +76,20 @@ function holdClaims(claims = CLAIMS) {
   return () => happen(() => release(claims));
 }
 
+test('an answer that comes while a screen is first drawn shows once it is', async () => {
+  const source = documentSource('bookings', 'dawn');
+  function useCallTime() {
+    useLayoutEffect(() => {
+      connectRead(source, { keep: false });
+      answer(source.key, { id: 'dawn', callTime: '07:00' });
+    }, []);
+    return useLive(source).data?.callTime;
+  }
+  const { result } = renderHook(useCallTime, { wrapper: SessionProvider });
+  expect(result.current).toBe('07:00');
+  await wait(0);
+});
+
 describe('the session', () => {
   test('shows the saved member before Auth answers, and wipes her when it names someone else', async () => {
     resetCopy('ipek');
@@ -79,6 +97,7 @@ describe('the session', () => {
     const app = await start();
     expect(app.current).toMatchObject({ isReady: true, member: IPEK });
     expect(wipeSavedFiles).not.toHaveBeenCalled();
+    await wait(1000);
     expect(listenersOn('bookings')).toHaveLength(1);
 
     await signInAs('can');

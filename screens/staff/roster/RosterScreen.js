@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { Gradually } from '../../../components/Gradually';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { t } from '../../../functions/shared/language.js';
@@ -86,11 +87,13 @@ export function RosterScreen({ navigation, route }) {
         onSubmit={() => pastedBrief?.roles.length === 1 && applyRole(0)}
         onOpenFilters={search.openFilters}
       />
-      {pastedBrief ? (
-        <BriefCard brief={pastedBrief} onApply={applyRole} />
-      ) : (
-        <Results navigation={navigation} search={search} shortlist={shortlist} />
-      )}
+      <Gradually>
+        {pastedBrief ? (
+          <BriefCard brief={pastedBrief} onApply={applyRole} />
+        ) : (
+          <Results navigation={navigation} search={search} shortlist={shortlist} />
+        )}
+      </Gradually>
     </Page>
   );
 }

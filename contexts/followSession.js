@@ -8,8 +8,8 @@ import { connectRead, dropAllReads } from '../src/storage/liveReads';
 import { loadCopy, readSaved, resetCopy, writeSaved } from '../src/storage/savedCopy';
 
 const RETRY_MS = 15 * 1000;
-/** A quick phone draws its saved copy in this time, undisturbed. On a weak line, Auth takes as long anyway. */
-const HEAD_START_MS = 300;
+/** A quick phone draws its saved copy in this time, and asks for news itself. A slow one gets its answers as it ends. */
+const HEAD_START_MS = 600;
 
 /**
  * Keeps who is signed in, their member document and the saved copy in step.

@@ -177,6 +177,10 @@ test('a pasted table is no brief', () => {
   for (const row of ['kadın 175 36\n', 'she is blonde\n']) assert.deepEqual(read(row.repeat(150)).filters, {});
 });
 
+test('nor is a sentence of hundreds of words', () => {
+  assert.deepEqual(read(`women 175+, ${'the '.repeat(500)}`).filters, {});
+});
+
 test('any jumble gives filters that survive a link, and marks that lie in order within the text', () => {
   const PIECES =
     `175|1,8|36|5'9|"|½|-|+|/|,|.|:| | | |\n|cm|in|size|shoe|yaş|waist|hair|red|or|ve|min|no|m|izmir|(|)|UK|men|kız|Ocak|salı|rol|olmasın|13.01|S|75B|\ud83d`.split(

@@ -129,7 +129,7 @@ describe('searching', () => {
   });
 
   test('names and cities are found without Turkish letters', () => {
-    for (const name of ['isik ipek', 'IPEK ', 'İŞİK', 'i.ışık']) assert.ok(finds({ name }), name);
+    for (const name of ['isik ipek', 'IPEK ', 'İŞİK', 'i.ışık', 'Işık, İpek']) assert.ok(finds({ name }), name);
     for (const name of ['ipeks', '^', ']', '\\', '*']) assert.ok(!finds({ name }), name);
     assert.ok(finds({ name: 'chloe o’neil' }, { sortKey: sortKeyOf("Anne-Chloé O'Neil") }));
     assert.ok(finds({ city: 'istanbul' }, { address: { city: 'Kadıköy/İSTANBUL' } }));

@@ -19,7 +19,7 @@ function patternOf(word) {
 function nameTest(name) {
   const patterns = name
     .slice(0, LIMITS.nameLength)
-    .split(/[\s.-]/)
+    .split(/[\s.,-]/)
     .map(patternOf);
   // A bank statement's line often names a member by nothing but this code, broken wherever the bank likes.
   const line = name

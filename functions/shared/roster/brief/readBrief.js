@@ -32,6 +32,7 @@ const GATHERERS = [
 /** More than these is a pasted table, which would take seconds to read. */
 const MOST_WORDS = 200;
 const MOST_DEMANDS = 100;
+const LONGEST_CLAUSE = 400;
 const DEMANDING_KINDS = ['gender', 'genderRole', 'pronoun', 'color', 'hair', 'talent', 'skill', 'city', 'weekday'];
 const NO_BRIEF = { filters: {}, marks: [], roles: [] };
 
@@ -68,7 +69,9 @@ export function readBrief(text, { cities, today }) {
     paysTravel: tokens.some(({ travel }) => travel),
     seeksReplacement: tokens.some(({ replacement }) => replacement),
   };
-  const gathered = splitClauses(tokens).map((clause) =>
+  const sentences = splitClauses(tokens);
+  if (sentences.some(({ length }) => length > LONGEST_CLAUSE)) return NO_BRIEF;
+  const gathered = sentences.map((clause) =>
     GATHERERS.reduce((partly, gatherMore) => gatherMore(partly, style), clause),
   );
   const clauses = nameRivals(nameUnlabelled(gathered, style));

@@ -8,7 +8,9 @@ function replaces(later, value) {
   if (!isAlike || later.start <= value.start || later.stance !== 'wanted' || value.isCorrection) return false;
   if (later.isCorrection) return value.stance === 'wanted';
   const isWeak = value.footing === 'passing' && !value.hasHead && value.stance !== 'refused';
-  return isWeak && later.footing === 'asked' && !closes(value, later);
+  // "The boots are a 40, so shoe 39-40 please".
+  const isTakenIn = isExact(value) && !isSingle(later.amount) && later.amount.numbers.includes(value.amount.numbers[0]);
+  return (isWeak || (isTakenIn && !value.hasHead)) && later.footing === 'asked' && !closes(value, later);
 }
 
 /** Beside a range elsewhere, one age or height opens a description of somebody else: "öteki oyuncu 1.70, kumral". */

@@ -1,7 +1,7 @@
 import { ADULT_AGE } from '../../../guardian.js';
-import { fieldNamedBy } from '../text/clauses.js';
+import { fieldNamedBy, isLooseDash } from '../text/clauses.js';
 import { gather, skip } from '../text/tokens.js';
-import { isMeasure, isSizeField } from './scales.js';
+import { isHeight, isMeasure, isSingle, isSizeField } from './scales.js';
 
 const isNumber = (token) => token?.number !== undefined;
 const isTightDash = (token) => token?.link === 'dash' && token.isJoined;
@@ -113,7 +113,8 @@ function readGirths(tokens, start) {
   const numbers = [0, step, 2 * step].map((place) => run[place]?.amount?.numbers[0]);
   const [chest, waist, hips] = numbers;
   const isFigure = waist < chest && waist < hips && waist > hips / 2 && Math.abs(chest - hips) < hips / 4;
-  return isFigure && { length: run.length, amount: { numbers, unit: run.at(-1).amount.unit, isGirths: true } };
+  if (!isFigure || isHeight(run[0].amount)) return null;
+  return { length: run.length, amount: { numbers, unit: run.at(-1).amount.unit, isGirths: true } };
 }
 
 /** Drops the inner label of "size 36 to size 40" and "20 yaş ile 30 yaş arası", so that the two ends meet. */
@@ -159,6 +160,20 @@ function readLinked(tokens, start) {
   return last > start && { length: last - start + 1, amount };
 }
 
+/** The fee or weight of "yaş 22 - 63 - 70 kg" and "39 numara / 48 - 62 TL". */
+function readLooseRange(tokens, start) {
+  const [{ amount }, dash, last, label] = tokens.slice(start, start + 4);
+  const field = label?.label ?? label?.labelAfter;
+  if (!field || isMeasure(field) || amount?.numbers.length !== 1 || !isLooseDash(dash) || !last.amount) return null;
+  const place = skip(tokens, start - 1, -1, ({ before }) => before);
+  const [cut, previous] = [tokens[place], tokens[place - 1]?.amount];
+  const followsItem = cut?.link && !cut.isWord && !cut.isJoined && (previous || tokens[place - 2]?.amount);
+  // In "yaş 25 - 45 - 55 kg", the age has the first claim.
+  const endsPrevious = previous && isSingle(previous) && areAlike(previous, amount, 30);
+  const isRange = !endsPrevious && areAlike(amount, last.amount, field === 'other' ? 30 : 15);
+  return followsItem && isRange && { length: 3, amount: joinAmounts(amount, last.amount, true) };
+}
+
 /** "74 cm (+/- 2)" is 72 to 76. */
 function readTolerance(tokens, start) {
   const { amount } = tokens[start];
@@ -199,4 +214,9 @@ function addCountries(tokens) {
  * `{ numbers, labels, unit, country, isRange }`: metres are given in cm, feet in inches, and S or 75B as `labels`.
  */
 export const gatherAmounts = (clause) =>
-  addCountries([readOpaque, readOne, readTolerance, readGirths, readRepeatedLabel, readLinked].reduce(gather, clause));
+  addCountries(
+    [readOpaque, readOne, readTolerance, readGirths, readRepeatedLabel, readLinked, readLooseRange].reduce(
+      gather,
+      clause,
+    ),
+  );

@@ -1,6 +1,6 @@
 import { daysBetween, readDay, shiftDay, weekdayOf } from '../../../days.js';
-
 import { gather, skip } from '../text/tokens.js';
+import { isMeasure } from './scales.js';
 
 /** A day with no year that would be further off than this has just passed. */
 const FURTHEST_DAYS = 300;
@@ -24,16 +24,23 @@ function readWritten({ writtenDate }, { today, isTurkish }) {
 const isDate = (token) => Number.isInteger(token?.number) && token.number >= 1 && token.number <= 31;
 const isSpanLink = (token) => token?.link === 'dash' || token?.link === 'range';
 
+/** The 10 of "size 8-10 - 21 January" and the 22 of "Yaş: 22 - 24 Ocak" end an item, and start no span of days. */
+function endsItem(tokens, place) {
+  const [label, previous, number, link] = [-2, -1, 0, 1].map((step) => tokens[place + step]);
+  const isTaken = previous?.colon ? isMeasure(label?.label) : previous?.link && previous.isJoined && number.isJoined;
+  return isTaken && !link?.isWord && !link?.isJoined;
+}
+
 /** "19", "19th-21st" or "19, 20 ve 21": the first and last date, and the place after them. */
 function readDates(tokens, start) {
   if (!isDate(tokens[start])) return null;
   const afterDate = (place) => (tokens[place + 1]?.ordinal ? place + 2 : place + 1);
   let [last, hasGaps] = [start, false];
-  for (;;) {
-    const [link, next, beyond] = tokens.slice(afterDate(last), afterDate(last) + 3);
+  while (!endsItem(tokens, last)) {
+    const [link, next, beyond, end, tail] = tokens.slice(afterDate(last), afterDate(last) + 5);
     const step = isDate(next) ? next.number - tokens[last].number : 0;
-    const startsOther =
-      beyond?.unit || beyond?.labelAfter || (!link?.isJoined || link.isComma ? isSpanLink(beyond) : false);
+    const startsRange = isSpanLink(beyond) && end?.number < 100 && (beyond.isJoined || !(tail?.link && tail.isJoined));
+    const startsOther = beyond?.unit || beyond?.labelAfter || (startsRange && (!link.isJoined || link.isComma));
     if (step <= 0 || !(link.link || (link.isComma && step === 1)) || (startsOther && !(link.isJoined && link.link)))
       break;
     hasGaps ||= step > 1 && !isSpanLink(link);

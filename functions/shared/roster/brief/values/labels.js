@@ -2,7 +2,7 @@ import { fieldNamedBy, isLooseDash, isSomeone } from '../text/clauses.js';
 import { gather, skip } from '../text/tokens.js';
 import { areAlike } from './amounts.js';
 import { pairUp } from './pairs.js';
-import { BRIEF_SCALES, GIRTH_FILTERS, isMeasure } from './scales.js';
+import { BRIEF_SCALES, GIRTH_FILTERS, isHeight, isMeasure } from './scales.js';
 
 const WORN = ['shoeSize', 'suitSize', 'braSize', 'garment'];
 const SIZES = ['size', 'anySize'];
@@ -13,6 +13,7 @@ const WEIGHTS = {
   colon: 6,
   touching: 4,
   range: 2,
+  unit: 2,
   onlySide: 2,
   usualSide: 1,
   word: -0.25,
@@ -67,6 +68,18 @@ function usuallyLeads(clause, { label, place }, { isTurkish }) {
   return !(WORN.includes(fieldNamedBy(label)) && clause[place - 1]?.label === 'anySize');
 }
 
+/** Whether a label is of the number after it: "30 years $24", "beden 34, 36 kilo 53", "kilo 48 - 57 yaş 20-25". */
+function hasOwnNumber(clause, { label, value, place, gap }, { takes, isUsualSide }) {
+  const [next, beyond] = clause.slice(place + gap.length + 2);
+  if (!takes(next?.amount)) return false;
+  if (next.isJoined && !label.isJoined) return true;
+  const [opener, first, link] = [-3, -2, -1].map((step) => clause[place + step]);
+  if (!first?.amount || gap.length > 0) return false;
+  if (isLooseDash(link)) return opener?.label && !isMeasure(opener.label) && areAlike(first.amount, value.amount, 30);
+  const isNextFree = !isUsualSide || (!isMeasure(fieldNamedBy(label)) && !fieldNamedBy(beyond));
+  return link.isComma && areAlike(first.amount, value.amount, 2) && isNextFree;
+}
+
 function weighPair(clause, pair, style) {
   const { label, value, place, leads, gap, hasColon } = pair;
   const field = fieldNamedBy(label);
@@ -75,16 +88,14 @@ function weighPair(clause, pair, style) {
   if (!takes(value.amount) || !(leads ? canLead(pair) : canTrail(pair))) return 0;
 
   const isUsualSide = leads === usuallyLeads(clause, pair, style);
-  // In "beden 34, 36 kilo 53", the 36 ends a list and the label has a number of its own.
-  const listed = clause[place - 1]?.isComma && clause[place - 2]?.amount;
-  const endsList = listed && areAlike(listed, value.amount, 2);
-  if (endsList && !leads && !isUsualSide && takes(clause[place + 2]?.amount)) return 0;
+  if (!leads && hasOwnNumber(clause, pair, { takes, isUsualSide })) return 0;
 
   const signs = {
     possible: true,
     colon: hasColon,
     touching: gap.length === 0 && (leads ? value : label).isJoined,
     range: value.amount.isRange,
+    unit: field === 'heightCm' && value.amount.unit === 'cm' && isHeight(value.amount),
     onlySide: !leads && (!label.label || (isUsualSide && !style.isTurkish)),
     usualSide: isUsualSide,
     word: gap.length,

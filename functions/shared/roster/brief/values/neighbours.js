@@ -3,6 +3,7 @@ import { fieldNamedBy } from '../text/clauses.js';
 import { joinTokens } from '../text/tokens.js';
 import { areAlike, joinAmounts } from './amounts.js';
 import { pairAmounts } from './labels.js';
+import { BRIEF_SCALES } from './scales.js';
 
 /** How far apart two numbers may be to belong together, by what stands between them. */
 const MOST_APART = { list: 2, dash: 50, space: 20 };
@@ -42,6 +43,12 @@ function joinTwo(first, link, second, hasColumns) {
   return areAlike(first, second, MOST_APART[gap]) ? joinAmounts(first, second, !isList) : null;
 }
 
+/** A fee or weight takes in neither a length nor the limit of "€168 175+". */
+function staysApart(field, pair, next) {
+  if (!['other', 'weight', 'kilos'].includes(field)) return false;
+  return (next?.after && next.isJoined) || !pair.every(({ amount }) => BRIEF_SCALES[field].takes(amount));
+}
+
 function joinInTurn(clause, style, { needsLink }) {
   const pairs = pairAmounts(clause, style);
   // In "kadın / 36 / 39 numara", the slashes part demands.
@@ -56,7 +63,8 @@ function joinInTurn(clause, style, { needsLink }) {
     const named = fieldNamedBy(clause[pairs.get(place)])?.replace('suitSize', 'size');
     const canJoin =
       (link || !needsLink) && token.amount && first?.amount && (!named || (first.named ?? named) === named);
-    const amount = canJoin && joinTwo(first.amount, link, token.amount, hasColumns);
+    const isApart = canJoin && staysApart(first.named ?? named, [first, token], !link && clause[place + 1]);
+    const amount = canJoin && !isApart && joinTwo(first.amount, link, token.amount, hasColumns);
     if (amount) {
       const meanings = { amount, named: named ?? first.named, isInBracket: link?.bracket };
       joined.splice(-reach, reach, joinTokens([first, token], meanings));

@@ -1,10 +1,11 @@
 import { isSomeone, isValue, phraseAround, phraseFrom } from '../text/clauses.js';
 import { canBeOf } from './colors.js';
-import { BRIEF_SCALES, isMeasure, isSizeField } from './scales.js';
+import { BRIEF_SCALES, isHeight, isMeasure, isSizeField } from './scales.js';
 
 const describesSomeone = (token) =>
   isSomeone(token) ||
   isMeasure(token.field) ||
+  token.amount?.isGirths ||
   token.looks ||
   token.choices ||
   token.part ||
@@ -37,12 +38,15 @@ function lookAround(clause, place, { isAboutSomeone, hasChild }) {
   const isFreeBefore = !claims(previous, amount, side) && !isOtherTopic;
   const isFreeAfter = !claims(next, amount, 'labelAfter');
   const isGoverned = (previous?.preposition && !after[0]?.between) || (previous?.not && !previous.everyone);
+  // "185+, 20-27" is a description, whatever else the sentence says.
+  const listed = clause[place - 1]?.isComma && clause[place - 2];
+  const followsHeight = listed?.bound && !listed.field && isHeight(listed.amount);
+  const isAsked = previous?.asks || next?.asksAfter;
   return {
-    ...{ isOfSomeone, isFreeBefore, isFreeAfter, hasChild, isAboutSomeone },
+    ...{ isAsked, isOfSomeone, isFreeBefore, isFreeAfter, hasChild, isAboutSomeone },
     isFree: isFreeBefore && isFreeAfter && !isGoverned,
-    isDescription: isOfSomeone || previous?.asks || next?.asksAfter || !clause.some((token) => claims(token, amount)),
+    isDescription: isOfSomeone || isAsked || followsHeight || !clause.some((token) => claims(token, amount)),
     subject: isSomeone(lastWord) && lastWord,
-    isAsked: previous?.asks || next?.asksAfter,
     followsSize: isSizeField(previous?.label),
     isBetween: before[0]?.between,
     isHeadCount: isSomeone(next) && !next.pronoun,

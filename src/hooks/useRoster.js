@@ -27,8 +27,9 @@ function useFirstPhotos(entries) {
 export function useRoster(isWanted = true) {
   const latest = useLive(isWanted && ROSTER);
   useFirstPhotos(latest.data);
-  // A slow phone draws a list for a second. Deferred, that passes while the index and the photos are on their way.
-  const roster = useDeferredValue(latest);
+  // A slow phone draws the first rows for a second. Deferred, that passes while the index and the photos are on their way.
+  const isDrawn = useDeferredValue(Boolean(latest.data));
+  const roster = isDrawn ? latest : { ...latest, data: undefined };
   useFocusEffect(useCallback(() => (isWanted ? showRoster() : undefined), [isWanted]));
   return { ...roster, isWhole: Boolean(roster.data?.isWhole) };
 }

@@ -65,6 +65,7 @@ describe('firestore.indexes.json', () => {
       const { member } = await seedAgency();
       await addFile(member.id, 'support', sampleImage());
       await actAs(member, 'exportOwnData');
+      await actAs(member, 'markScreenRead', { screen: 'Shoot', id: 'knitwear', upTo: 0 });
       await refreshRosterIndex();
       await runSweep(new Date(Date.now() + 3 * DAY_MS));
     });
@@ -87,9 +88,10 @@ describe('firestore.indexes.json', () => {
   });
 
   test('indexes each queried field in the scope where it is queried', () => {
+    const deepestFirst = fieldOverrides.toSorted((one, other) => other.fieldPath.length - one.fieldPath.length);
     for (const { collection, isGroup, steps } of queries) {
       for (const { field } of steps.filter(() => !compositeIndexOf({ collection, steps }))) {
-        const override = fieldOverrides.find(
+        const override = deepestFirst.find(
           ({ collectionGroup, fieldPath }) => collectionGroup === collection && `${field}.`.startsWith(`${fieldPath}.`),
         );
         const scopes = override?.indexes.map(({ queryScope }) => queryScope) ?? ['COLLECTION'];

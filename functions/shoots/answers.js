@@ -56,8 +56,8 @@ export const answerBookings = {
         await tellStaff(transaction, { ...news, bookings: turned.filter((booking) => booking.jobId === jobId), now });
       }
     });
-    // An answer may come from Home, or cover days whose pages were never opened.
-    await Promise.all(days.map(({ id }) => markRead(caller.id, { screen: 'Shoot', id, upTo: now.getTime() })));
+    // An answer may come from Home, or cover days whose pages were never opened. It stands even if this fails.
+    await Promise.allSettled(days.map(({ id }) => markRead(caller.id, { screen: 'Shoot', id, upTo: now.getTime() })));
   },
 };
 

@@ -3,7 +3,7 @@ import { beforeEach, test } from 'node:test';
 import { db, readAll } from '../support/database.js';
 import { addNotifications } from '../support/notifications.js';
 import { actAs, addMembers } from '../support/people.js';
-import { addShoot, answer, changeShoot, dayFromToday } from '../support/shoots.js';
+import { addShoot, answer, bookingOf, changeShoot, dayFromToday } from '../support/shoots.js';
 import { confirmedSizes, daysAgo } from '../support/sizes.js';
 import { eventually, resetAgency } from '../support/stack.js';
 
@@ -59,6 +59,16 @@ test('an answer reads the notifications of each day that it covers, unless it is
   await answer(member, days.slice(0, 2));
   await assert.rejects(answer(member, days[2]), /changed again/);
   assert.deepEqual(await unreadTargets(), [days[2].id, days[2].id]);
+});
+
+test('an answer that is stored is never reported as failed because its notifications could not be read', async (context) => {
+  const [member, staff] = await addMembers([{}, { role: 'staff' }]);
+  const shoot = await addShoot(staff, { memberIds: [member.id] });
+  const everyQuery = Object.getPrototypeOf(db.collection('notifications').limit(1));
+  const lookUp = context.mock.method(everyQuery, 'get', () => Promise.reject(new Error('unavailable')));
+  await answer(member, shoot);
+  lookUp.mock.restore();
+  assert.deepEqual([(await bookingOf(member, shoot)).answer, await unreadTargets()], ['yes', [shoot.id]]);
 });
 
 test('confirming sizes reads the request for them, and leaves the one for polaroids', async () => {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useAwaited } from '../contexts/AwaitedReadsContext';
 import { useIsOffline } from '../contexts/ConnectionContext';
 import { t } from '../functions/shared/language.js';
 import { useLive } from '../src/hooks/useLive';
@@ -14,6 +15,7 @@ import { colors, space } from './theme';
  * `missing` replaces the words for a record that is gone, as an EmptyState's props.
  */
 export function Loaded({ live, missing, children }) {
+  useAwaited(live);
   const isOffline = useIsOffline();
   const retry = { label: t('common.tryAgain'), onPress: live.retry };
 
@@ -50,6 +52,7 @@ export function Loaded({ live, missing, children }) {
 
 /** For a screen whose whole `Page` depends on the data: shows the other states in a page titled `title`. */
 export function LoadedPage({ title, live, missing, children }) {
+  useAwaited(live);
   if (live.data) return children(live.data);
   return (
     <Page title={title}>

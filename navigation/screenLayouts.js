@@ -20,8 +20,7 @@ function Contained({ route, children }) {
   const language = useLanguage();
   return (
     <CrashBoundary key={KEEPS_STATE.includes(route.name) ? route.name : language} Fallback={CrashedScreen}>
-      {children}
-      <ReadMarker route={route} />
+      <ReadMarker route={route}>{children}</ReadMarker>
     </CrashBoundary>
   );
 }

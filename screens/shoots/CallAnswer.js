@@ -31,7 +31,8 @@ export function CallAnswer({ booking, upcoming, now }) {
 
   if (!isOn(shoot) && !isCalledOff(shoot)) return <Notice message={t('callSheet.unknownStatus')} />;
   if (answerStateOf(booking) === 'declined') return <Declined booking={booking} />;
-  const late = canRunLate(booking, now) && <RunningLateButton booking={booking} />;
+  // The key keeps its sheet open when the answer changes under it.
+  const late = canRunLate(booking, now) && <RunningLateButton key="late" booking={booking} />;
   if (!isWaiting) {
     return (
       <>

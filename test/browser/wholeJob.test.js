@@ -112,8 +112,11 @@ test('one job, from five options to its photos', async ({ openPhone }) => {
   });
 
   await test.step('on the day, one runs late', async () => {
-    await answer(ipek, await changeShoot(staff, shoot, { ...callIn(-5), schedule: [] }));
+    const moved = await changeShoot(staff, shoot, { ...callIn(-5), schedule: [] });
     await hers.tap('Running late');
+    // Her answer lands while the sheet is open.
+    await answer(ipek, moved);
+    await hers.page.getByText('The agency knows you are coming').first().waitFor({ state: 'attached' });
     await hers.tapTab('20 min');
     await hers.tap('Tell the agency');
     await desk.sees('Running 20 minutes late');

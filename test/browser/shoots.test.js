@@ -350,8 +350,13 @@ test('an answer that a change overtakes on a slow line does not count for the ne
   const shoot = await addShoot(staff, { memberIds: [member.id] });
   const phone = await openPhone(member);
   await phone.tap('See the booking');
-  const overtake = (route) => changeShoot(staff, shoot, { callTime: '06:30' }).then(() => route.continue());
-  await phone.page.route('**/memberAction', overtake, { times: 1 });
+  let change;
+  await phone.page.route('**/memberAction', async (route) => {
+    // The page's read mark goes to the same address.
+    const isAnswer = route.request().postData()?.includes('answerBookings');
+    if (isAnswer) await (change ??= changeShoot(staff, shoot, { callTime: '06:30' }));
+    await route.continue();
+  });
   await phone.tap(COMING);
   for (const words of [/^This shoot has just changed again/, '06:30', /^was 09:00/]) await phone.sees(words);
   expect(await bookingOf(member, shoot)).toMatchObject({ answer: null, isWaiting: true });

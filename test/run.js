@@ -61,6 +61,7 @@ const JOBS = [
 ];
 const LANE_COUNT = Math.min(4, availableParallelism());
 const PORTS_PER_LANE = 20;
+const ENDING_LINES = 60;
 
 async function runSuite({ needsBackend, prepare, command }, args) {
   await Promise.all([
@@ -76,26 +77,31 @@ async function runJob(job, lane) {
   const [started, logFile] = [Date.now(), path.join(OUTPUT, `${job.join().replace(/\W+/g, '-')}.log`)];
   const log = openSync(logFile, 'w');
   const { exitCode } = startOwned([process.execPath, 'test/run.js', ...job], { env, stdio: ['ignore', log, log] });
-  const verdict = (await exitCode) === 0 ? 'passed' : 'FAILED';
-  console.log(`\n=== ${job.join(' ')}\n${readFileSync(logFile)}`);
-  return `${verdict}  ${job.join(' ')} (${Math.round((Date.now() - started) / 1000)} s)`;
+  const hasPassed = (await exitCode) === 0;
+  const output = readFileSync(logFile, 'utf8');
+  console.log(`\n=== ${job.join(' ')}\n${output}`);
+  const verdict = `${hasPassed ? 'passed' : 'FAILED'}  ${job.join(' ')} (${Math.round((Date.now() - started) / 1000)} s)`;
+  return { hasPassed, verdict, ending: output.trimEnd().split('\n').slice(-ENDING_LINES).join('\n') };
 }
 
 async function runEverything() {
   console.log(`Running ${Object.keys(SUITES).join(', ')}. Each prints when it ends.`);
   mkdirSync(OUTPUT, { recursive: true });
   const prepared = Object.fromEntries(Object.entries(SUITES).map(([name, { prepare }]) => [name, prepare?.()]));
-  const [waiting, verdicts] = [[...JOBS], []];
+  const [waiting, results] = [[...JOBS], []];
   async function runLane(_, lane) {
     while (waiting.length > 0) {
       const job = waiting.shift();
       await prepared[job[0]];
-      verdicts.push(await runJob(job, lane));
+      results.push(await runJob(job, lane));
     }
   }
   await Promise.all(Array.from({ length: LANE_COUNT }, runLane));
-  console.log(verdicts.join('\n'));
-  return verdicts.every((verdict) => verdict.startsWith('passed')) ? 0 : 1;
+  console.log(results.map(({ verdict }) => verdict).join('\n'));
+  const failed = results.filter(({ hasPassed }) => !hasPassed);
+  // Each runner ends by naming its failures. They go last, since a CI service may show only the end of a log.
+  for (const { verdict, ending } of failed) console.log(`\n=== ${verdict}\n${ending}`);
+  return failed.length > 0 ? 1 : 0;
 }
 
 async function main() {

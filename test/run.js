@@ -53,15 +53,16 @@ const BROWSER_SHARDS = 3;
 /** The longest first. Each lane takes the next, with a backend of its own on its own ports. */
 const JOBS = [
   ['server'],
+  ['release'],
   ...['ios', 'android'].map((preset) => ['native', `--selectProjects=${preset}`]),
   ...Array.from({ length: BROWSER_SHARDS }, (_, place) => ['browser', `--shard=${place + 1}/${BROWSER_SHARDS}`]),
-  ['release'],
   ['lint'],
   ['shared'],
 ];
 const LANE_COUNT = Math.min(4, availableParallelism());
 const PORTS_PER_LANE = 20;
 const ENDING_LINES = 60;
+const PASSED_ON_RETRY = /^ +\d+ flaky$/m;
 
 async function runSuite({ needsBackend, prepare, command }, args) {
   await Promise.all([
@@ -80,8 +81,9 @@ async function runJob(job, lane) {
   const hasPassed = (await exitCode) === 0;
   const output = readFileSync(logFile, 'utf8');
   console.log(`\n=== ${job.join(' ')}\n${output}`);
-  const verdict = `${hasPassed ? 'passed' : 'FAILED'}  ${job.join(' ')} (${Math.round((Date.now() - started) / 1000)} s)`;
-  return { hasPassed, verdict, ending: output.trimEnd().split('\n').slice(-ENDING_LINES).join('\n') };
+  const outcome = !hasPassed ? 'FAILED' : PASSED_ON_RETRY.test(output) ? 'FLAKY' : 'passed';
+  const verdict = `${outcome.padEnd(8)}${job.join(' ')} (${Math.round((Date.now() - started) / 1000)} s)`;
+  return { outcome, verdict, ending: output.trimEnd().split('\n').slice(-ENDING_LINES).join('\n') };
 }
 
 async function runEverything() {
@@ -98,10 +100,10 @@ async function runEverything() {
   }
   await Promise.all(Array.from({ length: LANE_COUNT }, runLane));
   console.log(results.map(({ verdict }) => verdict).join('\n'));
-  const failed = results.filter(({ hasPassed }) => !hasPassed);
+  const troubled = results.filter(({ outcome }) => outcome !== 'passed');
   // Each runner ends by naming its failures. They go last, since a CI service may show only the end of a log.
-  for (const { verdict, ending } of failed) console.log(`\n=== ${verdict}\n${ending}`);
-  return failed.length > 0 ? 1 : 0;
+  for (const { verdict, ending } of troubled) console.log(`\n=== ${verdict}\n${ending}`);
+  return troubled.some(({ outcome }) => outcome === 'FAILED') ? 1 : 0;
 }
 
 async function main() {

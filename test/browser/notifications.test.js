@@ -89,10 +89,12 @@ test('push shows what is new, opens it on a tap, and ends at sign-out', async ({
 
   await phone.tap('Sign out');
   await phone.answer('Sign out');
+  await addNotifications(next, [{}]);
   await phone.signIn(next);
+  await phone.button('Notifications, 1 unread').waitFor();
   await addNotifications(member, [{}]);
   await addNotifications(next, [{}]);
-  await phone.button('Notifications, 1 unread').waitFor();
+  await phone.button('Notifications, 2 unread').waitFor();
   expect(await banners()).toEqual([]);
 });
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { Button, ButtonRow } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -14,30 +14,13 @@ import { SizeTiles } from './SizeTiles';
 
 const LinkRow = (row) => <Row aria-label={row.title} {...row} />;
 
-/** The key sizes as their member sees them, or as staff do when `memberId` is given. */
-export function MeasurementsSection({ memberId }) {
+const SizeActions = memo(function SizeActions({ memberId, hasSizes }) {
   const navigation = useNavigation();
-  const [units] = useUnits();
-  const member = useProfile(memberId).data;
-  const edit = useCallback(
-    (field) => navigation.navigate('EditMeasurements', { memberId, field }),
-    [navigation, memberId],
-  );
-  if (!member) return null;
   const open = (screen) => () => navigation.navigate(screen, { memberId });
-  const tiles = HEADLINE_SIZES.map((field) => describeMeasurement(field, member, units, { short: true }));
-  const hasSizes = hasAnyKeySize(member);
   const measure = memberId ? t('measurements.section.measure') : t('measurements.section.measureOwn');
   const share = memberId ? t('measurements.section.share') : t('measurements.section.shareOwn');
-
   return (
     <>
-      <SectionTitle
-        title={t('measurements.title')}
-        note={describeConfirmation(member, !memberId)}
-        action={{ icon: 'create-outline', label: t('measurements.section.edit'), onPress: edit }}
-      />
-      <SizeTiles tiles={tiles} onPress={edit} />
       <ButtonRow minWidth={130}>
         <Button label={t('measurements.section.setcard')} onPress={open('Setcard')} />
         <Button
@@ -60,6 +43,31 @@ export function MeasurementsSection({ memberId }) {
         subtitle={t('measurements.section.allHint')}
         onPress={open('AllSizes')}
       />
+    </>
+  );
+});
+
+/** The key sizes as their member sees them, or as staff do when `memberId` is given. */
+export function MeasurementsSection({ memberId }) {
+  const navigation = useNavigation();
+  const [units] = useUnits();
+  const member = useProfile(memberId).data;
+  const edit = useCallback(
+    (field) => navigation.navigate('EditMeasurements', { memberId, field }),
+    [navigation, memberId],
+  );
+  if (!member) return null;
+  const tiles = HEADLINE_SIZES.map((field) => describeMeasurement(field, member, units, { short: true }));
+
+  return (
+    <>
+      <SectionTitle
+        title={t('measurements.title')}
+        note={describeConfirmation(member, !memberId)}
+        action={{ icon: 'create-outline', label: t('measurements.section.edit'), onPress: edit }}
+      />
+      <SizeTiles tiles={tiles} onPress={edit} />
+      <SizeActions memberId={memberId} hasSizes={hasAnyKeySize(member)} />
     </>
   );
 }

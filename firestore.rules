@@ -256,6 +256,10 @@ service cloud.firestore {
       allow read: if isStaff();
     }
 
+    match /rosterPhotos/{id} {
+      allow read: if isStaff();
+    }
+
     match /balances/{uid} {
       allow read: if isOwner(uid) || isStaff();
     }

@@ -4,9 +4,11 @@ import { db, Timestamp } from '../core/admin.js';
 import { recordsOf } from '../core/records.js';
 import { DAY_MS } from '../shared/days.js';
 import {
+  addPhotos,
   applyChanges,
   ENTRY_FIELDS,
   packEntries,
+  packPhotos,
   rosterEntryOf,
   STAMP_LEAD_MS,
   unpackEntries,
@@ -20,6 +22,7 @@ const LAYOUT = ENTRY_FIELDS.join();
 
 const members = db.collection('members');
 const parts = db.collection('rosterParts');
+const photoParts = db.collection('rosterPhotos');
 const headRef = db.doc('rosterIndex/head');
 
 // Outside the transaction, which would otherwise hold up every member's saves.
@@ -45,6 +48,14 @@ async function readEveryone() {
   return { ...startAfresh(), since, size: changed.length, entries: applyChanges([], changed) };
 }
 
+async function readStored(transaction) {
+  const [packed, photos] = await Promise.all([transaction.get(parts), transaction.get(photoParts)]);
+  return addPhotos(
+    packed.docs.flatMap((part) => unpackEntries(part.get('bytes'))),
+    photos.docs.map((part) => part.get('photos')),
+  );
+}
+
 /** The index with its changes, or null if it has none. */
 async function readUpdate(transaction, head, arrivals = []) {
   if (head.layout !== LAYOUT || head.renewAt.toMillis() < Date.now()) return readEveryone();
@@ -56,7 +67,7 @@ async function readUpdate(transaction, head, arrivals = []) {
 
   const size = counted.data().count;
   if (changed.length + arrivals.length === 0 && size === head.size) return null;
-  const stored = (await transaction.get(parts)).docs.flatMap((part) => unpackEntries(part.get('bytes')));
+  const stored = await readStored(transaction);
   const storedIds = new Set(stored.map(({ id }) => id));
   const added = arrivals.filter(({ id }) => !storedIds.has(id)).map(rosterEntryOf);
   const entries = applyChanges([...stored, ...added], changed);
@@ -71,13 +82,17 @@ function writeIndex(read) {
     const update = await read(transaction, head);
     if (!update) return;
     const { entries, ...facts } = update;
-    const pack = (start, count) => Buffer.from(packEntries(entries.slice(start, start + count)));
     const partCount = Math.ceil(entries.length / ENTRIES_PER_PART);
-    transaction.set(headRef, { ...facts, partCount, bytes: pack(0, FIRST_ROWS) });
+    const firstRows = entries.slice(0, FIRST_ROWS);
+    transaction.set(headRef, { ...facts, partCount, bytes: packEntries(firstRows), photos: packPhotos(firstRows) });
     for (let place = 0; place < Math.max(partCount, head.partCount); place += 1) {
-      const partRef = parts.doc(String(place));
-      if (place < partCount) transaction.set(partRef, { bytes: pack(place * ENTRIES_PER_PART, ENTRIES_PER_PART) });
-      else transaction.delete(partRef);
+      const [partRef, photosRef] = [parts, photoParts].map((collection) => collection.doc(String(place)));
+      const run = entries.slice(place * ENTRIES_PER_PART, (place + 1) * ENTRIES_PER_PART);
+      if (run.length === 0) transaction.delete(partRef).delete(photosRef);
+      else {
+        transaction.set(partRef, { since: facts.since, bytes: packEntries(run) });
+        transaction.set(photosRef, { since: facts.since, photos: packPhotos(run) });
+      }
     }
   });
 }

@@ -1,4 +1,10 @@
-import { applyChanges, STAMP_LEAD_MS, unpackEntries } from '../../functions/shared/roster/entries.js';
+import {
+  addPhotos,
+  applyChanges,
+  STAMP_LEAD_MS,
+  unpackEntries,
+  withPhoto,
+} from '../../functions/shared/roster/entries.js';
 import { callAsStaff } from './actions';
 import { documentSource, listSource, where } from './sources';
 
@@ -9,12 +15,17 @@ export const changedMembersSource = (since) =>
   listSource('members', 'changed', [where('updatedAt', '>', new Date(since))]);
 
 const entriesOf = ({ bytes }) => unpackEntries(bytes.toUint8Array());
+const photosOf = ({ photos }) => photos.toUint8Array();
 
-/** An entry that is on screen and unchanged keeps its identity, so it is not drawn again. */
-const keepDrawn = (entries, drawn) =>
-  entries.map((entry, place) =>
-    drawn[place] && JSON.stringify(drawn[place]) === JSON.stringify(entry) ? drawn[place] : entry,
-  );
+/** An entry that is on screen keeps its photo until the index brings one, and if unchanged is not drawn again. */
+function keepDrawn(entries, drawn) {
+  const drawnById = new Map(drawn.map((entry) => [entry.id, entry]));
+  return entries.map((entry) => {
+    const known = drawnById.get(entry.id);
+    const pictured = withPhoto(entry, known?.photoKey);
+    return known && JSON.stringify(known) === JSON.stringify(pictured) ? known : pictured;
+  });
+}
 
 /** The screens that are showing the roster now, and what to call when that changes. */
 const audience = { count: 0, onChange: null };
@@ -30,14 +41,13 @@ export function showRoster() {
 }
 
 function followRoster(onData, onError) {
-  const publish = (entries, isWhole) => onData(Object.assign(entries, { isWhole }));
   const stops = {};
   let head = null;
   /** The edition in memory: its `entries` once they are here, and the time `since` which they may have changed. */
   let held = null;
   let changed = null;
-  let firstRows = [];
-  let hasBeenWhole = false;
+  let published = [];
+  const publish = (entries, isWhole) => onData((published = Object.assign(entries, { isWhole })));
 
   function listen(job, source, onRecords) {
     stops[job]?.();
@@ -48,15 +58,28 @@ function followRoster(onData, onError) {
     if (!held.entries || !changed) return;
     held.entries = applyChanges(held.entries, changed);
     held.since = changed.reduce((since, { updatedAt }) => Math.max(since, updatedAt - STAMP_LEAD_MS), held.since);
-    hasBeenWhole = true;
     publish(held.entries, true);
   }
 
   function readIndex() {
     held = { edition: head.edition, since: head.since, entries: null };
     listen('parts', listSource('rosterParts', 'all', []), (parts) => {
+      held.entries = keepDrawn(parts.flatMap(entriesOf), published);
+      readPhotos(held.entries, parts[0]?.since);
+      publishIfWhole();
+    });
+  }
+
+  function readPhotos(indexed, since) {
+    listen('parts', listSource('rosterPhotos', 'all', []), (parts) => {
       listen('parts', null);
-      held.entries = keepDrawn(parts.flatMap(entriesOf), firstRows);
+      // Photos go by their place in the index, so those of a later packing fit only its own entries.
+      if (parts[0]?.since > since) {
+        held = null;
+        return catchUp();
+      }
+      const pictured = new Map(addPhotos(indexed, parts.map(photosOf)).map((entry, place) => [indexed[place], entry]));
+      held.entries = held.entries.map((entry) => pictured.get(entry) ?? entry);
       publishIfWhole();
     });
   }
@@ -76,7 +99,7 @@ function followRoster(onData, onError) {
     const earlier = head;
     head = stored ?? NO_INDEX;
     if (head.edition !== earlier?.edition) catchUp();
-    if (stored && !hasBeenWhole) publish((firstRows = entriesOf(stored)), false);
+    if (stored && !published.isWhole) publish(addPhotos(entriesOf(stored), [photosOf(stored)]), false);
   });
 
   function stop() {
@@ -95,7 +118,7 @@ function followRoster(onData, onError) {
 /**
  * An entry for every account, in Turkish alphabetical order: the first rows, then all, with `isWhole` on the array.
  * That takes both the packed index and the changes since it was made. They wait for `showRoster`, or they would hold
- * up the screen on top.
+ * up the screen on top. Below the first rows, photos come last, so a missing `photoKey` proves nothing.
  */
 export const ROSTER = { key: 'roster', listen: followRoster };
 

@@ -1,17 +1,22 @@
 import { HOUR_MS } from '../../functions/shared/days.js';
-import { applyChanges, packEntries, STAMP_LEAD_MS } from '../../functions/shared/roster/entries.js';
+import { applyChanges, packEntries, packPhotos, STAMP_LEAD_MS } from '../../functions/shared/roster/entries.js';
 import { ROSTER, showRoster } from '../../src/firebase/roster';
 import { answer, fail, listenersOn } from './support/firestoreStandIn';
 
 jest.mock('firebase/firestore', () => require('./support/firestoreStandIn').sdk);
 jest.mock('../../src/firebase/client', () => ({ firebase: {} }));
 
-const [HEAD, PARTS, CHANGES] = ['rosterIndex/head', 'rosterParts', 'members'];
+const [HEAD, PARTS, PHOTOS, CHANGES] = ['rosterIndex/head', 'rosterParts', 'rosterPhotos', 'members'];
 const named = (id, fullName = id, fields) => ({ id, fullName, sortKey: fullName, updatedAt: HOUR_MS, ...fields });
-const [ADA, CAN, NIL] = ['Ada', 'Can', 'Nil'].map((id) => named(id));
+const pictured = (id, name = id.toLowerCase()) => named(id, id, { photoKey: `members/${id}/photo/${name}` });
+const [ADA, CAN, NIL] = [pictured('Ada'), pictured('Can'), named('Nil')];
 
-const packed = (members) => ({ bytes: { toUint8Array: () => packEntries(applyChanges([], members)) } });
-const sendHead = (edition) => answer(HEAD, { edition, since: HOUR_MS, ...packed([ADA]) });
+const packed = (members, since = HOUR_MS) => ({
+  since,
+  bytes: { toUint8Array: () => packEntries(applyChanges([], members)) },
+  photos: { toUint8Array: () => packPhotos(applyChanges([], members)) },
+});
+const sendHead = (edition) => answer(HEAD, { edition, ...packed([ADA]) });
 const sendParts = (...members) =>
   answer(
     PARTS,
@@ -22,6 +27,7 @@ const changesSince = () => listenersOn(CHANGES).map(({ constraints: [{ value }] 
 const [onData, onError] = [jest.fn(), jest.fn()];
 const shown = ([entries] = onData.mock.lastCall) =>
   `${entries.map(({ fullName }) => fullName)}${entries.isWhole ? '' : '…'}`;
+const photos = () => onData.mock.lastCall[0].map(({ photoKey }) => photoKey);
 let stop;
 let hide;
 
@@ -38,6 +44,7 @@ function loadWhole() {
   sendHead('first');
   sendParts(ADA, CAN, NIL);
   answer(CHANGES, []);
+  answer(PHOTOS, [packed([ADA]), packed([CAN, NIL])]);
 }
 
 test.each(['index', 'changes'])('it is whole only with both the index and the changes, %s first', (first) => {
@@ -51,12 +58,51 @@ test.each(['index', 'changes'])('it is whole only with both the index and the ch
 });
 
 test('a first row keeps its identity in the whole list, unless the index has it otherwise', () => {
-  answer(HEAD, { edition: 'first', since: HOUR_MS, ...packed([ADA, CAN]) });
+  answer(HEAD, { edition: 'first', ...packed([ADA, CAN]) });
   const [[drawn]] = onData.mock.lastCall;
   sendParts(ADA, named('Can', 'Cem'));
   answer(CHANGES, []);
   expect(onData.mock.lastCall[0][0]).toBe(drawn);
   expect(shown()).toBe('Ada,Cem');
+});
+
+test('it can be searched before its photos come, and they do not undo a change made meanwhile', () => {
+  const [bora, ece] = [pictured('Bora'), pictured('Ece')];
+  sendHead('first');
+  sendParts(ADA, bora, CAN, ece);
+  answer(CHANGES, []);
+  expect([shown(), photos()]).toEqual(['Ada,Bora,Can,Ece', [ADA.photoKey, undefined, undefined, undefined]]);
+  const [[drawn]] = onData.mock.lastCall;
+
+  answer(CHANGES, [named('Bora', 'Zehra'), pictured('Can', 'new')]);
+  answer(PHOTOS, [packed([ADA, bora]), packed([CAN, ece])]);
+  expect(photos()).toEqual([ADA.photoKey, 'members/Can/photo/new', ece.photoKey, undefined]);
+  expect(onData.mock.lastCall[0][0]).toBe(drawn);
+  expect(listenersOn(PHOTOS)).toEqual([]);
+});
+
+test('photos that were packed later than the entries are not given to the wrong people', () => {
+  const later = [packed([ADA, pictured('Bora'), CAN], 2 * HOUR_MS)];
+  sendHead('first');
+  sendParts(ADA, CAN);
+  answer(CHANGES, []);
+  answer(PHOTOS, later);
+  expect(photos()).toEqual([ADA.photoKey, undefined]);
+
+  answer(PARTS, later);
+  answer(PHOTOS, later);
+  answer(CHANGES, []);
+  expect(photos()).toEqual([ADA.photoKey, 'members/Bora/photo/bora', CAN.photoKey]);
+});
+
+test('photos stay while a new edition is read, and then follow it', () => {
+  loadWhole();
+  sendHead('second');
+  sendParts(named('Ada'), CAN);
+  answer(CHANGES, []);
+  expect(photos()).toEqual([ADA.photoKey, CAN.photoKey]);
+  answer(PHOTOS, [packed([named('Ada'), CAN])]);
+  expect(photos()).toEqual([null, CAN.photoKey]);
 });
 
 test('with no index, everyone is read as changed', () => {

@@ -65,6 +65,7 @@ const TABLE = {
   'imports/job/parts/part': {},
   'rosterIndex/head': { get: ['staff'] },
   'rosterParts/0': { get: ['staff'], list: ['staff'] },
+  'rosterPhotos/0': { get: ['staff'], list: ['staff'] },
   'staffNotes/UID': { get: ['staff'] },
   'agency/contact': { get: ALL_ADMITTED },
   ...rowsOf(['notifications', 'allowances'], { get: ['owner'] }),

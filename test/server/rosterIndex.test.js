@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { runSweep } from '../../functions/areas.js';
 import { refreshRosterIndex } from '../../functions/roster/rosterIndex.js';
-import { unpackEntries } from '../../functions/shared/roster/entries.js';
+import { addPhotos, unpackEntries } from '../../functions/shared/roster/entries.js';
 import { crowd } from '../support/crowd.js';
-import { db } from '../support/database.js';
+import { db, readAll } from '../support/database.js';
 import { askForDeletion } from '../support/deletion.js';
 import { findTraces, readEverything } from '../support/everything.js';
 import { actAs, addMembers, addPerson, addStaff } from '../support/people.js';
@@ -38,6 +38,16 @@ test('an edit and a new account go in without making open lists start again', as
   const entries = await readIndex();
   assert.deepEqual([entries.length, entries[0].fullName], [4, 'Abay Acar']);
   assert.equal((await readHead()).get('edition'), edition);
+});
+
+test('each photo stays with its member when a refresh moves them', async () => {
+  const members = await addMembers(crowd(0, 3));
+  await refreshRosterIndex();
+  await addPerson({ fullName: 'Abay Acar' });
+  await refreshRosterIndex();
+  const packed = (await readAll('rosterPhotos')).map(({ photos }) => photos);
+  const [first, ...others] = addPhotos(await readIndex(), packed).map(({ photoKey }) => photoKey);
+  assert.deepEqual([first, others.sort()], [undefined, members.map(({ photoKey }) => photoKey).sort()]);
 });
 
 test('members written with an old stamp are found by their count', async () => {

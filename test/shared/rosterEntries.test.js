@@ -2,7 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { mailProblemOf } from '../../functions/shared/member.js';
 import { sortKeyOf } from '../../functions/shared/names.js';
-import { applyChanges, packEntries, rosterEntryOf, unpackEntries } from '../../functions/shared/roster/entries.js';
+import {
+  addPhotos,
+  applyChanges,
+  packEntries,
+  packPhotos,
+  rosterEntryOf,
+  unpackEntries,
+} from '../../functions/shared/roster/entries.js';
 import { crowd } from '../support/crowd.js';
 
 const members = crowd(0, 1000).map((fields) => ({
@@ -17,9 +24,9 @@ const members = crowd(0, 1000).map((fields) => ({
 test('entries come out of their packing as they went in, at under 150 bytes each in base64', () => {
   const bare = { id: 'new', fullName: 'Ada "O\'Neil" 李', sortKey: '', birthDate: null, address: { city: '' } };
   const entries = applyChanges([], [bare, ...members]);
-  const packed = packEntries(entries);
-  assert.deepEqual(unpackEntries(packed), entries);
-  assert.ok(Buffer.from(packed).toString('base64').length / entries.length < 150);
+  const [packed, photos] = [packEntries(entries), packPhotos(entries)];
+  assert.deepEqual(addPhotos(unpackEntries(packed), [photos]), entries);
+  assert.ok(Buffer.concat([packed, photos]).toString('base64').length / entries.length < 150);
 });
 
 test('an entry holds nothing private, and says whether mail is failing without naming the address', () => {

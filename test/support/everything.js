@@ -39,7 +39,7 @@ export function findTraces(everything, { id, fullName, email, phone, referenceCo
     const stored = JSON.stringify([
       path,
       everything[path],
-      path.startsWith('roster') && unpackEntries(everything[path].bytes),
+      /^roster(Index|Parts)/.test(path) && unpackEntries(everything[path].bytes),
     ]);
     return marks.some((mark) => stored.includes(mark));
   });

@@ -8,7 +8,7 @@ import { startImport } from './startImport.js';
 
 /** Formatted as text, so that Excel leaves phones and sizes as they are typed. */
 const TEMPLATE_ROWS = 500;
-const NOT_IN_TEMPLATE = ['lastName', 'signInEmail', ...Object.keys(JOINT_COLUMNS)];
+const NOT_IN_TEMPLATE = ['middleName', 'lastName', 'signInEmail', ...Object.keys(JOINT_COLUMNS)];
 
 /** Gives what the preview needs, and keeps nothing. */
 const openImportFile = {

@@ -53,6 +53,17 @@ describe('reading a spreadsheet', () => {
     }
   });
 
+  test('a middle name in a column of its own goes before the last name, once', async () => {
+    const names = ['Ayşe;Nur;Koç', 'Ayşe Nur;NUR;Koç', 'Ayşe Koç;Nur;', 'Ayşe;Nur;Koç Kaya', 'Ayşe;-;Koç'];
+    for (const heading of ['İKİNCİ ADI', 'Göbek adınız', 'Middle name']) {
+      const sheet = await read(`Ad;${heading};Soyad;Boy`, ...names.map((name) => `${name};170`));
+      assert.deepEqual(
+        membersOf(sheet).map(({ fullName }) => fullName),
+        ['Ayşe Nur Koç', 'Ayşe Nur Koç', 'Ayşe Nur Koç', 'Ayşe Nur Koç Kaya', 'Ayşe Koç'],
+      );
+    }
+  });
+
   test('the separator, encoding, case, line ends and surrounding lines do not matter', async () => {
     const table = [
       ['Adı Soyadı', '', 'E-posta', 'Boy', 'Şehir'],

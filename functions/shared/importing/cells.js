@@ -53,6 +53,15 @@ function withUnit(field, text, unit) {
   return unit && field in MEASUREMENTS && isBare.test(text) ? `${text} ${unit}` : text;
 }
 
+/** The first column may hold the other names already. */
+function joinNames(first, middle, last = '') {
+  const name = last && !foldName(first).endsWith(` ${foldName(last)}`) ? `${first} ${last}` : first;
+  if (!middle || ` ${foldName(name)} `.includes(` ${foldName(middle)} `)) return name;
+  const words = name.split(' ');
+  words.splice(Math.max(1, words.length - last.split(' ').length), 0, middle);
+  return words.join(' ');
+}
+
 /** `{ field: text }` for the cells that say something. */
 export function textsOfRow(cells, columns) {
   const entries = columns.flatMap(({ field, unit, orders }, place) => {
@@ -62,10 +71,8 @@ export function textsOfRow(cells, columns) {
       withUnit(part, text, unit),
     ]);
   });
-  const { lastName, ...texts } = Object.fromEntries(entries);
-  if (lastName && texts.fullName && !foldName(texts.fullName).endsWith(` ${foldName(lastName)}`)) {
-    texts.fullName += ` ${lastName}`;
-  }
+  const { middleName, lastName, ...texts } = Object.fromEntries(entries);
+  texts.fullName &&= joinNames(texts.fullName, middleName, lastName);
   // A child seldom has an address of their own.
   if (texts.guardianEmail) texts.email ??= texts.guardianEmail;
   return texts;

@@ -20,7 +20,7 @@ const labelled = (...fields) => labelsOf('importing.field', fields);
 
 /** `{ field: label }`, in the order that a select shows them. */
 export const nameFields = () => ({
-  ...labelled('fullName', 'lastName', 'email', 'signInEmail', 'phone', 'birthDate', 'gender'),
+  ...labelled('fullName', 'middleName', 'lastName', 'email', 'signInEmail', 'phone', 'birthDate', 'gender'),
   ...labelled('city', 'district', 'line', 'postcode'),
   ...perMeasurement((field) => MEASUREMENTS[field].label),
   ...labelled(...Object.keys(JOINT_COLUMNS), 'talents', 'spokenLanguages', 'skills', 'showreelUrl'),

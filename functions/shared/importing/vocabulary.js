@@ -5,6 +5,7 @@ export const HEADINGS = {
   fullName: `ad soyad, ad, isim, ism, isim soyisim, isim soyad, soyad ad, tam ad, üye ad, üye ad soyad, model ad,
     model ad soyad, oyuncu ad, oyuncu ad soyad, manken ad, name, full name, first name, given name,
     forename, name surname, first last name, model name, talent name, member name`,
+  middleName: 'ikinci isim, ikinci ism, göbek ad',
   lastName: 'soyad, soyisim, soyism, surname, last name, family name',
   email: 'e-posta, e-mail, mail, elektronik posta',
   phone: `telefon, tel, tlf, cep, cep tel, cep telefon, gsm, iletişim no, iletişim numara, irtibat no, irtibat tel,

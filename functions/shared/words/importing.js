@@ -124,6 +124,7 @@ export const importing = {
 
   field: {
     fullName: { en: 'Full name', tr: 'Ad soyad' },
+    middleName: { en: 'Middle name', tr: 'İkinci ad' },
     lastName: { en: 'Last name', tr: 'Soyad' },
     email: { en: 'Email', tr: 'E-posta' },
     signInEmail: { en: 'Sign-in email', tr: 'Giriş e-postası' },

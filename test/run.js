@@ -4,6 +4,7 @@
 import { mkdirSync, openSync, readdirSync, readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
+import { stripVTControlCharacters } from 'node:util';
 import { startOwned, stopAndExit, supervise } from '../dev/stack.js';
 import { ROOT } from './emulators/environment.js';
 import { SetupProblem } from './emulators/launch.js';
@@ -81,7 +82,7 @@ async function runJob(job, lane) {
   const hasPassed = (await exitCode) === 0;
   const output = readFileSync(logFile, 'utf8');
   console.log(`\n=== ${job.join(' ')}\n${output}`);
-  const outcome = !hasPassed ? 'FAILED' : PASSED_ON_RETRY.test(output) ? 'FLAKY' : 'passed';
+  const outcome = !hasPassed ? 'FAILED' : PASSED_ON_RETRY.test(stripVTControlCharacters(output)) ? 'FLAKY' : 'passed';
   const verdict = `${outcome.padEnd(8)}${job.join(' ')} (${Math.round((Date.now() - started) / 1000)} s)`;
   return { outcome, verdict, ending: output.trimEnd().split('\n').slice(-ENDING_LINES).join('\n') };
 }

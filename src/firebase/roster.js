@@ -63,7 +63,7 @@ function followRoster(onData, onError) {
 
   function readIndex() {
     held = { edition: head.edition, since: head.since, entries: null };
-    listen('parts', listSource('rosterParts', 'all', []), (parts) => {
+    listen('index', listSource('rosterParts', 'all', []), (parts) => {
       held.entries = keepDrawn(parts.flatMap(entriesOf), published);
       readPhotos(held.entries, parts[0]?.since);
       publishIfWhole();
@@ -71,16 +71,17 @@ function followRoster(onData, onError) {
   }
 
   function readPhotos(indexed, since) {
-    listen('parts', listSource('rosterPhotos', 'all', []), (parts) => {
-      listen('parts', null);
+    listen('index', listSource('rosterPhotos', 'all', []), (parts) => {
+      listen('index', null);
       // Photos go by their place in the index, so those of a later packing fit only its own entries.
       if (parts[0]?.since > since) {
         held = null;
         return catchUp();
       }
-      const pictured = new Map(addPhotos(indexed, parts.map(photosOf)).map((entry, place) => [indexed[place], entry]));
-      held.entries = held.entries.map((entry) => pictured.get(entry) ?? entry);
-      publishIfWhole();
+      const completed = new Map(addPhotos(indexed, parts.map(photosOf)).map((entry, place) => [indexed[place], entry]));
+      const isShown = held.entries === published;
+      held.entries = held.entries.map((entry) => completed.get(entry) ?? entry);
+      if (isShown) publish(held.entries, true);
     });
   }
 

@@ -11,7 +11,7 @@ export default defineConfig({
   // Every test starts by emptying the one database.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
-  // The Firestore emulator now and then misses a write made just as a listener starts.
+  // On the emulator, a listener can miss a write made just as it starts.
   retries: process.env.CI ? 1 : 0,
   timeout: 120 * 1000,
   expect: { timeout: 20 * 1000 },

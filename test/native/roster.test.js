@@ -95,6 +95,16 @@ test('photos that were packed later than the entries are not given to the wrong 
   expect(photos()).toEqual([ADA.photoKey, 'members/Bora/photo/bora', CAN.photoKey]);
 });
 
+test('photos that come while it is out of sight show without a further answer', () => {
+  sendHead('first');
+  sendParts(ADA, CAN);
+  answer(CHANGES, []);
+  hide();
+  answer(PHOTOS, [packed([ADA, CAN])]);
+  hide = showRoster();
+  expect(photos()).toEqual([ADA.photoKey, CAN.photoKey]);
+});
+
 test('photos stay while a new edition is read, and then follow it', () => {
   loadWhole();
   sendHead('second');

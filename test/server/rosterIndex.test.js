@@ -16,8 +16,19 @@ const readHead = () => db.doc('rosterIndex/head').get();
 const readIndex = async () =>
   (await db.collection('rosterParts').get()).docs.flatMap((part) => unpackEntries(part.get('bytes')));
 
-test('the sweep packs everyone in order, and writes nothing while nobody changes', async () => {
-  await addMembers(crowd(0, 1001).map((fields) => ({ ...fields, measuredAt: new Date() })));
+async function assertPhotosOf(members) {
+  const [head, parts, photoParts] = await Promise.all([readHead(), readAll('rosterParts'), readAll('rosterPhotos')]);
+  assert.equal(photoParts.length, parts.length);
+  for (const { since } of [...parts, ...photoParts]) assert.deepEqual(since, head.get('since'));
+  const photosById = (people) => new Map(people.map(({ id, photoKey }) => [id, photoKey ?? null]));
+  const packed = photoParts.map(({ photos }) => photos);
+  assert.deepEqual(photosById(addPhotos(await readIndex(), packed)), photosById(members));
+}
+
+test('the sweep packs everyone in order, writes nothing while nobody changes, and drops an emptied part', async () => {
+  const [removed, ...others] = await addMembers(
+    crowd(0, 1001).map((fields) => ({ ...fields, measuredAt: new Date() })),
+  );
   await runSweep(new Date());
   const [head, entries] = [await readHead(), await readIndex()];
   const sortKeys = entries.map(({ sortKey }) => sortKey);
@@ -27,6 +38,10 @@ test('the sweep packs everyone in order, and writes nothing while nobody changes
 
   await refreshRosterIndex();
   assert.deepEqual((await readHead()).updateTime, head.updateTime);
+
+  await db.doc(`members/${removed.id}`).delete();
+  await refreshRosterIndex();
+  await assertPhotosOf(others);
 });
 
 test('an edit and a new account go in without making open lists start again', async () => {
@@ -40,14 +55,14 @@ test('an edit and a new account go in without making open lists start again', as
   assert.equal((await readHead()).get('edition'), edition);
 });
 
-test('each photo stays with its member when a refresh moves them', async () => {
-  const members = await addMembers(crowd(0, 3));
+test('each photo stays with its member as others come and are erased', async () => {
+  const [leaving, ...staying] = await addMembers(crowd(0, 3).with(0, { ...crowd(0, 1)[0], fullName: 'Aba Giden' }));
   await refreshRosterIndex();
-  await addPerson({ fullName: 'Abay Acar' });
+  const [staff, newcomer] = await Promise.all([addStaff(), addPerson({ fullName: 'Aba Gelen' })]);
   await refreshRosterIndex();
-  const packed = (await readAll('rosterPhotos')).map(({ photos }) => photos);
-  const [first, ...others] = addPhotos(await readIndex(), packed).map(({ photoKey }) => photoKey);
-  assert.deepEqual([first, others.sort()], [undefined, members.map(({ photoKey }) => photoKey).sort()]);
+  await assertPhotosOf([leaving, ...staying, staff, newcomer]);
+  await actAs(staff, 'completeDeletion', { id: await askForDeletion(leaving) });
+  await assertPhotosOf([...staying, staff, newcomer]);
 });
 
 test('members written with an old stamp are found by their count', async () => {

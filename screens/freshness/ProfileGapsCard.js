@@ -14,7 +14,8 @@ const inSection = (key, section) => gap(key, 'EditSection', { section });
 
 function findSizeGaps(member) {
   if (!hasAnyKeySize(member)) return [gap('sizes', 'MeasureMe')];
-  return findMissingKeySizes(member).map((field) => ({
+  const missingColors = ['hairColor', 'eyeColor'].filter((field) => !member[field]);
+  return [...findMissingKeySizes(member), ...missingColors].map((field) => ({
     name: measurementLabel(field, member),
     route: 'EditMeasurements',
     params: { field },

@@ -49,13 +49,15 @@ export function MeasurementField({ editor, field, isAlone = false, onSubmitEditi
   if (isVeiled) return <WeightToggle isShown={false} onChange={() => setIsAskedFor(true)} />;
   if (options) {
     return (
-      <Select
-        label={label}
-        options={options}
-        emptyLabel={t('measurements.notSet')}
-        value={entry.texts[0]}
-        onChange={entry.type}
-      />
+      <View ref={frame} collapsable={false}>
+        <Select
+          label={label}
+          options={options}
+          emptyLabel={t('measurements.notSet')}
+          value={entry.texts[0]}
+          onChange={entry.type}
+        />
+      </View>
     );
   }
 

@@ -118,4 +118,7 @@ test("a new member's Home says what the profile lacks, gender before sizes, and 
   await db.doc(`members/${member.id}`).update({ heightCm: 178 });
   await phone.tap('Add: Shoe size');
   await expect(phone.field('Shoe size')).toBeFocused();
+  await phone.tap('Back');
+  await phone.tap('Add: Eye colour');
+  await expect(phone.field('Eye colour')).toBeInViewport();
 });

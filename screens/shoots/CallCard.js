@@ -12,7 +12,7 @@ import { showMoment } from '../../utils/dates';
 import { joinFacts } from '../../utils/words';
 import { CallAnswer } from './CallAnswer';
 import { CallHeadline } from './CallHeadline';
-import { listChanges, showPickup, showWeekday, statusBadge } from './wording';
+import { listChanges, showEnd, showPickup, showWeekday, statusBadge } from './wording';
 
 /** Leads the call sheet: the member's own call, what has changed since they last answered, and the answer. */
 export function CallCard({ booking, upcoming, news }) {
@@ -28,7 +28,7 @@ export function CallCard({ booking, upcoming, news }) {
       {t(changes.length > 0 ? 'callSheet.changed' : 'callSheet.undone', { moment: showMoment(changedAt) })}
     </Text>
   );
-  const span = joinFacts(showPickup(shoot, memberId), shoot.endTime && t('callSheet.until', { time: shoot.endTime }));
+  const span = joinFacts(showPickup(shoot, memberId), showEnd(shoot, memberId));
   const updated = NOTE_FIELDS.filter((field) => news.includes(field)).map((field) => t(`shoots.field.${field}`));
 
   return (

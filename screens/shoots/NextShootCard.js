@@ -67,7 +67,7 @@ export function NextShootCard() {
       )}
       {next && <LeadingShoot key={next.id} booking={next} now={now} />}
       {groupLosses(bookings).map((days) => (
-        <RemovalCard key={days[0].id} bookings={days} />
+        <RemovalCard key={days[0].id} bookings={days} upcoming={bookings} />
       ))}
       {others.slice(0, MOST_OTHERS).map((booking) => (
         <ShootRow key={booking.id} icon={iconOf(booking.shoot)} booking={booking} showsDay />

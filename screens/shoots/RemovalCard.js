@@ -2,7 +2,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { showList, t } from '../../functions/shared/language.js';
-import { callTermsOf } from '../../functions/shared/shoots/terms.js';
+import { callTermsOf, isOn } from '../../functions/shared/shoots/terms.js';
 import { showDay } from '../../utils/dates';
 import { KnownAnswer, useAnswer } from './CallAnswer';
 import { CardTop } from './CallHeadline';
@@ -16,21 +16,27 @@ function showAgreedDay({ shoot, memberId, seen }) {
 }
 
 function describeLoss([{ shoot, seen }, ...others]) {
-  const title = shoot.projectTitle;
-  if (shoot.status === 'released') return t('callSheet.off.option', { title, count: others.length + 1 });
-  if (others.length > 0 || !seen.callTime) return t('callSheet.off.day', { title });
+  const [title, count] = [shoot.projectTitle, others.length + 1];
+  if (shoot.status === 'released') return t('callSheet.off.option', { title, count });
+  if (count > 1 || !seen.callTime) return t('callSheet.off.day', { title, count });
   return t('callSheet.off.call', { title, time: seen.callTime });
 }
 
 /** Stands in for days of one job that the member was released from or taken off. `isOpen` while they can answer. */
-export function RemovalCard({ bookings, isOpen = true }) {
+export function RemovalCard({ bookings, upcoming, isOpen = true }) {
   const [first] = bookings;
   const answer = useAnswer(bookings, 'seen');
   const label = first.shoot.status === 'released' ? t('callSheet.answer.released') : t('callSheet.answer.removed');
+  const standingDays = upcoming
+    .filter(({ jobId, shoot }) => jobId === first.jobId && isOn(shoot))
+    .map(({ shoot, memberId }) => showDay(callTermsOf(shoot, memberId).date));
   return (
     <Card>
       <CardTop caption={showList(bookings.map(showAgreedDay))} badge={statusBadge(first.shoot)} />
       <Text variant="strong">{describeLoss(bookings)}</Text>
+      {standingDays.length > 0 && (
+        <Text tone="accent">{t('callSheet.off.standing', { days: showList([...new Set(standingDays)]) })}</Text>
+      )}
       {isOpen && first.isWaiting && <Button label={label} onPress={answer.submit} isBusy={answer.isBusy} />}
       <KnownAnswer booking={first} />
     </Card>

@@ -53,7 +53,11 @@ export function ShootScreen({ navigation, route }) {
             <OwnCallSheet booking={booking} upcoming={upcoming} />
           ) : (
             <>
-              <RemovalCard bookings={answeredTogether(booking, upcoming)} isOpen={booking.closesAt > now} />
+              <RemovalCard
+                bookings={answeredTogether(booking, upcoming)}
+                upcoming={upcoming}
+                isOpen={booking.closesAt > now}
+              />
               <Button variant="link" {...seeShoots} />
             </>
           )

@@ -1,6 +1,6 @@
 import { labelOf, labelsOf, t } from '../../functions/shared/language.js';
 import { answerStateOf } from '../../functions/shared/shoots/bookings.js';
-import { callOf, pickupOf } from '../../functions/shared/shoots/schedule.js';
+import { callOf, pickupOf, placeEnd } from '../../functions/shared/shoots/schedule.js';
 import {
   BOOKING_STATUSES,
   callTermsOf,
@@ -49,6 +49,12 @@ export function showCallDay(shoot, memberId, now) {
 export function showPickup(shoot, memberId) {
   const pickup = pickupOf(shoot, memberId);
   return pickup && showLine(pickup);
+}
+
+/** "Until about 03:00 (next day)", if staff have given an end. */
+export function showEnd(shoot, memberId) {
+  const { time, dayShift } = placeEnd(shoot);
+  return time && showLine({ label: t('callSheet.until'), time, dayShift: dayShift - callOf(shoot, memberId).dayShift });
 }
 
 /** The words of an embargo that still holds. It covers pictures taken on set too, so it may come before any link. */

@@ -48,6 +48,9 @@ export const newPhotosSource = (memberId) =>
 export const castBookingsSource = (shootId) =>
   listSource('bookings', `shoot=${shootId}`, [where('shootId', '==', shootId)]);
 
+export const declinedBookingsSource = (jobId) =>
+  listSource('bookings', `job=${jobId}&declined`, [where('jobId', '==', jobId), where('answer', '==', 'no')]);
+
 /** Every coming booking in the agency that is unanswered, declined or late. */
 export const attentionBookingsSource = () =>
   listSource('bookings', 'attention', [where('needsAttention', '==', true), ...closingAfter(Date.now())]);

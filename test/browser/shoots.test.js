@@ -284,6 +284,21 @@ test('taken off after a move, she reads the day she agreed to, and no saved page
   await expect(phone.button(/ 2098/)).toHaveText([/2 April 2098.*Cancelled/]);
 });
 
+test('taken off one night of a job, she reads that the other stands, and that it ends the next day', async ({
+  openPhone,
+}) => {
+  const [staff, member] = await Promise.all([addStaff(), addPerson()]);
+  const nights = { date: '2098-03-25', moreDays: [{ date: '2098-03-27' }], callTime: '22:00', endTime: '03:00' };
+  const lost = await addShoot(staff, { ...nights, memberIds: [member.id] });
+  await changeShoot(staff, lost, { memberIds: [] });
+  const phone = await openPhone(member);
+  await phone.sees('The rest of this job still stands: 27 March 2098.');
+  await phone.tap('See the booking');
+  await phone.sees('Until about 03:00 (next day)');
+  await phone.visit(`/shoots/${lost.id}`);
+  await phone.sees('The rest of this job still stands: 27 March 2098.');
+});
+
 test('a booking of an unknown status and kind, with parts missing, opens and promises nothing', async ({
   openPhone,
 }) => {

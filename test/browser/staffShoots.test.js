@@ -1,7 +1,7 @@
 import { readAll, readRecord } from '../support/database.js';
 import { actAs, addMembers, addStaff } from '../support/people.js';
 import { EVENT_DAY, sampleEvent } from '../support/sampleEvent.js';
-import { addDaysOff, addProject, addShoot, answer, changeShoot, dayFromToday } from '../support/shoots.js';
+import { addDaysOff, addProject, addShoot, answer, changeShoot, dayFromToday, daysOfJob } from '../support/shoots.js';
 import { expect, test } from './support/test.js';
 
 const [DAY, NEXT_DAY] = ['2098-03-15', '2098-03-16'];
@@ -74,7 +74,7 @@ test('moving the call offers to shift the schedule, and moving into the past ask
   await desk.tap('Save');
   await desk.sees(/on the other side of: Shuttle 08:15/);
   await desk.answer('Cancel');
-  await desk.sees(/Shuttle: 08:15 → 05:45$/);
+  await desk.sees(/Shuttle: 08:15 → 05:45\sEnd time: 17:00 → 14:30$/);
   await desk.tap('Shift the schedule');
   await expect(desk.field('Time 1')).toHaveValue('05:45');
   await desk.fill({ Day: dayFromToday(-3) });
@@ -102,6 +102,51 @@ test('an end time is offered the shift too, where there is no schedule', async (
   await desk.answer('Cancel');
   await desk.tap('Shift the schedule');
   await expect(desk.field('End time')).toHaveValue('02:00');
+});
+
+test('the shift takes own calls along, and leaves an end that was retyped', async ({ openPhone }) => {
+  const [staff, [ipek]] = await Promise.all([addStaff(), addMembers([{}])]);
+  const ownCalls = [{ memberId: ipek.id, time: '08:30' }];
+  const shoot = await addShoot(staff, { date: DAY, endTime: '17:00', memberIds: [ipek.id], ownCalls });
+  const desk = await openPhone(staff);
+  await desk.visit(`/edit-shoot/${shoot.id}`);
+  await desk.fill({ 'Call time': '630', 'End time': '16' });
+  await desk.tap('Save');
+  await desk.sees(/on the other side of: Own call 08:30/);
+  await desk.answer('Cancel');
+  await desk.tap('Shift the schedule');
+  await desk.tap('Save');
+  await desk.sees('Saved');
+  expect(await readRecord(`shoots/${shoot.id}`)).toMatchObject({ endTime: '16:00', ownCalls: [{ time: '06:00' }] });
+});
+
+test('confirming a whole job asks about a no given for another of its days', async ({ openPhone }) => {
+  const [staff, [ipek]] = await Promise.all([addStaff(), addMembers([{}])]);
+  const job = { status: 'option', date: DAY, moreDays: [{ date: NEXT_DAY }], memberIds: [ipek.id] };
+  const [first, second] = await daysOfJob(await addShoot(staff, job));
+  await answer(ipek, second, 'no');
+  const desk = await openPhone(staff);
+  await desk.visit(`/shoots/${first.id}`);
+  await desk.button(/^Sunday 16 March/).waitFor();
+  await desk.role('checkbox', 'İpek Işık').click();
+  await desk.tap('Confirm');
+  await desk.sees("İpek Işık · 16 March 2098 · Can't make it");
+  await desk.answer('Cancel');
+  await desk.role('checkbox', /^On all their days/).click();
+  await desk.tap('Confirm');
+  await desk.sees('1 person confirmed');
+  expect(await daysOfJob(first)).toMatchObject([{ status: 'confirmed' }, { status: 'option' }]);
+});
+
+test("a fitting's page adds the next day of the shoot that it is for", async ({ openPhone }) => {
+  const staff = await addStaff();
+  const { id, projectId } = await addShoot(staff, { date: DAY });
+  const fitting = await addShoot(staff, { projectId, besideId: id, kind: 'fitting', date: '2098-03-10' });
+  const desk = await openPhone(staff);
+  await desk.visit(`/shoots/${fitting.id}`);
+  await desk.button(/^Saturday 15 March/).waitFor();
+  await desk.tap('Add the next day');
+  await expect(desk.field('Day')).toHaveValue(NEXT_DAY);
 });
 
 test('the booker hears of days off, events, and who cannot see the booking yet', async ({ openPhone }) => {

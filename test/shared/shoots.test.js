@@ -86,8 +86,9 @@ describe('what changed', () => {
 describe('moving the call', () => {
   const moved = { ...SHOOT, callTime: '06:30', endTime: '17' };
 
-  test('the schedule and the end can move as far, also across midnight', () => {
-    assert.deepEqual(shiftTimes({ ...moved, callTime: '630' }, '09:00'), {
+  test('the schedule, own calls and the end can move as far, also across midnight', () => {
+    assert.deepEqual(shiftTimes({ ...moved, callTime: '630', ownCalls: [{ memberId: 'can', time: '830' }] }, '09:00'), {
+      ownCalls: [{ memberId: 'can', time: '06:00' }],
       endTime: '14:30',
       schedule: lines({ '05:45': 'Pickup', '10:30': 'Lunch', '11:30': 'Roof' }),
     });
@@ -97,6 +98,21 @@ describe('moving the call', () => {
   test('a shuttle left after the call is found, and not once it has moved too', () => {
     assert.deepEqual(findStrandedLines(SHOOT, { ...moved, endTime: null }), lines({ '08:15': 'Pickup' }));
     assert.deepEqual(findStrandedLines(SHOOT, { ...moved, ...shiftTimes(moved, '09:00') }), []);
+  });
+
+  test('an own call that the general one has passed is found, unless it was retyped or its member has left', () => {
+    const withOwnCall = (time) => ({
+      ...SHOOT,
+      schedule: [],
+      endTime: null,
+      memberIds: ['can'],
+      ownCalls: [{ memberId: 'can', time }],
+    });
+    const strandedBy = (change) => findStrandedLines(withOwnCall('08:30'), { ...withOwnCall('08:30'), ...change });
+    assert.deepEqual(strandedBy({ callTime: '06:30' }), lines({ '08:30': 'Own call' }));
+    assert.deepEqual(strandedBy({ callTime: '10:00' }), []);
+    assert.deepEqual(strandedBy({ ...withOwnCall('08:00'), callTime: '06:30' }), []);
+    assert.deepEqual(strandedBy({ memberIds: [], callTime: '06:30' }), []);
   });
 
   test('an end time that the call has passed is found, since it would make a 23-hour day', () => {

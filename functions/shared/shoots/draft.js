@@ -1,7 +1,7 @@
 import { readClock } from '../clock.js';
 import { readDay, shiftDay } from '../days.js';
 import { t } from '../language.js';
-import { placeEnd, shiftClock, timelineOf } from './schedule.js';
+import { placeEnd, shiftClock, shiftOfOwnCall, timelineOf } from './schedule.js';
 import { isCalledOff, statusOf } from './terms.js';
 
 /** A draft is a shoot as its editor holds it: text, and lists of text. */
@@ -79,10 +79,21 @@ export function readDraftTimes(draft) {
 export const datesOfDraft = ({ date, moreDays }) =>
   [...new Set([date, ...moreDays.map((day) => day.date)])].filter((day) => readDay(day).value);
 
-/** The draft's schedule and end time, moved as far as its call has moved from `formerCall`. */
-export function shiftTimes({ callTime, endTime, schedule }, formerCall) {
+/** The draft's schedule, own calls and end time, moved as far as its call has moved from `formerCall`. */
+export function shiftTimes({ callTime, endTime, schedule, ownCalls }, formerCall) {
   const shift = (text) => (timeIn(text) ? shiftClock(timeIn(text), formerCall, timeIn(callTime)) : text);
-  return { endTime: shift(endTime), schedule: schedule.map((line) => ({ ...line, time: shift(line.time) })) };
+  const shiftRows = (rows) => rows.map((row) => ({ ...row, time: shift(row.time) }));
+  return { endTime: shift(endTime), schedule: shiftRows(schedule), ownCalls: shiftRows(ownCalls) };
+}
+
+function findStrandedOwnCalls(before, shoot) {
+  const sideOf = (time, { callTime }) => shiftOfOwnCall(callTime, time) || (time > callTime) - (time < callTime);
+  const times = shoot.ownCalls
+    .filter(({ memberId }) => shoot.memberIds.includes(memberId))
+    .filter(({ memberId, time }) => before.ownCalls.some((own) => own.memberId === memberId && own.time === time))
+    .map(({ time }) => time)
+    .filter((time) => sideOf(time, before) * sideOf(time, shoot) < 0);
+  return [...new Set(times)].map((time) => ({ time, label: t('booking.row.ownCall') }));
 }
 
 /** The lines that a moved call has left on its other side, such as a shuttle after it or an end time before it. */
@@ -93,7 +104,10 @@ export function findStrandedLines(before, shoot) {
     const place = timeline.findIndex(({ time, label }) => time === line.time && label === line.label);
     return place < 0 ? 0 : Math.sign(place - timeline.findIndex(({ isCall }) => isCall));
   }
-  const lines = shoot.schedule.filter((line) => sideOf(line, before) * sideOf(line, shoot) < 0);
+  const lines = [
+    ...shoot.schedule.filter((line) => sideOf(line, before) * sideOf(line, shoot) < 0),
+    ...findStrandedOwnCalls(before, shoot),
+  ];
   const [formerEnd, end] = [before, shoot].map(placeEnd);
   const isEndStranded = end.time && end.time === formerEnd.time && end.dayShift !== formerEnd.dayShift;
   return isEndStranded ? [...lines, { time: end.time, label: t('shoots.field.endTime') }] : lines;

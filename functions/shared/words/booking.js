@@ -79,8 +79,8 @@ export const booking = {
   },
   shift: {
     offer: {
-      en: 'Move the schedule and end time with the call?\n{{label}}: {{from}} → {{to}}',
-      tr: 'Akış ve bitiş de set saatiyle birlikte kaysın mı?\n{{label}}: {{from}} → {{to}}',
+      en: 'Move the other times with the call?',
+      tr: 'Diğer saatler de set saatiyle birlikte kaysın mı?',
     },
     action: { en: 'Shift the schedule', tr: 'Akışı kaydır' },
   },
@@ -103,9 +103,9 @@ export const booking = {
   },
   nobodyCast: { en: 'Nobody cast yet', tr: 'Kadro henüz boş' },
   tally: {
-    coming: { en: '{{total}} coming', tr: '{{total}} geliyor' },
-    late: { en: '{{total}} running late', tr: '{{total}} gecikiyor' },
-    declined: { en: "{{total}} can't make it", tr: '{{total}} gelemiyor' },
+    coming: { en: '{{total}} coming', tr: '{{total}} kişi geliyor' },
+    late: { en: '{{total}} running late', tr: '{{total}} kişi gecikiyor' },
+    declined: { en: "{{total}} can't make it", tr: '{{total}} kişi gelemiyor' },
     waiting: { en: '{{total}} to answer', tr: '{{total}} yanıt bekleniyor' },
     holding: { en: '{{total}} holding the day', tr: '{{total}} kişi günü boş tutuyor' },
     unaware: { en: '{{total}} let go and yet to see it', tr: 'kadrodan çıkarılan {{total}} kişi teyit etmedi' },
@@ -145,7 +145,7 @@ export const booking = {
     tickOptions: { en: 'Choose everyone on option', tr: 'Opsiyondaki herkesi seç' },
     ticked: { en: { one: '{{count}} person chosen', other: '{{count}} people chosen' }, tr: '{{count}} kişi seçildi' },
     untick: { en: 'Choose nobody', tr: 'Seçimi temizle' },
-    wholeJob: { en: 'On all their days of this job', tr: 'Bu işteki bütün günleri için' },
+    wholeJob: { en: 'On all their days of this job', tr: 'İşin bütün günleri için' },
     ring: { en: 'Ring {{name}}', tr: 'Ara: {{name}}' },
     confirm: { en: 'Confirm', tr: 'Kesinleştir' },
     confirmAnyway: { en: 'Confirm them anyway?', tr: 'Yine de kesinleştirilsin mi?' },
@@ -154,7 +154,10 @@ export const booking = {
       en: 'This is for all their coming days of this job. They are told at once.',
       tr: 'Bu işte kalan bütün günleri için geçerlidir. Hemen haber verilir.',
     },
-    toldAtOnce: { en: 'They are told at once.', tr: 'Hemen haber verilir.' },
+    offOneDay: {
+      en: 'This is for {{day}}. They are told at once.',
+      tr: '{{day}} için geçerlidir. Hemen haber verilir.',
+    },
   },
   leave: {
     release: { en: 'Release', tr: 'Opsiyonu kaldır' },

@@ -5,7 +5,7 @@ export const callSheet = {
   generalCall: { en: 'General call', tr: 'Genel set saati' },
   call: { en: 'Call', tr: 'Set saati' },
   end: { en: 'Expected end', tr: 'Tahmini bitiş' },
-  until: { en: 'Until about {{time}}', tr: 'Tahmini bitiş {{time}}' },
+  until: { en: 'Until about', tr: 'Tahmini bitiş' },
   dayOf: { en: 'Day {{number}} of {{total}}', tr: 'Gün\u00a0{{number}}/{{total}}' },
   noTime: { en: 'Time to be confirmed', tr: 'Saati belli değil' },
   noPlace: { en: 'Place to be confirmed', tr: 'Yeri belli değil' },
@@ -99,15 +99,31 @@ export const callSheet = {
   off: {
     call: {
       en: 'Your {{time}} call for {{title}} is off.',
-      tr: '{{title}}, saat {{time}}: artık bu işin kadrosunda değilsiniz.',
+      tr: '{{title}}, saat {{time}}: bu tarihte artık kadroda değilsiniz.',
     },
-    day: { en: 'Your booking for {{title}} is off.', tr: '{{title}}: artık bu işin kadrosunda değilsiniz.' },
+    day: {
+      en: {
+        one: 'Your booking for {{title}} on this day is off.',
+        other: 'Your booking for {{title}} on these days is off.',
+      },
+      tr: {
+        one: '{{title}}: bu tarihte artık kadroda değilsiniz.',
+        other: '{{title}}: bu tarihlerde artık kadroda değilsiniz.',
+      },
+    },
     option: {
       en: {
         one: 'You no longer need to hold this day for {{title}}.',
         other: 'You no longer need to hold these days for {{title}}.',
       },
-      tr: '{{title}} için takviminizi boş tutmanıza gerek kalmadı.',
+      tr: {
+        one: '{{title}} için bu tarihi boş tutmanıza gerek kalmadı.',
+        other: '{{title}} için bu tarihleri boş tutmanıza gerek kalmadı.',
+      },
+    },
+    standing: {
+      en: 'The rest of this job still stands: {{days}}.',
+      tr: 'Bu işteki diğer günleriniz geçerli: {{days}}.',
     },
     notBooked: { en: "You're not booked for this shoot", tr: 'Bu çekimin kadrosunda değilsiniz' },
     notBookedHint: {

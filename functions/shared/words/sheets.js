@@ -26,5 +26,5 @@ export const sheets = {
   minor: { en: 'Under 18', tr: '18 yaş altı' },
   staleSince: { en: 'Old sizes, from {{day}}', tr: 'Eski ölçü: {{day}}' },
   unconfirmed: { en: 'Sizes not confirmed', tr: 'Ölçüleri kontrol edilmedi' },
-  asOf: { en: 'As of {{day}}, {{time}}.', tr: 'Son güncelleme: {{day}}, {{time}}.' },
+  asOf: { en: 'As of {{day}}, {{time}}.', tr: '{{day}}, {{time}} itibarıyla.' },
 };

@@ -4,7 +4,9 @@ import { IconButton } from '../../../components/IconButton';
 import { CheckRow } from '../../../components/Row';
 import { Spread } from '../../../components/Spread';
 import { Text } from '../../../components/Text';
-import { t } from '../../../functions/shared/language.js';
+import { showDay } from '../../../functions/shared/days.js';
+import { showList, t } from '../../../functions/shared/language.js';
+import { bookingIdOf } from '../../../functions/shared/shoots/bookings.js';
 import { setCastStatus } from '../../../src/firebase/bookings';
 import { useSubmit } from '../../../src/hooks/useSubmit';
 import { joinFacts, showNames } from '../../../utils/words';
@@ -20,16 +22,21 @@ export function CastActions({ shoot, cast }) {
   const isConfirmed = (booking) => booking.shoot.status === 'confirmed';
   const leaving = ticked.some(isConfirmed) ? 'takeOff' : 'release';
   const names = showNames(memberIds.flatMap((id) => findMember(id) ?? []));
-  const effect = wholeJob && comingDays.length > 1 ? t('booking.cast.offEveryDay') : t('booking.cast.toldAtOnce');
+  const days = wholeJob && comingDays.length > 1 ? comingDays : [shoot];
+  const effect =
+    days.length > 1 ? t('booking.cast.offEveryDay') : t('booking.cast.offOneDay', { day: showDay(shoot.date) });
 
   /** Confirming asks nothing unless someone has said no or is taken elsewhere. */
   function questionConfirming() {
-    const clashes = (wholeJob ? comingDays : [shoot])
+    const clashes = days
       .flatMap((day) => cast.clashesOf(day.id === shoot.id ? { ...day, memberIds } : day))
       .filter(({ type, memberId }) => type !== 'option' && memberIds.includes(memberId));
-    const declined = ticked
-      .filter(({ answer }) => answer === 'no')
-      .map(({ memberId }) => joinFacts(findMember(memberId)?.fullName, t('booking.answer.declined')));
+    const declined = memberIds.flatMap((memberId) => {
+      const refused = days.filter((day) => cast.declined.some(({ id }) => id === bookingIdOf(day.id, memberId)));
+      if (refused.length === 0) return [];
+      const dates = showList(refused.map(({ date }) => showDay(date)));
+      return joinFacts(findMember(memberId)?.fullName, dates, t('booking.answer.declined'));
+    });
     const message = [...declined, listClashes(clashes, findMember)].join('\n').trim();
     return message && { title: t('booking.cast.confirmAnyway'), message, confirmLabel: t('booking.cast.confirm') };
   }

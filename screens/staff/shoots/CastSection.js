@@ -21,9 +21,10 @@ export function CastSection({ shoot, cast }) {
   function renderCast(all) {
     const listed = [...all].sort((a, b) => urgencyOf(a) - urgencyOf(b) || byName(a, b));
     const onOption = all.filter((booking) => booking.shoot.status === 'option');
+    const concerned = all.filter(({ isCast, isWaiting }) => isCast || isWaiting);
     return (
       <>
-        {canTick && <NotJoinedNotice members={shoot.memberIds.map(findMember)} />}
+        {canTick && <NotJoinedNotice members={concerned.map(({ memberId }) => findMember(memberId))} />}
         {listed.slice(0, shown).map((booking) => (
           <CastRow
             key={booking.id}

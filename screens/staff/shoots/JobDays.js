@@ -7,7 +7,9 @@ import { DayRow } from '../../shoots/ShootRow';
 /** The other `days` of a shoot's job, and the ways to add one. */
 export function JobDays({ shoot, days }) {
   const navigation = useNavigation();
-  const alike = days.filter(({ kind }) => kind === shoot.kind);
+  // A fitting's page extends the work that it is for.
+  const work = [shoot, ...days].find(({ kind }) => kind !== 'fitting') ?? shoot;
+  const alike = days.filter(({ kind }) => kind === work.kind);
   const add = (params) => () => navigation.navigate('EditShoot', params);
   return (
     <>

@@ -9,7 +9,7 @@ import { shiftDay } from '../../../functions/shared/days.js';
 import { t } from '../../../functions/shared/language.js';
 import { LIMITS } from '../../../functions/shared/limits.js';
 import { datesOfDraft, readDraftTimes, shiftTimes } from '../../../functions/shared/shoots/draft.js';
-import { placeEnd, placeSchedule, shiftOfOwnCall } from '../../../functions/shared/shoots/schedule.js';
+import { placeEnd, placeSchedule, shiftClock, shiftOfOwnCall } from '../../../functions/shared/shoots/schedule.js';
 import { nameDayShift } from '../../../functions/shared/shoots/timeline.js';
 import { zoneChoices } from '../../../functions/shared/timeZones.js';
 import { useMemberLookup } from '../../../src/hooks/useRoster';
@@ -83,25 +83,38 @@ export function CallFields() {
   );
 }
 
-/** Offers to move the schedule with the call, for as long as its times are those that went with the former call. */
-function ShiftOffer({ callTime, schedule }) {
-  const { getValues, setValue } = useFormContext();
-  const end = { label: t('shoots.field.endTime'), time: readClock(useWatch({ name: 'endTime' })).value };
-  const lines = schedule.length > 0 ? schedule : [end];
+/** The call that stood when the times of `lines` last changed, if it has moved since. */
+function useFormerCall(lines, callTime) {
   const times = lines.map(({ time }) => time).join();
   const [planned, setPlanned] = useState({ times, callTime });
   if (planned.times !== times) setPlanned({ times, callTime });
-  if (!times || !callTime || !planned.callTime || callTime === planned.callTime) return null;
+  return times && callTime && callTime !== planned.callTime ? planned.callTime : null;
+}
 
-  const shifted = () => shiftTimes(getValues(), planned.callTime);
-  const shift = () =>
-    Object.entries(shifted()).forEach(([name, value]) => setValue(name, value, { shouldDirty: true }));
-  const [{ label, time, place }] = lines;
-  const to = shifted().schedule[place]?.time ?? shifted().endTime;
+/** Offers to move the schedule, own calls and end with the call. One that was retyped since the call moved stays. */
+function ShiftOffer({ callTime, schedule, ownCalls }) {
+  const { getValues, setValue } = useFormContext();
+  const end = { label: t('shoots.field.endTime'), time: readClock(useWatch({ name: 'endTime' })).value };
+  const ownCall = { ...ownCalls[0], label: t('booking.row.ownCall') };
+  const leftBehind = [
+    { field: 'schedule', first: schedule[0], formerCall: useFormerCall(schedule, callTime) },
+    { field: 'ownCalls', first: ownCall, formerCall: useFormerCall(ownCalls, callTime) },
+    { field: 'endTime', first: end, formerCall: useFormerCall([end], callTime) },
+  ].filter(({ formerCall }) => formerCall);
+  if (leftBehind.length === 0) return null;
+
+  function shift() {
+    for (const { field, formerCall } of leftBehind) {
+      setValue(field, shiftTimes(getValues(), formerCall)[field], { shouldDirty: true });
+    }
+  }
+  const examples = leftBehind.map(
+    ({ first: { label, time }, formerCall }) => `${label}: ${time} → ${shiftClock(time, formerCall, callTime)}`,
+  );
   return (
     <Notice
       icon="swap-vertical-outline"
-      message={t('booking.shift.offer', { label, from: time, to })}
+      message={[t('booking.shift.offer'), ...examples].join('\n')}
       action={{ label: t('booking.shift.action'), onPress: shift }}
     />
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { isExpected } from '../../../functions/shared/shoots/terms.js';
-import { castBookingsSource } from '../../../src/firebase/bookings';
+import { castBookingsSource, declinedBookingsSource } from '../../../src/firebase/bookings';
 import { membersByIdSource } from '../../../src/firebase/members';
 import { jobShootsSource } from '../../../src/firebase/shoots';
 import { useLive } from '../../../src/hooks/useLive';
@@ -14,9 +14,11 @@ export function useCast(id, shoot) {
   const bookings = useLive(castBookingsSource(id));
   const ids = (bookings.data ?? []).map(({ memberId }) => memberId).sort();
   const members = useLive(ids.length > 0 && membersByIdSource(ids)).data;
+  const declined = useLive(shoot && declinedBookingsSource(shoot.jobId)).data ?? [];
   const job = useLive(shoot && jobShootsSource(shoot.jobId)).data ?? [];
 
-  const comingDays = job.filter((day) => isExpected(day, now));
+  const days = [...job].sort((a, b) => a.startsAt - b.startsAt);
+  const comingDays = days.filter((day) => isExpected(day, now));
   const { clashesOf } = useClashes(
     comingDays,
     job.map((day) => day.id),
@@ -25,8 +27,9 @@ export function useCast(id, shoot) {
   return {
     bookings,
     findMember: (memberId) => members?.find((member) => member.id === memberId),
-    days: [...job].sort((a, b) => a.startsAt - b.startsAt),
+    days,
     comingDays,
+    declined,
     clashesOf,
     canTick,
     ticked: canTick ? (bookings.data ?? []).filter((booking) => tickedIds.includes(booking.id)) : [],

@@ -82,7 +82,7 @@ test('someone deactivated, erased or not yet invited gets nothing, and holds nob
   assert.deepEqual(await Promise.all(members.map(async ({ email }) => (await mailTo(email)).length)), [0, 0, 0, 1]);
 });
 
-test("a minor's mail is copied to the guardian, once, and an adult's is not", async () => {
+test("a minor's mail names them and is copied to the guardian, once, and an adult's is not", async () => {
   const child = { birthDate: `${new Date().getFullYear() - 10}-01-01` };
   const guardianAt = (name) => ({ name: 'Aylin Kaya', phone: null, email: `${name}@example.com` });
   await tell(
@@ -97,4 +97,5 @@ test("a minor's mail is copied to the guardian, once, and an adult's is not", as
     async (name) => (await mailTo(`${name}@example.com`)).length,
   );
   assert.deepEqual(await Promise.all(counts), [1, 1, 1, 0]);
+  assert.deepEqual(await subjectsTo('mother@example.com'), ['İpek Işık · A deletion request is due within 7 days']);
 });

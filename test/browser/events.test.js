@@ -95,6 +95,19 @@ test("an edit that crosses a colleague's is refused once, and then keeps both an
   expect(await readAll('events')).toMatchObject([{ venue: 'Hall B', startTime: '15:00' }]);
 });
 
+test('an overnight event keeps its length when its date moves', async ({ openPhone }) => {
+  const staff = await addStaff();
+  const night = { startTime: '21:00', endTime: '01:00', endDate: shiftDay(EVENT_DAY, 1) };
+  const { id } = await actAs(staff, 'saveEvent', sampleEvent(night));
+  const desk = await openPhone(staff);
+  await desk.visit(`/events/${id}`);
+  await desk.tap('Edit or invite');
+  await desk.fill({ Date: shiftDay(EVENT_DAY, -3) });
+  await desk.tap('Save');
+  await desk.sees('Saved');
+  expect(await readAll('events')).toMatchObject([{ endDate: shiftDay(EVENT_DAY, -2) }]);
+});
+
 test('abroad, an event keeps its own time, and a downloaded entry says when it is out of date', async ({
   openPhone,
 }) => {

@@ -116,9 +116,9 @@ export const events = {
       declined: { en: 'Declined', tr: 'Katılamıyor' },
     },
     total: {
-      confirmed: { en: '{{count}} confirmed', tr: '{{count}} katılıyor' },
+      confirmed: { en: '{{count}} confirmed', tr: '{{count}} kişi katılıyor' },
       pending: { en: '{{count}} waiting', tr: '{{count}} yanıt bekleniyor' },
-      declined: { en: '{{count}} declined', tr: '{{count}} katılamıyor' },
+      declined: { en: '{{count}} declined', tr: '{{count}} kişi katılamıyor' },
     },
     noGuests: { en: 'Nobody is invited', tr: 'Davetli yok' },
     noGuestsHint: { en: 'Every member can still see this event.', tr: 'Etkinliği yine de tüm üyeler görebilir.' },

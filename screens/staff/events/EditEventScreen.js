@@ -6,6 +6,7 @@ import { SelectField } from '../../../components/fields/Select';
 import { TextField } from '../../../components/fields/TextField';
 import { FirstRead } from '../../../components/Loaded';
 import { MergingFormPage } from '../../../components/MergingFormPage';
+import { daysBetween, readDay, shiftDay } from '../../../functions/shared/days.js';
 import { EVENT_TYPES, eventSchema, guestIdsSchema, isWithdrawn } from '../../../functions/shared/events.js';
 import { labelOf, labelsOf, t } from '../../../functions/shared/language.js';
 import { nameZone, zoneChoices } from '../../../functions/shared/timeZones.js';
@@ -90,7 +91,14 @@ function EventForm({ event, invitations, leave }) {
     save: ({ memberIds, ...details }) => saveEvent({ ...details, ...changesTo(memberIds) }),
     leave,
   });
-  useEndRecheck(editing.editor.form);
+  const { form } = editing.editor;
+  useEndRecheck(form);
+
+  function keepLength(day, formerDay) {
+    const lastDay = form.getValues('endDate');
+    if (![day, formerDay, lastDay].every((each) => readDay(each).value) || lastDay < formerDay) return;
+    form.setValue('endDate', shiftDay(day, daysBetween(formerDay, lastDay)), { shouldDirty: true });
+  }
 
   return (
     <MergingFormPage
@@ -104,7 +112,7 @@ function EventForm({ event, invitations, leave }) {
       <SelectField {...field('type')} options={EVENT_TYPES} />
       <TextField {...field('city')} kind="name" />
       <TextField {...field('venue')} kind="name" />
-      <DayField {...field('date')} />
+      <DayField {...field('date')} onPick={keepLength} />
       <TextField {...field('startTime')} placeholder="14:00" />
       <TextField {...field('endTime')} placeholder="17:30" />
       <DayField {...field('endDate')} hint={t('events.staff.lastDayHint')} isOptional />

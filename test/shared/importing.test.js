@@ -54,12 +54,19 @@ describe('reading a spreadsheet', () => {
   });
 
   test('a middle name in a column of its own goes before the last name, once', async () => {
-    const names = ['Ayşe;Nur;Koç', 'Ayşe Nur;NUR;Koç', 'Ayşe Koç;Nur;', 'Ayşe;Nur;Koç Kaya', 'Ayşe;-;Koç'];
+    const names = [
+      'Ayşe;Nur;Koç',
+      'Ayşe Nur;NUR;Koç',
+      'Ayşe Koç;Nur;',
+      'Ayşe;Nur;Koç Kaya',
+      'Ayşe;-;Koç',
+      'Ali;Can;Can',
+    ];
     for (const heading of ['İKİNCİ ADI', 'Göbek adınız', 'Middle name']) {
       const sheet = await read(`Ad;${heading};Soyad;Boy`, ...names.map((name) => `${name};170`));
       assert.deepEqual(
         membersOf(sheet).map(({ fullName }) => fullName),
-        ['Ayşe Nur Koç', 'Ayşe Nur Koç', 'Ayşe Nur Koç', 'Ayşe Nur Koç Kaya', 'Ayşe Koç'],
+        ['Ayşe Nur Koç', 'Ayşe Nur Koç', 'Ayşe Nur Koç', 'Ayşe Nur Koç Kaya', 'Ayşe Koç', 'Ali Can Can'],
       );
     }
   });

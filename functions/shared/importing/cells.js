@@ -56,10 +56,10 @@ function withUnit(field, text, unit) {
 /** The first column may hold the other names already. */
 function joinNames(first, middle, last = '') {
   const name = last && !foldName(first).endsWith(` ${foldName(last)}`) ? `${first} ${last}` : first;
-  if (!middle || ` ${foldName(name)} `.includes(` ${foldName(middle)} `)) return name;
-  const words = name.split(' ');
-  words.splice(Math.max(1, words.length - last.split(' ').length), 0, middle);
-  return words.join(' ');
+  const given = name.split(' ');
+  const family = given.splice(Math.max(1, given.length - last.split(' ').length));
+  const hasMiddle = !middle || ` ${foldName(given.join(' '))} `.includes(` ${foldName(middle)} `);
+  return hasMiddle ? name : [...given, middle, ...family].join(' ');
 }
 
 /** `{ field: text }` for the cells that say something. */

@@ -70,7 +70,9 @@ export function tellMembers(transaction, notices, { occasion, now }) {
     const key = `${notice.type} ${notice.about.memberId} ${notice.oldDay}`;
     groups.set(key, [...(groups.get(key) ?? []), notice]);
   }
-  for (const group of groups.values()) {
+  // The last notice about a job heads its mail, so news of a confirmed day goes after that of an option.
+  const isFirm = ([{ about }]) => about.shoot.status === 'confirmed';
+  for (const group of [...groups.values()].sort((a, b) => isFirm(a) - isFirm(b))) {
     const [{ type, about, ...values }] = group;
     notify(transaction, {
       id: [type, occasion, values.oldDay].filter(Boolean).join('_'),

@@ -292,11 +292,11 @@ test('taken off one night of a job, she reads that the other stands, and that it
   const lost = await addShoot(staff, { ...nights, memberIds: [member.id] });
   await changeShoot(staff, lost, { memberIds: [] });
   const phone = await openPhone(member);
-  await phone.sees('The rest of this job still stands: 27 March 2098.');
+  await phone.sees(/^The rest of this job stands:\s27 March 2098 · 22:00 · Day 2 of 2$/);
   await phone.tap('See the booking');
   await phone.sees('Until about 03:00 (next day)');
   await phone.visit(`/shoots/${lost.id}`);
-  await phone.sees('The rest of this job still stands: 27 March 2098.');
+  await phone.sees(/^The rest of this job stands:\s27 March 2098 · 22:00 · Day 2 of 2$/);
 });
 
 test('a booking of an unknown status and kind, with parts missing, opens and promises nothing', async ({

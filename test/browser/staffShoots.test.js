@@ -1,4 +1,5 @@
 import { readAll, readRecord } from '../support/database.js';
+import { mailTo } from '../support/mailbox.js';
 import { actAs, addMembers, addStaff } from '../support/people.js';
 import { EVENT_DAY, sampleEvent } from '../support/sampleEvent.js';
 import { addDaysOff, addProject, addShoot, answer, changeShoot, dayFromToday, daysOfJob } from '../support/shoots.js';
@@ -104,6 +105,20 @@ test('an end time is offered the shift too, where there is no schedule', async (
   await expect(desk.field('End time')).toHaveValue('02:00');
 });
 
+test('a call put off past midnight asks whether its day is right', async ({ openPhone }) => {
+  const staff = await addStaff();
+  const shoot = await addShoot(staff, { date: DAY, callTime: '23:00' });
+  const desk = await openPhone(staff);
+  await desk.visit(`/edit-shoot/${shoot.id}`);
+  await desk.fill({ 'Call time': '0030' });
+  await desk.tap('Save');
+  await desk.sees(/15 March 2098 · 23:00 → 15 March 2098 · 00:30$/);
+  await desk.answer('Cancel');
+  await desk.fill({ Day: NEXT_DAY });
+  await desk.tap('Save');
+  await desk.sees('Saved');
+});
+
 test('the shift takes own calls along, and leaves an end that was retyped', async ({ openPhone }) => {
   const [staff, [ipek]] = await Promise.all([addStaff(), addMembers([{}])]);
   const ownCalls = [{ memberId: ipek.id, time: '08:30' }];
@@ -120,7 +135,9 @@ test('the shift takes own calls along, and leaves an end that was retyped', asyn
   expect(await readRecord(`shoots/${shoot.id}`)).toMatchObject({ endTime: '16:00', ownCalls: [{ time: '06:00' }] });
 });
 
-test('confirming a whole job asks about a no given for another of its days', async ({ openPhone }) => {
+test('a change for a whole job names a no, or a confirmed day, that is on another of its days', async ({
+  openPhone,
+}) => {
   const [staff, [ipek]] = await Promise.all([addStaff(), addMembers([{}])]);
   const job = { status: 'option', date: DAY, moreDays: [{ date: NEXT_DAY }], memberIds: [ipek.id] };
   const [first, second] = await daysOfJob(await addShoot(staff, job));
@@ -136,6 +153,14 @@ test('confirming a whole job asks about a no given for another of its days', asy
   await desk.tap('Confirm');
   await desk.sees('1 person confirmed');
   expect(await daysOfJob(first)).toMatchObject([{ status: 'confirmed' }, { status: 'option' }]);
+
+  await desk.visit(`/shoots/${second.id}`);
+  await desk.role('checkbox', 'İpek Işık').click();
+  await desk.tap('Take off');
+  await desk.sees(/This is for 15 March 2098 and 16 March 2098\./);
+  await desk.answer('Take off');
+  const subjects = async () => (await mailTo(ipek.email)).map(({ subject }) => subject);
+  await expect.poll(subjects).toContain('You are no longer booked for the shoot on 15 March 2098');
 });
 
 test("a fitting's page adds the next day of the shoot that it is for", async ({ openPhone }) => {
@@ -175,6 +200,12 @@ test('the booker hears of days off, events, and who cannot see the booking yet',
   await desk.sees('Coming days');
   await expect(desk.button(/^Denim/)).toContainText('Has not answered yet');
   await expect(desk.button(/^Unavailable/)).toContainText('Exam');
+
+  await desk.tap('Back');
+  await desk.tap('Cancel shoot');
+  await desk.answer('Cancel shoot');
+  await desk.sees('Has not acknowledged the cancellation');
+  await desk.sees(/^Nil Şen has not signed in to Kulis yet/);
 });
 
 test('a new shoot whose answer was lost does not clash with itself, and takes a correction', async ({ openPhone }) => {

@@ -1,7 +1,7 @@
 import { readClock } from '../clock.js';
 import { readDay, shiftDay } from '../days.js';
 import { t } from '../language.js';
-import { placeEnd, shiftClock, shiftOfOwnCall, timelineOf } from './schedule.js';
+import { placeEnd, shiftOfOwnCall, timelineOf } from './schedule.js';
 import { isCalledOff, statusOf } from './terms.js';
 
 /** A draft is a shoot as its editor holds it: text, and lists of text. */
@@ -79,15 +79,27 @@ export function readDraftTimes(draft) {
 export const datesOfDraft = ({ date, moreDays }) =>
   [...new Set([date, ...moreDays.map((day) => day.date)])].filter((day) => readDay(day).value);
 
-/** The draft's schedule, own calls and end time, moved as far as its call has moved from `formerCall`. */
-export function shiftTimes({ callTime, endTime, schedule, ownCalls }, formerCall) {
-  const shift = (text) => (timeIn(text) ? shiftClock(timeIn(text), formerCall, timeIn(callTime)) : text);
-  const shiftRows = (rows) => rows.map((row) => ({ ...row, time: shift(row.time) }));
-  return { endTime: shift(endTime), schedule: shiftRows(schedule), ownCalls: shiftRows(ownCalls) };
+/**
+ * The times of a read draft that can move with its call, each with the call that it was `plannedFor`. That is the
+ * present call, unless the time is still as it was in `earlier`, this function's last result.
+ */
+export function trackOtherTimes({ callTime, endTime, schedule, ownCalls }, earlier = []) {
+  const rowsOf = (field, rows) => rows.map((row) => ({ ...row, field, path: `${field}.${row.place}.time` }));
+  const times = [
+    ...rowsOf('schedule', schedule),
+    ...rowsOf('ownCalls', ownCalls).map((row) => ({ ...row, label: t('booking.row.ownCall') })),
+    { field: 'endTime', path: 'endTime', time: endTime, label: t('shoots.field.endTime') },
+  ].filter(({ time }) => time);
+  // A row is the same one after it was reworded, or after one above it came or went.
+  const isSameRow = (a, b) => a.path === b.path || (a.label === b.label && a.memberId === b.memberId);
+  return times.map((line) => {
+    const known = earlier.find((other) => other.time === line.time && isSameRow(other, line));
+    return { ...line, plannedFor: known ? known.plannedFor : callTime };
+  });
 }
 
 function findStrandedOwnCalls(before, shoot) {
-  const sideOf = (time, { callTime }) => shiftOfOwnCall(callTime, time) || (time > callTime) - (time < callTime);
+  const sideOf = (time, of) => shiftOfOwnCall(of, time) || (time > of.callTime) - (time < of.callTime);
   const times = shoot.ownCalls
     .filter(({ memberId }) => shoot.memberIds.includes(memberId))
     .filter(({ memberId, time }) => before.ownCalls.some((own) => own.memberId === memberId && own.time === time))

@@ -56,11 +56,12 @@ export function placeSchedule({ callTime, endTime, schedule = [] }) {
 }
 
 /** Someone's own call is on the shoot's day, unless midnight lies between it and the general call of a night shoot. */
-export function shiftOfOwnCall(callTime, ownTime) {
+export function shiftOfOwnCall({ callTime, endTime }, ownTime) {
   if (!callTime || !ownTime) return 0;
   const later = minutesOf(ownTime) - minutesOf(callTime);
   if (later >= DAY - LEAD_UP) return -1;
-  return later < -DAY / 2 && minutesOf(ownTime) < DAWN ? 1 : 0;
+  const isInTheNight = minutesOf(ownTime) < DAWN || (ownTime <= endTime && endTime < callTime);
+  return later < -DAY / 2 && isInTheNight ? 1 : 0;
 }
 
 const ownCallOf = ({ ownCalls = [] }, memberId) => ownCalls.find((call) => call.memberId === memberId);
@@ -68,7 +69,14 @@ const ownCallOf = ({ ownCalls = [] }, memberId) => ownCalls.find((call) => call.
 /** One member's call as `{ time, dayShift }`: their own, or else the general one. `time` is null until it is confirmed. */
 export function callOf(shoot, memberId) {
   const time = ownCallOf(shoot, memberId)?.time ?? shoot.callTime ?? null;
-  return { time, dayShift: shiftOfOwnCall(shoot.callTime, time) };
+  return { time, dayShift: shiftOfOwnCall(shoot, time) };
+}
+
+/** Whether a call has moved the long way round the clock, as from 23:00 to 00:30 of the same date. */
+export function hasCallJumped(before, shoot, memberId) {
+  const [former, call] = [before, shoot].map((each) => callOf(each, memberId));
+  if (before.date !== shoot.date || !former.time || !call.time) return false;
+  return Math.abs(minutesInto(call) - minutesInto(former)) > DAY / 2;
 }
 
 export const callInstantOf = (shoot, memberId) => (ownCallOf(shoot, memberId) ?? shoot).startsAt;

@@ -91,6 +91,13 @@ export const booking = {
       tr: 'Set saati {{time}} oldu, ama şunlar eski saatinde kaldı: {{lines}}.',
     },
   },
+  jump: {
+    title: { en: 'Is the day right?', tr: 'Gün doğru mu?' },
+    message: {
+      en: 'This moves a call by over 12 hours. If it has passed midnight, check the day and the end time.\n{{jumps}}',
+      tr: 'Geliş 12 saatten fazla kayıyor. Gece yarısı geçildiyse günü ve bitiş saatini kontrol edin.\n{{jumps}}',
+    },
+  },
   past: {
     title: { en: 'Move it into the past?', tr: 'Geçmiş bir zamana alınsın mı?' },
     message: { en: 'This has already passed: {{when}}.', tr: 'Seçtiğiniz zaman geçmiş: {{when}}.' },
@@ -150,13 +157,9 @@ export const booking = {
     confirm: { en: 'Confirm', tr: 'Kesinleştir' },
     confirmAnyway: { en: 'Confirm them anyway?', tr: 'Yine de kesinleştirilsin mi?' },
     option: { en: 'Put on option', tr: 'Opsiyona al' },
-    offEveryDay: {
-      en: 'This is for all their coming days of this job. They are told at once.',
-      tr: 'Bu işte kalan bütün günleri için geçerlidir. Hemen haber verilir.',
-    },
-    offOneDay: {
-      en: 'This is for {{day}}. They are told at once.',
-      tr: '{{day}} için geçerlidir. Hemen haber verilir.',
+    offDays: {
+      en: 'This is for {{days}}. They are told at once.',
+      tr: '{{days}} için geçerlidir. Hemen haber verilir.',
     },
   },
   leave: {

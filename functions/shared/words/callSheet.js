@@ -99,7 +99,7 @@ export const callSheet = {
   off: {
     call: {
       en: 'Your {{time}} call for {{title}} is off.',
-      tr: '{{title}}, saat {{time}}: bu tarihte artık kadroda değilsiniz.',
+      tr: '{{title}}: o gün saat {{time}} için artık beklenmiyorsunuz.',
     },
     day: {
       en: {
@@ -121,10 +121,7 @@ export const callSheet = {
         other: '{{title}} için bu tarihleri boş tutmanıza gerek kalmadı.',
       },
     },
-    standing: {
-      en: 'The rest of this job still stands: {{days}}.',
-      tr: 'Bu işteki diğer günleriniz geçerli: {{days}}.',
-    },
+    standing: { en: 'The rest of this job stands:', tr: 'Bu işteki programınızın kalanı geçerli:' },
     notBooked: { en: "You're not booked for this shoot", tr: 'Bu çekimin kadrosunda değilsiniz' },
     notBookedHint: {
       en: 'The agency may have changed the cast or removed it.',

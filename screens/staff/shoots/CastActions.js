@@ -7,10 +7,13 @@ import { Text } from '../../../components/Text';
 import { showDay } from '../../../functions/shared/days.js';
 import { showList, t } from '../../../functions/shared/language.js';
 import { bookingIdOf } from '../../../functions/shared/shoots/bookings.js';
+import { statusOf } from '../../../functions/shared/shoots/terms.js';
 import { setCastStatus } from '../../../src/firebase/bookings';
 import { useSubmit } from '../../../src/hooks/useSubmit';
 import { joinFacts, showNames } from '../../../utils/words';
 import { listClashes } from './useClashes';
+
+const showDates = (days) => showList([...new Set(days.map(({ date }) => showDay(date)))]);
 
 /** What can be done with the people who are ticked in the cast list. */
 export function CastActions({ shoot, cast }) {
@@ -20,11 +23,12 @@ export function CastActions({ shoot, cast }) {
   const count = ticked.length;
   const change = { id: shoot.id, memberIds, wholeJob, onDone: () => cast.tick([]) };
   const isConfirmed = (booking) => booking.shoot.status === 'confirmed';
-  const leaving = ticked.some(isConfirmed) ? 'takeOff' : 'release';
   const names = showNames(memberIds.flatMap((id) => findMember(id) ?? []));
   const days = wholeJob && comingDays.length > 1 ? comingDays : [shoot];
-  const effect =
-    days.length > 1 ? t('booking.cast.offEveryDay') : t('booking.cast.offOneDay', { day: showDay(shoot.date) });
+  const tickedOn = (day) => memberIds.filter((id) => day.memberIds.includes(id));
+  const theirDays = days.filter((day) => tickedOn(day).length > 0);
+  const losesFirmDay = theirDays.some((day) => tickedOn(day).some((id) => statusOf(day, id) === 'confirmed'));
+  const leaving = losesFirmDay ? 'takeOff' : 'release';
 
   /** Confirming asks nothing unless someone has said no or is taken elsewhere. */
   function questionConfirming() {
@@ -34,8 +38,7 @@ export function CastActions({ shoot, cast }) {
     const declined = memberIds.flatMap((memberId) => {
       const refused = days.filter((day) => cast.declined.some(({ id }) => id === bookingIdOf(day.id, memberId)));
       if (refused.length === 0) return [];
-      const dates = showList(refused.map(({ date }) => showDay(date)));
-      return joinFacts(findMember(memberId)?.fullName, dates, t('booking.answer.declined'));
+      return joinFacts(findMember(memberId)?.fullName, showDates(refused), t('booking.answer.declined'));
     });
     const message = [...declined, listClashes(clashes, findMember)].join('\n').trim();
     return message && { title: t('booking.cast.confirmAnyway'), message, confirmLabel: t('booking.cast.confirm') };
@@ -58,7 +61,7 @@ export function CastActions({ shoot, cast }) {
             label={t(`booking.leave.${leaving}`)}
             confirm={{
               title: t(`booking.leaveQuestion.${leaving}`, { count }),
-              message: `${names}\n${effect}`,
+              message: `${names}\n${t('booking.cast.offDays', { days: showDates(theirDays) })}`,
               confirmLabel: t(`booking.leave.${leaving}`),
               isDestructive: true,
             }}

@@ -3,6 +3,7 @@ import { Button } from '../../../components/Button';
 import { Loaded } from '../../../components/Loaded';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { t } from '../../../functions/shared/language.js';
+import { useNow } from '../../../src/hooks/useNow';
 import { NotJoinedNotice } from '../accounts/inviting';
 import { urgencyOf } from './answers';
 import { CastRow } from './CastRow';
@@ -13,6 +14,7 @@ const FIRST_SHOWN = 10;
 export function CastSection({ shoot, cast }) {
   const { bookings, findMember, canTick, ticked, tick } = cast;
   const [shown, setShown] = useState(FIRST_SHOWN);
+  const isOpen = shoot.closesAt > useNow();
   const clashes = canTick ? cast.clashesOf(shoot) : [];
   const byName = (a, b) => (findMember(a.memberId)?.sortKey < findMember(b.memberId)?.sortKey ? -1 : 1);
   const toggle = (booking) =>
@@ -24,7 +26,7 @@ export function CastSection({ shoot, cast }) {
     const concerned = all.filter(({ isCast, isWaiting }) => isCast || isWaiting);
     return (
       <>
-        {canTick && <NotJoinedNotice members={concerned.map(({ memberId }) => findMember(memberId))} />}
+        {isOpen && <NotJoinedNotice members={concerned.map(({ memberId }) => findMember(memberId))} />}
         {listed.slice(0, shown).map((booking) => (
           <CastRow
             key={booking.id}

@@ -8,7 +8,7 @@ import { DayRow } from '../../shoots/ShootRow';
 export function JobDays({ shoot, days }) {
   const navigation = useNavigation();
   // A fitting's page extends the work that it is for.
-  const work = [shoot, ...days].find(({ kind }) => kind !== 'fitting') ?? shoot;
+  const work = [...days, shoot].findLast(({ kind }) => kind !== 'fitting') ?? shoot;
   const alike = days.filter(({ kind }) => kind === work.kind);
   const add = (params) => () => navigation.navigate('EditShoot', params);
   return (

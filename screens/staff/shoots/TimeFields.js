@@ -8,7 +8,7 @@ import { readClock } from '../../../functions/shared/clock.js';
 import { shiftDay } from '../../../functions/shared/days.js';
 import { t } from '../../../functions/shared/language.js';
 import { LIMITS } from '../../../functions/shared/limits.js';
-import { datesOfDraft, readDraftTimes, shiftTimes } from '../../../functions/shared/shoots/draft.js';
+import { datesOfDraft, readDraftTimes, trackOtherTimes } from '../../../functions/shared/shoots/draft.js';
 import { placeEnd, placeSchedule, shiftClock, shiftOfOwnCall } from '../../../functions/shared/shoots/schedule.js';
 import { nameDayShift } from '../../../functions/shared/shoots/timeline.js';
 import { zoneChoices } from '../../../functions/shared/timeZones.js';
@@ -83,34 +83,25 @@ export function CallFields() {
   );
 }
 
-/** The call that stood when the times of `lines` last changed, if it has moved since. */
-function useFormerCall(lines, callTime) {
-  const times = lines.map(({ time }) => time).join();
-  const [planned, setPlanned] = useState({ times, callTime });
-  if (planned.times !== times) setPlanned({ times, callTime });
-  return times && callTime && callTime !== planned.callTime ? planned.callTime : null;
-}
-
-/** Offers to move the schedule, own calls and end with the call. One that was retyped since the call moved stays. */
-function ShiftOffer({ callTime, schedule, ownCalls }) {
-  const { getValues, setValue } = useFormContext();
-  const end = { label: t('shoots.field.endTime'), time: readClock(useWatch({ name: 'endTime' })).value };
-  const ownCall = { ...ownCalls[0], label: t('booking.row.ownCall') };
-  const leftBehind = [
-    { field: 'schedule', first: schedule[0], formerCall: useFormerCall(schedule, callTime) },
-    { field: 'ownCalls', first: ownCall, formerCall: useFormerCall(ownCalls, callTime) },
-    { field: 'endTime', first: end, formerCall: useFormerCall([end], callTime) },
-  ].filter(({ formerCall }) => formerCall);
-  if (leftBehind.length === 0) return null;
+/** Offers to move the schedule, own calls and end with the call. A time that was retyped since the call moved stays. */
+function ShiftOffer(times) {
+  const { setValue } = useFormContext();
+  const [earlier, setEarlier] = useState([]);
+  // The end is read by itself, since a draft has none while its call is half typed.
+  const tracked = trackOtherTimes({ ...times, endTime: readClock(useWatch({ name: 'endTime' })).value }, earlier);
+  if (JSON.stringify(tracked) !== JSON.stringify(earlier)) setEarlier(tracked);
+  const moves = tracked
+    .filter(({ plannedFor }) => plannedFor && times.callTime && plannedFor !== times.callTime)
+    .map((line) => ({ ...line, to: shiftClock(line.time, line.plannedFor, times.callTime) }));
+  if (moves.length === 0) return null;
 
   function shift() {
-    for (const { field, formerCall } of leftBehind) {
-      setValue(field, shiftTimes(getValues(), formerCall)[field], { shouldDirty: true });
-    }
+    moves.forEach(({ path, to }) => setValue(path, to, { shouldDirty: true }));
+    setEarlier([]);
   }
-  const examples = leftBehind.map(
-    ({ first: { label, time }, formerCall }) => `${label}: ${time} → ${shiftClock(time, formerCall, callTime)}`,
-  );
+  const examples = moves
+    .filter(({ field }, place) => field !== moves[place - 1]?.field)
+    .map(({ label, time, to }) => `${label}: ${time} → ${to}`);
   return (
     <Notice
       icon="swap-vertical-outline"
@@ -148,7 +139,7 @@ export function ScheduleFields() {
 
 export function OwnCallFields() {
   const [cast, rows] = useWatch({ name: ['memberIds', 'ownCalls'] });
-  const { callTime } = useTimes();
+  const times = useTimes();
   const findMember = useMemberLookup([...cast, ...rows.map(({ memberId }) => memberId)]);
   const optionsOf = (ids) => Object.fromEntries(ids.map((id) => [id, findMember(id)?.fullName ?? '…']));
 
@@ -170,7 +161,7 @@ export function OwnCallFields() {
             name={`${path}.time`}
             label={t('booking.row.ownCall')}
             aria-label={`${t('booking.row.ownCall')} ${number}`}
-            dayShift={shiftOfOwnCall(callTime, readClock(time).value)}
+            dayShift={shiftOfOwnCall(times, readClock(time).value)}
           />
         </Cell>
       </>

@@ -7,15 +7,25 @@ import {
   idOfFurtherDay,
   readDraftTimes,
 } from '../../../functions/shared/shoots/draft.js';
-import { daysOf, hasStarted } from '../../../functions/shared/shoots/schedule.js';
-import { isOn, showTerm } from '../../../functions/shared/shoots/terms.js';
+import { daysOf, hasCallJumped, hasStarted } from '../../../functions/shared/shoots/schedule.js';
+import { callTermsOf, isOn, showTerm } from '../../../functions/shared/shoots/terms.js';
 import { useMemberLookup } from '../../../src/hooks/useRoster';
 import { joinFacts } from '../../../utils/words';
 import { listClashes, useClashes } from './useClashes';
 
 const WATCHED = ['status', 'date', 'moreDays', 'callTime', 'endTime', 'memberIds', 'ownCalls', 'schedule'];
 
+/** "26 February · 23:00 → 26 February · 00:30", for the general call and for each own one. */
+function listJumps(stored, shoot) {
+  const showCall = ({ date, callTime }) => joinFacts(showDay(date), callTime);
+  const jumps = [null, ...shoot.memberIds.filter((id) => stored.memberIds.includes(id))]
+    .filter((memberId) => hasCallJumped(stored, shoot, memberId))
+    .map((memberId) => [stored, shoot].map((each) => showCall(callTermsOf(each, memberId))).join(' → '));
+  return [...new Set(jumps)].join('\n');
+}
+
 function doubtsAboutMove(stored, shoot) {
+  const jumps = listJumps(stored, shoot);
   const stranded = findStrandedLines(stored, shoot);
   const [wasPast, isPast] = [stored, shoot].map((each) => hasStarted(each, stored.utcOffset, Date.now()));
   return [
@@ -24,6 +34,7 @@ function doubtsAboutMove(stored, shoot) {
         title: t('booking.past.title'),
         message: t('booking.past.message', { when: joinFacts(showDay(shoot.date), shoot.callTime) }),
       },
+    jumps && { title: t('booking.jump.title'), message: t('booking.jump.message', { jumps }) },
     stranded.length > 0 && {
       title: t('booking.stranded.title'),
       message: t('booking.stranded.message', { time: shoot.callTime, lines: showTerm('schedule', stranded) }),

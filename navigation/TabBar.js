@@ -1,6 +1,7 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { StyleSheet, Text } from 'react-native';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Gradually } from '../components/Gradually';
 import { Icon } from '../components/Icon';
 import { colors, radius } from '../components/theme';
 import { t } from '../functions/shared/language.js';
@@ -49,8 +50,16 @@ export function TabBar({ tabs, badges = {} }) {
       navigation.navigate(name, badges[name].params);
     },
   });
+  // The bar's room is kept, and its tabs follow the first screen.
+  const renderBar = (bar) => (
+    <View style={[styles.room, { height: BAR_HEIGHT + bottom }]}>
+      <Gradually>
+        <BottomTabBar {...bar} />
+      </Gradually>
+    </View>
+  );
   return (
-    <Tabs.Navigator screenOptions={look} screenListeners={followBadge} screenLayout={layOutTab}>
+    <Tabs.Navigator tabBar={renderBar} screenOptions={look} screenListeners={followBadge} screenLayout={layOutTab}>
       {Object.entries(tabs).map(([name, { icon, screen, badgeWords = 'kit.unreadTab' }]) => (
         <Tabs.Screen
           key={name}
@@ -73,6 +82,7 @@ export function TabBar({ tabs, badges = {} }) {
 }
 
 const styles = StyleSheet.create({
+  room: { backgroundColor: colors.surface },
   bar: { backgroundColor: colors.surface, borderTopWidth: 0, paddingTop: 3 },
   badge: {
     position: 'absolute',

@@ -28,7 +28,9 @@ export function MemberHomeScreen() {
           </Text>
           <Text variant="hint">{showDay(today, { weekday: true })}</Text>
         </View>
-        <NotificationBell />
+        <Gradually>
+          <NotificationBell />
+        </Gradually>
       </View>
       <NextShootCard />
       <Gradually>

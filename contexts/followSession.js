@@ -9,7 +9,7 @@ import { loadCopy, readSaved, resetCopy, writeSaved } from '../src/storage/saved
 
 const RETRY_MS = 15 * 1000;
 /** A quick phone draws its saved copy in this time, and asks for news itself. A slow one gets its answers as it ends. */
-const HEAD_START_MS = 800;
+const HEAD_START_MS = 700;
 
 /**
  * Keeps who is signed in, their member document and the saved copy in step.

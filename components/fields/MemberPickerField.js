@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useController } from 'react-hook-form';
+import { isMinor } from '../../functions/shared/days.js';
 import { isBookable } from '../../functions/shared/freshness.js';
-import { isMinor } from '../../functions/shared/guardian.js';
 import { t } from '../../functions/shared/language.js';
 import { summariseSizes } from '../../functions/shared/measurements/show.js';
 import { searchRoster } from '../../functions/shared/roster/search.js';

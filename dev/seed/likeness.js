@@ -1,5 +1,5 @@
 // Draws a sample member. The crown is at 0,0 and the chin at 0,226; a pose is a window on the one standing figure.
-import { isMinor } from '../../functions/shared/guardian.js';
+import { isMinor } from '../../functions/shared/days.js';
 import { sharp } from '../../test/support/pictures.js';
 
 const HAIR = {

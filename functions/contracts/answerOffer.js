@@ -4,7 +4,7 @@ import { isPastExpiry } from '../core/expireDue.js';
 import { requireMember, requireOwnRecord } from '../core/records.js';
 import { recordId } from '../shared/fields.js';
 import { t } from '../shared/language.js';
-import { declineSchema } from '../shared/offers.js';
+import { declineSchema } from '../shared/offerSchemas.js';
 import { Refusal } from '../shared/refusal.js';
 import { expireOffer } from './expiry.js';
 import { requireUnanswered } from './guards.js';

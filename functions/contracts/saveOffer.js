@@ -6,7 +6,7 @@ import { endOfDay } from '../core/time.js';
 import { toLira } from '../shared/amount.js';
 import { recordId } from '../shared/fields.js';
 import { t } from '../shared/language.js';
-import { offerSchema } from '../shared/offers.js';
+import { offerSchema } from '../shared/offerSchemas.js';
 import { Refusal } from '../shared/refusal.js';
 import { isUnchanged, requireChangeableContract, requireUnanswered } from './guards.js';
 import { notifyOfOffer } from './notices.js';

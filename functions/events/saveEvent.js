@@ -4,14 +4,8 @@ import { nextRevision, SAVE_FIELDS } from '../core/revision.js';
 import { runOnce } from '../core/runOnce.js';
 import { agencyTimeZone } from '../core/settings.js';
 import { instantOf } from '../core/time.js';
-import {
-  eventSchema,
-  eventTermsOf,
-  guestIdsSchema,
-  hasMoved,
-  isWithdrawn,
-  sayTooManyInvitations,
-} from '../shared/events.js';
+import { eventTermsOf, hasMoved, isWithdrawn } from '../shared/events.js';
+import { eventSchema, guestIdsSchema, sayTooManyInvitations } from '../shared/eventSchemas.js';
 import { t } from '../shared/language.js';
 import { LIMITS } from '../shared/limits.js';
 import { Refusal } from '../shared/refusal.js';

@@ -1,6 +1,6 @@
 import { agencyName } from '../core/settings.js';
 import { dayAt } from '../core/time.js';
-import { isMinor } from '../shared/guardian.js';
+import { isMinor } from '../shared/days.js';
 import { t } from '../shared/language.js';
 import { isUninvited } from '../shared/member.js';
 import { titleOf } from '../shared/notices/index.js';

@@ -18,6 +18,11 @@ export function ageOn(birthDate, today) {
   return today.slice(5) < birthDate.slice(5) ? years - 1 : years;
 }
 
+export const ADULT_AGE = 18;
+
+/** Someone with no birth date counts as an adult. */
+export const isMinor = ({ birthDate }, today) => Boolean(birthDate) && ageOn(birthDate, today) < ADULT_AGE;
+
 export function readDay(text) {
   const day = tidyLine(text);
   const isReal = /^(19|20)\d\d-\d\d-\d\d$/.test(day) && !Number.isNaN(toUtc(day)) && fromUtc(toUtc(day)) === day;

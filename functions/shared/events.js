@@ -1,46 +1,8 @@
-import * as z from 'zod';
-import { readClock } from './clock.js';
-import {
-  optionalDay,
-  optionalNote,
-  recordId,
-  requiredChoice,
-  requiredDay,
-  requiredInput,
-  requiredLine,
-} from './fields.js';
-import { labelsOf, saying, t } from './language.js';
-import { LIMITS } from './limits.js';
+import { labelsOf, t } from './language.js';
 
 export const EVENT_TYPES = labelsOf('events.type', ['fashion_show', 'casting', 'launch', 'workshop', 'other']);
 
 const TIME_AND_PLACE = ['date', 'startTime', 'endDate', 'endTime', 'timeZone', 'city', 'venue'];
-
-export const sayTooManyInvitations = saying('events.refusal.tooMany', { max: LIMITS.invitations });
-
-export const guestIdsSchema = z.array(recordId).max(LIMITS.invitations, { error: sayTooManyInvitations });
-
-export const eventSchema = z
-  .object({
-    title: requiredLine(),
-    type: requiredChoice(EVENT_TYPES),
-    city: requiredLine(LIMITS.nameLength),
-    venue: requiredLine(),
-    date: requiredDay,
-    startTime: requiredInput(readClock),
-    endDate: optionalDay,
-    endTime: requiredInput(readClock),
-    timeZone: requiredLine(),
-    notes: optionalNote(),
-  })
-  .refine(({ date, endDate }) => !endDate || endDate >= date, {
-    path: ['endDate'],
-    error: saying('events.refusal.lastDay'),
-  })
-  .refine(({ date, startTime, endDate, endTime }) => (endDate ?? date) !== date || endTime > startTime, {
-    path: ['endTime'],
-    error: saying('events.refusal.end'),
-  });
 
 export const invitationIdOf = (eventId, memberId) => `${eventId}_${memberId}`;
 

@@ -1,6 +1,5 @@
 // Sizes and polaroids age, and are asked for, in the same way. Times here are epoch milliseconds.
-import { DAY_MS } from './days.js';
-import { isMinor } from './guardian.js';
+import { DAY_MS, isMinor } from './days.js';
 import { labelsOf } from './language.js';
 import { hasAnyKeySize } from './measurements/wearer.js';
 import { isUninvited } from './member.js';

@@ -1,14 +1,8 @@
 import * as z from 'zod';
-import { ageOn } from './days.js';
 import { readEmail } from './email.js';
 import { optionalInput } from './fields.js';
 import { readName } from './names.js';
 import { readPhone } from './phone.js';
-
-export const ADULT_AGE = 18;
-
-/** Someone with no birth date counts as an adult. */
-export const isMinor = ({ birthDate }, today) => Boolean(birthDate) && ageOn(birthDate, today) < ADULT_AGE;
 
 export const guardianFormSchema = z.object({
   name: optionalInput(readName),

@@ -4,7 +4,7 @@ import { FormPage } from '../../components/FormPage';
 import { LoadedPage } from '../../components/Loaded';
 import { Text } from '../../components/Text';
 import { t } from '../../functions/shared/language.js';
-import { declineSchema } from '../../functions/shared/offers.js';
+import { declineSchema } from '../../functions/shared/offerSchemas.js';
 import { answerOffer, offerSource } from '../../src/firebase/offers';
 import { useEditor } from '../../src/hooks/useEditor';
 import { useLive } from '../../src/hooks/useLive';

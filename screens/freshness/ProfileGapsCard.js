@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Tag, TagRow } from '../../components/Tag';
 import { useSession } from '../../contexts/SessionContext';
+import { isMinor } from '../../functions/shared/days.js';
 import { datedAt, isBookable } from '../../functions/shared/freshness.js';
-import { isMinor } from '../../functions/shared/guardian.js';
 import { t } from '../../functions/shared/language.js';
 import { findMissingKeySizes, hasAnyKeySize, measurementLabel } from '../../functions/shared/measurements/wearer.js';
 import { avatarKeyOf } from '../../functions/shared/polaroids.js';

@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useSession } from '../../contexts/SessionContext';
-import { isMinor } from '../../functions/shared/guardian.js';
+import { isMinor } from '../../functions/shared/days.js';
 import { labelOf, t } from '../../functions/shared/language.js';
 import { GENDERS } from '../../functions/shared/member.js';
 import { showPhone } from '../../functions/shared/phone.js';

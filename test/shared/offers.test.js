@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { contractSchema } from '../../functions/shared/contracts.js';
-import { offerSchema } from '../../functions/shared/offers.js';
+import { offerSchema } from '../../functions/shared/offerSchemas.js';
 
 const SCHOLARSHIP = { kind: 'scholarship', terms: 'Acting course', amount: '4500', answerBy: '2030-01-31' };
 const CONTRACT = { title: 'Representation', startDate: '2030-01-01', endDate: '2030-12-31', feeTerms: '20%' };

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { guardianSchema, isMinor } from '../../functions/shared/guardian.js';
+import { isMinor } from '../../functions/shared/days.js';
+import { guardianSchema } from '../../functions/shared/guardian.js';
 import { nameField } from '../../functions/shared/names.js';
 import { avatarKeyOf, polaroidsOf, portraitKeyOf, readPastTime } from '../../functions/shared/polaroids.js';
 

@@ -1,6 +1,5 @@
-import { ageOn } from '../days.js';
+import { ageOn, isMinor } from '../days.js';
 import { datedAt } from '../freshness.js';
-import { isMinor } from '../guardian.js';
 import { t } from '../language.js';
 import { POLAROID_SLOTS, polaroidsOf } from '../polaroids.js';
 import { labelsFor, SKILLS, SPOKEN_LANGUAGES, TALENTS } from '../talents.js';

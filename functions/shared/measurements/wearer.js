@@ -1,6 +1,5 @@
 // What depends on who is measured: their chart, what they are asked, and what it is called.
-import { ageOn } from '../days.js';
-import { isMinor } from '../guardian.js';
+import { ageOn, isMinor } from '../days.js';
 import { t } from '../language.js';
 import { KEY_MEASUREMENTS, MEASUREMENTS, SIZE_CHARTS } from './catalogue.js';
 

@@ -1,5 +1,4 @@
-import { ageOn, daysBetween, readDay, showDay } from '../days.js';
-import { ADULT_AGE } from '../guardian.js';
+import { ADULT_AGE, ageOn, daysBetween, readDay, showDay } from '../days.js';
 import { showList, t } from '../language.js';
 import { LIMITS } from '../limits.js';
 import { MEASUREMENTS } from '../measurements/catalogue.js';

@@ -5,7 +5,7 @@ import { Loaded } from '../../../components/Loaded';
 import { Page } from '../../../components/Page';
 import { Row } from '../../../components/Row';
 import { SectionTitle } from '../../../components/SectionTitle';
-import { isMinor } from '../../../functions/shared/guardian.js';
+import { isMinor } from '../../../functions/shared/days.js';
 import { t } from '../../../functions/shared/language.js';
 import { useOpenLink } from '../../../src/hooks/handOver';
 import { useProfile } from '../../../src/hooks/useProfile';

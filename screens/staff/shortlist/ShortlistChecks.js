@@ -1,6 +1,6 @@
 import { Notice } from '../../../components/Notice';
+import { isMinor } from '../../../functions/shared/days.js';
 import { canBeAsked, freshnessOf } from '../../../functions/shared/freshness.js';
-import { isMinor } from '../../../functions/shared/guardian.js';
 import { showList, t } from '../../../functions/shared/language.js';
 import { portraitKeyOf } from '../../../functions/shared/polaroids.js';
 import { isBusy } from '../../../functions/shared/shoots/clashes.js';

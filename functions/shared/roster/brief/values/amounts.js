@@ -1,4 +1,4 @@
-import { ADULT_AGE } from '../../../guardian.js';
+import { ADULT_AGE } from '../../../days.js';
 import { fieldNamedBy, isLooseDash } from '../text/clauses.js';
 import { gather, skip } from '../text/tokens.js';
 import { isHeight, isMeasure, isSingle, isSizeField } from './scales.js';

@@ -6,7 +6,7 @@ import { FieldFrame } from './FieldFrame';
 
 /**
  * A YYYY-MM-DD day, or ''. An empty picker opens on `openingDay`, by default today.
- * `onPick(day, formerDay)` hears only of what the user picks.
+ * `onPick(day)` hears only of what the user picks.
  */
 export function DayField({ name, label, hint, isOptional, openingDay, onPick }) {
   const {
@@ -15,7 +15,7 @@ export function DayField({ name, label, hint, isOptional, openingDay, onPick }) 
   } = useController({ name });
   function pick(day) {
     onChange(day);
-    onPick?.(day, value);
+    onPick?.(day);
   }
   return (
     <FieldFrame ref={ref} label={label} hint={hint} error={fieldState.error?.message}>

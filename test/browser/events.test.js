@@ -95,7 +95,7 @@ test("an edit that crosses a colleague's is refused once, and then keeps both an
   expect(await readAll('events')).toMatchObject([{ venue: 'Hall B', startTime: '15:00' }]);
 });
 
-test('an overnight event keeps its length when its date moves', async ({ openPhone }) => {
+test('an overnight event keeps its length when its date moves, unless a last day was picked', async ({ openPhone }) => {
   const staff = await addStaff();
   const night = { startTime: '21:00', endTime: '01:00', endDate: shiftDay(EVENT_DAY, 1) };
   const { id } = await actAs(staff, 'saveEvent', sampleEvent(night));
@@ -106,6 +106,10 @@ test('an overnight event keeps its length when its date moves', async ({ openPho
   await desk.tap('Save');
   await desk.sees('Saved');
   expect(await readAll('events')).toMatchObject([{ endDate: shiftDay(EVENT_DAY, -2) }]);
+
+  await desk.tap('Edit or invite');
+  await desk.fill({ 'Last day': shiftDay(EVENT_DAY, 9), Date: shiftDay(EVENT_DAY, 7) });
+  await expect(desk.field('Last day')).toHaveValue(shiftDay(EVENT_DAY, 9));
 });
 
 test('abroad, an event keeps its own time, and a downloaded entry says when it is out of date', async ({

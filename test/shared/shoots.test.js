@@ -115,6 +115,8 @@ describe('moving the call', () => {
     const night = (callTime, time, endTime) => ({ ...SHOOT, callTime, endTime, ownCalls: [{ memberId: 'can', time }] });
     const before = night('20:00', '03:00', '06:00');
     assert.deepEqual(callOf(night('22:00', '05:00', '08:00'), 'can'), { time: '05:00', dayShift: 1 });
+    assert.deepEqual(callOf(night('18:00', '06:00', '08:00'), 'can'), { time: '06:00', dayShift: 1 });
+    assert.deepEqual(callOf(night('09:00', '07:00', '08:00'), 'can'), { time: '07:00', dayShift: 0 });
     assert.deepEqual(callOf(night('20:00', '07:00', '02:00'), 'can'), { time: '07:00', dayShift: 0 });
     assert.equal(hasCallJumped(before, night('22:00', '05:00', '08:00'), 'can'), false);
     assert.equal(hasCallJumped(before, night('22:00', '05:00', null), 'can'), true);

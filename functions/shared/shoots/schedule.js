@@ -60,8 +60,8 @@ export function shiftOfOwnCall({ callTime, endTime }, ownTime) {
   if (!callTime || !ownTime) return 0;
   const later = minutesOf(ownTime) - minutesOf(callTime);
   if (later >= DAY - LEAD_UP) return -1;
-  const isInTheNight = minutesOf(ownTime) < DAWN || (ownTime <= endTime && endTime < callTime);
-  return later < -DAY / 2 && isInTheNight ? 1 : 0;
+  if (later < -LEAD_UP && ownTime <= endTime && endTime < callTime) return 1;
+  return later < -DAY / 2 && minutesOf(ownTime) < DAWN ? 1 : 0;
 }
 
 const ownCallOf = ({ ownCalls = [] }, memberId) => ownCalls.find((call) => call.memberId === memberId);

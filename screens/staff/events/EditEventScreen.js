@@ -95,10 +95,11 @@ function EventForm({ event, invitations, leave }) {
   const { form } = editing.editor;
   useEndRecheck(form);
 
-  function keepLength(day, formerDay) {
-    const lastDay = form.getValues('endDate');
-    if (![day, formerDay, lastDay].every((each) => readDay(each).value) || lastDay < formerDay) return;
-    form.setValue('endDate', shiftDay(day, daysBetween(formerDay, lastDay)), { shouldDirty: true });
+  const hasPickedLastDay = useRef(false);
+  function keepLength(day) {
+    const { date, endDate } = editing.stored ?? event;
+    if (hasPickedLastDay.current || endDate === date || !readDay(day).value) return;
+    form.setValue('endDate', shiftDay(day, daysBetween(date, endDate)), { shouldDirty: true });
   }
 
   return (
@@ -116,7 +117,12 @@ function EventForm({ event, invitations, leave }) {
       <DayField {...field('date')} onPick={keepLength} />
       <TextField {...field('startTime')} placeholder="14:00" />
       <TextField {...field('endTime')} placeholder="17:30" />
-      <DayField {...field('endDate')} hint={t('events.staff.lastDayHint')} isOptional />
+      <DayField
+        {...field('endDate')}
+        hint={t('events.staff.lastDayHint')}
+        isOptional
+        onPick={() => (hasPickedLastDay.current = true)}
+      />
       <SelectField {...field('timeZone')} options={zoneChoices(settings.timeZone)} />
       <TextField {...field('notes')} kind="note" hint={t('events.staff.notesHint')} />
       <MemberPickerField {...field('memberIds')} hint={t('events.staff.guestsHint')} />

@@ -21,7 +21,7 @@ export function DayField({ name, label, hint, isOptional, openingDay, onPick }) 
     <FieldFrame ref={ref} label={label} hint={hint} error={fieldState.error?.message}>
       <DayPicker label={label} day={value ?? ''} openingDay={openingDay} onChange={pick} />
       {isOptional && Boolean(value) && (
-        <IconButton icon="close" tone="hint" label={t('kit.fields.clear', { label })} onPress={() => onChange('')} />
+        <IconButton icon="close" tone="hint" label={t('kit.fields.clear', { label })} onPress={() => pick('')} />
       )}
     </FieldFrame>
   );

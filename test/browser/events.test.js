@@ -110,6 +110,12 @@ test('an overnight event keeps its length when its date moves, unless a last day
   await desk.tap('Edit or invite');
   await desk.fill({ 'Last day': shiftDay(EVENT_DAY, 9), Date: shiftDay(EVENT_DAY, 7) });
   await expect(desk.field('Last day')).toHaveValue(shiftDay(EVENT_DAY, 9));
+
+  await desk.visit(`/events/${id}`);
+  await desk.tap('Edit or invite');
+  await desk.tap(/^Clear.*Last day/);
+  await desk.fill({ Date: EVENT_DAY });
+  await expect(desk.field('Last day')).toHaveValue('');
 });
 
 test('abroad, an event keeps its own time, and a downloaded entry says when it is out of date', async ({

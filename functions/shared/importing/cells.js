@@ -58,7 +58,7 @@ function joinNames(first, middle, last = '') {
   const name = last && !foldName(first).endsWith(` ${foldName(last)}`) ? `${first} ${last}` : first;
   const given = name.split(' ');
   const family = given.splice(Math.max(1, given.length - last.split(' ').length));
-  const hasMiddle = !middle || ` ${foldName(given.join(' '))} `.includes(` ${foldName(middle)} `);
+  const hasMiddle = !middle || ` ${foldName(last ? given.join(' ') : name)} `.includes(` ${foldName(middle)} `);
   return hasMiddle ? name : [...given, middle, ...family].join(' ');
 }
 

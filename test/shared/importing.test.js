@@ -61,12 +61,13 @@ describe('reading a spreadsheet', () => {
       'Ayşe;Nur;Koç Kaya',
       'Ayşe;-;Koç',
       'Ali;Can;Can',
+      'Ada Su;Su;',
     ];
     for (const heading of ['İKİNCİ ADI', 'Göbek adınız', 'Middle name']) {
       const sheet = await read(`Ad;${heading};Soyad;Boy`, ...names.map((name) => `${name};170`));
       assert.deepEqual(
         membersOf(sheet).map(({ fullName }) => fullName),
-        ['Ayşe Nur Koç', 'Ayşe Nur Koç', 'Ayşe Nur Koç', 'Ayşe Nur Koç Kaya', 'Ayşe Koç', 'Ali Can Can'],
+        ['Ayşe Nur Koç', 'Ayşe Nur Koç', 'Ayşe Nur Koç', 'Ayşe Nur Koç Kaya', 'Ayşe Koç', 'Ali Can Can', 'Ada Su'],
       );
     }
   });
